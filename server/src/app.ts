@@ -1,0 +1,50 @@
+import { createServer, type Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { Server as SocketServer } from 'socket.io';
+import { handleError } from './middleware/handleError.js';
+import { logRequests } from './middleware/logRequests.js';
+import { AppError } from './models/AppError.js';
+import { createDatabase } from './models/database.js';
+import { createRealtime } from './realtime/createRealtime.js';
+import { createApiRouter } from './routes/createApiRouter.js';
+import type { Context, Dependencies } from './services/context.js';
+
+export interface App {
+  context: Context;
+  httpServer: HttpServer;
+  /** Closes sockets and the HTTP server. The pool belongs to the caller. */
+  close(): Promise<void>;
+}
+
+function createExpressApp(context: Context): Express {
+  const app = express();
+  app.use(logRequests(context.logger));
+  app.use(helmet());
+  if (context.config.CORS_ORIGIN) {
+    app.use(cors({ origin: context.config.CORS_ORIGIN }));
+  }
+  app.use(createApiRouter(context));
+  app.use((request) => {
+    throw new AppError('not_found', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(handleError);
+  return app;
+}
+
+export function createApp(dependencies: Dependencies): App {
+  const { pool, logger } = dependencies;
+  const io = new SocketServer({
+    transports: ['websocket'],
+    serveClient: false,
+    adapter: createAdapter(pool, {
+      errorHandler: (error: Error) => logger.warn({ err: error }, 'Socket adapter failed'),
+    }),
+  });
+  const context = { ...dependencies, db: createDatabase(pool), realtime: createRealtime(io) };
+  const httpServer = createServer(createExpressApp(context));
+  io.attach(httpServer);
+  return { context, httpServer, close: () => io.close() };
+}

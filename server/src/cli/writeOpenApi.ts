@@ -1,0 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { createOpenApiDocument } from '../routes/createOpenApiDocument.js';
+
+const outputUrl = new URL('../../openapi.json', import.meta.url);
+await writeFile(outputUrl, `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`);

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+
+const configSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PUBLIC_URL: httpUrlSchema,
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  ACCESS_TOKEN_SECRET: z.string().min(32),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  CORS_ORIGIN: z.string().optional(),
+
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+});
+
+export type Config = z.output<typeof configSchema>;
+
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

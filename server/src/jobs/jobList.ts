@@ -1,0 +1,21 @@
+import { renderEmail } from '../emails/renderEmail.js';
+import type { Context } from '../services/context.js';
+import type { JobPayloads } from '../services/jobs/enqueueJob.js';
+
+// A failed job is retried, so every handler must be safe to repeat.
+
+type QueuedJobs = {
+  [Name in keyof JobPayloads]: (context: Context, payload: JobPayloads[Name]) => Promise<void>;
+};
+
+export const queuedJobs: QueuedJobs = {
+  send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
+};
+
+interface PeriodicJob {
+  /** Cron pattern, in UTC. */
+  schedule: string;
+  run: (context: Context) => Promise<void>;
+}
+
+export const periodicJobs: Record<string, PeriodicJob> = {};

@@ -1,0 +1,23 @@
+import type { Request, RequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
+import { pinoHttp } from 'pino-http';
+
+/** Logs the route pattern, never the URL or headers: those can hold tokens and search text. */
+export function logRequests(logger: Logger): RequestHandler {
+  const describeRequest = (request: Request, response: Response) => ({
+    method: request.method,
+    route: (request.route as { path: string } | undefined)?.path,
+    status: response.statusCode,
+  });
+  return pinoHttp<Request, Response>({
+    logger,
+    quietReqLogger: true,
+    quietResLogger: true,
+    wrapSerializers: false,
+    customSuccessObject: (request, response, { responseTime }: { responseTime: number }) => ({
+      ...describeRequest(request, response),
+      responseTime,
+    }),
+    customErrorObject: describeRequest,
+  });
+}

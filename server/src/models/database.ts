@@ -1,0 +1,43 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The connection pool or an open transaction: both run the same queries. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+/** A parameter of this type must be inside the caller's transaction. */
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  // A dropped connection emits 'error', which ends the process unless it has a listener.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Builds a prepared query once per database, since building it costs more than running it. */
+export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query) {
+  const queriesByDatabase = new WeakMap<Database, Query>();
+  return (db: Database): Query => {
+    const query = queriesByDatabase.get(db) ?? prepareQuery(db);
+    queriesByDatabase.set(db, query);
+    return query;
+  };
+}
+
+/** For statements that cannot return zero rows, such as `insert … returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected exactly 1 row, received ${rows.length}`);
+  }
+  return row;
+}

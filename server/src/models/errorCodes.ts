@@ -1,0 +1,38 @@
+/** Every error code of the API with its HTTP status. Codes are stable: clients branch on them. */
+export const STATUS_BY_ERROR_CODE = {
+  // Any operation
+  invalid_input: 400,
+  unauthenticated: 401,
+  membership_inactive: 403,
+  holder_required: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+
+  // Centres and credentials
+  centre_code_unknown: 404,
+
+  // Students, relatives and deletion
+  student_has_future_sessions: 409,
+
+  // Timetable
+  session_cancelled: 409,
+
+  // Booking
+  class_full: 409,
+  already_booked: 409,
+  session_overlap: 409,
+  level_mismatch: 409,
+
+  // Billing
+  account_overdue: 409,
+
+  // Absences and make-ups
+  credit_used: 409,
+
+  // Messages
+  image_unreadable: 415,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

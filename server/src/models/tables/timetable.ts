@@ -1,0 +1,73 @@
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  time,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { centreIdColumn } from './centres.js';
+import { idColumn, instantColumn, moneyColumn } from './columns.js';
+import { levelIdColumn, programs } from './pathways.js';
+
+export const terms = pgTable(
+  'terms',
+  {
+    id: idColumn(),
+    centreId: centreIdColumn(),
+    externalId: text().notNull(),
+    name: text().notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    upfrontOnly: boolean().notNull(),
+  },
+  (table) => [unique().on(table.centreId, table.externalId)],
+);
+
+export const classOfferings = pgTable(
+  'class_offerings',
+  {
+    id: idColumn(),
+    centreId: centreIdColumn(),
+    externalId: text().notNull(),
+    programId: uuid()
+      .notNull()
+      .references(() => programs.id),
+    levelId: levelIdColumn(),
+    termId: uuid().references(() => terms.id),
+    instructor: text().notNull(),
+    venue: text().notNull(),
+    /** ISO weekday: 1 is Monday, 7 is Sunday. */
+    weekday: integer().notNull(),
+    /** Wall-clock time in the centre's timezone. */
+    startTime: time().notNull(),
+    durationMin: integer().notNull(),
+    capacity: integer().notNull(),
+    pricePerSession: moneyColumn().notNull(),
+  },
+  (table) => [unique().on(table.centreId, table.externalId), index().on(table.levelId)],
+);
+
+export const classIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => classOfferings.id);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: idColumn(),
+    classId: classIdColumn(),
+    /** The local date that the session was generated for. It stays when staff move the session. */
+    plannedDate: date().notNull(),
+    startsAt: instantColumn().notNull(),
+    venueOverride: text(),
+    instructorOverride: text(),
+    cancelledAt: instantColumn(),
+    cancellationReason: text(),
+  },
+  (table) => [unique().on(table.classId, table.plannedDate)],
+);

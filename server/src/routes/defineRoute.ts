@@ -1,0 +1,71 @@
+import type { Request, Response } from 'express';
+import type { z } from 'zod';
+import {
+  type Access,
+  type ActorByAccess,
+  authenticateRequest,
+} from '../middleware/authenticateRequest.js';
+import type { ErrorCode } from '../models/errorCodes.js';
+import { parseInput } from '../models/schemas/parseInput.js';
+import type { Context } from '../services/context.js';
+
+/** What the OpenAPI file says about a route. */
+interface RouteContract {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** In OpenAPI syntax: `/v1/students/{studentId}`. */
+  path: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Without it the route answers 204. Fields that the schema does not name are never sent. */
+  response?: z.ZodType;
+  /** Codes particular to this route. Those of authentication and validation are implied. */
+  errors?: ErrorCode[];
+}
+
+export interface Route extends RouteContract {
+  handleRequest(context: Context, request: Request, response: Response): Promise<void>;
+}
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface HandlerInput<Contract extends RouteContract> {
+  context: Context;
+  actor: ActorByAccess[Contract['access']];
+  params: Parsed<Contract['params']>;
+  query: Parsed<Contract['query']>;
+  body: Parsed<Contract['body']>;
+}
+
+type HandlerResult<Contract extends RouteContract> = Contract['response'] extends z.ZodType
+  ? z.input<Contract['response']>
+  : unknown;
+
+/** One declaration gives a route its authentication, validation, types and OpenAPI operation. */
+export function defineRoute<const Contract extends RouteContract>(
+  contract: Contract,
+  handler: (input: HandlerInput<Contract>) => Promise<HandlerResult<Contract>>,
+): Route {
+  return {
+    ...contract,
+    async handleRequest(context, request, response) {
+      const actor = await authenticateRequest(context, request, contract.access);
+      const result = await handler({
+        context,
+        actor,
+        params: contract.params && parseInput(contract.params, request.params, 'path'),
+        query: contract.query && parseInput(contract.query, request.query, 'query'),
+        body: contract.body && parseInput(contract.body, request.body, 'body'),
+      } as HandlerInput<Contract>);
+
+      if (contract.response) {
+        response.json(contract.response.parse(result));
+      } else {
+        response.status(204).end();
+      }
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { AppError } from '../../models/AppError.js';
+import { definePreparedQuery } from '../../models/database.js';
+import { idSchema } from '../../models/schemas/common.js';
+import { parseInput } from '../../models/schemas/parseInput.js';
+import { memberships } from '../../models/tables/accounts.js';
+import { centres, staffKeys } from '../../models/tables/centres.js';
+import { authSessions } from '../../models/tables/users.js';
+import type { MemberActor, StaffActor, UserActor } from '../actors.js';
+import type { Context } from '../context.js';
+import { verifyAccessToken } from './accessTokens.js';
+import { hashSecretToken } from './secretTokens.js';
+
+const getAuthSessionQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      membership: { id: memberships.id, accountId: memberships.accountId, role: memberships.role },
+      centre: centres,
+    })
+    .from(authSessions)
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.id, sql.placeholder('membershipId')),
+        eq(memberships.userId, authSessions.userId),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .leftJoin(centres, eq(centres.id, memberships.centreId))
+    .where(
+      and(eq(authSessions.id, sql.placeholder('authSessionId')), isNull(authSessions.revokedAt)),
+    )
+    .prepare('auth_session'),
+);
+
+async function getAuthSession(
+  context: Context,
+  authSessionId: string,
+  membershipId: string | null,
+) {
+  const [authSession] = await getAuthSessionQuery(context.db).execute({
+    authSessionId,
+    membershipId,
+  });
+  if (!authSession) {
+    throw new AppError('unauthenticated', `Auth session ${authSessionId} has ended`);
+  }
+  return authSession;
+}
+
+export async function authenticateUser(context: Context, accessToken: string): Promise<UserActor> {
+  const user = await verifyAccessToken(context, accessToken);
+  await getAuthSession(context, user.authSessionId, null);
+  return user;
+}
+
+export async function authenticateMember(
+  context: Context,
+  accessToken: string,
+  unparsedMembershipId: unknown,
+): Promise<MemberActor> {
+  const user = await verifyAccessToken(context, accessToken);
+  const membershipId = parseInput(idSchema, unparsedMembershipId, 'membership id');
+  const { membership, centre } = await getAuthSession(context, user.authSessionId, membershipId);
+  if (!membership || !centre) {
+    throw new AppError(
+      'membership_inactive',
+      `Membership ${membershipId} is not active for this user`,
+    );
+  }
+  return { ...user, membershipId, accountId: membership.accountId, role: membership.role, centre };
+}
+
+export function assertHolder(member: MemberActor): void {
+  if (member.role !== 'holder') {
+    throw new AppError('holder_required', `Membership ${member.membershipId} is read-only`);
+  }
+}
+
+export async function authenticateStaff({ db }: Context, staffKey: string): Promise<StaffActor> {
+  const [staff] = await db
+    .select({ staffKeyId: staffKeys.id, centre: centres })
+    .from(staffKeys)
+    .innerJoin(centres, eq(centres.id, staffKeys.centreId))
+    .where(and(eq(staffKeys.keyHash, hashSecretToken(staffKey)), isNull(staffKeys.revokedAt)));
+  if (!staff) {
+    throw new AppError('unauthenticated', 'Staff key is missing, unknown or revoked');
+  }
+  return staff;
+}

@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import type { Email } from '../../emails/renderEmail.js';
+import type { Database } from '../../models/database.js';
+
+/** The jobs that services enqueue, with their payloads. `jobs/jobList.ts` has their handlers. */
+export interface JobPayloads {
+  send_email: Email;
+}
+
+interface JobOptions {
+  runAt?: Date;
+  /** Replaces a waiting job that has the same key. */
+  jobKey?: string;
+}
+
+/** Pass the open transaction as `db`, so that the job exists only if its cause commits. */
+export async function enqueueJob<Name extends keyof JobPayloads>(
+  db: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  { runAt, jobKey }: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`select graphile_worker.add_job(
+    ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
+  )`);
+}
