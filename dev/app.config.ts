@@ -1,0 +1,13 @@
+import type { ExpoConfig } from 'expo/config';
+
+// The slug and scheme match the root config, so that a development build opens this project.
+const config: ExpoConfig = {
+  name: 'Lapwing',
+  slug: 'lapwing',
+  scheme: 'lapwing',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  web: { bundler: 'metro' },
+};
+
+export default config;

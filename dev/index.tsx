@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { deviceAdapters } from '../src/adapters/deviceAdapters';
+import { App } from '../src/App';
+import { createServices } from '../src/services/createServices';
+import { browserAdapters } from './fakes/browserAdapters';
+
+const isBrowser = Platform.OS === 'web';
+
+// The API runs on the machine that served this bundle, so a phone needs no setting to reach it.
+const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+
+const services = createServices(apiUrl, { ...deviceAdapters, ...(isBrowser && browserAdapters) });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,46 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const tseslint = require('typescript-eslint');
+
+const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+
+// A layer imports only from itself and from the layers after it.
+const layers = [
+  ['routes'],
+  ['screens'],
+  ['components', 'hooks', 'providers'],
+  ['stores', 'services'],
+  ['theme', 'locales', 'utils'],
+].map(toSourcePaths);
+
+const layerZones = layers.slice(1).map((target, index) => ({
+  target,
+  from: layers.slice(0, index + 1).flat(),
+  // Parameter lists and API shapes are types that every layer may name.
+  except: ['./paramLists.ts', './apiTypes.ts'],
+}));
+
+module.exports = defineConfig(
+  { ignores: ['server', 'output', '**/.expo', 'src/services/generated'] },
+  expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: './src', from: ['./dev', './test', './server'] }, ...layerZones] },
+      ],
+    },
+  },
+);

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { deviceAdapters } from './src/adapters/deviceAdapters';
+import { App } from './src/App';
+import { createServices } from './src/services/createServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the bundle is built');
+}
+
+const services = createServices(apiUrl, deviceAdapters);
+
+registerRootComponent(() => <App services={services} />);

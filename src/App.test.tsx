@@ -1,0 +1,17 @@
+import { render, screen } from '@testing-library/react-native';
+import { createTestServices } from '../test/support/createTestServices';
+import { App } from './App';
+
+it('opens on centre connect on a fresh install', async () => {
+  render(<App services={createTestServices({ role: null })} />);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Find your leisure centre' }),
+  ).toBeOnTheScreen();
+});
+
+it('opens on Home when a membership is stored', async () => {
+  render(<App services={createTestServices()} />);
+
+  expect(await screen.findByRole('heading', { name: 'Hello, Anna' })).toBeOnTheScreen();
+});

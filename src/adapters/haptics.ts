@@ -1,0 +1,7 @@
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import type { Haptics } from '../services/deviceInterfaces';
+
+export const haptics: Haptics = {
+  playSelection: () => void selectionAsync(),
+  playSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+};

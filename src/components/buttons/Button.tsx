@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import { ActivityIndicator, Pressable } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useColors } from '../../theme/ColorSchemeContext';
+import { Icon, type IconName } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+const VARIANTS = {
+  primary: { className: 'bg-primary active:bg-primaryPressed', color: 'onPrimary' },
+  secondary: { className: 'bg-primaryTint active:opacity-70', color: 'primary' },
+  danger: { className: 'bg-danger active:opacity-80', color: 'surface' },
+  plain: { className: 'bg-transparent active:opacity-60', color: 'primary' },
+} satisfies Record<string, { className: string; color: ColorName }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isBusy = false,
+  isDisabled = false,
+}: ButtonProps) {
+  const colors = useColors();
+  const color = isDisabled ? 'textMuted' : VARIANTS[variant].color;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      className={clsx(
+        'flex-row items-center justify-center gap-2 rounded-control py-2',
+        isCompact ? 'min-h-12 px-4' : 'min-h-[52px] px-6',
+        isDisabled && variant !== 'plain'
+          ? 'bg-surfaceMuted active:opacity-100'
+          : VARIANTS[variant].className,
+      )}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'itemTitle'}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

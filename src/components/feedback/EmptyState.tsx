@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../buttons/Button';
+import { Text } from '../text/Text';
+
+interface EmptyStateProps {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <View className="grow items-center justify-center gap-2 px-3 py-6">
+      {illustration}
+      <Text variant="section" role="heading" className="mt-4 text-center">
+        {title}
+      </Text>
+      <Text color="textMuted" className="mb-3 max-w-80 text-center">
+        {message}
+      </Text>
+      {action && <Button {...action} />}
+    </View>
+  );
+}

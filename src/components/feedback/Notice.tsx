@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { useColors } from '../../theme/ColorSchemeContext';
+import { Icon, type IconName } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message: string;
+  /** A compact Button. It wraps below the text when the row is too narrow. */
+  action?: ReactNode;
+}
+
+export function Notice({ tone, icon, title, message, action }: NoticeProps) {
+  const colors = useColors();
+  return (
+    <View
+      className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
+      style={{ backgroundColor: colors[`${tone}Tint`] }}
+    >
+      <View accessible className="shrink grow basis-48 flex-row gap-3">
+        <Icon name={icon} color={tone} size={24} />
+        <View className="flex-1 justify-center gap-0.5">
+          {title !== undefined && (
+            <Text variant="itemTitle" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant={title ? 'caption' : 'body'}>{message}</Text>
+        </View>
+      </View>
+      {action}
+    </View>
+  );
+}

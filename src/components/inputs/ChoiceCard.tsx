@@ -1,0 +1,37 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../icons/Icon';
+
+const ICONS_BY_ROLE = {
+  radio: { selected: 'check-circle', unselected: 'circle-outline' },
+  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
+} as const;
+
+interface ChoiceCardProps extends PropsWithChildren {
+  isSelected: boolean;
+  onPress: () => void;
+  role?: keyof typeof ICONS_BY_ROLE;
+}
+
+export function ChoiceCard({ isSelected, onPress, role = 'radio', children }: ChoiceCardProps) {
+  const icons = ICONS_BY_ROLE[role];
+  return (
+    <Pressable
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={clsx(
+        'flex-row items-center gap-3 rounded-card border-2 bg-surface p-3.5 active:opacity-80',
+        isSelected ? 'border-primary' : 'border-surface',
+      )}
+    >
+      <Icon
+        name={isSelected ? icons.selected : icons.unselected}
+        color={isSelected ? 'primary' : 'borderStrong'}
+        size={24}
+      />
+      <View className="flex-1">{children}</View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Text } from '../text/Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The label, frame and message around one input. */
+export function Field({
+  label,
+  hint,
+  error,
+  isFocused = false,
+  children,
+}: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
+  useAnnouncement(error);
+  const message = error ?? hint;
+  return (
+    <View className="gap-1.5">
+      <Text variant="captionStrong" color="textMuted">
+        {label}
+      </Text>
+      <View
+        className={clsx(
+          'min-h-[52px] flex-row items-center rounded-control border-[1.5px] bg-surface',
+          error ? 'border-danger' : isFocused ? 'border-primary' : 'border-borderStrong',
+        )}
+      >
+        {children}
+      </View>
+      {message !== undefined && (
+        <Text variant="caption" color={error ? 'danger' : 'textMuted'}>
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}

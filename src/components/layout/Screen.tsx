@@ -1,0 +1,70 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactNode, useContext, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PullToRefresh } from '../../hooks/usePullToRefresh';
+import { useColors } from '../../theme/ColorSchemeContext';
+
+export const PAGE_MARGIN = 16;
+const CARD_GAP = 12;
+const FIELD_MESSAGE_HEIGHT = 48;
+
+interface ScreenProps extends PropsWithChildren {
+  header?: ReactNode;
+  /** The main actions. They stay at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  pullToRefresh?: PullToRefresh;
+  /** Set when the content is a list that scrolls itself and sets its own margins. */
+  hasOwnScroll?: boolean;
+}
+
+export function Screen({
+  header,
+  footer,
+  pullToRefresh,
+  hasOwnScroll = false,
+  children,
+}: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      {header}
+      {hasOwnScroll ? (
+        <View className="flex-1">{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          keyboardShouldPersistTaps="handled"
+          bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+          refreshControl={
+            pullToRefresh && <RefreshControl tintColor={colors.primary} {...pullToRefresh} />
+          }
+          contentContainerStyle={{
+            flexGrow: 1,
+            gap: CARD_GAP,
+            paddingHorizontal: PAGE_MARGIN,
+            paddingBottom: PAGE_MARGIN + (footer ? 0 : bottomInset),
+          }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            className="gap-2.5 border-t border-border bg-surface px-4 pt-3"
+            style={{ paddingBottom: CARD_GAP + bottomInset }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

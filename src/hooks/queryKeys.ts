@@ -1,0 +1,18 @@
+/** The first element of every query key, so that a mutation can invalidate another resource. */
+export const queryKeys = {
+  centres: ['centres'],
+  profile: ['profile'],
+  home: ['home'],
+  schedule: ['schedule'],
+  credits: ['credits'],
+  students: ['students'],
+  relatives: ['relatives'],
+  booking: ['booking'],
+  billing: ['billing'],
+  progress: ['progress'],
+  awards: ['awards'],
+  messages: ['messages'],
+  notificationSettings: ['notificationSettings'],
+} as const;
+
+export type Resource = keyof typeof queryKeys;

@@ -1,0 +1,54 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import account from './en/account.json';
+import auth from './en/auth.json';
+import billing from './en/billing.json';
+import booking from './en/booking.json';
+import common from './en/common.json';
+import connect from './en/connect.json';
+import errors from './en/errors.json';
+import help from './en/help.json';
+import home from './en/home.json';
+import messages from './en/messages.json';
+import notifications from './en/notifications.json';
+import progress from './en/progress.json';
+import relatives from './en/relatives.json';
+import schedule from './en/schedule.json';
+import students from './en/students.json';
+
+const en = {
+  account,
+  auth,
+  billing,
+  booking,
+  common,
+  connect,
+  errors,
+  help,
+  home,
+  messages,
+  notifications,
+  progress,
+  relatives,
+  schedule,
+  students,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en },
+  initAsync: false,
+  // React renders strings as text, so HTML escaping would show up as entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,34 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { MemberTabs } from './MemberTabs';
+import type { MemberParamList } from './paramLists';
+import { stackOptions } from './stackOptions';
+
+const Stack = createStackNavigator<MemberParamList>();
+
+export function MemberStack() {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Tabs" component={MemberTabs} />
+
+      {/* Schedule */}
+
+      {/* Booking */}
+
+      {/* Billing */}
+
+      {/* Progress */}
+
+      {/* Messages */}
+
+      {/* Students and relatives */}
+
+      {/* Personal details and centres */}
+
+      {/* Notifications */}
+
+      {/* Account and help */}
+      <Stack.Screen name="Account" component={AccountScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/icons/Icon';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { useColors } from '../theme/ColorSchemeContext';
+import { textStyles } from '../theme/typography';
+import type { TabParamList } from './paramLists';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(
+  title: string,
+  outlineIcon: IconName,
+  filledIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? filledIcon : outlineIcon}
+        color={focused ? 'primary' : 'textMuted'}
+        size={26}
+      />
+    ),
+  };
+}
+
+export function MemberTabs() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: textStyles.label,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions(t('tabs.home'), 'home-outline', 'home')}
+      />
+    </Tabs.Navigator>
+  );
+}

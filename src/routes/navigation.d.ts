@@ -1,0 +1,8 @@
+import type { AuthParamList, MemberParamList } from './paramLists';
+
+// Types useNavigation() everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AuthParamList, MemberParamList {}
+  }
+}

@@ -1,0 +1,44 @@
+import type { components, paths } from './generated/apiSchema';
+
+/** A named schema of the OpenAPI file: `Schema<'Centre'>`. */
+export type Schema<Name extends keyof components['schemas']> = components['schemas'][Name];
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+/** A method and a path that the API has: `'GET /v1/centres'`. */
+export type Endpoint = {
+  [Path in keyof paths]: {
+    [M in Method]: paths[Path][M] extends object ? `${Uppercase<M>} ${Path}` : never;
+  }[Method];
+}[keyof paths];
+
+type Operation<E extends Endpoint> = E extends `${infer M} ${infer Path extends keyof paths}`
+  ? paths[Path][Lowercase<M> & Method]
+  : never;
+
+interface JsonContent<Value> {
+  content: { 'application/json': Value };
+}
+
+/** The `path`, `query` and `body` that an endpoint takes. */
+export type EndpointInput<E extends Endpoint> = (Operation<E> extends {
+  parameters: infer Parameters;
+}
+  ? Omit<Parameters, 'header' | 'cookie'>
+  : never) &
+  (Operation<E> extends { requestBody: JsonContent<infer Body> }
+    ? { body: Body }
+    : { body?: never });
+
+export type EndpointBody<E extends Endpoint> = EndpointInput<E>['body'];
+
+export type EndpointResponse<E extends Endpoint> =
+  Operation<E> extends { responses: { 200: JsonContent<infer Response> } } ? Response : void;
+
+export interface ApiClient {
+  /** Rejects with an `ApiError`. `input` is optional when the endpoint requires none. */
+  request<E extends Endpoint>(
+    endpoint: E,
+    ...input: object extends EndpointInput<E> ? [EndpointInput<E>?] : [EndpointInput<E>]
+  ): Promise<EndpointResponse<E>>;
+}

@@ -1,0 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    // Requests are attempted and fail when offline, rather than pausing and running later unasked.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,34 @@
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface Haptics {
+  playSelection(): void;
+  playSuccess(): void;
+}
+
+export interface CrashReporter {
+  /** Never throws: a report that cannot be sent is dropped. */
+  reportError(error: unknown): void;
+}
+
+/** Whatever touches the device. An entry point chooses the implementations. */
+export interface DeviceAdapters {
+  storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+  clock: Clock;
+  network: NetworkMonitor;
+  haptics: Haptics;
+  crashReporter: CrashReporter;
+}

@@ -1,0 +1,18 @@
+import type { KeyValueStorage } from '../services/deviceInterfaces';
+import { createPersistedStore } from './createPersistedStore';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+interface PreferencesState {
+  appearance: Appearance;
+  hasSeenIntroduction: boolean;
+  isCrashReportingEnabled: boolean;
+}
+
+export function createPreferencesStore(storage: KeyValueStorage) {
+  return createPersistedStore<PreferencesState>(storage, 'preferences', {
+    appearance: 'system',
+    hasSeenIntroduction: false,
+    isCrashReportingEnabled: true,
+  });
+}

@@ -1,0 +1,36 @@
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+
+// An instant is an ISO timestamp or a Date. A calendar date is a `YYYY-MM-DD` string, which has no
+// timezone: convert an instant with getLocalDate before formatting its date.
+
+const DATE_PATTERNS = {
+  weekdayLong: 'EEEE d MMMM',
+  weekdayShort: 'EEE d MMM',
+  long: 'd MMMM',
+  short: 'd MMM',
+  full: 'd MMMM yyyy',
+  weekday: 'EEEE',
+  weekdayAbbreviation: 'EEE',
+  dayOfMonth: 'd',
+  month: 'MMMM',
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+export type Instant = string | number | Date;
+
+export function getLocalDate(instant: Instant, timezone: string): string {
+  return formatInTimeZone(instant, timezone, 'yyyy-MM-dd');
+}
+
+export function formatTime(instant: Instant, timezone: string): string {
+  return formatInTimeZone(instant, timezone, 'HH:mm');
+}
+
+export function formatDate(calendarDate: string, style: DateStyle): string {
+  return format(parseISO(calendarDate), DATE_PATTERNS[style]);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}

@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
+import { NOW } from '../fixtures/session';
+import { FakeNetwork } from './FakeNetwork';
+import { MemoryStorage } from './MemoryStorage';
+
+/** One phone. Passing the same adapters to a second app simulates a restart. */
+export function createFakeAdapters() {
+  return {
+    storage: new MemoryStorage(),
+    secureStorage: new MemoryStorage(),
+    clock: { now: () => new Date(NOW) },
+    network: new FakeNetwork(),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    crashReporter: { reportError: jest.fn() },
+  } satisfies DeviceAdapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;

@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { AppProviders } from '../../src/providers/AppProviders';
+import { MembershipProvider } from '../../src/providers/MembershipProvider';
+import { stackOptions } from '../../src/routes/stackOptions';
+import type { Services } from '../../src/services/createServices';
+import { selectMembership } from '../../src/stores/sessionStore';
+
+interface RenderScreenOptions {
+  services: Services;
+  params?: object;
+}
+
+const Stack = createStackNavigator();
+
+/** Renders one screen. `onNavigate` records each action that would leave it, with its payload. */
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  { services, params }: RenderScreenOptions,
+) {
+  const onNavigate = jest.fn();
+  const session = services.sessionStore.getState();
+  const membership = selectMembership(session);
+  const navigator = (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen
+        name="ScreenUnderTest"
+        component={Screen as ComponentType}
+        initialParams={params}
+      />
+    </Stack.Navigator>
+  );
+
+  render(
+    <AppProviders services={services}>
+      <NavigationContainer
+        onUnhandledAction={({ type, payload }) => onNavigate({ type, ...payload })}
+      >
+        {session.profile && membership ? (
+          <MembershipProvider user={session.profile.user} membership={membership}>
+            {navigator}
+          </MembershipProvider>
+        ) : (
+          navigator
+        )}
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  // Lets the providers finish their asynchronous start-up.
+  await act(async () => {});
+  return { onNavigate };
+}
