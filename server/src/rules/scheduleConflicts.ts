@@ -1,0 +1,28 @@
+import { addMinutes, areIntervalsOverlapping } from 'date-fns';
+
+export interface TimedSession {
+  session: { id: string; startsAt: Date };
+  classOffering: { durationMin: number };
+}
+
+export type ScheduleConflict = 'already_booked' | 'session_overlap';
+
+function getInterval({ session, classOffering }: TimedSession) {
+  return { start: session.startsAt, end: addMinutes(session.startsAt, classOffering.durationMin) };
+}
+
+/** A session that starts at the minute when another ends does not overlap it. */
+export function findScheduleConflict(
+  bookedSessions: TimedSession[],
+  candidates: TimedSession[],
+): ScheduleConflict | null {
+  const bookedIds = new Set(bookedSessions.map(({ session }) => session.id));
+  if (candidates.some(({ session }) => bookedIds.has(session.id))) {
+    return 'already_booked';
+  }
+  const bookedIntervals = bookedSessions.map(getInterval);
+  const hasOverlap = candidates
+    .map(getInterval)
+    .some((interval) => bookedIntervals.some((other) => areIntervalsOverlapping(interval, other)));
+  return hasOverlap ? 'session_overlap' : null;
+}
