@@ -6,6 +6,7 @@ export const queryKeys = {
   schedule: ['schedule'],
   credits: ['credits'],
   students: ['students'],
+  studentDetail: ['studentDetail'],
   relatives: ['relatives'],
   booking: ['booking'],
   billing: ['billing'],

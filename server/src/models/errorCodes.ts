@@ -15,6 +15,8 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Students, relatives and deletion
   student_has_future_sessions: 409,
+  student_limit_reached: 409,
+  holder_already_student: 409,
 
   // Timetable
   session_cancelled: 409,
