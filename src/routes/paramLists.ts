@@ -32,6 +32,7 @@ export type MemberParamList = LinkParamList & {
 
   // Billing
   Billing: undefined;
+  PayOverdue: undefined;
 
   // Progress
   AwardDetail: { awardId: string };

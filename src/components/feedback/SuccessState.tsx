@@ -1,0 +1,32 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../providers/ServicesContext';
+import { SuccessIllustration } from '../illustrations/SuccessIllustration';
+import { Text } from '../text/Text';
+
+interface SuccessStateProps extends PropsWithChildren {
+  title: string;
+  message: string;
+}
+
+/** Fills a Screen after a booking or a payment. It plays a haptic and is announced on mount. */
+export function SuccessState({ title, message, children }: SuccessStateProps) {
+  const { haptics } = useServices();
+  useEffect(() => haptics.playSuccess(), [haptics]);
+  useAnnouncement(`${title} ${message}`);
+  return (
+    <View className="grow justify-center gap-3 py-4">
+      <View className="mb-3 items-center gap-2 px-3">
+        <SuccessIllustration />
+        <Text variant="screenTitle" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="textMuted" className="max-w-80 text-center">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
