@@ -8,6 +8,7 @@ import { handleError } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
 import { AppError } from './models/AppError.js';
 import { createDatabase } from './models/database.js';
+import { acceptConnections } from './realtime/acceptConnections.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { createApiRouter } from './routes/createApiRouter.js';
 import type { Context, Dependencies } from './services/context.js';
@@ -45,6 +46,7 @@ export function createApp(dependencies: Dependencies): App {
   });
   const context = { ...dependencies, db: createDatabase(pool), realtime: createRealtime(io) };
   const httpServer = createServer(createExpressApp(context));
+  acceptConnections(io, context);
   io.attach(httpServer);
   return { context, httpServer, close: () => io.close() };
 }

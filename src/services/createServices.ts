@@ -3,6 +3,7 @@ import { createPreferencesStore } from '../stores/preferencesStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createTokenStore } from '../stores/tokenStore';
 import { createApiClient } from './createApiClient';
+import { createSocketClient } from './createSocketClient';
 import type { DeviceAdapters } from './deviceInterfaces';
 
 /** Builds the stores and clients of one running app. No module holds state of its own. */
@@ -14,8 +15,9 @@ export function createServices(apiUrl: string, adapters: DeviceAdapters) {
     connectivityStore: createConnectivityStore(adapters.network),
   };
   const api = createApiClient({ apiUrl, ...stores });
+  const socket = createSocketClient({ apiUrl, api, ...stores });
 
-  return { ...adapters, ...stores, apiUrl, api };
+  return { ...adapters, ...stores, apiUrl, api, socket };
 }
 
 export type Services = ReturnType<typeof createServices>;

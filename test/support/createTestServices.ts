@@ -2,6 +2,7 @@ import type { Schema } from '../../src/services/apiTypes';
 import { createServices } from '../../src/services/createServices';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 import { FakeApiClient } from '../fakes/FakeApiClient';
+import { FakeSocket } from '../fakes/FakeSocket';
 import { buildMembership, centre, user } from '../fixtures/session';
 
 interface TestServicesOptions {
@@ -10,7 +11,7 @@ interface TestServicesOptions {
   adapters?: FakeAdapters;
 }
 
-/** The real stores on a fake device, with the fake API client. */
+/** The real stores on a fake device, with the fake API client and socket. */
 export function createTestServices({
   role = 'holder',
   adapters = createFakeAdapters(),
@@ -19,6 +20,7 @@ export function createTestServices({
     ...createServices('https://api.test', adapters),
     ...adapters,
     api: new FakeApiClient(),
+    socket: new FakeSocket(),
   };
   if (role) {
     const membership = buildMembership({ role });

@@ -1,12 +1,14 @@
 import type { Route } from './defineRoute.js';
 import { centreRoutes } from './member/centres.js';
 import { studentRoutes } from './member/students.js';
+import { connectionRoutes } from './member/connection.js';
 
 /** Every API route, under its heading in the API reference. */
 export const routesByTag: Record<string, Route[]> = {
   // Members
   Centres: centreRoutes,
   Students: studentRoutes,
+  Connection: connectionRoutes,
 
   // Staff
 };
