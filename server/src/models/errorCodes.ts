@@ -20,6 +20,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Timetable
   session_cancelled: 409,
+  timetable_conflict: 409,
 
   // Booking
   class_full: 409,

@@ -2,6 +2,8 @@ import type { Route } from './defineRoute.js';
 import { centreRoutes } from './member/centres.js';
 import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
+import { staffPathwayRoutes } from './staff/pathways.js';
+import { staffTimetableRoutes } from './staff/timetable.js';
 
 /** Every API route, under its heading in the API reference. */
 export const routesByTag: Record<string, Route[]> = {
@@ -11,4 +13,6 @@ export const routesByTag: Record<string, Route[]> = {
   Connection: connectionRoutes,
 
   // Staff
+  'Staff: pathways and programs': staffPathwayRoutes,
+  'Staff: timetable': staffTimetableRoutes,
 };

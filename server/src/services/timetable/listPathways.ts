@@ -1,0 +1,50 @@
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Database } from '../../models/database.js';
+import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+import type { StaffPathway } from '../../models/schemas/pathways.js';
+import { levels, pathways, skills } from '../../models/tables/pathways.js';
+import type { StaffActor } from '../actors.js';
+import type { Context } from '../context.js';
+
+export async function attachLevels(
+  db: Database,
+  pathwayRows: (typeof pathways.$inferSelect)[],
+): Promise<StaffPathway[]> {
+  const isInPathways = inArray(
+    levels.pathwayId,
+    pathwayRows.map((pathway) => pathway.id),
+  );
+  const levelRows = await db.select().from(levels).where(isInPathways).orderBy(levels.order);
+  const skillRows = await db
+    .select({ skill: skills })
+    .from(skills)
+    .innerJoin(levels, eq(levels.id, skills.levelId))
+    .where(isInPathways)
+    .orderBy(skills.order);
+
+  return pathwayRows.map((pathway) => ({
+    ...pathway,
+    levels: levelRows
+      .filter((level) => level.pathwayId === pathway.id)
+      .map((level) => ({
+        ...level,
+        skills: skillRows.map((row) => row.skill).filter((skill) => skill.levelId === level.id),
+      })),
+  }));
+}
+
+export async function listPathways({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  const rows = await db
+    .select()
+    .from(pathways)
+    .where(
+      and(
+        eq(pathways.centreId, centre.id),
+        query.cursor ? gt(pathways.id, query.cursor) : undefined,
+      ),
+    )
+    .orderBy(pathways.id)
+    .limit(query.limit + 1);
+  const page = createPage(rows, query);
+  return { ...page, items: await attachLevels(db, page.items) };
+}
