@@ -8,6 +8,7 @@ CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
+CREATE TYPE "public"."email_token_purpose" AS ENUM('reset_password', 'confirm_email');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -268,7 +269,25 @@ CREATE TABLE "auth_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"revoked_at" timestamp with time zone
+	"revoked_at" timestamp with time zone,
+	"last_refresh_token_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "email_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" "email_token_purpose" NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_session_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "refresh_tokens_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -276,6 +295,7 @@ CREATE TABLE "users" (
 	"auth_id" text NOT NULL,
 	"email" text NOT NULL,
 	"email_confirmed_at" timestamp with time zone,
+	"pending_email" text,
 	"password_hash" text NOT NULL,
 	"first_name" text NOT NULL,
 	"last_name" text NOT NULL,
@@ -331,6 +351,8 @@ ALTER TABLE "class_offerings" ADD CONSTRAINT "class_offerings_term_id_terms_id_f
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "awards_student_id_index" ON "awards" USING btree ("student_id");--> statement-breakpoint
@@ -344,4 +366,7 @@ CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credi
 CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree ("student_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "assessment_requests_student_id_program_id_index" ON "assessment_requests" USING btree ("student_id","program_id") WHERE "assessment_requests"."status" <> 'done';--> statement-breakpoint
 CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree ("level_id");--> statement-breakpoint
-CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");
+CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "email_tokens_user_id_index" ON "email_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_auth_session_id_index" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");

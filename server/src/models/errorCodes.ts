@@ -12,6 +12,10 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Centres and credentials
   centre_code_unknown: 404,
+  credentials_incorrect: 403,
+  password_incorrect: 403,
+  email_taken: 409,
+  link_invalid: 410,
 
   // Students, relatives and deletion
   student_has_future_sessions: 409,

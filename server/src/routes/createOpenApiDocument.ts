@@ -6,7 +6,6 @@ import {
 } from 'zod-openapi';
 import { type Access, MEMBERSHIP_HEADER } from '../middleware/authenticateRequest.js';
 import { STATUS_BY_ERROR_CODE } from '../models/errorCodes.js';
-import { profileSchema, tokenPairSchema } from '../models/schemas/auth.js';
 import { errorSchema } from '../models/schemas/common.js';
 import { socketEventSchemas } from '../models/schemas/socketEvents.js';
 import type { Route } from './defineRoute.js';
@@ -56,7 +55,7 @@ export function createOpenApiDocument() {
       paths[route.path] = { ...paths[route.path], [route.method]: describeOperation(route, tag) };
     }
   }
-  const standaloneSchemas = [profileSchema, tokenPairSchema, ...Object.values(socketEventSchemas)];
+  const standaloneSchemas = Object.values(socketEventSchemas);
 
   return createDocument({
     openapi: '3.1.0',

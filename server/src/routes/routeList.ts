@@ -1,4 +1,6 @@
 import type { Route } from './defineRoute.js';
+import { authRoutes } from './member/auth.js';
+import { profileRoutes } from './member/profile.js';
 import { centreRoutes } from './member/centres.js';
 import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
@@ -9,6 +11,8 @@ import { staffTimetableRoutes } from './staff/timetable.js';
 export const routesByTag: Record<string, Route[]> = {
   // Members
   Centres: centreRoutes,
+  Authentication: authRoutes,
+  Profile: profileRoutes,
   Students: studentRoutes,
   Connection: connectionRoutes,
 

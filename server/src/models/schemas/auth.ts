@@ -1,7 +1,29 @@
 import { z } from 'zod';
 import { membershipRole } from '../tables/accounts.js';
 import { centreSchema } from './centres.js';
-import { idSchema } from './common.js';
+import { createTextSchema, emailSchema, idSchema, nameSchema, phoneSchema } from './common.js';
+
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const secretTokenSchema = createTextSchema(200);
+
+export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export const personalDetailsSchema = z.object({
+  firstName: nameSchema,
+  lastName: nameSchema,
+  phone: phoneSchema,
+});
+
+export const newUserSchema = personalDetailsSchema.extend({
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export const registrationSchema = newUserSchema.extend({ centreId: idSchema });
 
 export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
@@ -12,6 +34,7 @@ export const userSchema = z
     id: idSchema,
     email: z.string(),
     isEmailConfirmed: z.boolean(),
+    pendingEmail: z.string().nullable().describe('Replaces `email` once it is confirmed'),
     firstName: z.string(),
     lastName: z.string(),
     phone: z.string(),
@@ -30,3 +53,15 @@ export const membershipSchema = z
 export const profileSchema = z
   .object({ user: userSchema, memberships: z.array(membershipSchema) })
   .meta({ id: 'Profile' });
+
+export const authResponseSchema = z
+  .object({ tokens: tokenPairSchema, profile: profileSchema })
+  .meta({ id: 'AuthResponse' });
+
+export type Credentials = z.output<typeof credentialsSchema>;
+export type PersonalDetails = z.output<typeof personalDetailsSchema>;
+export type NewUser = z.output<typeof newUserSchema>;
+export type Registration = z.output<typeof registrationSchema>;
+export type TokenPair = z.output<typeof tokenPairSchema>;
+export type Profile = z.output<typeof profileSchema>;
+export type AuthResponse = z.output<typeof authResponseSchema>;

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import {
+  authResponseSchema,
+  credentialsSchema,
+  registrationSchema,
+  secretTokenSchema,
+  tokenPairSchema,
+} from '../../models/schemas/auth.js';
+import { refreshAuthSession } from '../../services/auth/refreshAuthSession.js';
+import { registerUser } from '../../services/auth/registerUser.js';
+import { signIn } from '../../services/auth/signIn.js';
+import { signOut } from '../../services/auth/signOut.js';
+import { defineRoute } from '../defineRoute.js';
+
+const refreshTokenBodySchema = z.object({ refreshToken: secretTokenSchema });
+
+export const authRoutes = [
+  defineRoute(
+    {
+      operationId: 'register',
+      summary: 'Create a user with an account at a centre, and sign in',
+      method: 'post',
+      path: '/v1/auth/register',
+      access: 'public',
+      body: registrationSchema,
+      response: authResponseSchema,
+      errors: ['email_taken', 'rate_limited'],
+    },
+    ({ context, body }) => registerUser(context, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'signIn',
+      summary: 'Sign in with email and password',
+      method: 'post',
+      path: '/v1/auth/sign-in',
+      access: 'public',
+      body: credentialsSchema,
+      response: authResponseSchema,
+      errors: ['credentials_incorrect', 'rate_limited'],
+    },
+    ({ context, body }) => signIn(context, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'refreshTokens',
+      summary: 'Exchange a refresh token for a new token pair',
+      method: 'post',
+      path: '/v1/auth/refresh',
+      access: 'public',
+      body: refreshTokenBodySchema,
+      response: tokenPairSchema,
+      errors: ['unauthenticated'],
+    },
+    ({ context, body }) => refreshAuthSession(context, body.refreshToken),
+  ),
+  defineRoute(
+    {
+      operationId: 'signOut',
+      summary: "End a refresh token's auth session",
+      method: 'post',
+      path: '/v1/auth/sign-out',
+      access: 'public',
+      body: refreshTokenBodySchema,
+    },
+    ({ context, body }) => signOut(context, body.refreshToken),
+  ),
+];

@@ -1,0 +1,30 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../models/database.js';
+import { authSessions, emailTokens, users } from '../../models/tables/users.js';
+
+// Both functions return the ids of the revoked auth sessions. After the commit, pass them to
+// `realtime.disconnectAuthSessions`.
+
+export async function revokeAuthSessions(
+  db: Database,
+  condition: SQL | undefined,
+  now: Date,
+): Promise<string[]> {
+  const revokedSessions = await db
+    .update(authSessions)
+    .set({ revokedAt: now })
+    .where(and(condition, isNull(authSessions.revokedAt)))
+    .returning({ id: authSessions.id });
+  return revokedSessions.map(({ id }) => id);
+}
+
+/** Revokes everything that someone who knew the user's previous password could still hold. */
+export async function revokeUserAccess(
+  tx: Transaction,
+  userId: string,
+  now: Date,
+): Promise<string[]> {
+  await tx.update(users).set({ pendingEmail: null }).where(eq(users.id, userId));
+  await tx.delete(emailTokens).where(eq(emailTokens.userId, userId));
+  return revokeAuthSessions(tx, eq(authSessions.userId, userId), now);
+}
