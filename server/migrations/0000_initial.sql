@@ -6,6 +6,9 @@ CREATE TYPE "public"."attendance_state" AS ENUM('booked', 'absent_notified', 'at
 CREATE TYPE "public"."enrolment_status" AS ENUM('pending_payment', 'active', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'staff');--> statement-breakpoint
+CREATE TYPE "public"."notification_channel" AS ENUM('push', 'email');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'awards', 'billing');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
 CREATE TYPE "public"."email_token_purpose" AS ENUM('reset_password', 'confirm_email');--> statement-breakpoint
@@ -132,6 +135,30 @@ CREATE TABLE "messages" (
 	"read_at" timestamp with time zone,
 	CONSTRAINT "messages_accountId_sequence_unique" UNIQUE("account_id","sequence"),
 	CONSTRAINT "messages_accountId_clientId_unique" UNIQUE("account_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"event_key" text NOT NULL,
+	"channel" "notification_channel" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notification_deliveries_event" UNIQUE("membership_id","event_key","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"membership_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"channel" "notification_channel" NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	CONSTRAINT "notification_settings_membership_id_kind_channel_pk" PRIMARY KEY("membership_id","kind","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"auth_session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"platform" "push_platform" NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "levels" (
@@ -328,6 +355,9 @@ ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_pathway_id_pathways_
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_source_attendance_id_attendances_id_fk" FOREIGN KEY ("source_attendance_id") REFERENCES "public"."attendances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_used_on_session_id_sessions_id_fk" FOREIGN KEY ("used_on_session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_deliveries" ADD CONSTRAINT "notification_deliveries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "levels" ADD CONSTRAINT "levels_pathway_id_pathways_id_fk" FOREIGN KEY ("pathway_id") REFERENCES "public"."pathways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pathways" ADD CONSTRAINT "pathways_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "programs" ADD CONSTRAINT "programs_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -12,6 +12,9 @@ const configSchema = z.object({
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
+
+  PUSH_RELAY_URL: httpUrlSchema.optional(),
+  PUSH_RELAY_KEY: z.string().min(16).optional(),
 });
 
 export type Config = z.output<typeof configSchema>;

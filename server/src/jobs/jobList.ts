@@ -1,6 +1,8 @@
 import { renderEmail } from '../emails/renderEmail.js';
 import type { Context } from '../services/context.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
+import { deliverNotification } from '../services/notifications/deliverNotification.js';
+import { sendPush } from '../services/notifications/sendPush.js';
 
 // A failed job is retried, so every handler must be safe to repeat.
 
@@ -10,6 +12,8 @@ type QueuedJobs = {
 
 export const queuedJobs: QueuedJobs = {
   send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
+  deliver_notification: deliverNotification,
+  send_push: sendPush,
 };
 
 interface PeriodicJob {

@@ -2,6 +2,8 @@ import type { Route } from './defineRoute.js';
 import { authRoutes } from './member/auth.js';
 import { profileRoutes } from './member/profile.js';
 import { centreRoutes } from './member/centres.js';
+import { progressRoutes } from './member/progress.js';
+import { staffProgressRoutes } from './staff/progress.js';
 import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
 import { staffPathwayRoutes } from './staff/pathways.js';
@@ -11,12 +13,14 @@ import { staffTimetableRoutes } from './staff/timetable.js';
 export const routesByTag: Record<string, Route[]> = {
   // Members
   Centres: centreRoutes,
+  Progress: progressRoutes,
   Authentication: authRoutes,
   Profile: profileRoutes,
   Students: studentRoutes,
   Connection: connectionRoutes,
 
   // Staff
+  'Staff: progress': staffProgressRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,
   'Staff: timetable': staffTimetableRoutes,
 };

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { idSchema } from './common.js';
 
+const changedResourceSchema = z.enum(['progress', 'awards', 'schedule', 'billing']);
+
+export type ChangedResource = z.output<typeof changedResourceSchema>;
+
 /** Events that the server sends. Each payload is a component of the OpenAPI file. */
 export const socketEventSchemas = {
   'award:new': z.object({ awardId: idSchema, studentId: idSchema }).meta({ id: 'AwardNewEvent' }),
+  'data:changed': z.object({ resource: changedResourceSchema }).meta({ id: 'DataChangedEvent' }),
 };
 
 export type SocketEventName = keyof typeof socketEventSchemas;

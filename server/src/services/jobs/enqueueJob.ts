@@ -1,10 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Email } from '../../emails/renderEmail.js';
 import type { Database } from '../../models/database.js';
+import type { NotificationJob } from '../notifications/enqueueNotification.js';
+import type { PushJob } from '../notifications/sendPush.js';
 
 /** The jobs that services enqueue, with their payloads. `jobs/jobList.ts` has their handlers. */
 export interface JobPayloads {
   send_email: Email;
+  deliver_notification: NotificationJob;
+  send_push: PushJob;
 }
 
 interface JobOptions {

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema } from '../../models/schemas/common.js';
+import { levelCheckSchema } from '../../models/schemas/levels.js';
+import { checkLevel } from '../../services/progress/checkLevel.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const progressRoutes = [
+  defineRoute(
+    {
+      operationId: 'checkLevel',
+      summary: "Get a student's level for a program, or request an assessment if they have none",
+      method: 'post',
+      path: '/v1/level-checks',
+      access: 'holder',
+      body: z.object({ studentId: idSchema, programId: idSchema }),
+      response: levelCheckSchema,
+    },
+    ({ context, actor, body }) => checkLevel(context, actor, body),
+  ),
+];

@@ -1,0 +1,14 @@
+import type { NotificationChannel, NotificationKind } from '../../models/schemas/notifications.js';
+
+interface KindPolicy {
+  channels: NotificationChannel[];
+  /** Withheld from relatives, as both a setting and a notification. */
+  isHolderOnly: boolean;
+}
+
+export const POLICY_BY_KIND: Record<NotificationKind, KindPolicy> = {
+  messages: { channels: ['push', 'email'], isHolderOnly: true },
+  sessions: { channels: ['push', 'email'], isHolderOnly: false },
+  awards: { channels: ['push'], isHolderOnly: false },
+  billing: { channels: ['push', 'email'], isHolderOnly: true },
+};

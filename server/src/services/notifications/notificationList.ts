@@ -1,0 +1,23 @@
+import { awardGranted } from './definitions/awardGranted.js';
+import { invoiceOverdue } from './definitions/invoiceOverdue.js';
+import { sessionCancelled, sessionMoved } from './definitions/sessionChanged.js';
+import { staffReply } from './definitions/staffReply.js';
+import type { NotificationDefinition } from './NotificationDefinition.js';
+
+/** A new notification is one file in `definitions/` and one line here. */
+const definitions = {
+  award_granted: awardGranted,
+  invoice_overdue: invoiceOverdue,
+  session_cancelled: sessionCancelled,
+  session_moved: sessionMoved,
+  staff_reply: staffReply,
+};
+
+export type NotificationName = keyof typeof definitions;
+export type NotificationPayload<Name extends NotificationName> = Parameters<
+  (typeof definitions)[Name]['createDrafts']
+>[1];
+
+export const notificationDefinitions: {
+  [Name in NotificationName]: NotificationDefinition<NotificationPayload<Name>>;
+} = definitions;

@@ -1,0 +1,9 @@
+import type { assessmentRequests } from '../../models/tables/progress.js';
+
+export function formatAssessment(request: typeof assessmentRequests.$inferSelect) {
+  return {
+    ...request,
+    scheduledAt: request.scheduledAt?.toISOString() ?? null,
+    createdAt: request.createdAt.toISOString(),
+  };
+}
