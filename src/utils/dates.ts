@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
 // An instant is an ISO timestamp or a Date. A calendar date is a `YYYY-MM-DD` string, which has no
@@ -33,4 +33,8 @@ export function formatDate(calendarDate: string, style: DateStyle): string {
 
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 }

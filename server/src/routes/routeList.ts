@@ -2,6 +2,7 @@ import type { Route } from './defineRoute.js';
 import { authRoutes } from './member/auth.js';
 import { profileRoutes } from './member/profile.js';
 import { centreRoutes } from './member/centres.js';
+import { scheduleRoutes } from './member/schedule.js';
 import { progressRoutes } from './member/progress.js';
 import { staffProgressRoutes } from './staff/progress.js';
 import { studentRoutes } from './member/students.js';
@@ -17,6 +18,7 @@ export const routesByTag: Record<string, Route[]> = {
   Authentication: authRoutes,
   Profile: profileRoutes,
   Students: studentRoutes,
+  Schedule: scheduleRoutes,
   Connection: connectionRoutes,
 
   // Staff

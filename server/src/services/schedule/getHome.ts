@@ -1,0 +1,76 @@
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { type Database, definePreparedQuery, getOnlyRow } from '../../models/database.js';
+import type { Home, ScheduleEntry } from '../../models/schemas/schedule.js';
+import { accounts } from '../../models/tables/accounts.js';
+import { awards, awardViews } from '../../models/tables/awards.js';
+import { messages } from '../../models/tables/messages.js';
+import { students } from '../../models/tables/students.js';
+import { classOfferings, sessions } from '../../models/tables/timetable.js';
+import { getLocalDate } from '../../rules/calendar.js';
+import type { MemberActor } from '../actors.js';
+import { selectAccountBalance } from '../billing/accountBalance.js';
+import type { Context } from '../context.js';
+import { isStudentVisibleTo } from '../students/studentAccess.js';
+import { selectScheduleEntries, VIEWER_PLACEHOLDERS } from './scheduleEntries.js';
+
+const NEXT_SESSION_COUNT = 5;
+
+const { accountId } = VIEWER_PLACEHOLDERS;
+
+function selectNextSessions(db: Database) {
+  const endsAt = sql`${sessions.startsAt} + make_interval(mins => ${classOfferings.durationMin})`;
+  const hasNotEnded = sql`${endsAt} > ${sql.placeholder('now')}`;
+  const entries = selectScheduleEntries(db, VIEWER_PLACEHOLDERS, hasNotEnded);
+  return sql<ScheduleEntry[]>`to_json(array${entries.limit(NEXT_SESSION_COUNT)})`;
+}
+
+/** One student id per award that the user has not opened, latest first. */
+function selectUnseenAwardStudentIds(db: Database) {
+  const studentIds = db
+    .select({ studentId: awards.studentId })
+    .from(students)
+    .innerJoin(awards, eq(awards.studentId, students.id))
+    .leftJoin(
+      awardViews,
+      and(eq(awardViews.awardId, awards.id), eq(awardViews.userId, sql.placeholder('userId'))),
+    )
+    .where(and(isStudentVisibleTo(VIEWER_PLACEHOLDERS), isNull(awardViews.awardId)))
+    .orderBy(desc(awards.awardedAt));
+  return sql<string[]>`to_json(array${studentIds})`;
+}
+
+const getHomeQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      nextSessions: selectNextSessions(db),
+      unseenAwardStudentIds: selectUnseenAwardStudentIds(db),
+      studentCount: db.$count(students, isStudentVisibleTo(VIEWER_PLACEHOLDERS)),
+      unreadMessageCount: db.$count(
+        messages,
+        and(
+          eq(messages.accountId, accountId),
+          sql`${messages.senderType} = 'staff'`,
+          isNull(messages.readAt),
+        ),
+      ),
+      balance: selectAccountBalance(accountId, sql.placeholder('today')),
+    })
+    .from(accounts)
+    .where(eq(accounts.id, accountId))
+    .prepare('home'),
+);
+
+export async function getHome({ db, clock }: Context, member: MemberActor): Promise<Home> {
+  const now = clock.now();
+  const today = getLocalDate(now, member.centre.timezone);
+  const row = getOnlyRow(await getHomeQuery(db).execute({ ...member, now, today }));
+  const isHolder = member.role === 'holder';
+  return {
+    nextSessions: row.nextSessions,
+    hasStudents: row.studentCount > 0,
+    unseenAwardCount: row.unseenAwardStudentIds.length,
+    unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
+    unreadMessageCount: isHolder ? row.unreadMessageCount : 0,
+    overdueAmount: isHolder && row.balance.overdueSince ? row.balance.overdueAmount : null,
+  };
+}
