@@ -11,7 +11,7 @@ const outputPath = path.join(repositoryRoot, 'assets/licences.json');
 function readParagraphs(filePath: string | undefined): string[] {
   // The library falls back to the README when a package ships no licence file.
   if (!filePath || /readme/i.test(path.basename(filePath))) {
-    return [];
+    throw new Error(`Expected a licence file, found ${filePath}`);
   }
   return readFileSync(filePath, 'utf8')
     .split(/\n\s*\n/)

@@ -1,5 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AppearanceScreen } from '../screens/account/AppearanceScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
+import { LicencesScreen } from '../screens/help/LicencesScreen';
 import { MemberTabs } from './MemberTabs';
 import type { MemberParamList } from './paramLists';
 import { stackOptions } from './stackOptions';
@@ -29,6 +32,9 @@ export function MemberStack() {
 
       {/* Account and help */}
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }

@@ -55,6 +55,9 @@ export type MemberParamList = LinkParamList & {
 
   // Account and help
   Account: undefined;
+  Appearance: undefined;
+  Help: undefined;
+  Licences: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParamList> = StackScreenProps<

@@ -13,6 +13,13 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+/** Each method rejects when the device has no app that handles `url`. */
+export interface LinkOpener {
+  openWebPage(url: string): Promise<void>;
+  /** For `tel:` and `mailto:` links. */
+  openInOtherApp(url: string): Promise<void>;
+}
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
@@ -27,6 +34,8 @@ export interface CrashReporter {
 export interface DeviceAdapters {
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  appVersion: string;
+  linkOpener: LinkOpener;
   clock: Clock;
   network: NetworkMonitor;
   haptics: Haptics;

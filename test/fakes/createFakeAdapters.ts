@@ -8,6 +8,11 @@ export function createFakeAdapters() {
   return {
     storage: new MemoryStorage(),
     secureStorage: new MemoryStorage(),
+    appVersion: '1.0.0',
+    linkOpener: {
+      openWebPage: jest.fn(async (_url: string) => {}),
+      openInOtherApp: jest.fn(async (_url: string) => {}),
+    },
     clock: { now: () => new Date(NOW) },
     network: new FakeNetwork(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },

@@ -1,8 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AppSettingsGroup } from '../../components/account/AppSettingsGroup';
+import { ProfileCard } from '../../components/account/ProfileCard';
+import { IconTile } from '../../components/icons/IconTile';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
-  return <Screen header={<StackHeader title={t('title')} />} />;
+  const navigation = useNavigation();
+  return (
+    <Screen header={<StackHeader title={t('title')} />}>
+      <ProfileCard />
+      <AppSettingsGroup />
+      <ListGroup>
+        <ListRow
+          isDestructive
+          title={t('rows.deleteAccount')}
+          leading={<IconTile name="trash-can-outline" tone="danger" />}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+interface DisclosureRowProps {
+  title: string;
+  subtitle?: string;
+  body: string;
+}
+
+/** A ListGroup row that expands to show `body`. */
+export function DisclosureRow({ title, subtitle, body }: DisclosureRowProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
+      >
+        <View className="flex-1">
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+      </Pressable>
+      {isExpanded && (
+        <Text color="textMuted" className="px-4 pb-4">
+          {body}
+        </Text>
+      )}
+    </View>
+  );
+}
