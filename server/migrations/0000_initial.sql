@@ -43,10 +43,12 @@ CREATE TABLE "award_views" (
 CREATE TABLE "awards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"student_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
 	"kind" "award_kind" NOT NULL,
 	"note" text NOT NULL,
 	"awarded_by" text NOT NULL,
-	"awarded_at" timestamp with time zone NOT NULL
+	"awarded_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "awards_studentId_externalId_unique" UNIQUE("student_id","external_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invoices" (
@@ -385,7 +387,7 @@ ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_user_id_users_id_fk" FOR
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
-CREATE INDEX "awards_student_id_index" ON "awards" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "award_views_user_id_index" ON "award_views" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invoices_account_id_index" ON "invoices" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_session_id_student_id_index" ON "attendances" USING btree ("session_id","student_id") WHERE "attendances"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendances_student_id_index" ON "attendances" USING btree ("student_id");--> statement-breakpoint

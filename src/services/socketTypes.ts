@@ -5,6 +5,7 @@ export interface IncomingEvents {
   /** After the first connection and each reconnection. Events in between were missed. */
   connect: undefined;
   'award:new': Schema<'AwardNewEvent'>;
+  'data:changed': Schema<'DataChangedEvent'>;
 }
 
 export type IncomingEventName = keyof IncomingEvents;

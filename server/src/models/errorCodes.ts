@@ -38,6 +38,9 @@ export const STATUS_BY_ERROR_CODE = {
   // Absences and make-ups
   credit_used: 409,
 
+  // Progress
+  assessment_done: 409,
+
   // Messages
   image_unreadable: 415,
 } as const;

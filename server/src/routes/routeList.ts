@@ -4,6 +4,10 @@ import { profileRoutes } from './member/profile.js';
 import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
 import { progressRoutes } from './member/progress.js';
+import { awardRoutes } from './member/awards.js';
+import { notificationRoutes } from './member/notifications.js';
+import { staffAssessmentRoutes } from './staff/assessments.js';
+import { staffAwardRoutes } from './staff/awards.js';
 import { staffProgressRoutes } from './staff/progress.js';
 import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
@@ -15,6 +19,8 @@ export const routesByTag: Record<string, Route[]> = {
   // Members
   Centres: centreRoutes,
   Progress: progressRoutes,
+  Awards: awardRoutes,
+  Notifications: notificationRoutes,
   Authentication: authRoutes,
   Profile: profileRoutes,
   Students: studentRoutes,
@@ -23,6 +29,8 @@ export const routesByTag: Record<string, Route[]> = {
 
   // Staff
   'Staff: progress': staffProgressRoutes,
+  'Staff: assessments': staffAssessmentRoutes,
+  'Staff: awards': staffAwardRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,
   'Staff: timetable': staffTimetableRoutes,
 };

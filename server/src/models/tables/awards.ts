@@ -1,4 +1,4 @@
-import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from './columns.js';
 import { studentIdColumn } from './students.js';
 import { users } from './users.js';
@@ -10,12 +10,13 @@ export const awards = pgTable(
   {
     id: idColumn(),
     studentId: studentIdColumn(),
+    externalId: text().notNull(),
     kind: awardKind().notNull(),
     note: text().notNull(),
     awardedBy: text().notNull(),
     awardedAt: instantColumn().notNull(),
   },
-  (table) => [index().on(table.studentId)],
+  (table) => [unique().on(table.studentId, table.externalId)],
 );
 
 /** Per user, so that a relative who opens an award does not mark it seen for the holder. */
@@ -29,5 +30,5 @@ export const awardViews = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.awardId, table.userId] })],
+  (table) => [primaryKey({ columns: [table.awardId, table.userId] }), index().on(table.userId)],
 );

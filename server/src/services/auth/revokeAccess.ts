@@ -1,5 +1,6 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../models/database.js';
+import { pushTokens } from '../../models/tables/notifications.js';
 import { authSessions, emailTokens, users } from '../../models/tables/users.js';
 
 // Both functions return the ids of the revoked auth sessions. After the commit, pass them to
@@ -15,7 +16,9 @@ export async function revokeAuthSessions(
     .set({ revokedAt: now })
     .where(and(condition, isNull(authSessions.revokedAt)))
     .returning({ id: authSessions.id });
-  return revokedSessions.map(({ id }) => id);
+  const authSessionIds = revokedSessions.map(({ id }) => id);
+  await db.delete(pushTokens).where(inArray(pushTokens.authSessionId, authSessionIds));
+  return authSessionIds;
 }
 
 /** Revokes everything that someone who knew the user's previous password could still hold. */

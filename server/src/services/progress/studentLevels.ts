@@ -54,15 +54,13 @@ export async function setCurrentLevel(
       setWhere: ne(studentLevels.currentLevelId, level.id),
     })
     .returning({ studentId: studentLevels.studentId });
-  if (changedRows.length === 0) {
-    return;
+  if (changedRows.length > 0) {
+    // A student who is moved back to a completed level repeats it.
+    await tx
+      .update(progress)
+      .set({ completedAt: null })
+      .where(and(eq(progress.studentId, studentId), eq(progress.levelId, level.id)));
   }
-
-  // A student who is moved back to a completed level repeats it.
-  await tx
-    .update(progress)
-    .set({ completedAt: null })
-    .where(and(eq(progress.studentId, studentId), eq(progress.levelId, level.id)));
 
   const pathwayProgramIds = tx
     .select({ id: programs.id })
