@@ -124,6 +124,11 @@ CREATE TABLE "makeup_credits" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "message_images" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -133,6 +138,8 @@ CREATE TABLE "messages" (
 	"sender_id" uuid NOT NULL,
 	"sender_name" text NOT NULL,
 	"body" text NOT NULL,
+	"image_width" integer,
+	"image_height" integer,
 	"sent_at" timestamp with time zone NOT NULL,
 	"read_at" timestamp with time zone,
 	CONSTRAINT "messages_accountId_sequence_unique" UNIQUE("account_id","sequence"),
@@ -356,6 +363,7 @@ ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_student_id_students_
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_pathway_id_pathways_id_fk" FOREIGN KEY ("pathway_id") REFERENCES "public"."pathways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_source_attendance_id_attendances_id_fk" FOREIGN KEY ("source_attendance_id") REFERENCES "public"."attendances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_used_on_session_id_sessions_id_fk" FOREIGN KEY ("used_on_session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_images" ADD CONSTRAINT "message_images_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_deliveries" ADD CONSTRAINT "notification_deliveries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -396,6 +404,7 @@ CREATE INDEX "enrolments_student_id_index" ON "enrolments" USING btree ("student
 CREATE INDEX "enrolments_class_id_index" ON "enrolments" USING btree ("class_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credits" USING btree ("source_attendance_id") WHERE "makeup_credits"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("account_id","sender_type") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "assessment_requests_student_id_program_id_index" ON "assessment_requests" USING btree ("student_id","program_id") WHERE "assessment_requests"."status" <> 'done';--> statement-breakpoint
 CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree ("level_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint

@@ -14,7 +14,7 @@ export function createApiRouter(context: Context): Router {
   for (const route of Object.values(routesByTag).flat()) {
     router[route.method](
       toExpressPath(route.path),
-      route.body ? parseJsonBody : [],
+      route.body && !route.upload ? parseJsonBody : [],
       (request: express.Request, response: express.Response) =>
         route.handleRequest(context, request, response),
     );

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   createDocument,
   type ZodOpenApiOperationObject,
@@ -7,6 +8,7 @@ import {
 import { type Access, MEMBERSHIP_HEADER } from '../middleware/authenticateRequest.js';
 import { STATUS_BY_ERROR_CODE } from '../models/errorCodes.js';
 import { errorSchema } from '../models/schemas/common.js';
+import { newMessageSchema } from '../models/schemas/messages.js';
 import { socketEventSchemas } from '../models/schemas/socketEvents.js';
 import type { Route } from './defineRoute.js';
 import { routesByTag } from './routeList.js';
@@ -21,11 +23,32 @@ const SECURITY_BY_ACCESS: Record<Access, Record<string, string[]>[]> = {
 
 const toJsonContent = <Schema>(schema: Schema) => ({ 'application/json': { schema } });
 
-function describeResponses({ response, errors = [] }: Route): ZodOpenApiResponsesObject {
+const binarySchema = z.string().meta({ format: 'binary' });
+
+function describeRequestContent({ body, upload }: Route) {
+  if (!upload) {
+    return body && toJsonContent(body);
+  }
+  const schema = z.object({
+    ...(body instanceof z.ZodObject && body.shape),
+    [upload.fieldName]: binarySchema.describe(`At most ${upload.maxBytes} bytes`),
+  });
+  return { 'multipart/form-data': { schema } };
+}
+
+function describeResponseContent({ response, downloadType }: Route) {
+  return downloadType
+    ? { [downloadType]: { schema: binarySchema } }
+    : response && toJsonContent(response);
+}
+
+function describeResponses(route: Route): ZodOpenApiResponsesObject {
+  const { errors = [] } = route;
+  const content = describeResponseContent(route);
   const errorList = errors.map((code) => `\`${code}\` (${STATUS_BY_ERROR_CODE[code]})`).join(', ');
   return {
-    ...(response
-      ? { 200: { description: 'Success', content: toJsonContent(response) } }
+    ...(content
+      ? { 200: { description: 'Success', content } }
       : { 204: { description: 'Success' } }),
     default: {
       description: errorList ? `Error, including ${errorList}` : 'Error',
@@ -35,7 +58,8 @@ function describeResponses({ response, errors = [] }: Route): ZodOpenApiResponse
 }
 
 function describeOperation(route: Route, tag: string): ZodOpenApiOperationObject {
-  const { operationId, summary, access, params, query, body } = route;
+  const { operationId, summary, access, params, query } = route;
+  const content = describeRequestContent(route);
   return {
     operationId,
     summary,
@@ -43,7 +67,7 @@ function describeOperation(route: Route, tag: string): ZodOpenApiOperationObject
     security: SECURITY_BY_ACCESS[access],
     'x-access': access,
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
-    ...(body && { requestBody: { required: true, content: toJsonContent(body) } }),
+    ...(content && { requestBody: { required: true, content } }),
     responses: describeResponses(route),
   };
 }
@@ -55,7 +79,7 @@ export function createOpenApiDocument() {
       paths[route.path] = { ...paths[route.path], [route.method]: describeOperation(route, tag) };
     }
   }
-  const standaloneSchemas = Object.values(socketEventSchemas);
+  const standaloneSchemas = [newMessageSchema, ...Object.values(socketEventSchemas)];
 
   return createDocument({
     openapi: '3.1.0',

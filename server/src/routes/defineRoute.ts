@@ -5,6 +5,7 @@ import {
   type ActorByAccess,
   authenticateRequest,
 } from '../middleware/authenticateRequest.js';
+import { readUpload, type UploadContract } from '../middleware/readUpload.js';
 import type { ErrorCode } from '../models/errorCodes.js';
 import { parseInput } from '../models/schemas/parseInput.js';
 import type { Context } from '../services/context.js';
@@ -20,7 +21,11 @@ interface RouteContract {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without it the route answers 204. Fields that the schema does not name are never sent. */
+  /** Makes the request multipart: this one file, with `body` as its text fields. */
+  upload?: UploadContract;
+  /** The media type of a response that is a file. The handler then returns a `Download`. */
+  downloadType?: string;
+  /** Without it or `downloadType` the route answers 204. Fields that the schema does not name are never sent. */
   response?: z.ZodType;
   /** Codes particular to this route. Those of authentication and validation are implied. */
   errors?: ErrorCode[];
@@ -28,6 +33,12 @@ interface RouteContract {
 
 export interface Route extends RouteContract {
   handleRequest(context: Context, request: Request, response: Response): Promise<void>;
+}
+
+export interface Download {
+  content: Buffer | string;
+  /** Set it to have browsers save the file. */
+  fileName?: string;
 }
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -38,11 +49,22 @@ interface HandlerInput<Contract extends RouteContract> {
   params: Parsed<Contract['params']>;
   query: Parsed<Contract['query']>;
   body: Parsed<Contract['body']>;
+  file: Contract['upload'] extends UploadContract ? Buffer : undefined;
 }
 
 type HandlerResult<Contract extends RouteContract> = Contract['response'] extends z.ZodType
   ? z.input<Contract['response']>
-  : unknown;
+  : Contract['downloadType'] extends string
+    ? Download
+    : unknown;
+
+function sendDownload(response: Response, mediaType: string, { content, fileName }: Download) {
+  if (fileName) {
+    response.attachment(fileName);
+  }
+  // Access is checked on every download, so a cache must ask again before reusing the file.
+  response.type(mediaType).set('Cache-Control', 'private, no-cache').send(content);
+}
 
 /** One declaration gives a route its authentication, validation, types and OpenAPI operation. */
 export function defineRoute<const Contract extends RouteContract>(
@@ -53,16 +75,20 @@ export function defineRoute<const Contract extends RouteContract>(
     ...contract,
     async handleRequest(context, request, response) {
       const actor = await authenticateRequest(context, request, contract.access);
+      const file = contract.upload && (await readUpload(request, response, contract.upload));
       const result = await handler({
         context,
         actor,
         params: contract.params && parseInput(contract.params, request.params, 'path'),
         query: contract.query && parseInput(contract.query, request.query, 'query'),
         body: contract.body && parseInput(contract.body, request.body, 'body'),
+        file,
       } as HandlerInput<Contract>);
 
       if (contract.response) {
         response.json(contract.response.parse(result));
+      } else if (contract.downloadType) {
+        sendDownload(response, contract.downloadType, result as Download);
       } else {
         response.status(204).end();
       }

@@ -11,6 +11,8 @@ import { staffAwardRoutes } from './staff/awards.js';
 import { staffProgressRoutes } from './staff/progress.js';
 import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
+import { messageRoutes } from './member/messages.js';
+import { staffMessageRoutes } from './staff/messages.js';
 import { staffPathwayRoutes } from './staff/pathways.js';
 import { staffTimetableRoutes } from './staff/timetable.js';
 
@@ -26,8 +28,10 @@ export const routesByTag: Record<string, Route[]> = {
   Students: studentRoutes,
   Schedule: scheduleRoutes,
   Connection: connectionRoutes,
+  Messages: messageRoutes,
 
   // Staff
+  'Staff messages': staffMessageRoutes,
   'Staff: progress': staffProgressRoutes,
   'Staff: assessments': staffAssessmentRoutes,
   'Staff: awards': staffAwardRoutes,

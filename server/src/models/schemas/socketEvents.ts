@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './common.js';
+import { messageReadEventSchema, messageSchema } from './messages.js';
 
 const changedResourceSchema = z.enum(['progress', 'awards', 'schedule', 'billing']);
 
@@ -9,6 +10,8 @@ export type ChangedResource = z.output<typeof changedResourceSchema>;
 export const socketEventSchemas = {
   'award:new': z.object({ awardId: idSchema, studentId: idSchema }).meta({ id: 'AwardNewEvent' }),
   'data:changed': z.object({ resource: changedResourceSchema }).meta({ id: 'DataChangedEvent' }),
+  'message:new': messageSchema,
+  'message:read': messageReadEventSchema,
 };
 
 export type SocketEventName = keyof typeof socketEventSchemas;
