@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/lapwing_dev';
 
@@ -33,4 +35,17 @@ export function dropPostgresDatabase(databaseName: string): Promise<void> {
   return runMaintenanceQuery(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
   );
+}
+
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  const client = new pg.Client(DEV_DATABASE_URL);
+  try {
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE_SQLSTATE)) {
+      throw error;
+    }
+    await createPostgresDatabase(decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1)));
+  }
 }
