@@ -19,6 +19,8 @@ module.exports = {
   preset: 'jest-expo/ios',
   roots: ['src', 'test'],
   testMatch: ['**/*.test.ts?(x)'],
+  globalSetup: './test/acceptance/support/globalSetup.ts',
+  globalTeardown: './test/acceptance/support/globalTeardown.ts',
   setupFilesAfterEnv: ['./test/support/setupJest.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts',

@@ -1,0 +1,3 @@
+export default function stopStack(): Promise<void> {
+  return globalThis.stopTestStack();
+}

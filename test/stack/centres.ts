@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import axios from 'axios';
+import type { Schema } from '../../src/services/apiTypes';
+import { createHttpClient } from './createHttpClient';
+import type { StackUrls } from './startTestStack';
+
+/** A uniquely named London centre with a 24-hour cutoff and a 30-day make-up window. */
+export async function createCentre(urls: StackUrls, overrides: Partial<Schema<'Centre'>> = {}) {
+  const code = randomUUID().slice(0, 8).toUpperCase();
+  const { data } = await axios.post<{ centre: Schema<'Centre'>; staffKey: string }>(
+    `${urls.operatorUrl}/centres`,
+    {
+      code,
+      name: `Meadow ${code} Leisure Centre`,
+      town: 'Norwich',
+      phone: '01632 960123',
+      email: 'reception@example.com',
+      timezone: 'Europe/London',
+      currency: 'GBP',
+      makeupWindowDays: 30,
+      absenceCutoffHours: 24,
+      ...overrides,
+    },
+  );
+  const staff = createHttpClient(urls.apiUrl, { Authorization: `Bearer ${data.staffKey}` });
+  return { ...data.centre, urls, staff };
+}
+
+export type TestCentre = Awaited<ReturnType<typeof createCentre>>;
