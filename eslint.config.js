@@ -21,7 +21,7 @@ const layerZones = layers.slice(1).map((target, index) => ({
 }));
 
 module.exports = defineConfig(
-  { ignores: ['server', 'output', '**/.expo', 'src/services/generated'] },
+  { ignores: ['server', 'output', '**/dist', '**/.expo', 'src/services/generated'] },
   expoConfig,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

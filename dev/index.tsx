@@ -10,7 +10,9 @@ const isBrowser = Platform.OS === 'web';
 
 // The API runs on the machine that served this bundle, so a phone needs no setting to reach it.
 const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
+// Browser tests reuse one export on a different port each run, so they store the port instead.
+const storedApiPort = isBrowser ? window.localStorage.getItem('apiPort') : null;
+const apiUrl = `http://${apiHost}:${storedApiPort ?? process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 
 const services = createServices(apiUrl, { ...deviceAdapters, ...(isBrowser && browserAdapters) });
 

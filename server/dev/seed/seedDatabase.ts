@@ -26,8 +26,19 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   const zara = await addStudent(seeder, tom, { firstName: 'Zara', age: 8 });
   await setLevel(seeder, zara, getLevel('swimming', 'Stage 3'));
 
-  const henrietta = await registerHolder(seeder, 'Henrietta', 'Featherstonehaugh-Cholmondeley-Warburton');
-  for (const firstName of ['Alexander', 'Alexandra', 'Maximilian', 'Persephone', 'Bartholomew', 'Jo']) {
+  const henrietta = await registerHolder(
+    seeder,
+    'Henrietta',
+    'Featherstonehaugh-Cholmondeley-Warburton',
+  );
+  for (const firstName of [
+    'Alexander',
+    'Alexandra',
+    'Maximilian',
+    'Persephone',
+    'Bartholomew',
+    'Jo',
+  ]) {
     const student = await addStudent(seeder, henrietta, { firstName, age: 12 });
     await setLevel(seeder, student, getLevel('dance', 'Grade 9'));
   }
