@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../services/deviceInterfaces';
+import { DialogDatePicker } from './DialogDatePicker';
 import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
+import { InlineDatePicker } from './InlineDatePicker';
 import { networkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 
@@ -14,5 +17,6 @@ export const deviceAdapters: DeviceAdapters = {
   clock: { now: () => new Date() },
   network: networkMonitor,
   haptics,
+  DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
   crashReporter: { reportError: console.error },
 };

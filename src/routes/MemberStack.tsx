@@ -3,6 +3,9 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
+import { AddStudentScreen } from '../screens/students/AddStudentScreen';
+import { EditStudentScreen } from '../screens/students/EditStudentScreen';
+import { StudentsScreen } from '../screens/students/StudentsScreen';
 import { MemberTabs } from './MemberTabs';
 import type { MemberParamList } from './paramLists';
 import { stackOptions } from './stackOptions';
@@ -25,6 +28,9 @@ export function MemberStack() {
       {/* Messages */}
 
       {/* Students and relatives */}
+      <Stack.Screen name="Students" component={StudentsScreen} />
+      <Stack.Screen name="AddStudent" component={AddStudentScreen} />
+      <Stack.Screen name="EditStudent" component={EditStudentScreen} />
 
       {/* Personal details and centres */}
 

@@ -42,7 +42,8 @@ export type MemberParamList = LinkParamList & {
 
   // Students and relatives
   Students: undefined;
-  AddStudent: undefined;
+  AddStudent: { isAccountHolder: boolean } | undefined;
+  EditStudent: { studentId: string };
   Relatives: undefined;
   DeleteAccount: undefined;
 

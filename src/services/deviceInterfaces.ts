@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -25,6 +27,15 @@ export interface Haptics {
   playSuccess(): void;
 }
 
+/** The picker is open while it is mounted. Dates are `YYYY-MM-DD` strings. */
+export interface DatePickerProps {
+  label: string;
+  value: string;
+  maximumDate: string;
+  onChange: (calendarDate: string) => void;
+  onClose: () => void;
+}
+
 export interface CrashReporter {
   /** Never throws: a report that cannot be sent is dropped. */
   reportError(error: unknown): void;
@@ -39,5 +50,6 @@ export interface DeviceAdapters {
   clock: Clock;
   network: NetworkMonitor;
   haptics: Haptics;
+  DatePicker: ComponentType<DatePickerProps>;
   crashReporter: CrashReporter;
 }

@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeNetwork } from './FakeNetwork';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -15,6 +16,7 @@ export function createFakeAdapters() {
     },
     clock: { now: () => new Date(NOW) },
     network: new FakeNetwork(),
+    DatePicker: FakeDatePicker,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn() },
   } satisfies DeviceAdapters;

@@ -1,0 +1,26 @@
+import { useContext } from 'react';
+import type { DatePickerProps } from '../../src/services/deviceInterfaces';
+import { ColorSchemeContext } from '../../src/theme/ColorSchemeContext';
+import { fontFamilies } from '../../src/theme/typography';
+
+export function BrowserDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
+  const colorScheme = useContext(ColorSchemeContext);
+  return (
+    <input
+      autoFocus
+      type="date"
+      aria-label={`${label} picker`}
+      defaultValue={value}
+      max={maximumDate}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        colorScheme,
+        padding: 14,
+        border: 0,
+        borderRadius: 14,
+        fontFamily: fontFamilies.medium,
+        fontSize: 16,
+      }}
+    />
+  );
+}

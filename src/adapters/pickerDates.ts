@@ -1,0 +1,16 @@
+import { endOfDay, format, parseISO } from 'date-fns';
+
+// Native pickers take a Date and show it in the phone's timezone. Noon is the same calendar day
+// under any daylight-saving shift, including one that the picker and JavaScript disagree on.
+
+export function toPickerDate(calendarDate: string): Date {
+  return parseISO(`${calendarDate}T12:00`);
+}
+
+export function toPickerMaximum(calendarDate: string): Date {
+  return endOfDay(toPickerDate(calendarDate));
+}
+
+export function toCalendarDate(pickerDate: Date): string {
+  return format(pickerDate, 'yyyy-MM-dd');
+}

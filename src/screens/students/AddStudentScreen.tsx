@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../components/feedback/DiscardGuard';
+import { showSuccessToast } from '../../components/feedback/toasts';
+import { IconTile } from '../../components/icons/IconTile';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import { useAddStudent, useStudents } from '../../hooks/useStudents';
+import { useMembership } from '../../providers/MembershipContext';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import { SaveStudentFooter } from './SaveStudentFooter';
+import { StudentFields } from './StudentFields';
+import { useGoBackWhen } from './useGoBackWhen';
+import { useStudentForm } from './useStudentForm';
+
+export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {
+  const { t } = useTranslation('students');
+  const { user } = useMembership();
+  const { data: students } = useStudents();
+  const addStudent = useAddStudent();
+  const [isAccountHolder, setIsAccountHolder] = useState(route.params?.isAccountHolder ?? false);
+  const form = useStudentForm({
+    firstName: isAccountHolder ? user.firstName : '',
+    lastName: user.lastName,
+    birthDate: '',
+    medicalNote: '',
+  });
+  useGoBackWhen(addStudent.isSuccess);
+
+  const isHolderAlreadyStudent = students?.some((student) => student.isAccountHolder);
+
+  const changeIsAccountHolder = (value: boolean) => {
+    setIsAccountHolder(value);
+    const isFirstNameTyped = !['', user.firstName].includes(form.getValues('firstName'));
+    if (!isFirstNameTyped) {
+      form.setValue('firstName', value ? user.firstName : '', { shouldValidate: value });
+    }
+  };
+
+  const submitForm = form.handleSubmit((values) =>
+    addStudent.mutate(
+      { ...values, isAccountHolder },
+      { onSuccess: ({ firstName }) => showSuccessToast(t('add.success', { name: firstName })) },
+    ),
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title={t('add.title')} />}
+      footer={
+        <SaveStudentFooter label={t('add.submit')} mutation={addStudent} onSave={submitForm} />
+      }
+    >
+      {(isAccountHolder || !isHolderAlreadyStudent) && (
+        <ListGroup>
+          <SwitchRow
+            title={t('add.isAccountHolder')}
+            subtitle={t('add.isAccountHolderHint')}
+            leading={<IconTile name="account-outline" />}
+            value={isAccountHolder}
+            onChange={changeIsAccountHolder}
+          />
+        </ListGroup>
+      )}
+      <StudentFields form={form} isAccountHolder={isAccountHolder} />
+      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !addStudent.isSuccess} />
+    </Screen>
+  );
+}

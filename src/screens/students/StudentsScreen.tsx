@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { StudentAvatar } from '../../components/students/StudentAvatar';
+import { Text } from '../../components/text/Text';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useStudents } from '../../hooks/useStudents';
+import { useMembership } from '../../providers/MembershipContext';
+import type { MemberScreenProps } from '../../routes/paramLists';
+
+export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
+  const { t } = useTranslation('students');
+  const { isHolder } = useMembership();
+  const isOnline = useIsOnline();
+  const query = useStudents();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  const footer = isHolder && query.data && (
+    <>
+      {!isOnline && (
+        <Text variant="caption" color="textMuted" className="text-center">
+          {t('list.offline')}
+        </Text>
+      )}
+      <Button
+        icon="plus"
+        label={t('list.add')}
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('AddStudent')}
+      />
+      {!query.data.some((student) => student.isAccountHolder) && (
+        <Button
+          variant="secondary"
+          label={t('list.addMyself')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('AddStudent', { isAccountHolder: true })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('list.title')} />
+          <OfflineStrip updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={footer}
+      pullToRefresh={pullToRefresh}
+    >
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[64, 64]} />}>
+        {(students) =>
+          students.length === 0 ? (
+            <EmptyState
+              illustration={<IconIllustration icon="account-child-outline" />}
+              title={t('list.emptyTitle')}
+              message={t(isHolder ? 'list.emptyMessage' : 'list.emptyMessageForRelative')}
+            />
+          ) : (
+            <ListGroup>
+              {students.map((student) => (
+                <ListRow
+                  key={student.id}
+                  title={`${student.firstName} ${student.lastName}`}
+                  value={isHolder && student.isAccountHolder ? t('list.you') : undefined}
+                  leading={<StudentAvatar student={student} size={44} />}
+                  onPress={
+                    isHolder
+                      ? () => navigation.navigate('EditStudent', { studentId: student.id })
+                      : undefined
+                  }
+                />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
