@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import absences from './en/absences.json';
 import account from './en/account.json';
 import auth from './en/auth.json';
 import billing from './en/billing.json';
@@ -18,6 +19,7 @@ import schedule from './en/schedule.json';
 import students from './en/students.json';
 
 const en = {
+  absences,
   account,
   auth,
   billing,

@@ -26,6 +26,8 @@ export type MemberParamList = LinkParamList & {
 
   // Schedule
   SessionDetail: { attendanceId: string };
+  Credits: undefined;
+  BookMakeup: { creditId: string };
 
   // Booking
   BookClass: undefined;

@@ -37,6 +37,10 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Absences and make-ups
   credit_used: 409,
+  credit_expired: 409,
+  attendance_marked: 409,
+  session_started: 409,
+  spot_reassigned: 409,
 
   // Progress
   assessment_done: 409,

@@ -1,5 +1,7 @@
 import type { Route } from './defineRoute.js';
+import { absenceRoutes } from './member/absences.js';
 import { authRoutes } from './member/auth.js';
+import { creditRoutes } from './member/credits.js';
 import { profileRoutes } from './member/profile.js';
 import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
@@ -7,6 +9,7 @@ import { progressRoutes } from './member/progress.js';
 import { awardRoutes } from './member/awards.js';
 import { notificationRoutes } from './member/notifications.js';
 import { staffAssessmentRoutes } from './staff/assessments.js';
+import { staffAttendanceRoutes } from './staff/attendance.js';
 import { staffAwardRoutes } from './staff/awards.js';
 import { staffProgressRoutes } from './staff/progress.js';
 import { studentRoutes } from './member/students.js';
@@ -27,6 +30,8 @@ export const routesByTag: Record<string, Route[]> = {
   Profile: profileRoutes,
   Students: studentRoutes,
   Schedule: scheduleRoutes,
+  Absences: absenceRoutes,
+  'Credits and make-ups': creditRoutes,
   Connection: connectionRoutes,
   Messages: messageRoutes,
 
@@ -35,6 +40,7 @@ export const routesByTag: Record<string, Route[]> = {
   'Staff: progress': staffProgressRoutes,
   'Staff: assessments': staffAssessmentRoutes,
   'Staff: awards': staffAwardRoutes,
+  'Staff: attendance and credits': staffAttendanceRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,
   'Staff: timetable': staffTimetableRoutes,
 };

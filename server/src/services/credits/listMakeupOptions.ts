@@ -1,0 +1,58 @@
+import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import type { Database } from '../../models/database.js';
+import type { MakeupOptions } from '../../models/schemas/credits.js';
+import { classOfferings, sessions } from '../../models/tables/timetable.js';
+import { addCalendarDays, getInstant, getLocalDate } from '../../rules/calendar.js';
+import { findScheduleConflict } from '../../rules/scheduleConflicts.js';
+import type { MemberActor } from '../actors.js';
+import { getAccountBalance } from '../billing/accountBalance.js';
+import { listSessionOccupancy } from '../capacity/occupancy.js';
+import { listBookedSessions } from '../capacity/scheduleConflicts.js';
+import type { Context } from '../context.js';
+import { type CreditRow, getAccountCreditRow, toCredit } from './creditRows.js';
+
+async function listOpenSessions(db: Database, row: CreditRow, timezone: string, now: Date) {
+  const windowEnd = getInstant(addCalendarDays(row.credit.expiresOn, 1), '00:00', timezone);
+  const candidates = await listSessionOccupancy(
+    db,
+    and(
+      eq(classOfferings.levelId, row.level.id),
+      isNull(sessions.cancelledAt),
+      gt(sessions.startsAt, now),
+      lt(sessions.startsAt, windowEnd),
+    ),
+    now,
+  );
+  const bookedSessions = await listBookedSessions(db, row.student.id, now);
+  return candidates.filter(
+    (candidate) =>
+      candidate.makeupSpotCount > 0 && !findScheduleConflict(bookedSessions, [candidate]),
+  );
+}
+
+export async function listMakeupOptions(
+  { db, clock }: Context,
+  holder: MemberActor,
+  creditId: string,
+): Promise<MakeupOptions> {
+  const now = clock.now();
+  const { timezone } = holder.centre;
+  const row = await getAccountCreditRow(db, holder, creditId);
+  const credit = toCredit(row, getLocalDate(now, timezone));
+  const balance = await getAccountBalance(db, holder, now);
+  const openSessions =
+    credit.status === 'available' ? await listOpenSessions(db, row, timezone, now) : [];
+
+  return {
+    credit,
+    overdueAmount: balance.overdueSince ? balance.overdueAmount : null,
+    options: openSessions.map(({ session, classOffering, makeupSpotCount }) => ({
+      sessionId: session.id,
+      startsAt: session.startsAt.toISOString(),
+      durationMin: classOffering.durationMin,
+      venue: session.venueOverride ?? classOffering.venue,
+      instructor: session.instructorOverride ?? classOffering.instructor,
+      makeupSpotCount,
+    })),
+  };
+}
