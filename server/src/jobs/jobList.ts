@@ -3,6 +3,7 @@ import type { Context } from '../services/context.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
 import { sendPush } from '../services/notifications/sendPush.js';
+import { generateSessions } from '../services/timetable/generateSessions.js';
 
 // A failed job is retried, so every handler must be safe to repeat.
 
@@ -22,4 +23,6 @@ interface PeriodicJob {
   run: (context: Context) => Promise<void>;
 }
 
-export const periodicJobs: Record<string, PeriodicJob> = {};
+export const periodicJobs: Record<string, PeriodicJob> = {
+  generate_sessions: { schedule: '10 * * * *', run: generateSessions },
+};

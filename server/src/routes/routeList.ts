@@ -16,7 +16,9 @@ import { studentRoutes } from './member/students.js';
 import { connectionRoutes } from './member/connection.js';
 import { messageRoutes } from './member/messages.js';
 import { staffMessageRoutes } from './staff/messages.js';
+import { staffCentreRoutes } from './staff/centre.js';
 import { staffPathwayRoutes } from './staff/pathways.js';
+import { staffSessionRoutes } from './staff/sessions.js';
 import { staffTimetableRoutes } from './staff/timetable.js';
 
 /** Every API route, under its heading in the API reference. */
@@ -41,6 +43,8 @@ export const routesByTag: Record<string, Route[]> = {
   'Staff: assessments': staffAssessmentRoutes,
   'Staff: awards': staffAwardRoutes,
   'Staff: attendance and credits': staffAttendanceRoutes,
+  'Staff: centre settings': staffCentreRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,
   'Staff: timetable': staffTimetableRoutes,
+  'Staff: sessions': staffSessionRoutes,
 };

@@ -13,14 +13,14 @@ export function isInDateRange(date: string, { startDate, endDate }: DateRange): 
   return startDate <= date && date <= endDate;
 }
 
-/** 1 is Monday, 7 is Sunday. */
-function getIsoWeekday(date: string): number {
-  return new Date(`${date}T00:00:00Z`).getUTCDay() || DAYS_PER_WEEK;
+export function isHoliday(date: string, holidays: DateRange[]): boolean {
+  return holidays.some((holiday) => isInDateRange(date, holiday));
 }
 
-/** The date of `weekday` in the Monday-to-Sunday week that holds `date`. */
+/** The date of the ISO `weekday` in the Monday-to-Sunday week that holds `date`. */
 export function getDateInSameWeek(date: string, weekday: number): string {
-  return addCalendarDays(date, weekday - getIsoWeekday(date));
+  const weekdayOfDate = new Date(`${date}T00:00:00Z`).getUTCDay() || DAYS_PER_WEEK;
+  return addCalendarDays(date, weekday - weekdayOfDate);
 }
 
 /** The dates that a class with no term has sessions for. */
@@ -34,12 +34,11 @@ export function getRollingRange(today: string): DateRange {
 export function listSessionDates(weekday: number, range: DateRange, holidays: DateRange[]) {
   const dates: string[] = [];
   let date = getDateInSameWeek(range.startDate, weekday);
-  for (; date <= range.endDate; date = addCalendarDays(date, DAYS_PER_WEEK)) {
-    dates.push(date);
+  while (date <= range.endDate) {
+    if (date >= range.startDate && !isHoliday(date, holidays)) {
+      dates.push(date);
+    }
+    date = addCalendarDays(date, DAYS_PER_WEEK);
   }
-  return dates.filter(
-    (candidate) =>
-      candidate >= range.startDate &&
-      !holidays.some((holiday) => isInDateRange(candidate, holiday)),
-  );
+  return dates;
 }

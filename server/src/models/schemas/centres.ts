@@ -24,6 +24,8 @@ export const centreSettingsSchema = z.object({
   absenceCutoffHours: z.int().min(0).max(720),
 });
 
+export type CentreSettings = z.output<typeof centreSettingsSchema>;
+
 export const newCentreSchema = centreSettingsSchema.extend({
   code: z
     .string()

@@ -4,6 +4,7 @@ import {
   calendarDateSchema,
   externalIdSchema,
   idSchema,
+  instantSchema,
   moneySchema,
   nameSchema,
 } from './common.js';
@@ -11,40 +12,46 @@ import { pageQuerySchema } from './paging.js';
 
 export const MAX_DATE_RANGE_DAYS = 366;
 
-/** Adds `startDate` and `endDate`, both inclusive and at most a year apart, to `fields`. */
-function createDateRangeSchema<Fields extends z.ZodRawShape>(fields: Fields) {
-  const rangeSchema = z.object({ startDate: calendarDateSchema, endDate: calendarDateSchema });
-  return rangeSchema.extend(fields).refine(
-    (value) => {
-      const { startDate, endDate } = value as z.output<typeof rangeSchema>;
-      return startDate <= endDate && endDate <= addCalendarDays(startDate, MAX_DATE_RANGE_DAYS);
-    },
+export const externalIdParamsSchema = z.object({ externalId: externalIdSchema });
+
+export const holidayInputSchema = z
+  .object({
+    name: nameSchema,
+    startDate: calendarDateSchema,
+    endDate: calendarDateSchema.describe('Inclusive'),
+  })
+  .refine(
+    ({ startDate, endDate }) =>
+      startDate <= endDate && endDate <= addCalendarDays(startDate, MAX_DATE_RANGE_DAYS),
     {
       path: ['endDate'],
       message: `endDate must be 0 to ${MAX_DATE_RANGE_DAYS} days after startDate`,
       when: ({ issues }) => issues.length === 0,
     },
   );
-}
 
-export const externalIdParamsSchema = z.object({ externalId: externalIdSchema });
+export type HolidayInput = z.output<typeof holidayInputSchema>;
 
-export const termInputSchema = createDateRangeSchema({
-  name: nameSchema,
-  upfrontOnly: z.boolean().default(false),
-});
-
-export type TermInput = z.output<typeof termInputSchema>;
-
-export const staffTermSchema = z
+export const staffHolidaySchema = z
   .object({
     id: idSchema,
     externalId: z.string(),
     name: z.string(),
     startDate: z.iso.date(),
     endDate: z.iso.date(),
-    upfrontOnly: z.boolean(),
   })
+  .meta({ id: 'StaffHoliday' });
+
+export type StaffHoliday = z.output<typeof staffHolidaySchema>;
+
+export const termInputSchema = holidayInputSchema.safeExtend({
+  upfrontOnly: z.boolean().default(false),
+});
+
+export type TermInput = z.output<typeof termInputSchema>;
+
+export const staffTermSchema = staffHolidaySchema
+  .extend({ upfrontOnly: z.boolean() })
   .meta({ id: 'StaffTerm' });
 
 export type StaffTerm = z.output<typeof staffTermSchema>;
@@ -96,3 +103,11 @@ export const staffSessionSchema = z
   .meta({ id: 'StaffSession' });
 
 export type StaffSession = z.output<typeof staffSessionSchema>;
+
+export const sessionChangeSchema = z.object({
+  startsAt: instantSchema.optional(),
+  venue: nameSchema.nullable().optional().describe("Null restores the class's venue"),
+  instructor: nameSchema.nullable().optional().describe("Null restores the class's instructor"),
+});
+
+export type SessionChange = z.output<typeof sessionChangeSchema>;

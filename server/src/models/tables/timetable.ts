@@ -27,6 +27,20 @@ export const terms = pgTable(
   (table) => [unique().on(table.centreId, table.externalId)],
 );
 
+/** Dates on which no class of the centre has a session. */
+export const holidays = pgTable(
+  'holidays',
+  {
+    id: idColumn(),
+    centreId: centreIdColumn(),
+    externalId: text().notNull(),
+    name: text().notNull(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+  },
+  (table) => [unique().on(table.centreId, table.externalId)],
+);
+
 export const classOfferings = pgTable(
   'class_offerings',
   {
@@ -64,6 +78,8 @@ export const sessions = pgTable(
     /** The local date that the session was generated for. It stays when staff move the session. */
     plannedDate: date().notNull(),
     startsAt: instantColumn().notNull(),
+    /** Staff set `startsAt` for this session alone, so it does not follow its class. */
+    isMoved: boolean().notNull().default(false),
     venueOverride: text(),
     instructorOverride: text(),
     cancelledAt: instantColumn(),

@@ -7,6 +7,7 @@ import {
 } from '../../models/schemas/pathways.js';
 import { externalIdParamsSchema } from '../../models/schemas/timetable.js';
 import { listPathways } from '../../services/timetable/listPathways.js';
+import { listPrograms } from '../../services/timetable/listPublishedItems.js';
 import { upsertPathway } from '../../services/timetable/upsertPathway.js';
 import { upsertProgram } from '../../services/timetable/upsertProgram.js';
 import { defineRoute } from '../defineRoute.js';
@@ -53,5 +54,17 @@ export const staffPathwayRoutes = [
     },
     ({ context, actor, params, body }) =>
       upsertProgram(context, actor.centre, params.externalId, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'listStaffPrograms',
+      summary: 'List programs',
+      method: 'get',
+      path: '/v1/staff/programs',
+      access: 'staff',
+      query: pageQuerySchema,
+      response: createPageSchema(staffProgramSchema),
+    },
+    ({ context, actor, query }) => listPrograms(context, actor, query),
   ),
 ];

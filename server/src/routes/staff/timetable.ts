@@ -1,14 +1,20 @@
-import { createPageSchema } from '../../models/schemas/paging.js';
+import { createPageSchema, pageQuerySchema } from '../../models/schemas/paging.js';
 import {
   classInputSchema,
   externalIdParamsSchema,
+  holidayInputSchema,
   staffClassSchema,
-  staffSessionQuerySchema,
-  staffSessionSchema,
+  staffHolidaySchema,
   staffTermSchema,
   termInputSchema,
 } from '../../models/schemas/timetable.js';
-import { listSessions } from '../../services/timetable/listSessions.js';
+import { deleteClass } from '../../services/timetable/deleteClass.js';
+import { deleteHoliday, upsertHoliday } from '../../services/timetable/holidays.js';
+import {
+  listClasses,
+  listHolidays,
+  listTerms,
+} from '../../services/timetable/listPublishedItems.js';
 import { upsertClass } from '../../services/timetable/upsertClass.js';
 import { upsertTerm } from '../../services/timetable/upsertTerm.js';
 import { defineRoute } from '../defineRoute.js';
@@ -31,6 +37,57 @@ export const staffTimetableRoutes = [
   ),
   defineRoute(
     {
+      operationId: 'listStaffTerms',
+      summary: 'List terms',
+      method: 'get',
+      path: '/v1/staff/terms',
+      access: 'staff',
+      query: pageQuerySchema,
+      response: createPageSchema(staffTermSchema),
+    },
+    ({ context, actor, query }) => listTerms(context, actor, query),
+  ),
+  defineRoute(
+    {
+      operationId: 'upsertHoliday',
+      summary: 'Create or replace a holiday, on which no class has a session',
+      method: 'put',
+      path: '/v1/staff/holidays/{externalId}',
+      access: 'staff',
+      params: externalIdParamsSchema,
+      body: holidayInputSchema,
+      response: staffHolidaySchema,
+      errors: ['timetable_conflict'],
+    },
+    ({ context, actor, params, body }) =>
+      upsertHoliday(context, actor.centre, params.externalId, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'deleteHoliday',
+      summary: 'Delete a holiday, and generate sessions on its dates',
+      method: 'delete',
+      path: '/v1/staff/holidays/{externalId}',
+      access: 'staff',
+      params: externalIdParamsSchema,
+      errors: ['not_found'],
+    },
+    ({ context, actor, params }) => deleteHoliday(context, actor.centre, params.externalId),
+  ),
+  defineRoute(
+    {
+      operationId: 'listStaffHolidays',
+      summary: 'List holidays',
+      method: 'get',
+      path: '/v1/staff/holidays',
+      access: 'staff',
+      query: pageQuerySchema,
+      response: createPageSchema(staffHolidaySchema),
+    },
+    ({ context, actor, query }) => listHolidays(context, actor, query),
+  ),
+  defineRoute(
+    {
       operationId: 'upsertClass',
       summary: 'Create or replace a weekly class, and generate its sessions',
       method: 'put',
@@ -46,14 +103,26 @@ export const staffTimetableRoutes = [
   ),
   defineRoute(
     {
-      operationId: 'listStaffSessions',
-      summary: 'List sessions with their spot counts',
-      method: 'get',
-      path: '/v1/staff/sessions',
+      operationId: 'deleteClass',
+      summary: 'Delete a class that has never been booked',
+      method: 'delete',
+      path: '/v1/staff/classes/{externalId}',
       access: 'staff',
-      query: staffSessionQuerySchema,
-      response: createPageSchema(staffSessionSchema),
+      params: externalIdParamsSchema,
+      errors: ['not_found', 'timetable_conflict'],
     },
-    ({ context, actor, query }) => listSessions(context, actor, query),
+    ({ context, actor, params }) => deleteClass(context, actor.centre, params.externalId),
+  ),
+  defineRoute(
+    {
+      operationId: 'listStaffClasses',
+      summary: 'List classes',
+      method: 'get',
+      path: '/v1/staff/classes',
+      access: 'staff',
+      query: pageQuerySchema,
+      response: createPageSchema(staffClassSchema),
+    },
+    ({ context, actor, query }) => listClasses(context, actor, query),
   ),
 ];

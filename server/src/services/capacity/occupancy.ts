@@ -43,6 +43,7 @@ export async function listSessionOccupancy(
   return rows.map(({ session, classOffering, ...counts }) => ({
     session,
     classOffering,
+    ...counts,
     ...calculateSpotCounts({ capacity: classOffering.capacity, ...counts }),
   }));
 }

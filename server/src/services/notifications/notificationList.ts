@@ -2,11 +2,14 @@ import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
 import { sessionCancelled, sessionMoved } from './definitions/sessionChanged.js';
 import { staffReply } from './definitions/staffReply.js';
+import { classChanged, instructorChanged } from './definitions/timetableChanged.js';
 import type { NotificationDefinition } from './NotificationDefinition.js';
 
 /** A new notification is one file in `definitions/` and one line here. */
 const definitions = {
   award_granted: awardGranted,
+  class_changed: classChanged,
+  instructor_changed: instructorChanged,
   invoice_overdue: invoiceOverdue,
   session_cancelled: sessionCancelled,
   session_moved: sessionMoved,

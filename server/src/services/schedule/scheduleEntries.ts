@@ -36,7 +36,15 @@ const ENTRY_JSON = sql<ScheduleEntry>`json_build_object(
   'cancellationReason', ${sessions.cancellationReason}
 )`;
 
-/** Rows of `{ entry }` in start order. Unpaid reservations and removed attendances are left out. */
+/** Condition on `attendances` left-joined to `enrolments`: not removed, and not a reservation. */
+export function isConfirmedAttendance(): SQL | undefined {
+  return and(
+    isNull(attendances.removedAt),
+    sql`${enrolments.status} is distinct from 'pending_payment'`,
+  );
+}
+
+/** Rows of `{ entry }`, in start order. */
 export function selectScheduleEntries(
   db: Database,
   viewer: Parameters<typeof isStudentVisibleTo>[0],
@@ -51,14 +59,7 @@ export function selectScheduleEntries(
     .innerJoin(programs, eq(programs.id, classOfferings.programId))
     .innerJoin(levels, eq(levels.id, classOfferings.levelId))
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
-    .where(
-      and(
-        isStudentVisibleTo(viewer),
-        isNull(attendances.removedAt),
-        sql`${enrolments.status} is distinct from 'pending_payment'`,
-        filter,
-      ),
-    )
+    .where(and(isStudentVisibleTo(viewer), isConfirmedAttendance(), filter))
     .orderBy(sessions.startsAt, students.createdAt, students.id);
 }
 

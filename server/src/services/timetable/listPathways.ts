@@ -1,10 +1,11 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
-import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+import type { PageQuery } from '../../models/schemas/paging.js';
 import type { StaffPathway } from '../../models/schemas/pathways.js';
 import { levels, pathways, skills } from '../../models/tables/pathways.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
+import { listPublished } from './publishedRows.js';
 
 export async function attachLevels(
   db: Database,
@@ -34,17 +35,6 @@ export async function attachLevels(
 }
 
 export async function listPathways({ db }: Context, { centre }: StaffActor, query: PageQuery) {
-  const rows = await db
-    .select()
-    .from(pathways)
-    .where(
-      and(
-        eq(pathways.centreId, centre.id),
-        query.cursor ? gt(pathways.id, query.cursor) : undefined,
-      ),
-    )
-    .orderBy(pathways.id)
-    .limit(query.limit + 1);
-  const page = createPage(rows, query);
+  const page = await listPublished(db, centre, pathways, query);
   return { ...page, items: await attachLevels(db, page.items) };
 }

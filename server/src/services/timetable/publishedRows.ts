@@ -1,8 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { createNotFoundError } from '../../models/AppError.js';
+import pg from 'pg';
+import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
+import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 type PublishedTable = PgTable & { id: PgColumn; centreId: PgColumn };
 
@@ -15,5 +19,36 @@ export async function assertPublished(
 ): Promise<void> {
   if ((await db.$count(table, and(eq(table.id, id), eq(table.centreId, centre.id)))) === 0) {
     throw createNotFoundError(resourceName, id);
+  }
+}
+
+export async function listPublished<Table extends PublishedTable>(
+  db: Database,
+  centre: Centre,
+  table: Table,
+  query: PageQuery,
+) {
+  const rows = await db
+    .select()
+    .from<PgTable>(table)
+    .where(
+      and(eq(table.centreId, centre.id), query.cursor ? gt(table.id, query.cursor) : undefined),
+    )
+    .orderBy(table.id)
+    .limit(query.limit + 1);
+  // Drizzle cannot infer the row type of a generic table.
+  return createPage(rows as (Table['$inferSelect'] & { id: string })[], query);
+}
+
+/** Runs a delete, and turns a foreign key violation into `timetable_conflict` with `message`. */
+export async function deleteUnlessReferenced(deletion: PromiseLike<unknown>, message: string) {
+  try {
+    await deletion;
+  } catch (error) {
+    const cause = error instanceof Error ? error.cause : undefined;
+    if (cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION) {
+      throw new AppError('timetable_conflict', `${message}. ${cause.detail}`);
+    }
+    throw error;
   }
 }

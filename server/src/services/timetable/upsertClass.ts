@@ -4,11 +4,13 @@ import { getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { ClassInput, StaffClass } from '../../models/schemas/timetable.js';
 import { levels, programs } from '../../models/tables/pathways.js';
-import { classOfferings, sessions, terms } from '../../models/tables/timetable.js';
-import { getInstant, getLocalDate } from '../../rules/calendar.js';
-import { getRollingRange, listSessionDates } from '../../rules/sessionDates.js';
+import { classOfferings, terms } from '../../models/tables/timetable.js';
 import type { Context } from '../context.js';
+import { toStaffClass } from './listPublishedItems.js';
+import { lockTimetable } from './lockTimetable.js';
 import { assertPublished } from './publishedRows.js';
+import { syncSessions } from './syncSessions.js';
+import { updateClass } from './updateClass.js';
 
 async function assertReferencesExist(tx: Transaction, centre: Centre, input: ClassInput) {
   await assertPublished(tx, centre, programs, 'Program', input.programId);
@@ -26,35 +28,34 @@ async function assertReferencesExist(tx: Transaction, centre: Centre, input: Cla
 }
 
 export function upsertClass(
-  { db, clock }: Context,
-  centre: Centre,
+  context: Context,
+  { id: centreId }: Centre,
   externalId: string,
   input: ClassInput,
 ): Promise<StaffClass> {
-  return db.transaction(async (tx) => {
+  return context.db.transaction(async (tx) => {
+    const centre = await lockTimetable(tx, centreId);
     await assertReferencesExist(tx, centre, input);
+    const [previous] = await tx
+      .select()
+      .from(classOfferings)
+      .where(and(eq(classOfferings.centreId, centreId), eq(classOfferings.externalId, externalId)));
+    if (previous) {
+      await updateClass(context, tx, centre, toStaffClass(previous), input);
+      return { ...input, id: previous.id, externalId };
+    }
+
     const { id } = getOnlyRow(
       await tx
         .insert(classOfferings)
-        .values({ ...input, centreId: centre.id, externalId })
-        .onConflictDoUpdate({
-          target: [classOfferings.centreId, classOfferings.externalId],
-          set: input,
-        })
+        .values({ ...input, centreId, externalId })
         .returning(),
     );
-    const [term] = input.termId
-      ? await tx.select().from(terms).where(eq(terms.id, input.termId))
-      : [];
-    const range = term ?? getRollingRange(getLocalDate(clock.now(), centre.timezone));
-    const newSessions = listSessionDates(input.weekday, range, []).map((plannedDate) => ({
-      classId: id,
-      plannedDate,
-      startsAt: getInstant(plannedDate, input.startTime, centre.timezone),
-    }));
-    if (newSessions.length > 0) {
-      await tx.insert(sessions).values(newSessions).onConflictDoNothing();
-    }
+    await syncSessions(tx, centre, {
+      classIds: [id],
+      now: context.clock.now(),
+      includesPast: true,
+    });
     return { ...input, id, externalId };
   });
 }

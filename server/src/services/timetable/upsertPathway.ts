@@ -1,14 +1,12 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
-import pg from 'pg';
-import { AppError } from '../../models/AppError.js';
 import { getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { PathwayInput, StaffPathway } from '../../models/schemas/pathways.js';
 import { levels, pathways, skills } from '../../models/tables/pathways.js';
 import type { Context } from '../context.js';
 import { attachLevels } from './listPathways.js';
+import { deleteUnlessReferenced } from './publishedRows.js';
 
-const FOREIGN_KEY_VIOLATION = '23503';
 const INSERTED_NAME_AND_ORDER = { name: sql`excluded.name`, order: sql`excluded."order"` };
 
 async function upsertLevels(tx: Transaction, pathwayId: string, input: PathwayInput) {
@@ -63,17 +61,12 @@ async function replaceSkills(
 
 async function deleteOmittedLevels(tx: Transaction, pathwayId: string, input: PathwayInput) {
   const keptExternalIds = input.levels.map((level) => level.externalId);
-  try {
-    await tx
+  await deleteUnlessReferenced(
+    tx
       .delete(levels)
-      .where(and(eq(levels.pathwayId, pathwayId), notInArray(levels.externalId, keptExternalIds)));
-  } catch (error) {
-    const cause = error instanceof Error ? error.cause : undefined;
-    if (cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION) {
-      throw new AppError('timetable_conflict', `An omitted level is in use. ${cause.detail}`);
-    }
-    throw error;
-  }
+      .where(and(eq(levels.pathwayId, pathwayId), notInArray(levels.externalId, keptExternalIds))),
+    'An omitted level is in use',
+  );
 }
 
 /**

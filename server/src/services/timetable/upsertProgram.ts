@@ -6,6 +6,7 @@ import type { ProgramInput, StaffProgram } from '../../models/schemas/pathways.j
 import { levels, pathways, programs } from '../../models/tables/pathways.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import type { Context } from '../context.js';
+import { lockTimetable } from './lockTimetable.js';
 import { assertPublished } from './publishedRows.js';
 
 async function assertClassesStayInPathway(tx: Transaction, program: StaffProgram) {
@@ -30,6 +31,7 @@ export function upsertProgram(
   input: ProgramInput,
 ): Promise<StaffProgram> {
   return db.transaction(async (tx) => {
+    await lockTimetable(tx, centre.id);
     await assertPublished(tx, centre, pathways, 'Pathway', input.pathwayId);
     const program = getOnlyRow(
       await tx

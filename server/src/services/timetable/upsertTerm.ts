@@ -1,20 +1,29 @@
+import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { StaffTerm, TermInput } from '../../models/schemas/timetable.js';
-import { terms } from '../../models/tables/timetable.js';
+import { classOfferings, terms } from '../../models/tables/timetable.js';
 import type { Context } from '../context.js';
+import { lockCentreClasses, lockTimetable } from './lockTimetable.js';
+import { syncSessions } from './syncSessions.js';
 
-export async function upsertTerm(
-  { db }: Context,
-  centre: Centre,
+export function upsertTerm(
+  { db, clock }: Context,
+  { id: centreId }: Centre,
   externalId: string,
   input: TermInput,
 ): Promise<StaffTerm> {
-  return getOnlyRow(
-    await db
-      .insert(terms)
-      .values({ ...input, centreId: centre.id, externalId })
-      .onConflictDoUpdate({ target: [terms.centreId, terms.externalId], set: input })
-      .returning(),
-  );
+  return db.transaction(async (tx) => {
+    const centre = await lockTimetable(tx, centreId);
+    const term = getOnlyRow(
+      await tx
+        .insert(terms)
+        .values({ ...input, centreId, externalId })
+        .onConflictDoUpdate({ target: [terms.centreId, terms.externalId], set: input })
+        .returning(),
+    );
+    const classIds = await lockCentreClasses(tx, centre, eq(classOfferings.termId, term.id));
+    await syncSessions(tx, centre, { classIds, now: clock.now() });
+    return term;
+  });
 }

@@ -1,5 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../models/database.js';
 import { centres } from '../../../models/tables/centres.js';
 import { attendances } from '../../../models/tables/enrolments.js';
@@ -11,11 +11,11 @@ import { listStudentViewers } from '../recipients.js';
 
 const nameListFormat = new Intl.ListFormat('en-GB');
 
-function formatStart(startsAt: Date | string, timezone: string): string {
+export function formatStart(startsAt: Date | string, timezone: string): string {
   return formatInTimeZone(startsAt, timezone, "EEEE d MMMM 'at' HH:mm");
 }
 
-function listAttendees(db: Database, sessionId: string) {
+export function listAttendees(db: Database, sessionFilter: SQL | undefined) {
   return db
     .select({
       attendanceId: attendances.id,
@@ -23,6 +23,7 @@ function listAttendees(db: Database, sessionId: string) {
       firstName: students.firstName,
       session: sessions,
       classVenue: classOfferings.venue,
+      classInstructor: classOfferings.instructor,
       programName: programs.name,
       timezone: centres.timezone,
     })
@@ -32,14 +33,14 @@ function listAttendees(db: Database, sessionId: string) {
     .innerJoin(classOfferings, eq(classOfferings.id, sessions.classId))
     .innerJoin(programs, eq(programs.id, classOfferings.programId))
     .innerJoin(centres, eq(centres.id, classOfferings.centreId))
-    .where(and(eq(attendances.sessionId, sessionId), isNull(attendances.removedAt)))
-    .orderBy(students.firstName);
+    .where(and(sessionFilter, isNull(attendances.removedAt)))
+    .orderBy(sessions.startsAt, students.firstName);
 }
 
 type Attendee = Awaited<ReturnType<typeof listAttendees>>[number];
 
 /** One draft per membership. Siblings share it, and it names only the students it may see. */
-async function createAttendeeDrafts(
+export async function createAttendeeDrafts(
   db: Database,
   attendees: Attendee[],
   createText: (attendee: Attendee, studentNames: string) => { title: string; body: string },
@@ -69,7 +70,7 @@ export const sessionCancelled: NotificationDefinition<{ sessionId: string }> = {
   changedResource: 'schedule',
   getEventKey: ({ sessionId }) => sessionId,
   async createDrafts(db, { sessionId }) {
-    const attendees = await listAttendees(db, sessionId);
+    const attendees = await listAttendees(db, eq(sessions.id, sessionId));
     return createAttendeeDrafts(db, attendees, ({ session, programName, timezone }, names) => ({
       title: `${programName} is cancelled for ${names}`,
       body: `The session on ${formatStart(session.startsAt, timezone)} has been cancelled by the centre. ${session.cancellationReason ?? ''}`.trim(),
@@ -83,7 +84,7 @@ export const sessionMoved: NotificationDefinition<{ sessionId: string; previousS
     kind: 'sessions',
     changedResource: 'schedule',
     async createDrafts(db, { sessionId, previousStartsAt }) {
-      const attendees = (await listAttendees(db, sessionId)).filter(
+      const attendees = (await listAttendees(db, eq(sessions.id, sessionId))).filter(
         ({ session }) => !session.cancelledAt,
       );
       return createAttendeeDrafts(

@@ -1,0 +1,29 @@
+import type { PageQuery } from '../../models/schemas/paging.js';
+import type { StaffClass } from '../../models/schemas/timetable.js';
+import { programs } from '../../models/tables/pathways.js';
+import { classOfferings, holidays, terms } from '../../models/tables/timetable.js';
+import type { StaffActor } from '../actors.js';
+import type { Context } from '../context.js';
+import { listPublished } from './publishedRows.js';
+
+/** PostgreSQL returns `HH:mm:ss`, where the API has `HH:mm`. */
+export function toStaffClass(row: typeof classOfferings.$inferSelect): StaffClass {
+  return { ...row, startTime: row.startTime.slice(0, 5) };
+}
+
+export function listPrograms({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  return listPublished(db, centre, programs, query);
+}
+
+export function listTerms({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  return listPublished(db, centre, terms, query);
+}
+
+export function listHolidays({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  return listPublished(db, centre, holidays, query);
+}
+
+export async function listClasses({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  const page = await listPublished(db, centre, classOfferings, query);
+  return { ...page, items: page.items.map(toStaffClass) };
+}
