@@ -21,6 +21,16 @@ export const STATUS_BY_ERROR_CODE = {
   student_has_future_sessions: 409,
   student_limit_reached: 409,
   holder_already_student: 409,
+  relative_already_added: 409,
+  relative_limit_reached: 409,
+  invitation_limit_reached: 429,
+  invitation_expired: 410,
+  invitation_used: 410,
+  invitation_replaced: 410,
+  invitation_revoked: 410,
+  membership_already_active: 409,
+  account_conflict: 409,
+  account_erased: 409,
 
   // Timetable
   session_cancelled: 409,

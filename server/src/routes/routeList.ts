@@ -3,6 +3,9 @@ import { absenceRoutes } from './member/absences.js';
 import { authRoutes } from './member/auth.js';
 import { creditRoutes } from './member/credits.js';
 import { profileRoutes } from './member/profile.js';
+import { invitationRoutes } from './member/invitations.js';
+import { relativeRoutes } from './member/relatives.js';
+import { staffAccountRoutes } from './staff/accounts.js';
 import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
 import { progressRoutes } from './member/progress.js';
@@ -31,6 +34,8 @@ export const routesByTag: Record<string, Route[]> = {
   Authentication: authRoutes,
   Profile: profileRoutes,
   Students: studentRoutes,
+  Relatives: relativeRoutes,
+  Invitations: invitationRoutes,
   Schedule: scheduleRoutes,
   Absences: absenceRoutes,
   'Credits and make-ups': creditRoutes,
@@ -38,6 +43,7 @@ export const routesByTag: Record<string, Route[]> = {
   Messages: messageRoutes,
 
   // Staff
+  'Staff: accounts': staffAccountRoutes,
   'Staff messages': staffMessageRoutes,
   'Staff: progress': staffProgressRoutes,
   'Staff: assessments': staffAssessmentRoutes,

@@ -1,0 +1,122 @@
+import { and, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { createNotFoundError } from '../../models/AppError.js';
+import type { Database } from '../../models/database.js';
+import type { AccountQuery, StaffAccount } from '../../models/schemas/accounts.js';
+import type { Centre } from '../../models/schemas/centres.js';
+import { createPage } from '../../models/schemas/paging.js';
+import { accounts, memberships } from '../../models/tables/accounts.js';
+import { invitations, invitees } from '../../models/tables/invitations.js';
+import { students } from '../../models/tables/students.js';
+import { users } from '../../models/tables/users.js';
+import { getLocalDate } from '../../rules/calendar.js';
+import { toAuthId } from '../auth/users.js';
+import { selectAccountBalance } from '../billing/accountBalance.js';
+import type { Context } from '../context.js';
+
+function selectAccounts(db: Database, centre: Centre, condition: SQL | undefined, now: Date) {
+  return db
+    .select({
+      account: accounts,
+      user: users,
+      invitee: invitees,
+      invitationExpiresAt: invitations.expiresAt,
+      balance: selectAccountBalance(sql`${accounts.id}`, getLocalDate(now, centre.timezone)),
+    })
+    .from(accounts)
+    .leftJoin(users, eq(users.id, accounts.holderUserId))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.accountId, accounts.id), eq(memberships.role, 'holder')),
+    )
+    .leftJoin(invitees, eq(invitees.membershipId, memberships.id))
+    .leftJoin(
+      invitations,
+      and(eq(invitations.membershipId, memberships.id), eq(invitations.status, 'pending')),
+    )
+    .where(and(eq(accounts.centreId, centre.id), condition))
+    .orderBy(accounts.id);
+}
+
+type AccountRow = Awaited<ReturnType<typeof selectAccounts>>[number];
+
+function getAccountStatus(
+  { account, user, invitationExpiresAt }: AccountRow,
+  now: Date,
+): StaffAccount['status'] {
+  if (account.erasedAt) {
+    return 'erased';
+  }
+  if (user) {
+    return 'active';
+  }
+  if (!invitationExpiresAt) {
+    return 'not_invited';
+  }
+  return invitationExpiresAt > now ? 'invited' : 'invitation_expired';
+}
+
+async function formatAccounts(
+  db: Database,
+  rows: AccountRow[],
+  now: Date,
+): Promise<StaffAccount[]> {
+  const studentRows = await db
+    .select()
+    .from(students)
+    .where(
+      inArray(
+        students.accountId,
+        rows.map(({ account }) => account.id),
+      ),
+    )
+    .orderBy(students.createdAt, students.colorIndex);
+
+  return rows.map((row) => ({
+    id: row.account.id,
+    externalId: row.account.externalId,
+    status: getAccountStatus(row, now),
+    holder: row.user ?? row.invitee,
+    students: studentRows.filter((student) => student.accountId === row.account.id),
+    ...row.balance,
+  }));
+}
+
+function hasHolderEmail(email: string): SQL | undefined {
+  return or(eq(users.authId, toAuthId(email)), eq(sql`lower(${invitees.email})`, toAuthId(email)));
+}
+
+export async function listAccounts({ db, clock }: Context, centre: Centre, query: AccountQuery) {
+  const condition = and(
+    query.cursor ? gt(accounts.id, query.cursor) : undefined,
+    query.email ? hasHolderEmail(query.email) : undefined,
+  );
+  const rows = await selectAccounts(db, centre, condition, clock.now()).limit(query.limit + 1);
+  return createPage(await formatAccounts(db, rows, clock.now()), query);
+}
+
+export async function listAccountIdsByHolderEmail(
+  db: Database,
+  centre: Centre,
+  email: string,
+  now: Date,
+): Promise<string[]> {
+  const rows = await selectAccounts(db, centre, hasHolderEmail(email), now);
+  return rows.map(({ account }) => account.id);
+}
+
+export async function getAccount(
+  db: Database,
+  centre: Centre,
+  accountId: string,
+  now: Date,
+): Promise<StaffAccount> {
+  const [account] = await formatAccounts(
+    db,
+    await selectAccounts(db, centre, eq(accounts.id, accountId), now),
+    now,
+  );
+  if (!account) {
+    throw createNotFoundError('Account', accountId);
+  }
+  return account;
+}
