@@ -6,6 +6,7 @@ import { DialogDatePicker } from './DialogDatePicker';
 import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
 import { InlineDatePicker } from './InlineDatePicker';
+import { linkReceiver } from './linkReceiver';
 import { networkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 
@@ -16,6 +17,7 @@ export const deviceAdapters: DeviceAdapters = {
   linkOpener,
   clock: { now: () => new Date() },
   network: networkMonitor,
+  links: linkReceiver,
   haptics,
   DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
   crashReporter: { reportError: console.error },

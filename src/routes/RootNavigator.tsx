@@ -1,20 +1,25 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { MembershipProvider } from '../providers/MembershipProvider';
 import { useServices } from '../providers/ServicesContext';
 import { selectMembership } from '../stores/sessionStore';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
 import { AuthStack } from './AuthStack';
+import { useLinkNavigation } from './linking';
 import { MemberStack } from './MemberStack';
 
 export function RootNavigator() {
   const session = useStore(useServices().sessionStore);
   const theme = useNavigationTheme();
   const membership = selectMembership(session);
+  const navigationRef = useNavigationContainerRef<ReactNavigation.RootParamList>();
+  const openPendingLink = useLinkNavigation(navigationRef);
+  useTokenRevocation();
 
-  // The key discards every screen and the query cache when the membership changes.
+  // The key discards every screen and the query cache when the user or membership changes.
   return (
-    <NavigationContainer key={membership?.id} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={membership?.id ?? session.profile?.user.id} ref={navigationRef} onReady={openPendingLink} theme={theme} documentTitle={{ enabled: false }}>
       {session.profile && membership ? (
         <MembershipProvider user={session.profile.user} membership={membership}>
           <MemberStack />

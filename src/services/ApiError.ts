@@ -1,7 +1,10 @@
 import type { Schema } from './apiTypes';
 
-/** `unreachable` covers a timeout and any reply that did not come from the API. */
-export type ApiErrorCode = Schema<'ErrorCode'> | 'unreachable';
+/**
+ * `unreachable` covers a timeout and any reply that did not come from the API. `session_changed`
+ * replaces a reply that arrived after a sign-out or a switch of membership.
+ */
+export type ApiErrorCode = Schema<'ErrorCode'> | 'unreachable' | 'session_changed';
 
 export class ApiError extends Error {
   constructor(

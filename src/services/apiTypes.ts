@@ -41,4 +41,8 @@ export interface ApiClient {
     endpoint: E,
     ...input: object extends EndpointInput<E> ? [EndpointInput<E>?] : [EndpointInput<E>]
   ): Promise<EndpointResponse<E>>;
+  /** For a request that bypasses `request`, such as an image. If it fails, call `refreshTokens`. */
+  getAuthHeaders(): Record<string, string>;
+  /** Stores a new access token. Concurrent callers share one refresh. */
+  refreshTokens(): Promise<void>;
 }

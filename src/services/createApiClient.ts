@@ -1,70 +1,105 @@
-import { type AxiosRequestConfig, create as createAxios, isAxiosError } from 'axios';
-import type { ConnectivityStore } from '../stores/connectivityStore';
-import type { SessionStore } from '../stores/sessionStore';
+import { selectMembership, type SessionStore } from '../stores/sessionStore';
 import type { TokenStore } from '../stores/tokenStore';
-import { ApiError } from './ApiError';
+import { ApiError, hasErrorCode } from './ApiError';
 import type { ApiClient, Endpoint, Schema } from './apiTypes';
-
-const REQUEST_TIMEOUT_MS = 15_000;
+import type { HttpTransport, RequestInput } from './createHttpTransport';
+import type { Session } from './createSession';
 
 interface ApiClientOptions {
-  apiUrl: string;
+  sendRequest: HttpTransport;
+  session: Session;
   tokenStore: TokenStore;
   sessionStore: SessionStore;
-  connectivityStore: ConnectivityStore;
 }
 
-interface RequestInput {
-  path?: Record<string, string>;
-  query?: object;
-  body?: unknown;
-}
+export function createApiClient({ sendRequest, session, tokenStore, sessionStore }: ApiClientOptions): ApiClient {
+  const refreshesByToken = new Map<string, Promise<void>>();
 
-function toRequestConfig(
-  endpoint: Endpoint,
-  { path = {}, query, body }: RequestInput,
-): AxiosRequestConfig {
-  const [method, urlTemplate = ''] = endpoint.split(' ');
-  const url = urlTemplate.replace(/\{(\w+)\}/g, (_match, name: string) =>
-    encodeURIComponent(path[name] ?? ''),
-  );
-  return { method, url, params: query, data: body };
-}
+  const getRefreshToken = () => tokenStore.getState().tokens?.refreshToken;
+  const getUserId = () => sessionStore.getState().profile?.user.id;
+  const getMembershipId = () => selectMembership(sessionStore.getState())?.id;
 
-function toApiError(error: unknown): ApiError {
-  const response = isAxiosError<Partial<Schema<'Error'>> | null>(error)
-    ? error.response
-    : undefined;
-  return new ApiError(response?.data?.code ?? 'unreachable', response?.status);
-}
+  function getAuthHeaders(): Record<string, string> {
+    const { tokens } = tokenStore.getState();
+    const membershipId = getMembershipId();
+    return {
+      ...(tokens && { Authorization: `Bearer ${tokens.accessToken}` }),
+      ...(membershipId && { 'X-Membership-Id': membershipId }),
+    };
+  }
 
-export function createApiClient({
-  apiUrl,
-  tokenStore,
-  sessionStore,
-  connectivityStore,
-}: ApiClientOptions): ApiClient {
-  const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  /** Does nothing when `rejectedToken` has since been replaced, by a refresh or a new sign-in. */
+  function forceSignOut(rejectedToken: string | undefined): void {
+    if (getUserId() && getRefreshToken() === rejectedToken) {
+      session.endSession('forced');
+    }
+  }
 
-  return {
-    async request(endpoint: Endpoint, input: RequestInput = {}) {
-      const { tokens } = tokenStore.getState();
-      const headers = {
-        Authorization: tokens && `Bearer ${tokens.accessToken}`,
-        'X-Membership-Id': sessionStore.getState().membershipId,
-      };
-      try {
-        const response = await http.request<unknown>({
-          ...toRequestConfig(endpoint, input),
-          headers,
-        });
-        connectivityStore.setState({ isServerReachable: true });
-        return response.data;
-      } catch (error) {
-        const apiError = toApiError(error);
-        connectivityStore.setState({ isServerReachable: apiError.code !== 'unreachable' });
-        throw apiError;
+  async function exchangeRefreshToken(refreshToken: string): Promise<void> {
+    try {
+      const tokens = await sendRequest('POST /v1/auth/refresh', { body: { refreshToken } });
+      if (getRefreshToken() === refreshToken) {
+        tokenStore.setState({ tokens: tokens as Schema<'TokenPair'> });
       }
-    },
-  } as ApiClient;
+    } catch (error) {
+      // Any other failure keeps the token: the server accepts it again if its response was lost.
+      if (hasErrorCode(error, 'unauthenticated')) {
+        forceSignOut(refreshToken);
+      }
+      throw error;
+    } finally {
+      refreshesByToken.delete(refreshToken);
+    }
+  }
+
+  async function refreshTokens(): Promise<void> {
+    const refreshToken = getRefreshToken();
+    if (!refreshToken) {
+      // A phone restored from a backup has the profile, but not the keychain.
+      forceSignOut(refreshToken);
+      throw new ApiError('unauthenticated', 401);
+    }
+    const refresh = refreshesByToken.get(refreshToken) ?? exchangeRefreshToken(refreshToken);
+    refreshesByToken.set(refreshToken, refresh);
+    await refresh;
+  }
+
+  async function request(endpoint: Endpoint, input: RequestInput = {}): Promise<unknown> {
+    const userId = getUserId();
+    const membershipId = getMembershipId();
+
+    function assertSameSession(): void {
+      if (getUserId() !== userId || getMembershipId() !== membershipId) {
+        throw new ApiError('session_changed');
+      }
+    }
+
+    async function sendAttempt(isRetry: boolean): Promise<unknown> {
+      const refreshToken = getRefreshToken();
+      try {
+        return await sendRequest(endpoint, input, getAuthHeaders()).finally(assertSameSession);
+      } catch (error) {
+        if (membershipId && hasErrorCode(error, 'membership_inactive')) {
+          session.removeMembership(membershipId);
+        }
+        if (!hasErrorCode(error, 'unauthenticated')) {
+          throw error;
+        }
+        if (isRetry) {
+          forceSignOut(refreshToken);
+          throw error;
+        }
+      }
+      // Another request may have refreshed while this one was in flight.
+      if (getRefreshToken() === refreshToken) {
+        await refreshTokens();
+      }
+      assertSameSession();
+      return sendAttempt(true);
+    }
+
+    return sendAttempt(false);
+  }
+
+  return { request: request as ApiClient['request'], getAuthHeaders, refreshTokens };
 }

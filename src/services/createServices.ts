@@ -3,6 +3,8 @@ import { createPreferencesStore } from '../stores/preferencesStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createTokenStore } from '../stores/tokenStore';
 import { createApiClient } from './createApiClient';
+import { createHttpTransport } from './createHttpTransport';
+import { createSession } from './createSession';
 import { createSocketClient } from './createSocketClient';
 import type { DeviceAdapters } from './deviceInterfaces';
 
@@ -14,10 +16,12 @@ export function createServices(apiUrl: string, adapters: DeviceAdapters) {
     preferencesStore: createPreferencesStore(adapters.storage),
     connectivityStore: createConnectivityStore(adapters.network),
   };
-  const api = createApiClient({ apiUrl, ...stores });
+  const session = createSession(stores);
+  const sendRequest = createHttpTransport(apiUrl, stores.connectivityStore);
+  const api = createApiClient({ sendRequest, session, ...stores });
   const socket = createSocketClient({ apiUrl, api, ...stores });
 
-  return { ...adapters, ...stores, apiUrl, api, socket };
+  return { ...adapters, ...stores, apiUrl, session, api, socket };
 }
 
 export type Services = ReturnType<typeof createServices>;

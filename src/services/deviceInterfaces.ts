@@ -22,6 +22,13 @@ export interface LinkOpener {
   openInOtherApp(url: string): Promise<void>;
 }
 
+export interface LinkReceiver {
+  /** The URL that started the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  /** Reports each URL opened while the app runs. Returns the function that unsubscribes. */
+  subscribe(listener: (url: string) => void): () => void;
+}
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
@@ -49,6 +56,7 @@ export interface DeviceAdapters {
   linkOpener: LinkOpener;
   clock: Clock;
   network: NetworkMonitor;
+  links: LinkReceiver;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   crashReporter: CrashReporter;

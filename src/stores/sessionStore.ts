@@ -2,11 +2,17 @@ import type { Schema } from '../services/apiTypes';
 import type { KeyValueStorage } from '../services/deviceInterfaces';
 import { createPersistedStore } from './createPersistedStore';
 
+/** `forced` means that the server rejected the tokens. */
+export type SignOutReason = 'voluntary' | 'forced';
+
 export interface SessionState {
   /** The centre chosen on the connect screen. It outlives a sign-out. */
   centre: Schema<'Centre'> | null;
   profile: Schema<'Profile'> | null;
+  /** The membership opened last. It is missing from `profile` once access to it has ended. */
   membershipId: string | null;
+  /** Set in the update that clears `profile`, and null again after the next sign-in. */
+  signOutReason: SignOutReason | null;
 }
 
 export function createSessionStore(storage: KeyValueStorage) {
@@ -14,6 +20,7 @@ export function createSessionStore(storage: KeyValueStorage) {
     centre: null,
     profile: null,
     membershipId: null,
+    signOutReason: null,
   });
 }
 

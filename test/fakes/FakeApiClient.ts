@@ -21,6 +21,10 @@ export class FakeApiClient implements ApiClient {
     return handler ? handler(input) : new Promise(() => {});
   }) as ApiClient['request'];
 
+  getAuthHeaders = () => ({ Authorization: 'Bearer access' });
+
+  refreshTokens = jest.fn(async () => {});
+
   handle<E extends Endpoint>(endpoint: E, handler: Handler<E>): void {
     this.handlers.set(endpoint, handler);
   }

@@ -1,6 +1,7 @@
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeLinkReceiver } from './FakeLinkReceiver';
 import { FakeNetwork } from './FakeNetwork';
 import { MemoryStorage } from './MemoryStorage';
 
@@ -17,6 +18,7 @@ export function createFakeAdapters() {
     clock: { now: () => new Date(NOW) },
     network: new FakeNetwork(),
     DatePicker: FakeDatePicker,
+    links: new FakeLinkReceiver(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn() },
   } satisfies DeviceAdapters;
