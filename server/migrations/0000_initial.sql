@@ -254,6 +254,12 @@ CREATE TABLE "student_levels" (
 	CONSTRAINT "student_levels_student_id_pathway_id_pk" PRIMARY KEY("student_id","pathway_id")
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),

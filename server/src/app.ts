@@ -22,6 +22,7 @@ export interface App {
 
 function createExpressApp(context: Context): Express {
   const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.use(logRequests(context.logger));
   app.use(helmet());
   if (context.config.CORS_ORIGIN) {

@@ -13,13 +13,11 @@ export function useTokenRevocation(): void {
     if (!refreshToken || !isDeviceConnected) {
       return;
     }
-    const revocation = api
-      .request('POST /v1/auth/sign-out', { body: { refreshToken } })
-      .then(() =>
-        tokenStore.setState(({ tokensToRevoke }) => ({
-          tokensToRevoke: tokensToRevoke.filter((token) => token !== refreshToken),
-        })),
-      );
+    const revocation = api.request('POST /v1/auth/sign-out', { body: { refreshToken } }).then(() =>
+      tokenStore.setState(({ tokensToRevoke }) => ({
+        tokensToRevoke: tokensToRevoke.filter((token) => token !== refreshToken),
+      })),
+    );
     void Promise.allSettled([revocation]);
   }, [api, tokenStore, refreshToken, isDeviceConnected, isServerReachable]);
 }

@@ -19,7 +19,13 @@ export function RootNavigator() {
 
   // The key discards every screen and the query cache when the user or membership changes.
   return (
-    <NavigationContainer key={membership?.id ?? session.profile?.user.id} ref={navigationRef} onReady={openPendingLink} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={membership?.id ?? session.profile?.user.id}
+      ref={navigationRef}
+      onReady={openPendingLink}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       {session.profile && membership ? (
         <MembershipProvider user={session.profile.user} membership={membership}>
           <MemberStack />

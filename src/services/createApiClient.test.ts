@@ -19,7 +19,12 @@ function createClient() {
   const sendRequest: HttpTransport = (endpoint, _input, headers) =>
     endpoint === 'POST /v1/auth/refresh' ? handleRefresh() : handleRequest(headers?.Authorization);
   const api = createApiClient({ ...services, sendRequest });
-  return { ...services, handleRefresh, handleRequest, getProfile: () => api.request('GET /v1/profile') };
+  return {
+    ...services,
+    handleRefresh,
+    handleRequest,
+    getProfile: () => api.request('GET /v1/profile'),
+  };
 }
 
 describe('after a 401', () => {
@@ -48,14 +53,20 @@ describe('after a 401', () => {
     expect(handleRefresh).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['handleRefresh', 'handleRequest'] as const)('forces a sign-out when %s keeps rejecting the token', async (handlerName) => {
-    const client = createClient();
-    client[handlerName].mockImplementation(rejectToken);
+  it.each(['handleRefresh', 'handleRequest'] as const)(
+    'forces a sign-out when %s keeps rejecting the token',
+    async (handlerName) => {
+      const client = createClient();
+      client[handlerName].mockImplementation(rejectToken);
 
-    await expect(client.getProfile()).rejects.toMatchObject({ code: 'unauthenticated' });
+      await expect(client.getProfile()).rejects.toMatchObject({ code: 'unauthenticated' });
 
-    expect(client.sessionStore.getState()).toMatchObject({ profile: null, signOutReason: 'forced' });
-  });
+      expect(client.sessionStore.getState()).toMatchObject({
+        profile: null,
+        signOutReason: 'forced',
+      });
+    },
+  );
 
   it('forces a sign-out when the phone has a profile but no tokens', async () => {
     const { getProfile, tokenStore, sessionStore } = createClient();
@@ -66,14 +77,17 @@ describe('after a 401', () => {
     expect(sessionStore.getState().signOutReason).toBe('forced');
   });
 
-  it.each(['unreachable', 'internal_error'] as const)('stays signed in when the refresh fails with %s', async (code) => {
-    const { getProfile, handleRefresh } = createClient();
-    handleRefresh.mockRejectedValueOnce(new ApiError(code));
+  it.each(['unreachable', 'internal_error'] as const)(
+    'stays signed in when the refresh fails with %s',
+    async (code) => {
+      const { getProfile, handleRefresh } = createClient();
+      handleRefresh.mockRejectedValueOnce(new ApiError(code));
 
-    await expect(getProfile()).rejects.toMatchObject({ code });
+      await expect(getProfile()).rejects.toMatchObject({ code });
 
-    await expect(getProfile()).resolves.toEqual(PROFILE);
-  });
+      await expect(getProfile()).resolves.toEqual(PROFILE);
+    },
+  );
 
   it('discards a refresh that completes after a sign-out', async () => {
     const { getProfile, handleRefresh, session, tokenStore } = createClient();

@@ -12,7 +12,12 @@ interface ApiClientOptions {
   sessionStore: SessionStore;
 }
 
-export function createApiClient({ sendRequest, session, tokenStore, sessionStore }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  sendRequest,
+  session,
+  tokenStore,
+  sessionStore,
+}: ApiClientOptions): ApiClient {
   const refreshesByToken = new Map<string, Promise<void>>();
 
   const getRefreshToken = () => tokenStore.getState().tokens?.refreshToken;

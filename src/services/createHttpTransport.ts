@@ -36,12 +36,18 @@ function toApiError(error: unknown): ApiError {
 }
 
 /** Sends one request, and records whether the server answered it. */
-export function createHttpTransport(apiUrl: string, connectivityStore: ConnectivityStore): HttpTransport {
+export function createHttpTransport(
+  apiUrl: string,
+  connectivityStore: ConnectivityStore,
+): HttpTransport {
   const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
   return async (endpoint, input, headers) => {
     try {
-      const response = await http.request<unknown>({ ...toRequestConfig(endpoint, input), headers });
+      const response = await http.request<unknown>({
+        ...toRequestConfig(endpoint, input),
+        headers,
+      });
       connectivityStore.setState({ isServerReachable: true });
       return response.data;
     } catch (error) {

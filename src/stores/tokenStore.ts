@@ -9,7 +9,10 @@ interface TokenState {
 }
 
 export function createTokenStore(secureStorage: KeyValueStorage) {
-  return createPersistedStore<TokenState>(secureStorage, 'tokens', { tokens: null, tokensToRevoke: [] });
+  return createPersistedStore<TokenState>(secureStorage, 'tokens', {
+    tokens: null,
+    tokensToRevoke: [],
+  });
 }
 
 export type TokenStore = ReturnType<typeof createTokenStore>;

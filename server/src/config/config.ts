@@ -8,6 +8,7 @@ const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   ACCESS_TOKEN_SECRET: z.string().min(32),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   CORS_ORIGIN: z.string().optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

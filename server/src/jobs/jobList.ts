@@ -1,4 +1,6 @@
 import { renderEmail } from '../emails/renderEmail.js';
+import { deleteExpiredTokens } from '../services/auth/deleteExpiredTokens.js';
+import { sendPasswordReset } from '../services/auth/passwordReset.js';
 import type { Context } from '../services/context.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
@@ -13,6 +15,7 @@ type QueuedJobs = {
 
 export const queuedJobs: QueuedJobs = {
   send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
+  send_password_reset: sendPasswordReset,
   deliver_notification: deliverNotification,
   send_push: sendPush,
 };
@@ -25,4 +28,5 @@ interface PeriodicJob {
 
 export const periodicJobs: Record<string, PeriodicJob> = {
   generate_sessions: { schedule: '10 * * * *', run: generateSessions },
+  delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
 };

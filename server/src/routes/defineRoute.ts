@@ -46,6 +46,8 @@ type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 interface HandlerInput<Contract extends RouteContract> {
   context: Context;
   actor: ActorByAccess[Contract['access']];
+  /** The caller's IP address, read through `TRUSTED_PROXY_COUNT` proxies. */
+  clientAddress: string;
   params: Parsed<Contract['params']>;
   query: Parsed<Contract['query']>;
   body: Parsed<Contract['body']>;
@@ -79,6 +81,7 @@ export function defineRoute<const Contract extends RouteContract>(
       const result = await handler({
         context,
         actor,
+        clientAddress: request.ip ?? '',
         params: contract.params && parseInput(contract.params, request.params, 'path'),
         query: contract.query && parseInput(contract.query, request.query, 'query'),
         body: contract.body && parseInput(contract.body, request.body, 'body'),

@@ -25,6 +25,21 @@ export const newUserSchema = personalDetailsSchema.extend({
 
 export const registrationSchema = newUserSchema.extend({ centreId: idSchema });
 
+export const passwordResetSchema = z.object({
+  token: secretTokenSchema,
+  password: newPasswordSchema,
+});
+
+export const emailChangeSchema = z.object({
+  email: emailSchema,
+  currentPassword: currentPasswordSchema,
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
 export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: 'TokenPair' });
@@ -62,6 +77,9 @@ export type Credentials = z.output<typeof credentialsSchema>;
 export type PersonalDetails = z.output<typeof personalDetailsSchema>;
 export type NewUser = z.output<typeof newUserSchema>;
 export type Registration = z.output<typeof registrationSchema>;
+export type PasswordReset = z.output<typeof passwordResetSchema>;
+export type EmailChange = z.output<typeof emailChangeSchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
 export type TokenPair = z.output<typeof tokenPairSchema>;
 export type Profile = z.output<typeof profileSchema>;
 export type AuthResponse = z.output<typeof authResponseSchema>;

@@ -2,10 +2,14 @@ import { z } from 'zod';
 import {
   authResponseSchema,
   credentialsSchema,
+  passwordResetSchema,
   registrationSchema,
   secretTokenSchema,
   tokenPairSchema,
 } from '../../models/schemas/auth.js';
+import { emailSchema } from '../../models/schemas/common.js';
+import { requestPasswordReset, resetPasswordAndSignIn } from '../../services/auth/passwordReset.js';
+import { consumeRateLimit } from '../../services/auth/rateLimits.js';
 import { refreshAuthSession } from '../../services/auth/refreshAuthSession.js';
 import { registerUser } from '../../services/auth/registerUser.js';
 import { signIn } from '../../services/auth/signIn.js';
@@ -26,7 +30,10 @@ export const authRoutes = [
       response: authResponseSchema,
       errors: ['email_taken', 'rate_limited'],
     },
-    ({ context, body }) => registerUser(context, body),
+    async ({ context, clientAddress, body }) => {
+      await consumeRateLimit(context, 'clientAddress', clientAddress);
+      return registerUser(context, body);
+    },
   ),
   defineRoute(
     {
@@ -39,7 +46,10 @@ export const authRoutes = [
       response: authResponseSchema,
       errors: ['credentials_incorrect', 'rate_limited'],
     },
-    ({ context, body }) => signIn(context, body),
+    async ({ context, clientAddress, body }) => {
+      await consumeRateLimit(context, 'clientAddress', clientAddress);
+      return signIn(context, body);
+    },
   ),
   defineRoute(
     {
@@ -64,5 +74,36 @@ export const authRoutes = [
       body: refreshTokenBodySchema,
     },
     ({ context, body }) => signOut(context, body.refreshToken),
+  ),
+  defineRoute(
+    {
+      operationId: 'requestPasswordReset',
+      summary: 'Email a reset link, if a user has the address',
+      method: 'post',
+      path: '/v1/auth/forgot-password',
+      access: 'public',
+      body: z.object({ email: emailSchema }),
+      errors: ['rate_limited'],
+    },
+    async ({ context, clientAddress, body }) => {
+      await consumeRateLimit(context, 'clientAddress', clientAddress);
+      return requestPasswordReset(context, body.email);
+    },
+  ),
+  defineRoute(
+    {
+      operationId: 'resetPassword',
+      summary: 'Set a password with an emailed token, end other auth sessions, and sign in',
+      method: 'post',
+      path: '/v1/auth/reset-password',
+      access: 'public',
+      body: passwordResetSchema,
+      response: authResponseSchema,
+      errors: ['link_invalid', 'rate_limited'],
+    },
+    async ({ context, clientAddress, body }) => {
+      await consumeRateLimit(context, 'clientAddress', clientAddress);
+      return resetPasswordAndSignIn(context, body);
+    },
   ),
 ];

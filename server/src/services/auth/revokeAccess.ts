@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../models/database.js';
 import { pushTokens } from '../../models/tables/notifications.js';
 import { authSessions, emailTokens, users } from '../../models/tables/users.js';
@@ -26,8 +26,12 @@ export async function revokeUserAccess(
   tx: Transaction,
   userId: string,
   now: Date,
+  keptAuthSessionId?: string,
 ): Promise<string[]> {
   await tx.update(users).set({ pendingEmail: null }).where(eq(users.id, userId));
-  await tx.delete(emailTokens).where(eq(emailTokens.userId, userId));
-  return revokeAuthSessions(tx, eq(authSessions.userId, userId), now);
+  await tx
+    .delete(emailTokens)
+    .where(and(eq(emailTokens.userId, userId), eq(emailTokens.purpose, 'reset_password')));
+  const isOtherSession = keptAuthSessionId ? ne(authSessions.id, keptAuthSessionId) : undefined;
+  return revokeAuthSessions(tx, and(eq(authSessions.userId, userId), isOtherSession), now);
 }

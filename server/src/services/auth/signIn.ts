@@ -2,21 +2,27 @@ import { AppError } from '../../models/AppError.js';
 import type { AuthResponse, Credentials } from '../../models/schemas/auth.js';
 import type { Context } from '../context.js';
 import { startAuthSession } from './authSessions.js';
-import { hashPassword, verifyPassword } from './passwords.js';
-import { findUserByEmail, lockUser, type User } from './users.js';
+import { isPasswordCorrect } from './checkPassword.js';
+import { hashPassword } from './passwords.js';
+import { consumeRateLimit } from './rateLimits.js';
+import { findUserByEmail, lockUser, toAuthId, type User } from './users.js';
 
 function createCredentialsError(): AppError {
   return new AppError('credentials_incorrect', 'Email or password is incorrect');
 }
 
-async function verifyCredentials({ db }: Context, { email, password }: Credentials): Promise<User> {
-  const user = await findUserByEmail(db, email);
+async function verifyCredentials(
+  context: Context,
+  { email, password }: Credentials,
+): Promise<User> {
+  const user = await findUserByEmail(context.db, email);
   if (!user) {
-    // Hashing takes as long as verifying, so the response time does not reveal an unknown email.
+    // The same work as for a wrong password, so that timing and limits do not tell them apart.
+    await consumeRateLimit(context, 'password', toAuthId(email));
     await hashPassword(password);
     throw createCredentialsError();
   }
-  if (!(await verifyPassword(user.passwordHash, password))) {
+  if (!(await isPasswordCorrect(context, user, password))) {
     throw createCredentialsError();
   }
   return user;

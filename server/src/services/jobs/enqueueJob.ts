@@ -7,6 +7,7 @@ import type { PushJob } from '../notifications/sendPush.js';
 /** The jobs that services enqueue, with their payloads. `jobs/jobList.ts` has their handlers. */
 export interface JobPayloads {
   send_email: Email;
+  send_password_reset: { email: string };
   deliver_notification: NotificationJob;
   send_push: PushJob;
 }
