@@ -1,0 +1,213 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCentre } from './fixtures/centres.js';
+import { registerFamily } from './fixtures/families.js';
+import {
+  acceptInvitation,
+  addRelative,
+  inviteRelative,
+  readInvitationToken,
+} from './fixtures/relatives.js';
+import { addStudent } from './fixtures/students.js';
+import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+async function createFamily() {
+  const centre = await createTestCentre(server);
+  const family = await registerFamily(server, centre);
+  const mia = await addStudent(family, { firstName: 'Mia' });
+  const leo = await addStudent(family, { firstName: 'Leo' });
+  return { centre, family, mia, leo };
+}
+
+describe('POST /v1/relatives', () => {
+  it('lists the relative as invited for 168 hours', async () => {
+    const { family, mia } = await createFamily();
+
+    const { id, email } = await inviteRelative(server, family, [mia.id]);
+
+    const { body } = await family.api.get('/v1/relatives').expect(200);
+    expect(body).toEqual([
+      {
+        id,
+        email,
+        name: null,
+        status: 'invited',
+        invitationExpiresAt: '2027-01-11T09:00:00.000Z',
+        studentIds: [mia.id],
+      },
+    ]);
+  });
+
+  it('lists the relative as expired after 168 hours', async () => {
+    const { family, mia } = await createFamily();
+    await inviteRelative(server, family, [mia.id]);
+
+    server.clock.setTime('2027-01-11T09:00:00Z');
+
+    const { body } = await family.api.get('/v1/relatives').expect(200);
+    expect(body).toMatchObject([{ status: 'expired' }]);
+  });
+
+  it('keeps the token out of the response', async () => {
+    const { family, mia } = await createFamily();
+    const email = 'no-token@example.com';
+
+    const { text } = await family.api
+      .post('/v1/relatives')
+      .send({ email, studentIds: [mia.id] })
+      .expect(200);
+
+    expect(text).not.toContain(await readInvitationToken(server, email));
+  });
+
+  it('refuses an email that is already invited, in any case', async () => {
+    const { family, mia } = await createFamily();
+    await inviteRelative(server, family, [mia.id], 'twice@example.com');
+
+    const { body } = await family.api
+      .post('/v1/relatives')
+      .send({ email: 'TWICE@example.com', studentIds: [mia.id] })
+      .expect(409);
+
+    expect(body.code).toBe('relative_already_added');
+  });
+
+  it("refuses the holder's own email", async () => {
+    const { family, mia } = await createFamily();
+
+    const { body } = await family.api
+      .post('/v1/relatives')
+      .send({ email: family.email, studentIds: [mia.id] })
+      .expect(409);
+
+    expect(body.code).toBe('relative_already_added');
+  });
+
+  it("refuses to share another family's student", async () => {
+    const { centre, mia } = await createFamily();
+    const otherFamily = await registerFamily(server, centre);
+
+    await otherFamily.api
+      .post('/v1/relatives')
+      .send({ email: 'gran@example.com', studentIds: [mia.id] })
+      .expect(404);
+
+    expect((await otherFamily.api.get('/v1/relatives')).body).toEqual([]);
+  });
+
+  it('refuses an invitation from a relative', async () => {
+    const { family, mia } = await createFamily();
+    const relative = await addRelative(server, family, [mia.id]);
+
+    const { body } = await relative.api
+      .post('/v1/relatives')
+      .send({ email: 'uncle@example.com', studentIds: [mia.id] })
+      .expect(403);
+
+    expect(body.code).toBe('holder_required');
+  });
+
+  it('refuses an 11th relative', async () => {
+    const { family, mia } = await createFamily();
+    const invite = (index: number) =>
+      family.api
+        .post('/v1/relatives')
+        .send({ email: `relative${index}@example.com`, studentIds: [mia.id] });
+    await Promise.all(Array.from({ length: 10 }, (_, index) => invite(index).expect(200)));
+
+    const { body } = await invite(10).expect(409);
+
+    expect(body.code).toBe('relative_limit_reached');
+  });
+});
+
+describe('POST /v1/relatives/{relativeId}/invitation', () => {
+  it('voids the earlier link', async () => {
+    const { family, mia } = await createFamily();
+    const { id, token } = await inviteRelative(server, family, [mia.id]);
+
+    await family.api.post(`/v1/relatives/${id}/invitation`).expect(200);
+
+    const { body } = await acceptInvitation(server, token).expect(410);
+    expect(body.code).toBe('invitation_replaced');
+  });
+
+  it('sends a link that works after the first has expired', async () => {
+    const { family, mia } = await createFamily();
+    const { id, email } = await inviteRelative(server, family, [mia.id]);
+    server.clock.setTime('2027-02-01T09:00:00Z');
+
+    await family.api.post(`/v1/relatives/${id}/invitation`).expect(200);
+
+    const { body } = await acceptInvitation(server, await readInvitationToken(server, email));
+    expect(body.membershipId).toBe(id);
+  });
+
+  it('refuses the 21st invitation in 24 hours', async () => {
+    const { family, mia } = await createFamily();
+    const { id } = await inviteRelative(server, family, [mia.id]);
+    const resend = () => family.api.post(`/v1/relatives/${id}/invitation`);
+    await Promise.all(Array.from({ length: 19 }, () => resend().expect(200)));
+
+    const { body } = await resend().expect(429);
+
+    expect(body.code).toBe('invitation_limit_reached');
+  });
+});
+
+describe('PUT /v1/relatives/{relativeId}/students', () => {
+  it('replaces the students that the relative sees', async () => {
+    const { family, mia, leo } = await createFamily();
+    const relative = await addRelative(server, family, [mia.id]);
+
+    await family.api
+      .put(`/v1/relatives/${relative.membershipId}/students`)
+      .send({ studentIds: [leo.id] })
+      .expect(204);
+
+    const { body } = await relative.api.get('/v1/students').expect(200);
+    expect(body).toMatchObject([{ firstName: 'Leo' }]);
+  });
+});
+
+describe('DELETE /v1/relatives/{relativeId}', () => {
+  it("refuses the relative's next request", async () => {
+    const { family, mia } = await createFamily();
+    const relative = await addRelative(server, family, [mia.id]);
+
+    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+
+    const { body } = await relative.api.get('/v1/students').expect(403);
+    expect(body.code).toBe('membership_inactive');
+  });
+
+  it("closes the relative's open socket", async () => {
+    const { family, mia } = await createFamily();
+    const relative = await addRelative(server, family, [mia.id]);
+    const disconnectReason = waitForDisconnect(await connectSocket(server, relative));
+
+    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+
+    expect(await disconnectReason).toBe('io server disconnect');
+  });
+
+  it('voids a link that was not yet used', async () => {
+    const { family, mia } = await createFamily();
+    const { id, token } = await inviteRelative(server, family, [mia.id]);
+
+    await family.api.delete(`/v1/relatives/${id}`).expect(204);
+
+    const { body } = await acceptInvitation(server, token).expect(410);
+    expect(body.code).toBe('invitation_revoked');
+  });
+
+  it("answers not_found for the holder's own membership", async () => {
+    const { family } = await createFamily();
+
+    const { body } = await family.api.delete(`/v1/relatives/${family.membershipId}`).expect(404);
+
+    expect(body.code).toBe('not_found');
+  });
+});
