@@ -14,6 +14,10 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
 
+  PAYMENT_GATEWAY_URL: httpUrlSchema.optional(),
+  PAYMENT_GATEWAY_KEY: z.string().min(16).optional(),
+  PAYMENT_GATEWAY_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(8000),
+
   PUSH_RELAY_URL: httpUrlSchema.optional(),
   PUSH_RELAY_KEY: z.string().min(16).optional(),
 });

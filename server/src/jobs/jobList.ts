@@ -1,6 +1,9 @@
 import { renderEmail } from '../emails/renderEmail.js';
 import { deleteExpiredTokens } from '../services/auth/deleteExpiredTokens.js';
 import { sendPasswordReset } from '../services/auth/passwordReset.js';
+import { expireReservations } from '../services/booking/expireReservations.js';
+import { deleteGatewayCard } from '../services/cards/savedCards.js';
+import { reconcilePayments, verifyGatewayRecord } from '../services/payments/reconcilePayments.js';
 import type { Context } from '../services/context.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
@@ -16,6 +19,8 @@ type QueuedJobs = {
 export const queuedJobs: QueuedJobs = {
   send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
   send_password_reset: sendPasswordReset,
+  verify_gateway_record: verifyGatewayRecord,
+  delete_gateway_card: (context, { cardReference }) => deleteGatewayCard(context, cardReference),
   deliver_notification: deliverNotification,
   send_push: sendPush,
 };
@@ -29,4 +34,6 @@ interface PeriodicJob {
 export const periodicJobs: Record<string, PeriodicJob> = {
   generate_sessions: { schedule: '10 * * * *', run: generateSessions },
   delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
+  expire_reservations: { schedule: '* * * * *', run: expireReservations },
+  reconcile_payments: { schedule: '* * * * *', run: reconcilePayments },
 };

@@ -41,9 +41,21 @@ export const STATUS_BY_ERROR_CODE = {
   already_booked: 409,
   session_overlap: 409,
   level_mismatch: 409,
+  booking_closed: 409,
+  booking_type_unavailable: 409,
+  price_changed: 409,
 
   // Billing
   account_overdue: 409,
+  card_payments_unavailable: 409,
+  saved_card_unavailable: 409,
+  idempotency_key_reused: 409,
+  invoice_not_payable: 409,
+  invoice_not_editable: 409,
+  payment_in_progress: 409,
+  refund_exceeds_payment: 409,
+  refund_in_progress: 409,
+  payment_gateway_unavailable: 503,
 
   // Absences and make-ups
   credit_used: 409,

@@ -6,6 +6,12 @@ import { profileRoutes } from './member/profile.js';
 import { invitationRoutes } from './member/invitations.js';
 import { relativeRoutes } from './member/relatives.js';
 import { staffAccountRoutes } from './staff/accounts.js';
+import { billingRoutes } from './member/billing.js';
+import { bookingRoutes } from './member/booking.js';
+import { paymentGatewayRoutes } from './paymentGateway.js';
+import { staffEnrolmentRoutes } from './staff/enrolments.js';
+import { staffInvoiceRoutes } from './staff/invoices.js';
+import { staffPaymentRoutes } from './staff/payments.js';
 import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
 import { progressRoutes } from './member/progress.js';
@@ -39,6 +45,9 @@ export const routesByTag: Record<string, Route[]> = {
   Schedule: scheduleRoutes,
   Absences: absenceRoutes,
   'Credits and make-ups': creditRoutes,
+  Booking: bookingRoutes,
+  Billing: billingRoutes,
+  'Payment gateway': paymentGatewayRoutes,
   Connection: connectionRoutes,
   Messages: messageRoutes,
 
@@ -50,6 +59,9 @@ export const routesByTag: Record<string, Route[]> = {
   'Staff: awards': staffAwardRoutes,
   'Staff: attendance and credits': staffAttendanceRoutes,
   'Staff: centre settings': staffCentreRoutes,
+  'Staff: enrolments': staffEnrolmentRoutes,
+  'Staff: invoices': staffInvoiceRoutes,
+  'Staff: payments and refunds': staffPaymentRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,
   'Staff: timetable': staffTimetableRoutes,
   'Staff: sessions': staffSessionRoutes,

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config/config.js';
 import type { Clock } from '../integrations/clock.js';
 import type { Mailer } from '../integrations/mailer.js';
+import type { PaymentGateway } from '../integrations/paymentGateway.js';
 import type { Realtime } from '../integrations/realtime.js';
 import type { Database } from '../models/database.js';
 
@@ -13,6 +14,8 @@ export interface Dependencies {
   pool: pg.Pool;
   clock: Clock;
   mailer: Mailer;
+  /** Null when members pay at reception. */
+  paymentGateway: PaymentGateway | null;
 }
 
 /** The first parameter of every use case. */

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Email } from '../../emails/renderEmail.js';
 import type { Database } from '../../models/database.js';
+import type { GatewayEvent } from '../../models/schemas/billing.js';
 import type { NotificationJob } from '../notifications/enqueueNotification.js';
 import type { PushJob } from '../notifications/sendPush.js';
 
@@ -8,6 +9,8 @@ import type { PushJob } from '../notifications/sendPush.js';
 export interface JobPayloads {
   send_email: Email;
   send_password_reset: { email: string };
+  verify_gateway_record: GatewayEvent;
+  delete_gateway_card: { cardReference: string };
   deliver_notification: NotificationJob;
   send_push: PushJob;
 }

@@ -1,0 +1,39 @@
+import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { createNotFoundError } from '../../models/AppError.js';
+import type { Database } from '../../models/database.js';
+import { levels, programs } from '../../models/tables/pathways.js';
+import { classOfferings, sessions, terms } from '../../models/tables/timetable.js';
+
+/** `filter` is a condition on `classOfferings`. */
+export function findClassDetails(db: Database, filter: SQL | undefined) {
+  return db
+    .select({ classOffering: classOfferings, term: terms, program: programs, level: levels })
+    .from(classOfferings)
+    .innerJoin(programs, eq(programs.id, classOfferings.programId))
+    .innerJoin(levels, eq(levels.id, classOfferings.levelId))
+    .leftJoin(terms, eq(terms.id, classOfferings.termId))
+    .where(filter)
+    .orderBy(terms.startDate, classOfferings.weekday, classOfferings.startTime, classOfferings.id);
+}
+
+export type ClassDetails = Awaited<ReturnType<typeof findClassDetails>>[number];
+
+export async function getClassDetails(
+  db: Database,
+  centreId: string,
+  classId: string,
+): Promise<ClassDetails> {
+  const [details] = await findClassDetails(
+    db,
+    and(eq(classOfferings.id, classId), eq(classOfferings.centreId, centreId)),
+  );
+  if (!details) {
+    throw createNotFoundError('Class', classId);
+  }
+  return details;
+}
+
+/** Condition on `sessions`. */
+export function isSessionOnSale(now: Date): SQL | undefined {
+  return and(gt(sessions.startsAt, now), isNull(sessions.cancelledAt));
+}

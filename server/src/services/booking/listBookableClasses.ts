@@ -1,0 +1,103 @@
+import { and, eq } from 'drizzle-orm';
+import { createNotFoundError } from '../../models/AppError.js';
+import type { Database } from '../../models/database.js';
+import type { BookableClasses, BookingOption } from '../../models/schemas/booking.js';
+import { programs } from '../../models/tables/pathways.js';
+import { classOfferings } from '../../models/tables/timetable.js';
+import { type BookingType, getBookingTypes, getMinimumSpotCount } from '../../rules/bookingTypes.js';
+import { multiplyAmount } from '../../rules/money.js';
+import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
+import type { MemberActor } from '../actors.js';
+import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
+import { listBookedSessions } from '../capacity/scheduleConflicts.js';
+import { getCheckout } from '../cards/savedCards.js';
+import type { Context } from '../context.js';
+import { getCurrentLevel } from '../progress/studentLevels.js';
+import { getVisibleStudent } from '../students/studentAccess.js';
+import { type ClassDetails, findClassDetails, isSessionOnSale } from './classQueries.js';
+
+/** Returns no option for an empty `coveredSessions`, which is a class that has finished. */
+function createOptions(
+  type: BookingType,
+  { classOffering, term }: ClassDetails,
+  coveredSessions: SessionOccupancy[],
+  bookedSessions: TimedSession[],
+): BookingOption[] {
+  const first = coveredSessions.at(0)?.session;
+  const last = coveredSessions.at(-1)?.session;
+  if (!first || !last) {
+    return [];
+  }
+  const singleSession = type === 'single' ? first : undefined;
+  const option = {
+    type,
+    classId: classOffering.id,
+    sessionId: singleSession?.id ?? null,
+    termName: term?.name ?? null,
+    weekday: classOffering.weekday,
+    startTime: classOffering.startTime.slice(0, 5),
+    durationMin: classOffering.durationMin,
+    venue: singleSession?.venueOverride ?? classOffering.venue,
+    instructor: singleSession?.instructorOverride ?? classOffering.instructor,
+    firstStartsAt: first.startsAt.toISOString(),
+    lastStartsAt: last.startsAt.toISOString(),
+    sessionCount: coveredSessions.length,
+    pricePerSession: classOffering.pricePerSession,
+    amount: multiplyAmount(classOffering.pricePerSession, coveredSessions.length),
+    availableSpotCount: getMinimumSpotCount(coveredSessions),
+    conflict: findScheduleConflict(bookedSessions, coveredSessions),
+  };
+  return [option];
+}
+
+/** Includes the options that are full. */
+async function listOptions(
+  db: Database,
+  { studentId, programId, levelId }: Record<'studentId' | 'programId' | 'levelId', string>,
+  now: Date,
+): Promise<BookingOption[]> {
+  const isAtLevel = and(eq(classOfferings.programId, programId), eq(classOfferings.levelId, levelId));
+  const classes = await findClassDetails(db, isAtLevel);
+  const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
+  const bookedSessions = await listBookedSessions(db, studentId, now);
+
+  return classes.flatMap((details) => {
+    const onSale = occupancy.filter(({ session }) => session.classId === details.classOffering.id);
+    return getBookingTypes(details.term).flatMap((type) =>
+      type === 'upfront'
+        ? createOptions(type, details, onSale, bookedSessions)
+        : onSale.flatMap((session) => createOptions(type, details, [session], bookedSessions)),
+    );
+  });
+}
+
+export async function listBookableClasses(
+  context: Context,
+  member: MemberActor,
+  { studentId, programId }: { studentId: string; programId: string },
+): Promise<BookableClasses> {
+  const { db, clock } = context;
+  await getVisibleStudent(db, member, studentId);
+  const [program] = await db
+    .select()
+    .from(programs)
+    .where(and(eq(programs.id, programId), eq(programs.centreId, member.centre.id)));
+  if (!program) {
+    throw createNotFoundError('Program', programId);
+  }
+
+  const level = await getCurrentLevel(db, studentId, program.pathwayId);
+  const options = level
+    ? await listOptions(db, { studentId, programId, levelId: level.id }, clock.now())
+    : [];
+  const available = options.filter((option) => option.availableSpotCount > 0);
+  return {
+    level: level ?? null,
+    bookingTypes: [...new Set(options.map((option) => option.type))].sort(),
+    upfrontOptions: available.filter((option) => option.type === 'upfront'),
+    singleOptions: available
+      .filter((option) => option.type === 'single')
+      .sort((first, second) => first.firstStartsAt.localeCompare(second.firstStartsAt)),
+    checkout: await getCheckout(context, member),
+  };
+}

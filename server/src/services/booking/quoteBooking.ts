@@ -1,0 +1,83 @@
+import { formatInTimeZone } from 'date-fns-tz';
+import { and, eq } from 'drizzle-orm';
+import { AppError, createNotFoundError } from '../../models/AppError.js';
+import type { Transaction } from '../../models/database.js';
+import type { BookingTarget } from '../../models/schemas/booking.js';
+import type { Centre } from '../../models/schemas/centres.js';
+import { sessions } from '../../models/tables/timetable.js';
+import { type BookingType, getBookingTypes, getMinimumSpotCount } from '../../rules/bookingTypes.js';
+import { getLocalDate } from '../../rules/calendar.js';
+import { multiplyAmount } from '../../rules/money.js';
+import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
+import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
+import { type ClassDetails, getClassDetails, isSessionOnSale } from './classQueries.js';
+
+/** A booking that has passed its checks, valid for as long as the locks are held. */
+export interface Quote extends ClassDetails {
+  studentId: string;
+  type: BookingType;
+  sessionIds: string[];
+  amount: string;
+  description: string;
+  /** The local date of the first session. */
+  firstDate: string;
+}
+
+async function listCoveredSessions(
+  tx: Transaction,
+  { classId, sessionId }: BookingTarget,
+  now: Date,
+): Promise<SessionOccupancy[]> {
+  const isInClass = eq(sessions.classId, classId);
+  if (!sessionId) {
+    return listSessionOccupancy(tx, and(isInClass, isSessionOnSale(now)), now);
+  }
+  const [row] = await listSessionOccupancy(tx, and(isInClass, eq(sessions.id, sessionId)), now);
+  if (!row) {
+    throw createNotFoundError('Session', sessionId);
+  }
+  if (row.session.cancelledAt) {
+    throw new AppError('session_cancelled', `Session ${sessionId} is cancelled`);
+  }
+  return row.session.startsAt > now ? [row] : [];
+}
+
+/** Checks booking type, duplicates, overlap and spots. Needs the account lock and the class lock. */
+export async function quoteBooking(
+  tx: Transaction,
+  centre: Pick<Centre, 'id' | 'timezone'>,
+  target: BookingTarget,
+  now: Date,
+): Promise<Quote> {
+  const { studentId, classId } = target;
+  const details = await getClassDetails(tx, centre.id, classId);
+  const { classOffering, program, level, term } = details;
+  const type = target.sessionId ? 'single' : 'upfront';
+  if (!getBookingTypes(term).includes(type)) {
+    throw new AppError('booking_type_unavailable', `Class ${classId} takes no ${type} bookings`);
+  }
+
+  const coveredSessions = await listCoveredSessions(tx, target, now);
+  const firstStartsAt = coveredSessions.at(0)?.session.startsAt;
+  if (!firstStartsAt) {
+    throw new AppError('booking_closed', 'Every session of the booking has already started');
+  }
+  await assertNoScheduleConflict(tx, studentId, coveredSessions, now);
+  if (getMinimumSpotCount(coveredSessions) === 0) {
+    throw new AppError('class_full', `Class ${classId} has no spot left`);
+  }
+
+  const period =
+    term && type === 'upfront'
+      ? term.name
+      : formatInTimeZone(firstStartsAt, centre.timezone, 'd MMMM yyyy');
+  return {
+    ...details,
+    studentId,
+    type,
+    sessionIds: coveredSessions.map(({ session }) => session.id),
+    amount: multiplyAmount(classOffering.pricePerSession, coveredSessions.length),
+    description: `${program.name} · ${level.name}, ${period}`,
+    firstDate: getLocalDate(firstStartsAt, centre.timezone),
+  };
+}
