@@ -2,6 +2,11 @@ CREATE TYPE "public"."membership_role" AS ENUM('holder', 'relative');--> stateme
 CREATE TYPE "public"."membership_status" AS ENUM('invited', 'active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."award_kind" AS ENUM('effort', 'teamwork', 'perseverance', 'fun');--> statement-breakpoint
 CREATE TYPE "public"."invoice_status" AS ENUM('unpaid', 'paid', 'void');--> statement-breakpoint
+CREATE TYPE "public"."payment_failure" AS ENUM('declined', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."payment_method" AS ENUM('saved_card', 'hosted_page', 'reception');--> statement-breakpoint
+CREATE TYPE "public"."payment_purpose" AS ENUM('booking', 'invoices');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('booking_unavailable', 'overpayment', 'enrolment_cancelled', 'issued_by_staff');--> statement-breakpoint
+CREATE TYPE "public"."transfer_status" AS ENUM('pending', 'succeeded', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."attendance_state" AS ENUM('booked', 'absent_notified', 'attended', 'no_show', 'makeup');--> statement-breakpoint
 CREATE TYPE "public"."enrolment_status" AS ENUM('pending_payment', 'active', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement-breakpoint
@@ -52,15 +57,84 @@ CREATE TABLE "awards" (
 	CONSTRAINT "awards_studentId_externalId_unique" UNIQUE("student_id","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"account_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"result_id" uuid NOT NULL,
+	CONSTRAINT "idempotency_keys_account_id_key_pk" PRIMARY KEY("account_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "invoices_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
 	"account_id" uuid NOT NULL,
+	"external_id" text,
 	"enrolment_id" uuid,
 	"description" text NOT NULL,
 	"amount" numeric(12, 2) NOT NULL,
 	"status" "invoice_status" NOT NULL,
 	"due_on" date NOT NULL,
+	"paid_by_payment_id" uuid,
+	"overdue_notice_sent_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invoices_enrolmentId_unique" UNIQUE("enrolment_id"),
+	CONSTRAINT "invoices_accountId_externalId_unique" UNIQUE("account_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_invoices" (
+	"payment_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"is_pending" boolean NOT NULL,
+	CONSTRAINT "payment_invoices_payment_id_invoice_id_pk" PRIMARY KEY("payment_id","invoice_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"purpose" "payment_purpose" NOT NULL,
+	"for_enrolment_id" uuid,
+	"description" text NOT NULL,
+	"amount" numeric(12, 2) NOT NULL,
+	"currency" char(3) NOT NULL,
+	"method" "payment_method" NOT NULL,
+	"status" "transfer_status" NOT NULL,
+	"failure_reason" "payment_failure",
+	"provider_ref" text,
+	"checkout_url" text,
+	"card_reference" text,
+	"card_brand" text,
+	"card_last_four" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"settled_at" timestamp with time zone,
+	CONSTRAINT "payments_forEnrolmentId_unique" UNIQUE("for_enrolment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"invoice_id" uuid,
+	"amount" numeric(12, 2) NOT NULL,
+	"reason" "refund_reason" NOT NULL,
+	"status" "transfer_status" NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_setups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"status" "transfer_status" NOT NULL,
+	"checkout_url" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_cards" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL,
+	"brand" text NOT NULL,
+	"last_four" text NOT NULL,
+	"expiry_month" integer NOT NULL,
+	"expiry_year" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "centres" (
@@ -384,8 +458,18 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_account_id_accounts_id_fk"
 ALTER TABLE "award_views" ADD CONSTRAINT "award_views_award_id_awards_id_fk" FOREIGN KEY ("award_id") REFERENCES "public"."awards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "award_views" ADD CONSTRAINT "award_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "awards" ADD CONSTRAINT "awards_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_enrolment_id_enrolments_id_fk" FOREIGN KEY ("enrolment_id") REFERENCES "public"."enrolments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_paid_by_payment_id_payments_id_fk" FOREIGN KEY ("paid_by_payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_invoices" ADD CONSTRAINT "payment_invoices_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_invoices" ADD CONSTRAINT "payment_invoices_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_for_enrolment_id_enrolments_id_fk" FOREIGN KEY ("for_enrolment_id") REFERENCES "public"."enrolments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_keys" ADD CONSTRAINT "staff_keys_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -435,7 +519,14 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "award_views_user_id_index" ON "award_views" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "invoices_account_id_index" ON "invoices" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "invoices_due_on_index" ON "invoices" USING btree ("due_on") WHERE "invoices"."status" = 'unpaid' and "invoices"."overdue_notice_sent_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_invoices_invoice_id_index" ON "payment_invoices" USING btree ("invoice_id") WHERE "payment_invoices"."is_pending";--> statement-breakpoint
+CREATE INDEX "payments_account_id_index" ON "payments" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "payments_created_at_index" ON "payments" USING btree ("created_at") WHERE "payments"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "refunds_payment_id_index" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "refunds_invoice_id_index" ON "refunds" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "refunds_created_at_index" ON "refunds" USING btree ("created_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "card_setups_created_at_index" ON "card_setups" USING btree ("created_at") WHERE "card_setups"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_session_id_student_id_index" ON "attendances" USING btree ("session_id","student_id") WHERE "attendances"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendances_student_id_index" ON "attendances" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "attendances_enrolment_id_index" ON "attendances" USING btree ("enrolment_id");--> statement-breakpoint

@@ -51,7 +51,8 @@ export function createHttpPaymentGateway(config: Config): PaymentGateway | null 
     createPayment: (id, request) => requestCheckout('PUT', `/payments/${id}`, request),
     getPayment: (id) => requestCheckout('GET', `/payments/${id}`),
     cancelPayment: (id) => requestCheckout('POST', `/payments/${id}/cancel`),
-    createRefund: (id, request) => sendRequest(gatewayRefundSchema, 'PUT', `/refunds/${id}`, request),
+    createRefund: (id, request) =>
+      sendRequest(gatewayRefundSchema, 'PUT', `/refunds/${id}`, request),
     createCardSetup: (id, request) => requestCheckout('PUT', `/card-setups/${id}`, request),
     getCardSetup: (id) => requestCheckout('GET', `/card-setups/${id}`),
     cancelCardSetup: (id) => requestCheckout('POST', `/card-setups/${id}/cancel`),

@@ -77,7 +77,9 @@ export const bookingSchema = z
   .object({
     enrolmentId: idSchema,
     status: z.enum(enrolmentStatus.enumValues),
-    payment: paymentSchema.nullable().describe('Null when paying at reception, or for a free class'),
+    payment: paymentSchema
+      .nullable()
+      .describe('Null when paying at reception, or for a free class'),
     invoice: invoiceSchema.nullable().describe('Unpaid when paying at reception'),
   })
   .meta({ id: 'Booking' });

@@ -3,7 +3,11 @@ import { invoiceSchema } from '../../models/schemas/billing.js';
 import { idSchema } from '../../models/schemas/common.js';
 import { createPageSchema } from '../../models/schemas/paging.js';
 import { invoiceQuerySchema, newInvoiceSchema } from '../../models/schemas/staffBilling.js';
-import { listCentreInvoices, raiseInvoice, voidInvoice } from '../../services/billing/staffInvoices.js';
+import {
+  listCentreInvoices,
+  raiseInvoice,
+  voidInvoice,
+} from '../../services/billing/staffInvoices.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const staffInvoiceRoutes = [

@@ -7,8 +7,15 @@ import {
   refundInputSchema,
   transferQuerySchema,
 } from '../../models/schemas/staffBilling.js';
-import { listCentrePayments, recordReceptionPayment } from '../../services/payments/staffPayments.js';
-import { completeRefund, listCentreRefunds, refundInvoice } from '../../services/payments/staffRefunds.js';
+import {
+  listCentrePayments,
+  recordReceptionPayment,
+} from '../../services/payments/staffPayments.js';
+import {
+  completeRefund,
+  listCentreRefunds,
+  refundInvoice,
+} from '../../services/payments/staffRefunds.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const staffPaymentRoutes = [

@@ -27,7 +27,10 @@ export async function runIdempotently(
     return resultId;
   }
   if (earlier.requestHash !== requestHash) {
-    throw new AppError('idempotency_key_reused', `idempotencyKey ${key} was used for another request`);
+    throw new AppError(
+      'idempotency_key_reused',
+      `idempotencyKey ${key} was used for another request`,
+    );
   }
   return earlier.resultId;
 }

@@ -41,7 +41,11 @@ export async function lockCentreInvoice(
  * Inserts the invoice, or updates the description and due date of the one with this `externalId`.
  * Needs the account lock. Returns the invoice's id.
  */
-export async function upsertInvoice(tx: Transaction, input: NewInvoice, now: Date): Promise<string> {
+export async function upsertInvoice(
+  tx: Transaction,
+  input: NewInvoice,
+  now: Date,
+): Promise<string> {
   const { description, dueOn } = input;
   const invoice = getOnlyRow(
     await tx

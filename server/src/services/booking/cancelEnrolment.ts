@@ -97,7 +97,9 @@ async function returnUnusedAmount(
   const amount = calculateCancellationAmount({
     ...ended,
     invoiceAmount: invoice.amount,
-    refundedAmount: sumAmounts(await tx.select().from(refunds).where(eq(refunds.invoiceId, invoice.id))),
+    refundedAmount: sumAmounts(
+      await tx.select().from(refunds).where(eq(refunds.invoiceId, invoice.id)),
+    ),
   });
   if (!isPositiveAmount(amount)) {
     return null;

@@ -4,7 +4,11 @@ import type { Database } from '../../models/database.js';
 import type { BookableClasses, BookingOption } from '../../models/schemas/booking.js';
 import { programs } from '../../models/tables/pathways.js';
 import { classOfferings } from '../../models/tables/timetable.js';
-import { type BookingType, getBookingTypes, getMinimumSpotCount } from '../../rules/bookingTypes.js';
+import {
+  type BookingType,
+  getBookingTypes,
+  getMinimumSpotCount,
+} from '../../rules/bookingTypes.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
 import type { MemberActor } from '../actors.js';
@@ -56,7 +60,10 @@ async function listOptions(
   { studentId, programId, levelId }: Record<'studentId' | 'programId' | 'levelId', string>,
   now: Date,
 ): Promise<BookingOption[]> {
-  const isAtLevel = and(eq(classOfferings.programId, programId), eq(classOfferings.levelId, levelId));
+  const isAtLevel = and(
+    eq(classOfferings.programId, programId),
+    eq(classOfferings.levelId, levelId),
+  );
   const classes = await findClassDetails(db, isAtLevel);
   const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
   const bookedSessions = await listBookedSessions(db, studentId, now);

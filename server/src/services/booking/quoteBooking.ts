@@ -5,7 +5,11 @@ import type { Transaction } from '../../models/database.js';
 import type { BookingTarget } from '../../models/schemas/booking.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import { sessions } from '../../models/tables/timetable.js';
-import { type BookingType, getBookingTypes, getMinimumSpotCount } from '../../rules/bookingTypes.js';
+import {
+  type BookingType,
+  getBookingTypes,
+  getMinimumSpotCount,
+} from '../../rules/bookingTypes.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';

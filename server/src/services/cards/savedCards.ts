@@ -44,7 +44,9 @@ export async function saveCard(
   if (!reference) {
     return;
   }
-  const { erasedAt } = getOnlyRow(await tx.select().from(accounts).where(eq(accounts.id, accountId)));
+  const { erasedAt } = getOnlyRow(
+    await tx.select().from(accounts).where(eq(accounts.id, accountId)),
+  );
   if (erasedAt) {
     await enqueueJob(tx, 'delete_gateway_card', { cardReference: reference });
     return;

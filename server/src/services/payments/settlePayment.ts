@@ -1,7 +1,12 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { GatewayCheckout } from '../../integrations/paymentGateway.js';
 import type { Transaction } from '../../models/database.js';
-import { invoices, paymentInvoices, type PaymentRow, payments } from '../../models/tables/billing.js';
+import {
+  invoices,
+  paymentInvoices,
+  type PaymentRow,
+  payments,
+} from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { isPositiveAmount, subtractAmount, sumAmounts } from '../../rules/money.js';
 import { settleBookingPayment } from '../booking/settleBookingPayment.js';

@@ -28,7 +28,9 @@ export function refundInvoice({ db, clock }: Context, staff: StaffActor, input: 
     const invoice = await lockCentreInvoice(tx, staff, invoiceId, clock.now());
     const refundId = await runIdempotently(tx, invoice.accountId, input, async () => {
       const paymentId = invoice.paidByPaymentId;
-      const refundable = paymentId ? subtractAmount(invoice.amount, invoice.refundedAmount) : '0.00';
+      const refundable = paymentId
+        ? subtractAmount(invoice.amount, invoice.refundedAmount)
+        : '0.00';
       if (!paymentId || isPositiveAmount(subtractAmount(amount, refundable))) {
         throw new AppError('refund_exceeds_payment', `amount must be at most ${refundable}`);
       }
@@ -46,14 +48,21 @@ export async function completeRefund(
   refundId: string,
 ): Promise<Refund> {
   const isThisRefund = eq(refunds.id, refundId);
-  const [row] = await selectRefunds(db, and(isThisRefund, isCentreAccount(payments.accountId, staff)));
+  const [row] = await selectRefunds(
+    db,
+    and(isThisRefund, isCentreAccount(payments.accountId, staff)),
+  );
   if (!row) {
     throw createNotFoundError('Refund', refundId);
   }
   if (row.refund.status === 'pending' && row.method !== 'reception') {
     throw new AppError('refund_in_progress', `Refund ${refundId} is pending at the gateway`);
   }
-  const updated = await db.update(refunds).set({ status: 'succeeded' }).where(isThisRefund).returning();
+  const updated = await db
+    .update(refunds)
+    .set({ status: 'succeeded' })
+    .where(isThisRefund)
+    .returning();
   return toRefund(getOnlyRow(updated));
 }
 

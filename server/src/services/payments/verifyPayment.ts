@@ -35,7 +35,13 @@ export async function verifyPayment(context: Context, filter: SQL | undefined): 
       return gateway.getPayment(id);
     }
     const hostedPage = describeHostedPage(context, row.centre);
-    return gateway.createPayment(id, { ...hostedPage, amount, currency, description, cardReference });
+    return gateway.createPayment(id, {
+      ...hostedPage,
+      amount,
+      currency,
+      description,
+      cardReference,
+    });
   });
   if (result) {
     await settlePayment(context, row.payment, result);
