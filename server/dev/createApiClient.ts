@@ -16,7 +16,12 @@ export function createApiClient(
       }
       return (response.status === 204 ? undefined : await response.json()) as Result;
     };
-  return { get: createSender('GET'), post: createSender('POST'), put: createSender('PUT') };
+  return {
+    get: createSender('GET'),
+    post: createSender('POST'),
+    put: createSender('PUT'),
+    patch: createSender('PATCH'),
+  };
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
