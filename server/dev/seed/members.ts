@@ -1,6 +1,9 @@
+import { runOnce } from 'graphile-worker';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { MEMBERSHIP_HEADER } from '../../src/middleware/authenticateRequest.js';
 import type { AuthResponse } from '../../src/models/schemas/auth.js';
-import { signAccessToken, verifyAccessToken } from '../../src/services/auth/accessTokens.js';
+import { signAccessToken } from '../../src/services/auth/accessTokens.js';
+import { authenticateMember } from '../../src/services/auth/authenticate.js';
 import { createApiClient } from '../createApiClient.js';
 import type { Seeder } from './createSeeder.js';
 import { getRequired } from './publishTimetable.js';
@@ -14,16 +17,24 @@ export function buildNewUser(firstName: string, lastName: string) {
 /** The clock jumps by weeks, so each request is sent with a newly signed access token. */
 export async function createMember(seeder: Seeder, { tokens, profile }: AuthResponse) {
   const { context } = seeder.stack;
-  const user = await verifyAccessToken(context, tokens.accessToken);
   const membershipId = getRequired(profile.memberships[0], 'membership').id;
+  const actor = await authenticateMember(context, tokens.accessToken, membershipId);
   const api = createApiClient(`${seeder.apiUrl}/v1`, async () => ({
-    Authorization: `Bearer ${await signAccessToken(context, user)}`,
+    Authorization: `Bearer ${await signAccessToken(context, actor)}`,
     [MEMBERSHIP_HEADER]: membershipId,
   }));
-  return { ...profile.user, membershipId, api };
+  return { ...profile.user, actor, api };
 }
 
 export type Member = Awaited<ReturnType<typeof createMember>>;
+
+/** Sends the queued emails, and returns the token in the newest link to `email`. */
+export async function readEmailedToken({ stack }: Seeder, email: string): Promise<string> {
+  const { taskList, ...workerOptions } = createWorkerOptions(stack.context);
+  await runOnce({ ...workerOptions, taskList: { send_email: taskList?.send_email } });
+  const link = getRequired(stack.emails.find(({ to }) => to === email)?.links[0], `link to ${email}`);
+  return getRequired(new URL(link).searchParams.get('token'), `token in ${link}`);
+}
 
 export async function registerHolder(seeder: Seeder, firstName: string, lastName: string) {
   const response = await seeder.publicApi.post<AuthResponse>('/v1/auth/register', {
@@ -55,6 +66,3 @@ export async function addStudent(
 
 export type Student = Awaited<ReturnType<typeof addStudent>>;
 
-export function setLevel({ staff }: Seeder, student: Student, level: { id: string }) {
-  return staff.put(`/students/${student.id}/level`, { levelId: level.id });
-}

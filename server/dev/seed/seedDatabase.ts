@@ -1,7 +1,9 @@
 import type { Stack } from '../startStack.js';
 import { otherCentres, riverside } from './centres.js';
+import { seedClarkeFamily } from './clarkeFamily.js';
 import { createSeeder } from './createSeeder.js';
-import { addStudent, registerHolder, setLevel } from './members.js';
+import { seedLargeFamily } from './largeFamily.js';
+import { seedClassmates, seedNewFamily, seedOverdueFamily } from './otherFamilies.js';
 import { publishTimetable } from './publishTimetable.js';
 
 /** Moves the stack's clock to make history, and leaves it frozen at the time that it had. */
@@ -12,37 +14,11 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   }
 
   const seeder = await createSeeder(stack, riverside, now);
-  const { getLevel } = await publishTimetable(seeder);
-  const anna = await registerHolder(seeder, 'Anna', 'Clarke');
-  const mia = await addStudent(seeder, anna, { firstName: 'Mia', age: 9 });
-  const leo = await addStudent(seeder, anna, { firstName: 'Leo', age: 6 });
-  const self = await addStudent(seeder, anna, { firstName: 'Anna', age: 38 });
-  await setLevel(seeder, mia, getLevel('swimming', 'Stage 3'));
-  await setLevel(seeder, leo, getLevel('swimming', 'Stage 1'));
-  await setLevel(seeder, leo, getLevel('gymnastics', 'Badge 7'));
-  await setLevel(seeder, self, getLevel('adultSwim', 'Improver'));
-
-  const tom = await registerHolder(seeder, 'Tom', 'Okafor');
-  const zara = await addStudent(seeder, tom, { firstName: 'Zara', age: 8 });
-  await setLevel(seeder, zara, getLevel('swimming', 'Stage 3'));
-
-  const henrietta = await registerHolder(
-    seeder,
-    'Henrietta',
-    'Featherstonehaugh-Cholmondeley-Warburton',
-  );
-  for (const firstName of [
-    'Alexander',
-    'Alexandra',
-    'Maximilian',
-    'Persephone',
-    'Bartholomew',
-    'Jo',
-  ]) {
-    const student = await addStudent(seeder, henrietta, { firstName, age: 12 });
-    await setLevel(seeder, student, getLevel('dance', 'Grade 9'));
-  }
-
-  await registerHolder(seeder, 'Nadia', 'Rahman');
+  const timetable = await publishTimetable(seeder);
+  await seedClarkeFamily(seeder, timetable);
+  await seedOverdueFamily(seeder, timetable);
+  await seedLargeFamily(seeder, timetable);
+  await seedClassmates(seeder, timetable);
+  await seedNewFamily(seeder);
   stack.clock.freezeAt(now);
 }

@@ -5,6 +5,8 @@ import { seedDatabase } from './seedDatabase.js';
 
 // This table exists only while a seed is running, so finding it means that one was interrupted.
 const MARKER_TABLE = 'seed_in_progress';
+const DISCARD_JOBS =
+  'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))';
 
 async function discardInterruptedSeed(pool: pg.Pool): Promise<void> {
   const { rows } = await pool.query<{ name: string }>(
@@ -12,10 +14,7 @@ async function discardInterruptedSeed(pool: pg.Pool): Promise<void> {
   );
   const tableNames = rows.map(({ name }) => name);
   if (tableNames.includes(MARKER_TABLE)) {
-    await pool.query(`
-      truncate ${tableNames.join(', ')};
-      select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs));
-      drop table ${MARKER_TABLE}`);
+    await pool.query(`truncate ${tableNames.join(', ')}; ${DISCARD_JOBS}; drop table ${MARKER_TABLE}`);
   }
 }
 
@@ -28,5 +27,7 @@ export async function seedDatabaseOnce(stack: Stack): Promise<void> {
   }
   await pool.query(`create table ${MARKER_TABLE} ()`);
   await seedDatabase(stack);
-  await pool.query(`drop table ${MARKER_TABLE}`);
+  // The emails and notifications of the seeded history belong to the past.
+  stack.emails.length = 0;
+  await pool.query(`${DISCARD_JOBS}; drop table ${MARKER_TABLE}`);
 }
