@@ -5,6 +5,9 @@ import { createDependencies } from '../src/createDependencies.js';
 import { migrateDatabase } from '../src/models/migrateDatabase.js';
 import { startMailbox } from './mailbox/startMailbox.js';
 import { MovableClock } from './MovableClock.js';
+import { startTestGateway } from './paymentGateway/startTestGateway.js';
+
+const LATE_SETTLEMENT_DELAY_MS = 15_000;
 
 interface StackOptions {
   databaseUrl: string;
@@ -21,7 +24,15 @@ export async function startStack({ databaseUrl, ports, publicHost, bindHost }: S
     apiUrl: `http://${publicHost}:${ports.api}`,
     mailboxUrl: `http://${publicHost}:${ports.mailbox}`,
   };
+  const gateway = await startTestGateway({
+    port: ports.gateway,
+    bindHost,
+    publicHost,
+    webhookUrl: `http://127.0.0.1:${ports.api}/v1/payment-gateway/events`,
+    settlementDelayMs: LATE_SETTLEMENT_DELAY_MS,
+  });
   const config = parseConfig({
+    ...gateway.settings,
     PORT: String(ports.api),
     PUBLIC_URL: urls.apiUrl,
     DATABASE_URL: databaseUrl,

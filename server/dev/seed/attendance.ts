@@ -21,7 +21,9 @@ export async function reportAbsence(
     entries.find((entry) => entry.sessionId === session.id && entry.student.id === student.id),
     `booking in session ${session.id}`,
   );
-  const { credit } = await api.put<SessionDetail>(`/attendances/${attendanceId}/absence`, { reason });
+  const { credit } = await api.put<SessionDetail>(`/attendances/${attendanceId}/absence`, {
+    reason,
+  });
   return getRequired(credit, `credit for attendance ${attendanceId}`);
 }
 

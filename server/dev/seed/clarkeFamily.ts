@@ -55,7 +55,12 @@ async function recordAbsences(seeder: Seeder, { getSession }: Timetable, family:
   const { holder, mia, leo } = family;
   await reportAbsence(seeder, leo, await getSession('stage1Saturday', -6), 'Chickenpox');
 
-  const credit = await reportAbsence(seeder, leo, await getSession('badge7Friday', -1), 'School trip');
+  const credit = await reportAbsence(
+    seeder,
+    leo,
+    await getSession('badge7Friday', -1),
+    'School trip',
+  );
   seeder.setClockDaysAgo(1);
   const makeupSession = await getSession('badge7Wednesday', 0);
   await holder.api.post(`/credits/${credit.id}/makeup`, { sessionId: makeupSession.id });
@@ -95,9 +100,19 @@ async function exchangeMessages(seeder: Seeder, { holder }: Family) {
   seeder.setClockDaysAgo(1, '18:04');
   await sendMemberMessage(seeder, holder, 'Hi! Does Mia need her own goggles for Stage 3?');
   seeder.setClockMinutesAgo(315);
-  await sendUnreadReply(seeder, holder, 'Priya', 'She does, yes. We have spares at reception if you forget them.');
+  await sendUnreadReply(
+    seeder,
+    holder,
+    'Priya',
+    'She does, yes. We have spares at reception if you forget them.',
+  );
   seeder.setClockMinutesAgo(314);
-  await sendUnreadReply(seeder, holder, 'Priya', 'She’s very close to finishing the stage, by the way!');
+  await sendUnreadReply(
+    seeder,
+    holder,
+    'Priya',
+    'She’s very close to finishing the stage, by the way!',
+  );
 }
 
 /** Margaret accepts; David's invitation stays open. */

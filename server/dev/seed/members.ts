@@ -4,6 +4,7 @@ import { MEMBERSHIP_HEADER } from '../../src/middleware/authenticateRequest.js';
 import type { AuthResponse } from '../../src/models/schemas/auth.js';
 import { signAccessToken } from '../../src/services/auth/accessTokens.js';
 import { authenticateMember } from '../../src/services/auth/authenticate.js';
+import { confirmEmail } from '../../src/services/auth/confirmEmail.js';
 import { createApiClient } from '../createApiClient.js';
 import type { Seeder } from './createSeeder.js';
 import { getRequired } from './publishTimetable.js';
@@ -32,16 +33,29 @@ export type Member = Awaited<ReturnType<typeof createMember>>;
 export async function readEmailedToken({ stack }: Seeder, email: string): Promise<string> {
   const { taskList, ...workerOptions } = createWorkerOptions(stack.context);
   await runOnce({ ...workerOptions, taskList: { send_email: taskList?.send_email } });
-  const link = getRequired(stack.emails.find(({ to }) => to === email)?.links[0], `link to ${email}`);
+  const link = getRequired(
+    stack.emails.find(({ to }) => to === email)?.links[0],
+    `link to ${email}`,
+  );
   return getRequired(new URL(link).searchParams.get('token'), `token in ${link}`);
 }
 
-export async function registerHolder(seeder: Seeder, firstName: string, lastName: string) {
+export async function registerUnconfirmedHolder(
+  seeder: Seeder,
+  firstName: string,
+  lastName: string,
+) {
   const response = await seeder.publicApi.post<AuthResponse>('/v1/auth/register', {
     ...buildNewUser(firstName, lastName),
     centreId: seeder.centre.id,
   });
   return createMember(seeder, response);
+}
+
+export async function registerHolder(seeder: Seeder, firstName: string, lastName: string) {
+  const holder = await registerUnconfirmedHolder(seeder, firstName, lastName);
+  await confirmEmail(seeder.stack.context, await readEmailedToken(seeder, holder.email));
+  return holder;
 }
 
 interface StudentOptions {
@@ -65,4 +79,3 @@ export async function addStudent(
 }
 
 export type Student = Awaited<ReturnType<typeof addStudent>>;
-

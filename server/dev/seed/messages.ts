@@ -12,12 +12,22 @@ export async function sendMemberMessage({ stack, staff }: Seeder, { actor }: Mem
   await staff.post(`/threads/${actor.accountId}/read`, { sequence });
 }
 
-export function sendUnreadReply({ staff }: Seeder, holder: Member, senderName: string, body: string) {
+export function sendUnreadReply(
+  { staff }: Seeder,
+  holder: Member,
+  senderName: string,
+  body: string,
+) {
   const reply = { clientId: randomUUID(), senderName, body };
   return staff.post<{ sequence: number }>(`/threads/${holder.actor.accountId}/messages`, reply);
 }
 
-export async function sendReadReply(seeder: Seeder, holder: Member, senderName: string, body: string) {
+export async function sendReadReply(
+  seeder: Seeder,
+  holder: Member,
+  senderName: string,
+  body: string,
+) {
   const { sequence } = await sendUnreadReply(seeder, holder, senderName, body);
   await markRepliesRead(seeder.stack.context, holder.actor, sequence);
 }

@@ -1,7 +1,7 @@
 import { markPastAttendance } from './attendance.js';
 import { bookTerm, raiseInvoice } from './billing.js';
 import type { Seeder } from './createSeeder.js';
-import { addStudent, registerHolder } from './members.js';
+import { addStudent, registerHolder, registerUnconfirmedHolder } from './members.js';
 import { setLevel } from './progress.js';
 import { ENROLMENT_DAYS_AGO, type Timetable } from './publishTimetable.js';
 
@@ -24,7 +24,7 @@ export async function seedOverdueFamily(seeder: Seeder, timetable: Timetable): P
 
 export async function seedNewFamily(seeder: Seeder): Promise<void> {
   seeder.setClockMinutesAgo(10);
-  await registerHolder(seeder, 'Nadia', 'Rahman');
+  await registerUnconfirmedHolder(seeder, 'Nadia', 'Rahman');
 }
 
 /** Fills Stage 3 on Fridays, and leaves one spot on Thursdays. */

@@ -9,7 +9,12 @@ interface Level {
 }
 
 /** Sets the student's level, and ticks its first `doneSkillCount` skills. */
-export async function setLevel({ staff }: Seeder, student: Student, level: Level, doneSkillCount = 0) {
+export async function setLevel(
+  { staff }: Seeder,
+  student: Student,
+  level: Level,
+  doneSkillCount = 0,
+) {
   await staff.put(`/students/${student.id}/level`, { levelId: level.id });
   if (doneSkillCount > 0) {
     const skillIds = level.skills.slice(0, doneSkillCount).map(({ id }) => id);

@@ -14,7 +14,9 @@ async function discardInterruptedSeed(pool: pg.Pool): Promise<void> {
   );
   const tableNames = rows.map(({ name }) => name);
   if (tableNames.includes(MARKER_TABLE)) {
-    await pool.query(`truncate ${tableNames.join(', ')}; ${DISCARD_JOBS}; drop table ${MARKER_TABLE}`);
+    await pool.query(
+      `truncate ${tableNames.join(', ')}; ${DISCARD_JOBS}; drop table ${MARKER_TABLE}`,
+    );
   }
 }
 

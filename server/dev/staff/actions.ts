@@ -4,7 +4,14 @@ import type { StudentProgress } from '../../src/models/schemas/progress.js';
 import type { StaffSession } from '../../src/models/schemas/timetable.js';
 import type { ApiClient } from '../createApiClient.js';
 import { findByName } from './findByName.js';
-import { describeHolder, findAccount, findStudent, getFullName, listAccounts, listAll } from './lookups.js';
+import {
+  describeHolder,
+  findAccount,
+  findStudent,
+  getFullName,
+  listAccounts,
+  listAll,
+} from './lookups.js';
 
 // Each action returns the text to print.
 
@@ -18,7 +25,12 @@ export async function listFamilies(staff: ApiClient) {
   return lines.sort().join('\n');
 }
 
-export async function grantAward(staff: ApiClient, studentName: string, kind: string, note: string) {
+export async function grantAward(
+  staff: ApiClient,
+  studentName: string,
+  kind: string,
+  note: string,
+) {
   const student = await findStudent(staff, studentName);
   const award = { externalId: randomUUID(), kind, note, awardedBy: STAFF_NAME };
   await staff.post(`/students/${student.id}/awards`, award);
@@ -28,7 +40,10 @@ export async function grantAward(staff: ApiClient, studentName: string, kind: st
 export async function sendReply(staff: ApiClient, holderName: string, body: string) {
   const account = await findAccount(staff, holderName);
   const reply = { clientId: randomUUID(), senderName: STAFF_NAME, body };
-  const { sequence } = await staff.post<{ sequence: number }>(`/threads/${account.id}/messages`, reply);
+  const { sequence } = await staff.post<{ sequence: number }>(
+    `/threads/${account.id}/messages`,
+    reply,
+  );
   await staff.post(`/threads/${account.id}/read`, { sequence });
   return `Replied to ${describeHolder(account)}.`;
 }
@@ -78,7 +93,9 @@ export async function tickSkill(staff: ApiClient, studentName: string, skillName
     .flatMap(({ levels }) => levels.filter(({ state }) => state === 'current'))
     .flatMap((level) => level.skills.map((skill) => ({ ...skill, levelId: level.id })));
   const skill = findByName('current skill', currentSkills, ({ name }) => name, skillName);
-  await staff.patch(`/students/${student.id}/levels/${skill.levelId}/skills`, { skillIds: [skill.id] });
+  await staff.patch(`/students/${student.id}/levels/${skill.levelId}/skills`, {
+    skillIds: [skill.id],
+  });
   return `Ticked "${skill.name}" for ${getFullName(student)}.`;
 }
 
@@ -91,7 +108,9 @@ export async function completeAssessment(staff: ApiClient, studentName: string, 
   );
   const openAssessments = assessments.filter(({ status }) => status !== 'done');
   if (openAssessments.length === 0) {
-    throw new Error(`${getFullName(student)} has no open assessment: choose a program in Book class first`);
+    throw new Error(
+      `${getFullName(student)} has no open assessment: choose a program in Book class first`,
+    );
   }
 
   const pathways = await listAll<StaffPathway>(staff, '/pathways');

@@ -17,11 +17,17 @@ export const getFullName = ({ firstName, lastName }: Person) => `${firstName} ${
 export const describeHolder = ({ holder }: Account) =>
   holder ? `${getFullName(holder)} <${holder.email}>` : 'Erased account';
 
-export async function listAll<Item>(staff: ApiClient, path: string, query: Record<string, string> = {}) {
+export async function listAll<Item>(
+  staff: ApiClient,
+  path: string,
+  query: Record<string, string> = {},
+) {
   const items: Item[] = [];
   const parameters = new URLSearchParams(query);
   for (;;) {
-    const page = await staff.get<{ items: Item[]; nextCursor: string | null }>(`${path}?${parameters}`);
+    const page = await staff.get<{ items: Item[]; nextCursor: string | null }>(
+      `${path}?${parameters}`,
+    );
     items.push(...page.items);
     if (!page.nextCursor) {
       return items;

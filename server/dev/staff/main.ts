@@ -1,30 +1,46 @@
 import { Argument, Command } from 'commander';
 import { awardKind } from '../../src/models/tables/awards.js';
 import { type ApiClient, createStaffClient } from '../createApiClient.js';
-import { cancelSession, completeAssessment, grantAward, listFamilies, sendReply, tickSkill } from './actions.js';
+import {
+  cancelSession,
+  completeAssessment,
+  grantAward,
+  listFamilies,
+  sendReply,
+  tickSkill,
+} from './actions.js';
 
 const apiUrl = `http://127.0.0.1:${process.env.PORT ?? 4000}`;
 
 const program = new Command('npm run staff --')
-  .description('Act as a seeded centre, through the staff API of `npm run dev`. Part of a name is enough.')
+  .description(
+    'Act as a seeded centre, through the staff API of `npm run dev`. Part of a name is enough.',
+  )
   .option('--centre <code>', "the centre's code", 'RIVERSIDE')
   .showHelpAfterError();
 
 /** Commander calls the result with a command's arguments, then its options. */
-function createAction<Args extends unknown[]>(action: (staff: ApiClient, ...args: Args) => Promise<string>) {
+function createAction<Args extends unknown[]>(
+  action: (staff: ApiClient, ...args: Args) => Promise<string>,
+) {
   return async (...args: Args) => {
     const staff = createStaffClient(apiUrl, program.opts<{ centre: string }>().centre);
     console.log(await action(staff, ...args));
   };
 }
 
-program.command('families').description('list account holders and their students').action(createAction(listFamilies));
+program
+  .command('families')
+  .description('list account holders and their students')
+  .action(createAction(listFamilies));
 
 program
   .command('award')
   .description('grant an award')
   .argument('<student>')
-  .addArgument(new Argument('[kind]', 'what it is for').choices(awardKind.enumValues).default('effort'))
+  .addArgument(
+    new Argument('[kind]', 'what it is for').choices(awardKind.enumValues).default('effort'),
+  )
   .argument('[note]', "the instructor's note", 'A brilliant lesson today!')
   .action(createAction(grantAward));
 
@@ -52,6 +68,8 @@ program
 
 await program.parseAsync().catch((error: Error) => {
   const isRefused = (error.cause as NodeJS.ErrnoException | undefined)?.code === 'ECONNREFUSED';
-  console.error(isRefused ? `No server answers at ${apiUrl}: run \`npm run dev\`, or set PORT.` : error.message);
+  console.error(
+    isRefused ? `No server answers at ${apiUrl}: run \`npm run dev\`, or set PORT.` : error.message,
+  );
   process.exitCode = 1;
 });
