@@ -18,6 +18,7 @@ describe('GET /v1/home', () => {
       unreadMessageCount: 0,
       unseenAwardCount: 0,
       unseenAwardStudentId: null,
+      hasAvailableCredit: false,
       overdueAmount: null,
     });
   });

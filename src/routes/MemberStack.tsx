@@ -3,6 +3,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
+import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
 import { AddStudentScreen } from '../screens/students/AddStudentScreen';
 import { EditStudentScreen } from '../screens/students/EditStudentScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
@@ -18,6 +19,7 @@ export function MemberStack() {
       <Stack.Screen name="Tabs" component={MemberTabs} />
 
       {/* Schedule */}
+      <Stack.Screen name="ScheduleHistory" component={ScheduleHistoryScreen} />
 
       {/* Booking */}
 

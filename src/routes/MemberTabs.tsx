@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/icons/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { useColors } from '../theme/ColorSchemeContext';
 import { textStyles } from '../theme/typography';
 import type { TabParamList } from './paramLists';
+import { useTabBadges } from './useTabBadges';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -35,21 +37,28 @@ export function MemberTabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const badgesByTab = useTabBadges();
 
   return (
     <Tabs.Navigator
-      screenOptions={{
+      screenOptions={({ route }) => ({
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: textStyles.label,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-      }}
+        ...badgesByTab[route.name],
+      })}
     >
       <Tabs.Screen
         name="Home"
         component={HomeScreen}
         options={createTabOptions(t('tabs.home'), 'home-outline', 'home')}
+      />
+      <Tabs.Screen
+        name="Schedule"
+        component={ScheduleScreen}
+        options={createTabOptions(t('tabs.schedule'), 'calendar-blank-outline', 'calendar-blank')}
       />
     </Tabs.Navigator>
   );

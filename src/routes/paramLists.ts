@@ -25,6 +25,7 @@ export type MemberParamList = LinkParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Schedule
+  ScheduleHistory: undefined;
   SessionDetail: { attendanceId: string };
   Credits: undefined;
   BookMakeup: { creditId: string };

@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, format, getISODay, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
 // An instant is an ISO timestamp or a Date. A calendar date is a `YYYY-MM-DD` string, which has no
@@ -14,6 +14,7 @@ const DATE_PATTERNS = {
   weekdayAbbreviation: 'EEE',
   dayOfMonth: 'd',
   month: 'MMMM',
+  monthAbbreviation: 'MMM',
 };
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -37,4 +38,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
+}
+
+/** The Monday on or before `calendarDate`. */
+export function getWeekStart(calendarDate: string): string {
+  return addCalendarDays(calendarDate, 1 - getISODay(parseISO(calendarDate)));
 }

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { Icon } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+/** The bottom padding with which a list's last row can scroll clear of the button. */
+export const BOOK_BUTTON_CLEARANCE = 84;
+
+export function BookButton() {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('bookClass')}
+      onPress={() => navigation.navigate('BookClass')}
+      className="absolute bottom-4 right-4 min-h-[52px] flex-row items-center gap-2 rounded-full bg-primary pl-4 pr-5 shadow-md active:bg-primaryPressed"
+    >
+      <Icon name="plus" color="onPrimary" />
+      <Text variant="itemTitle" color="onPrimary" maxFontSizeMultiplier={1.5}>
+        {t('book')}
+      </Text>
+    </Pressable>
+  );
+}

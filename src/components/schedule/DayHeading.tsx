@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { countDaysBetween, formatDate } from '../../utils/dates';
+import { Text } from '../text/Text';
+
+interface DayHeadingProps {
+  date: string;
+  hasEntries: boolean;
+}
+
+export function DayHeading({ date, hasEntries }: DayHeadingProps) {
+  const { t } = useTranslation('schedule');
+  const { today, formatRelativeDate } = useCentreFormat();
+  const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const distantStyle = isThisYear ? 'short' : 'full';
+
+  return (
+    <View className="gap-1 py-2.5">
+      <Text variant="itemTitle" role="heading">
+        {formatRelativeDate(date, 'weekday')}
+        <Text variant="captionStrong" color="textMuted">
+          {` · ${formatDate(date, isNearToday ? 'weekdayShort' : distantStyle)}`}
+        </Text>
+      </Text>
+      {!hasEntries && <Text color="textMuted">{t('freeDay')}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { addCalendarDays, formatDate, getWeekStart } from '../../utils/dates';
+import type { EntriesByDate } from '../../utils/scheduleEntries';
+import { Button } from '../buttons/Button';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../text/Text';
+import { WeekDayButton } from './WeekDayButton';
+
+const DAYS_PER_WEEK = 7;
+const MIN_SWIPE_DISTANCE = 24;
+
+interface WeekSelectorProps {
+  today: string;
+  selectedDate: string;
+  /** Paging stops at the week of its last date. */
+  entriesByDate: EntriesByDate;
+  onSelect: (date: string) => void;
+}
+
+export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: WeekSelectorProps) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const navigation = useNavigation();
+  const weekStart = getWeekStart(selectedDate);
+  const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    addCalendarDays(weekStart, index),
+  );
+  const hasEarlierWeek = weekStart > today;
+  const hasLaterWeek = [...entriesByDate.keys()].some((date) => date > weekEnd);
+
+  function selectWeek(direction: -1 | 1) {
+    if (direction === 1 ? hasLaterWeek : hasEarlierWeek) {
+      const date = addCalendarDays(weekStart, direction * DAYS_PER_WEEK);
+      onSelect(date < today ? today : date);
+    }
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }, isSuccessful) => {
+      if (isSuccessful) {
+        selectWeek(translationX < 0 ? 1 : -1);
+      }
+    });
+
+  const rangeLabel = t('week.range', {
+    start: formatDate(weekStart, 'short'),
+    end: formatDate(weekEnd, 'short'),
+  });
+
+  return (
+    <View className="rounded-card bg-surface pb-2">
+      <View className="flex-row items-center">
+        <IconButton
+          icon="chevron-left"
+          label={t('week.previous')}
+          isDisabled={!hasEarlierWeek}
+          onPress={() => selectWeek(-1)}
+        />
+        <Text
+          variant="captionStrong"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          className="w-[108px] shrink text-center"
+        >
+          {hasEarlierWeek ? rangeLabel : t('week.current')}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('week.next')}
+          isDisabled={!hasLaterWeek}
+          onPress={() => selectWeek(1)}
+        />
+        <View className="grow items-end">
+          {selectedDate === today ? (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('history.action')}
+              onPress={() => navigation.navigate('ScheduleHistory')}
+            />
+          ) : (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('common:today')}
+              onPress={() => onSelect(today)}
+            />
+          )}
+        </View>
+      </View>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View role="radiogroup" className="flex-row px-2">
+          {dates.map((date) => (
+            <WeekDayButton
+              key={date}
+              date={date}
+              today={today}
+              entries={entriesByDate.get(date) ?? []}
+              isSelected={date === selectedDate}
+              onPress={() => onSelect(date)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
