@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../services/deviceInterfaces';
 import { DialogDatePicker } from './DialogDatePicker';
@@ -14,6 +15,7 @@ export const deviceAdapters: DeviceAdapters = {
   storage: AsyncStorage,
   secureStorage,
   appVersion: Constants.expoConfig?.version ?? '',
+  generateId: randomUUID,
   linkOpener,
   clock: { now: () => new Date() },
   network: networkMonitor,

@@ -10,6 +10,7 @@ export const queryKeys = {
   relatives: ['relatives'],
   booking: ['booking'],
   billing: ['billing'],
+  payment: ['payment'],
   progress: ['progress'],
   awards: ['awards'],
   messages: ['messages'],

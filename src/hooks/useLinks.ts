@@ -17,6 +17,8 @@ export function useLinks() {
           `mailto:${email}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`,
         )
         .catch(() => Toast.error(t('linkFailed.email', { email }))),
+    openPaymentPage: (url: string) =>
+      void linkOpener.openPaymentPage(url).catch(() => Toast.error(t('linkFailed.webPage'))),
     openWebPage: (url: string) =>
       void linkOpener.openWebPage(url).catch(() => Toast.error(t('linkFailed.webPage'))),
   };

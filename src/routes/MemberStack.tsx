@@ -1,6 +1,17 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
+import { BillingScreen } from '../screens/billing/BillingScreen';
+import { InvoiceDetailScreen } from '../screens/billing/InvoiceDetailScreen';
+import { PayInvoicesScreen } from '../screens/billing/PayInvoicesScreen';
+import { PaymentScreen } from '../screens/billing/PaymentScreen';
+import { BookConfirmScreen } from '../screens/booking/BookConfirmScreen';
+import { BookLevelScreen } from '../screens/booking/BookLevelScreen';
+import { BookOptionScreen } from '../screens/booking/BookOptionScreen';
+import { BookPaymentScreen } from '../screens/booking/BookPaymentScreen';
+import { BookProgramScreen } from '../screens/booking/BookProgramScreen';
+import { BookResultScreen } from '../screens/booking/BookResultScreen';
+import { BookStudentScreen } from '../screens/booking/BookStudentScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
 import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
@@ -22,8 +33,19 @@ export function MemberStack() {
       <Stack.Screen name="ScheduleHistory" component={ScheduleHistoryScreen} />
 
       {/* Booking */}
+      <Stack.Screen name="BookClass" component={BookStudentScreen} />
+      <Stack.Screen name="BookProgram" component={BookProgramScreen} />
+      <Stack.Screen name="BookLevel" component={BookLevelScreen} />
+      <Stack.Screen name="BookOption" component={BookOptionScreen} />
+      <Stack.Screen name="BookConfirm" component={BookConfirmScreen} />
+      <Stack.Screen name="BookPayment" component={BookPaymentScreen} />
+      <Stack.Screen name="BookResult" component={BookResultScreen} />
 
       {/* Billing */}
+      <Stack.Screen name="Billing" component={BillingScreen} />
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+      <Stack.Screen name="PayInvoices" component={PayInvoicesScreen} />
+      <Stack.Screen name="Payment" component={PaymentScreen} />
 
       {/* Progress */}
 

@@ -1,5 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { ApiErrorCode } from '../services/ApiError';
+import type { Schema } from '../services/apiTypes';
+
+/** The answers that the booking steps collect. */
+export type BookingDraft = {
+  student: Schema<'Student'>;
+  program: Schema<'BookableProgram'>;
+  levelName: string;
+  option: Schema<'BookingOption'>;
+  checkout: Schema<'Checkout'>;
+};
 
 /** Screens that an emailed link opens, signed in or not. */
 type LinkParamList = {
@@ -32,10 +43,18 @@ export type MemberParamList = LinkParamList & {
 
   // Booking
   BookClass: undefined;
+  BookProgram: Pick<BookingDraft, 'student'>;
+  BookLevel: Pick<BookingDraft, 'student' | 'program'>;
+  BookOption: Pick<BookingDraft, 'student' | 'program'> & { conflictCode?: ApiErrorCode };
+  BookConfirm: BookingDraft;
+  BookPayment: { draft: BookingDraft; paymentId: string };
+  BookResult: { draft: BookingDraft; dueOn: string | null };
 
   // Billing
   Billing: undefined;
-  PayOverdue: undefined;
+  InvoiceDetail: { invoiceId: string };
+  PayInvoices: { invoiceId?: string } | undefined;
+  Payment: { paymentId: string };
 
   // Progress
   AwardDetail: { awardId: string };

@@ -18,6 +18,8 @@ export interface NetworkMonitor {
 /** Each method rejects when the device has no app that handles `url`. */
 export interface LinkOpener {
   openWebPage(url: string): Promise<void>;
+  /** Opens the gateway's hosted page, which closes when it redirects to the app's scheme. */
+  openPaymentPage(url: string): Promise<void>;
   /** For `tel:` and `mailto:` links. */
   openInOtherApp(url: string): Promise<void>;
 }
@@ -53,6 +55,7 @@ export interface DeviceAdapters {
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   appVersion: string;
+  generateId: () => string;
   linkOpener: LinkOpener;
   clock: Clock;
   network: NetworkMonitor;

@@ -9,6 +9,7 @@ const DATE_PATTERNS = {
   weekdayShort: 'EEE d MMM',
   long: 'd MMMM',
   short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
   full: 'd MMMM yyyy',
   weekday: 'EEEE',
   weekdayAbbreviation: 'EEE',

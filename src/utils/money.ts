@@ -2,3 +2,7 @@
 export function formatMoney(amount: string, currency: string): string {
   return new Intl.NumberFormat('en-GB', { style: 'currency', currency }).format(Number(amount));
 }
+
+export function isZeroAmount(amount: string): boolean {
+  return Number(amount) === 0;
+}

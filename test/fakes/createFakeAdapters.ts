@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -11,7 +12,9 @@ export function createFakeAdapters() {
     storage: new MemoryStorage(),
     secureStorage: new MemoryStorage(),
     appVersion: '1.0.0',
+    generateId: (): string => randomUUID(),
     linkOpener: {
+      openPaymentPage: jest.fn(async (_url: string) => {}),
       openWebPage: jest.fn(async (_url: string) => {}),
       openInOtherApp: jest.fn(async (_url: string) => {}),
     },

@@ -20,7 +20,7 @@ export function OverdueBanner({ amount }: { amount: string }) {
           isCompact
           variant="danger"
           label={t('overdue.action')}
-          onPress={() => navigation.navigate('PayOverdue')}
+          onPress={() => navigation.navigate('PayInvoices')}
         />
       }
     />

@@ -30,7 +30,12 @@ export function AssessmentStatus({ assessment, studentName, programName }: Asses
         <DetailRow
           icon="clipboard-text-outline"
           label={t('assessment.status')}
-          value={<Pill label={t(`assessment.${status}.label`)} tone={scheduledAt ? 'success' : 'warning'} />}
+          value={
+            <Pill
+              label={t(`assessment.${status}.label`)}
+              tone={scheduledAt ? 'success' : 'warning'}
+            />
+          }
         />
         {scheduledAt !== null && (
           <DetailRow
@@ -39,7 +44,9 @@ export function AssessmentStatus({ assessment, studentName, programName }: Asses
             value={`${formatLocalDate(scheduledAt, 'weekdayShort')}, ${formatTime(scheduledAt)}`}
           />
         )}
-        {venue !== null && <DetailRow icon="map-marker-outline" label={t('details.venue')} value={venue} />}
+        {venue !== null && (
+          <DetailRow icon="map-marker-outline" label={t('details.venue')} value={venue} />
+        )}
       </ListGroup>
     </>
   );

@@ -22,7 +22,10 @@ export function StepHeader({ stepNumber }: { stepNumber: number }) {
         {STEP_NUMBERS.map((number) => (
           <View
             key={number}
-            className={clsx('h-[5px] flex-1 rounded-full', number <= stepNumber ? 'bg-primary' : 'bg-border')}
+            className={clsx(
+              'h-[5px] flex-1 rounded-full',
+              number <= stepNumber ? 'bg-primary' : 'bg-border',
+            )}
           />
         ))}
       </View>

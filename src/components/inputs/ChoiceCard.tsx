@@ -10,16 +10,24 @@ const ICONS_BY_ROLE = {
 
 interface ChoiceCardProps extends PropsWithChildren {
   isSelected: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
   role?: keyof typeof ICONS_BY_ROLE;
 }
 
-export function ChoiceCard({ isSelected, onPress, role = 'radio', children }: ChoiceCardProps) {
+export function ChoiceCard({
+  isSelected,
+  isDisabled = false,
+  onPress,
+  role = 'radio',
+  children,
+}: ChoiceCardProps) {
   const icons = ICONS_BY_ROLE[role];
   return (
     <Pressable
       role={role}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       className={clsx(
         'flex-row items-center gap-3 rounded-card border-2 bg-surface p-3.5 active:opacity-80',
@@ -27,7 +35,7 @@ export function ChoiceCard({ isSelected, onPress, role = 'radio', children }: Ch
       )}
     >
       <Icon
-        name={isSelected ? icons.selected : icons.unselected}
+        name={isDisabled ? 'minus-circle-outline' : isSelected ? icons.selected : icons.unselected}
         color={isSelected ? 'primary' : 'borderStrong'}
         size={24}
       />

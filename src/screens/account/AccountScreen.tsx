@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppSettingsGroup } from '../../components/account/AppSettingsGroup';
+import { FamilyGroup } from '../../components/account/FamilyGroup';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { IconTile } from '../../components/icons/IconTile';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { useMembership } from '../../providers/MembershipContext';
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
+  const { isHolder } = useMembership();
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <ProfileCard />
+      {isHolder && <FamilyGroup />}
       <AppSettingsGroup />
       <ListGroup>
         <ListRow

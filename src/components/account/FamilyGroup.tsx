@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useBillingOverview } from '../../hooks/useBilling';
+import { useStudents } from '../../hooks/useStudents';
+import { formatCard } from '../../utils/payments';
+import { OverdueBanner } from '../billing/OverdueBanner';
+import { IconTile } from '../icons/IconTile';
+import { ListGroup } from '../lists/ListGroup';
+import { ListRow } from '../lists/ListRow';
+
+/** For holders only: the server refuses these queries to a relative. */
+export function FamilyGroup() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { data: students } = useStudents();
+  const { data: billing } = useBillingOverview();
+  const card = billing?.checkout.card;
+  return (
+    <>
+      {billing?.overdueSince && <OverdueBanner amount={billing.overdueAmount} />}
+      <ListGroup title={t('groups.family')}>
+        <ListRow
+          title={t('rows.students')}
+          value={students?.length ? String(students.length) : undefined}
+          leading={<IconTile name="human-child" tone="violet" />}
+          onPress={() => navigation.navigate('Students')}
+        />
+        <ListRow
+          title={t('rows.relatives')}
+          leading={<IconTile name="account-heart-outline" tone="pink" />}
+          onPress={() => navigation.navigate('Relatives')}
+        />
+        <ListRow
+          title={t('rows.billing')}
+          value={card ? formatCard(card) : undefined}
+          leading={<IconTile name="credit-card-outline" tone="blue" />}
+          onPress={() => navigation.navigate('Billing')}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schema } from '../../services/apiTypes';
+import { formatCard, formatCardExpiry } from '../../utils/payments';
+import { Notice } from '../feedback/Notice';
+import { ChoiceCard } from '../inputs/ChoiceCard';
+import { Text } from '../text/Text';
+
+export const canChargeSavedCard = ({ method }: Schema<'Checkout'>) => method === 'saved_card';
+
+interface PaymentMethodChoiceProps {
+  checkout: Schema<'Checkout'>;
+  useSavedCard: boolean;
+  onChange: (useSavedCard: boolean) => void;
+}
+
+export function PaymentMethodChoice({
+  checkout,
+  useSavedCard,
+  onChange,
+}: PaymentMethodChoiceProps) {
+  const { t } = useTranslation('billing');
+  const { card } = checkout;
+  if (!card || !canChargeSavedCard(checkout)) {
+    return (
+      <Notice
+        tone="primary"
+        icon="lock-outline"
+        title={t('method.card')}
+        message={t('method.hostedPage')}
+      />
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={t('method.title')} className="gap-3">
+      <ChoiceCard isSelected={useSavedCard} onPress={() => onChange(true)}>
+        <Text variant="itemTitle">{formatCard(card)}</Text>
+        <Text variant="caption" color="textMuted">
+          {t('card.expires', { expiry: formatCardExpiry(card) })}
+        </Text>
+      </ChoiceCard>
+      <ChoiceCard isSelected={!useSavedCard} onPress={() => onChange(false)}>
+        <Text variant="itemTitle">{t('method.otherCard')}</Text>
+        <Text variant="caption" color="textMuted">
+          {t('method.hostedPage')}
+        </Text>
+      </ChoiceCard>
+    </View>
+  );
+}

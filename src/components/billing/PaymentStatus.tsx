@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Schema } from '../../services/apiTypes';
+import type { PaymentState } from '../../utils/payments';
+import { EmptyState } from '../feedback/EmptyState';
+import { Notice } from '../feedback/Notice';
+import { IconIllustration } from '../illustrations/IconIllustration';
+import { ListGroup } from '../lists/ListGroup';
+import { ListRow } from '../lists/ListRow';
+import { Text } from '../text/Text';
+
+const ILLUSTRATIONS = {
+  awaitingPayer: { icon: 'credit-card-lock-outline', tone: 'primary' },
+  processing: { icon: 'timer-sand', tone: 'amber' },
+  declined: { icon: 'credit-card-remove-outline', tone: 'danger' },
+  cancelled: { icon: 'credit-card-off-outline', tone: 'amber' },
+  spotLost: { icon: 'credit-card-refund-outline', tone: 'blue' },
+  alreadyPaid: { icon: 'credit-card-refund-outline', tone: 'blue' },
+} as const;
+
+interface PaymentStatusProps {
+  payment: Schema<'Payment'>;
+  state: Exclude<PaymentState, 'succeeded'>;
+}
+
+export function PaymentStatus({ payment, state }: PaymentStatusProps) {
+  const { t } = useTranslation('billing');
+  const { formatMoney, formatTime } = useCentreFormat();
+  const isOnline = useIsOnline();
+  const title = t(`payment.states.${state}.title`);
+  useAnnouncement(title);
+
+  const isPending = payment.status === 'pending';
+  const { enrolment } = payment;
+  return (
+    <>
+      {isPending && !isOnline && (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('payment.offline')} />
+      )}
+      <EmptyState
+        illustration={<IconIllustration {...ILLUSTRATIONS[state]} />}
+        title={title}
+        message={t(`payment.states.${state}.message`)}
+      />
+      {isPending && enrolment?.status === 'pending_payment' && enrolment.reservedUntil !== null && (
+        <Notice
+          tone="primary"
+          icon="clock-outline"
+          message={t('payment.reservedUntil', { time: formatTime(enrolment.reservedUntil) })}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          title={payment.description}
+          trailing={<Text variant="itemTitle">{formatMoney(payment.amount)}</Text>}
+        />
+      </ListGroup>
+    </>
+  );
+}

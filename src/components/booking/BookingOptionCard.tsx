@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { Schema } from '../../services/apiTypes';
+import { Pill } from '../feedback/Pill';
+import { ChoiceCard } from '../inputs/ChoiceCard';
+import { Text } from '../text/Text';
+
+const LOW_SPOT_COUNT = 2;
+
+interface BookingOptionCardProps {
+  option: Schema<'BookingOption'>;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function BookingOptionCard({ option, isSelected, onSelect }: BookingOptionCardProps) {
+  const { t } = useTranslation('booking');
+  const { formatMoney } = useCentreFormat();
+  const { formatSchedule } = useBookingOptionFormat();
+  const { conflict, availableSpotCount } = option;
+  return (
+    <ChoiceCard isSelected={isSelected} isDisabled={conflict !== null} onPress={onSelect}>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="itemTitle" color={conflict ? 'textMuted' : 'text'} className="shrink">
+          {formatSchedule(option)}
+        </Text>
+        {!conflict && <Text variant="itemTitle">{formatMoney(option.amount)}</Text>}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {`${option.venue} · ${option.instructor}`}
+      </Text>
+      <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        {conflict ? (
+          <Pill label={t(`options.conflicts.${conflict}`)} />
+        ) : (
+          <Pill
+            label={t('options.spotCount', { count: availableSpotCount })}
+            tone={availableSpotCount <= LOW_SPOT_COUNT ? 'warning' : 'success'}
+          />
+        )}
+        <Text variant="caption" color="textMuted">
+          {option.type === 'upfront'
+            ? [t('lessonCount', { count: option.sessionCount }), option.termName]
+                .filter(Boolean)
+                .join(' · ')
+            : t('duration', { minutes: option.durationMin })}
+        </Text>
+      </View>
+    </ChoiceCard>
+  );
+}

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBillingOverview } from '../../hooks/useBilling';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { OverdueBanner } from '../billing/OverdueBanner';
+import { Button } from '../buttons/Button';
+import { Notice } from '../feedback/Notice';
+import { Screen } from '../layout/Screen';
+import { StepHeader } from './StepHeader';
+
+interface BookingStepProps extends PropsWithChildren {
+  stepNumber: number;
+  /** Shown above the button. */
+  summary?: ReactNode;
+  continueLabel?: string;
+  isBusy?: boolean;
+  /** Undefined disables the button, while the step has no answer. */
+  onContinue: (() => void) | undefined;
+}
+
+/** The frame of every step. It blocks the step while the account is overdue or the app is offline. */
+export function BookingStep({
+  stepNumber,
+  summary,
+  continueLabel,
+  isBusy,
+  onContinue,
+  children,
+}: BookingStepProps) {
+  const { t } = useTranslation(['booking', 'common']);
+  const isOnline = useIsOnline();
+  const { data: billing } = useBillingOverview();
+  const overdueAmount = billing?.overdueSince ? billing.overdueAmount : null;
+  return (
+    <Screen
+      header={<StepHeader stepNumber={stepNumber} />}
+      footer={
+        <>
+          {summary}
+          <Button
+            label={continueLabel ?? t('common:continue')}
+            isBusy={isBusy}
+            isDisabled={!onContinue || !isOnline || overdueAmount !== null}
+            onPress={() => onContinue?.()}
+          />
+        </>
+      }
+    >
+      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {overdueAmount !== null && <OverdueBanner amount={overdueAmount} />}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { BookingDraft } from '../../routes/paramLists';
+import { ACTIVITY_ICONS } from '../icons/activityIcons';
+import { Icon } from '../icons/Icon';
+import { HeroCard } from '../layout/HeroCard';
+import { StudentAvatar } from '../students/StudentAvatar';
+import { Text } from '../text/Text';
+
+export function BookingSummary({ draft }: { draft: BookingDraft }) {
+  const { t } = useTranslation('booking');
+  const { formatLocalDate } = useCentreFormat();
+  const { formatSchedule } = useBookingOptionFormat();
+  const { student, program, levelName, option } = draft;
+  const duration = t('duration', { minutes: option.durationMin });
+  const dateRange = t('dateRange', {
+    first: formatLocalDate(option.firstStartsAt, 'short'),
+    last: formatLocalDate(option.lastStartsAt, 'short'),
+  });
+  return (
+    <HeroCard>
+      <View className="mb-2 flex-row items-center gap-2.5">
+        <StudentAvatar student={student} />
+        <Text variant="bodyStrong" color="onHero" className="flex-1">
+          {student.firstName}
+        </Text>
+        <Icon name={ACTIVITY_ICONS[program.activity]} color="onHeroMuted" size={28} />
+      </View>
+      <Text variant="stepTitle" color="onHero">
+        {formatSchedule(option)}
+      </Text>
+      <Text variant="itemTitle" color="onHero">{`${program.name} · ${levelName}`}</Text>
+      <Text color="onHeroMuted">
+        {option.sessionCount > 1 ? `${dateRange} · ${duration}` : duration}
+      </Text>
+      <Text color="onHeroMuted">{`${option.venue} · ${option.instructor}`}</Text>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BillingHistory } from '../../components/billing/BillingHistory';
+import { OverdueBanner } from '../../components/billing/OverdueBanner';
+import { PendingPaymentNotice } from '../../components/billing/PendingPaymentNotice';
+import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
+import { SavedCardSection } from '../../components/billing/SavedCardSection';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { HeroCard } from '../../components/layout/HeroCard';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Text } from '../../components/text/Text';
+import { useBillingOverview } from '../../hooks/useBilling';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useInvalidate } from '../../hooks/useInvalidate';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { isZeroAmount } from '../../utils/money';
+
+export function BillingScreen() {
+  const { t } = useTranslation('billing');
+  const navigation = useNavigation();
+  const { formatMoney } = useCentreFormat();
+  const overviewQuery = useBillingOverview();
+  const invalidate = useInvalidate();
+  const pullToRefresh = usePullToRefresh(() => invalidate('billing'));
+
+  return (
+    <Screen
+      pullToRefresh={pullToRefresh}
+      header={
+        <>
+          <StackHeader title={t('title')} />
+          <OfflineStrip updatedAt={overviewQuery.dataUpdatedAt} />
+        </>
+      }
+    >
+      <QueryContent
+        query={overviewQuery}
+        skeleton={<Skeleton blockHeights={[120, 132, 48, 220]} />}
+      >
+        {({ balanceDue, overdueAmount, overdueSince, pendingPayments, checkout }) => (
+          <>
+            <HeroCard>
+              <Text variant="captionStrong" color="onHeroMuted">
+                {t('balance.title')}
+              </Text>
+              <Text variant="screenTitle" color="onHero">
+                {formatMoney(balanceDue)}
+              </Text>
+              <Text color="onHeroMuted">
+                {t(isZeroAmount(balanceDue) ? 'balance.settled' : 'balance.unpaid')}
+              </Text>
+            </HeroCard>
+            {overdueSince !== null && <OverdueBanner amount={overdueAmount} />}
+            {pendingPayments.map(({ id, amount, description }) => (
+              <PendingPaymentNotice
+                key={id}
+                message={`${formatMoney(amount)} · ${description}`}
+                onView={() => navigation.navigate('Payment', { paymentId: id })}
+              />
+            ))}
+            {checkout.method === 'reception' ? (
+              <ReceptionNotice />
+            ) : (
+              <SavedCardSection card={checkout.card} />
+            )}
+            <BillingHistory />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

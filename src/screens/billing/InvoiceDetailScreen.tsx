@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { PaymentList } from '../../components/billing/PaymentList';
+import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
+import { getInvoicePill } from '../../components/billing/statusPills';
+import { Button } from '../../components/buttons/Button';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { Pill } from '../../components/feedback/Pill';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { HeroCard } from '../../components/layout/HeroCard';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { DetailRow } from '../../components/lists/DetailRow';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { Text } from '../../components/text/Text';
+import { useBillingOverview, useInvoice } from '../../hooks/useBilling';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import { formatDate } from '../../utils/dates';
+
+export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'InvoiceDetail'>) {
+  const { t } = useTranslation('billing');
+  const { invoiceId } = route.params;
+  const { formatMoney, formatLocalDate } = useCentreFormat();
+  const invoiceQuery = useInvoice(invoiceId);
+  const pullToRefresh = usePullToRefresh(invoiceQuery.refetch);
+  const isPaidAtReception = useBillingOverview().data?.checkout.method === 'reception';
+  const isUnpaid = invoiceQuery.data?.status === 'unpaid';
+
+  return (
+    <Screen
+      pullToRefresh={pullToRefresh}
+      header={
+        <>
+          <StackHeader title={t('invoice.title')} />
+          <OfflineStrip updatedAt={invoiceQuery.dataUpdatedAt} />
+        </>
+      }
+      footer={
+        isUnpaid &&
+        !isPaidAtReception && (
+          <Button
+            label={t('invoice.pay')}
+            onPress={() => navigation.navigate('PayInvoices', { invoiceId })}
+          />
+        )
+      }
+    >
+      <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 224]} />}>
+        {(invoice) => (
+          <>
+            <HeroCard>
+              <Text variant="captionStrong" color="onHeroMuted">
+                {t('invoice.number', { number: invoice.number })}
+              </Text>
+              <Text variant="screenTitle" color="onHero">
+                {formatMoney(invoice.amount)}
+              </Text>
+              <Text color="onHeroMuted">{invoice.description}</Text>
+            </HeroCard>
+            <ListGroup>
+              <DetailRow
+                icon="receipt-text-outline"
+                label={t('invoice.status')}
+                value={<Pill {...getInvoicePill(invoice)} />}
+              />
+              {invoice.studentFirstName !== null && (
+                <DetailRow
+                  icon="account-outline"
+                  label={t('invoice.student')}
+                  value={invoice.studentFirstName}
+                />
+              )}
+              <DetailRow
+                icon="calendar-outline"
+                label={t('invoice.issued')}
+                value={formatLocalDate(invoice.createdAt, 'full')}
+              />
+              <DetailRow
+                icon="calendar-clock-outline"
+                label={t('invoice.due')}
+                value={formatDate(invoice.dueOn, 'full')}
+              />
+            </ListGroup>
+            {isUnpaid && isPaidAtReception && <ReceptionNotice />}
+            {invoice.payments.length > 0 && (
+              <PaymentList title={t('payments.title')} payments={invoice.payments} />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BookingOptionList, getOptionId } from '../../components/booking/BookingOptionList';
+import { BookingStep } from '../../components/booking/BookingStep';
+import { PriceSummary } from '../../components/booking/PriceSummary';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { PageTitle } from '../../components/text/PageTitle';
+import { useBookableClasses } from '../../hooks/useBooking';
+import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import { ApiError } from '../../services/ApiError';
+import type { Schema } from '../../services/apiTypes';
+import { findSelectedItem } from '../../utils/findSelectedItem';
+
+type BookingType = Schema<'BookingType'>;
+
+const BOOKING_TYPES: BookingType[] = ['single', 'upfront'];
+
+function resolveBookingType(
+  classes: Schema<'BookableClasses'> | undefined,
+  chosenType?: BookingType,
+): BookingType {
+  if (chosenType && classes?.bookingTypes.includes(chosenType)) {
+    return chosenType;
+  }
+  return classes?.upfrontOptions.length ? 'upfront' : 'single';
+}
+
+export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookOption'>) {
+  const { t } = useTranslation('booking');
+  const { student, program, conflictCode } = route.params;
+  const { formatPriceBreakdown } = useBookingOptionFormat();
+  const classesQuery = useBookableClasses(student.id, program.id);
+  const [chosenType, setChosenType] = useState<BookingType>();
+  const [selectedId, setSelectedId] = useState<string>();
+
+  const classes = classesQuery.data;
+  const bookingType = resolveBookingType(classes, chosenType);
+  const options = classes?.[`${bookingType}Options`] ?? [];
+  const option = findSelectedItem(
+    options.filter(({ conflict }) => conflict === null),
+    (candidate) => getOptionId(candidate) === selectedId,
+  );
+  const draft =
+    option && classes?.level
+      ? { student, program, option, levelName: classes.level.name, checkout: classes.checkout }
+      : undefined;
+  const hasAnyOption = BOOKING_TYPES.some((type) => classes?.[`${type}Options`].length);
+
+  return (
+    <BookingStep
+      stepNumber={4}
+      summary={
+        option && <PriceSummary label={formatPriceBreakdown(option)} amount={option.amount} />
+      }
+      onContinue={
+        draft &&
+        (() => {
+          navigation.setParams({ conflictCode: undefined });
+          navigation.navigate('BookConfirm', draft);
+        })
+      }
+    >
+      <PageTitle
+        title={t('options.title', { studentName: student.firstName })}
+        subtitle={classes?.level ? `${program.name} · ${classes.level.name}` : program.name}
+      />
+      <ErrorNotice error={conflictCode ? new ApiError(conflictCode) : null} />
+      <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[48, 104, 104, 104]} />}>
+        {({ bookingTypes }) => (
+          <>
+            {hasAnyOption && bookingTypes.length > 1 && (
+              <SegmentedControl
+                options={BOOKING_TYPES.map((value) => ({
+                  value,
+                  label: t(`options.types.${value}`),
+                }))}
+                value={bookingType}
+                onChange={setChosenType}
+              />
+            )}
+            <BookingOptionList
+              options={options}
+              selectedOption={option}
+              emptyMessage={t(`options.empty.${hasAnyOption ? bookingType : 'all'}`)}
+              onSelect={setSelectedId}
+            />
+          </>
+        )}
+      </QueryContent>
+    </BookingStep>
+  );
+}
