@@ -2,6 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import palettes from './src/theme/palettes.json';
 
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST);
+
+// These plugins fail a prebuild without Firebase's files. react-native.config.js links the packages.
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
 const config: ExpoConfig = {
   name: 'Lapwing',
   slug: 'lapwing',
@@ -11,22 +24,28 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
-  ios: { bundleIdentifier: 'app.lapwing.members' },
+  ios: { bundleIdentifier: 'app.lapwing.members', googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
   android: {
     package: 'app.lapwing.members',
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: palettes.light.hero,
     },
   },
+  extra: { hasFirebase },
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-image',
     [
       'expo-notifications',
-      { icon: './assets/brand/notification-icon.png', color: palettes.light.primary },
+      {
+        icon: './assets/brand/notification-icon.png',
+        color: palettes.light.primary,
+        defaultChannel: 'default',
+      },
     ],
     [
       'expo-splash-screen',
@@ -41,6 +60,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-web-browser',
+    ...(hasFirebase ? firebasePlugins : []),
   ],
 };
 

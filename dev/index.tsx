@@ -5,6 +5,10 @@ import { deviceAdapters } from '../src/adapters/deviceAdapters';
 import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
 import { browserAdapters } from './fakes/browserAdapters';
+import { consoleCrashReporter } from './fakes/consoleCrashReporter';
+import { FakeNotificationBanner } from './fakes/FakeNotificationBanner';
+import { FakePushService } from './fakes/FakePushService';
+import { relayAwardNotifications } from './fakes/relayAwardNotifications';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -14,6 +18,18 @@ const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hos
 const storedApiPort = isBrowser ? window.localStorage.getItem('apiPort') : null;
 const apiUrl = `http://${apiHost}:${storedApiPort ?? process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 
-const services = createServices(apiUrl, { ...deviceAdapters, ...(isBrowser && browserAdapters) });
+const push = new FakePushService();
+const services = createServices(apiUrl, {
+  ...deviceAdapters,
+  ...(isBrowser && browserAdapters),
+  crashReporter: consoleCrashReporter,
+  push,
+});
+relayAwardNotifications(services, push);
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <FakeNotificationBanner push={push} />
+  </>
+));

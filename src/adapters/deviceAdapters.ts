@@ -11,7 +11,8 @@ import { linkReceiver } from './linkReceiver';
 import { networkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 
-export const deviceAdapters: DeviceAdapters = {
+/** Push and crash reports reach outside services, so each entry point adds its own. */
+export const deviceAdapters: Omit<DeviceAdapters, 'push' | 'crashReporter'> = {
   storage: AsyncStorage,
   secureStorage,
   appVersion: Constants.expoConfig?.version ?? '',
@@ -22,5 +23,4 @@ export const deviceAdapters: DeviceAdapters = {
   links: linkReceiver,
   haptics,
   DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
-  crashReporter: { reportError: console.error },
 };

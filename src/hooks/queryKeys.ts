@@ -15,6 +15,7 @@ export const queryKeys = {
   awards: ['awards'],
   messages: ['messages'],
   notificationSettings: ['notificationSettings'],
+  pushPermission: ['pushPermission'],
 } as const;
 
 export type Resource = keyof typeof queryKeys;

@@ -10,10 +10,6 @@ export function useAwards() {
   return useQuery({ queryKey: queryKeys.awards, queryFn: () => api.request('GET /v1/awards') });
 }
 
-export function useUnseenAwardCount(): number {
-  return useAwards().data?.filter((award) => !award.seen).length ?? 0;
-}
-
 export function useMarkAwardSeen() {
   const { api } = useServices();
   const queryClient = useQueryClient();

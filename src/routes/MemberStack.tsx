@@ -15,6 +15,9 @@ import { BookStudentScreen } from '../screens/booking/BookStudentScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
 import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { AwardDetailScreen } from '../screens/progress/AwardDetailScreen';
+import { AwardsScreen } from '../screens/progress/AwardsScreen';
 import { AddStudentScreen } from '../screens/students/AddStudentScreen';
 import { EditStudentScreen } from '../screens/students/EditStudentScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
@@ -48,6 +51,8 @@ export function MemberStack() {
       <Stack.Screen name="Payment" component={PaymentScreen} />
 
       {/* Progress */}
+      <Stack.Screen name="Awards" component={AwardsScreen} />
+      <Stack.Screen name="AwardDetail" component={AwardDetailScreen} />
 
       {/* Messages */}
 
@@ -59,6 +64,7 @@ export function MemberStack() {
       {/* Personal details and centres */}
 
       {/* Notifications */}
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
 
       {/* Account and help */}
       <Stack.Screen name="Account" component={AccountScreen} />

@@ -5,8 +5,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/icons/Icon';
+import { useDataChangeEvents } from '../hooks/useDataChangeEvents';
+import { useOpenedNotification } from '../hooks/useOpenedNotification';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { useColors } from '../theme/ColorSchemeContext';
 import { textStyles } from '../theme/typography';
 import type { TabParamList } from './paramLists';
@@ -38,6 +42,9 @@ export function MemberTabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const badgesByTab = useTabBadges();
+  useDataChangeEvents();
+  usePushRegistration();
+  useOpenedNotification();
 
   return (
     <Tabs.Navigator
@@ -59,6 +66,11 @@ export function MemberTabs() {
         name="Schedule"
         component={ScheduleScreen}
         options={createTabOptions(t('tabs.schedule'), 'calendar-blank-outline', 'calendar-blank')}
+      />
+      <Tabs.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={createTabOptions(t('tabs.progress'), 'flag-variant-outline', 'flag-variant')}
       />
     </Tabs.Navigator>
   );

@@ -57,6 +57,7 @@ export type MemberParamList = LinkParamList & {
   Payment: { paymentId: string };
 
   // Progress
+  Awards: { studentId: string };
   AwardDetail: { awardId: string };
 
   // Messages

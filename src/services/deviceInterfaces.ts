@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Schema } from './apiTypes';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -48,6 +49,25 @@ export interface DatePickerProps {
 export interface CrashReporter {
   /** Never throws: a report that cannot be sent is dropped. */
   reportError(error: unknown): void;
+  setEnabled(isEnabled: boolean): void;
+}
+
+/** `undetermined` while the system will still show its dialog; after that only Settings can allow. */
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+/** Each `subscribeTo…` method returns the function that unsubscribes. */
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  openSettings(): Promise<void>;
+  /** Reports the current token, then each rotation. A device that has none reports nothing. */
+  subscribeToToken(listener: (token: Schema<'PushToken'>) => void): () => void;
+  /** Reports the data of each notification that arrives while the app is open. */
+  subscribeToReceived(listener: (data: unknown) => void): () => void;
+  subscribeToOpened(listener: () => void): () => void;
+  /** The data of the last tapped notification, which may have launched the app, until cleared. */
+  getOpenedData(): unknown;
+  clearOpenedData(): void;
 }
 
 /** Whatever touches the device. An entry point chooses the implementations. */
@@ -63,4 +83,5 @@ export interface DeviceAdapters {
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   crashReporter: CrashReporter;
+  push: PushService;
 }

@@ -7,6 +7,9 @@ interface PreferencesState {
   appearance: Appearance;
   hasSeenIntroduction: boolean;
   isCrashReportingEnabled: boolean;
+  hasAnsweredPushPrompt: boolean;
+  /** `studentId:levelId` of each level-completed card that the user has closed. */
+  dismissedCompletionKeys: string[];
 }
 
 export function createPreferencesStore(storage: KeyValueStorage) {
@@ -14,5 +17,7 @@ export function createPreferencesStore(storage: KeyValueStorage) {
     appearance: 'system',
     hasSeenIntroduction: false,
     isCrashReportingEnabled: true,
+    hasAnsweredPushPrompt: false,
+    dismissedCompletionKeys: [],
   });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FakePushService } from '../../dev/fakes/FakePushService';
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -23,7 +24,8 @@ export function createFakeAdapters() {
     DatePicker: FakeDatePicker,
     links: new FakeLinkReceiver(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
-    crashReporter: { reportError: jest.fn() },
+    crashReporter: { reportError: jest.fn(), setEnabled: jest.fn() },
+    push: new FakePushService(),
   } satisfies DeviceAdapters;
 }
 

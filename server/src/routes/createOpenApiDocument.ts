@@ -9,6 +9,7 @@ import { type Access, MEMBERSHIP_HEADER } from '../middleware/authenticateReques
 import { STATUS_BY_ERROR_CODE } from '../models/errorCodes.js';
 import { errorSchema } from '../models/schemas/common.js';
 import { newMessageSchema } from '../models/schemas/messages.js';
+import { notificationTargetSchema } from '../models/schemas/notifications.js';
 import { socketEventSchemas } from '../models/schemas/socketEvents.js';
 import type { Route } from './defineRoute.js';
 import { routesByTag } from './routeList.js';
@@ -79,7 +80,11 @@ export function createOpenApiDocument() {
       paths[route.path] = { ...paths[route.path], [route.method]: describeOperation(route, tag) };
     }
   }
-  const standaloneSchemas = [newMessageSchema, ...Object.values(socketEventSchemas)];
+  const standaloneSchemas = [
+    newMessageSchema,
+    notificationTargetSchema,
+    ...Object.values(socketEventSchemas),
+  ];
 
   return createDocument({
     openapi: '3.1.0',

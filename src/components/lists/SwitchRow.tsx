@@ -7,19 +7,27 @@ interface SwitchRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** The switch's accessible name, where several rows share a title. */
+  switchLabel?: string;
   value: boolean;
   isDisabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  switchLabel,
+  value,
+  isDisabled,
+  onChange,
+  ...rowProps
+}: SwitchRowProps) {
   const colors = useColors();
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          aria-label={switchLabel ?? rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

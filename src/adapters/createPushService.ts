@@ -1,0 +1,84 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import { i18n } from '../locales/i18n';
+import type { PushPermission, PushService } from '../services/deviceInterfaces';
+
+const ANDROID_CHANNEL_ID = 'default';
+
+function toPushPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Android needs a channel before it asks for permission or shows a notification. iOS ignores it. */
+function createAndroidChannel() {
+  return Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('notifications:androidChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+const subscribeToToken: PushService['subscribeToToken'] = (listener) => {
+  let isSubscribed = true;
+  let lastToken: string | undefined;
+
+  // Requesting the token also fires the rotation event, so the same token can arrive twice.
+  function handleToken({ type, data }: Notifications.DevicePushToken) {
+    const token = String(data);
+    if (isSubscribed && token !== lastToken) {
+      lastToken = token;
+      listener({ token, platform: type === 'ios' ? 'ios' : 'android' });
+    }
+  }
+
+  const subscription = Notifications.addPushTokenListener(handleToken);
+  // Rejects on a simulator, and on Android without Firebase's file. Emails still arrive then.
+  createAndroidChannel()
+    .then(Notifications.getDevicePushTokenAsync)
+    .then(handleToken, () => undefined);
+
+  return () => {
+    isSubscribed = false;
+    subscription.remove();
+  };
+};
+
+export function createPushService(): PushService {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    getPermission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
+    async requestPermission() {
+      await createAndroidChannel();
+      return toPushPermission(await Notifications.requestPermissionsAsync());
+    },
+    openSettings: () => Linking.openSettings(),
+    subscribeToToken,
+    subscribeToReceived(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
+        listener(request.content.data),
+      );
+      return () => subscription.remove();
+    },
+    subscribeToOpened(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
+    getOpenedData: () =>
+      Notifications.getLastNotificationResponse()?.notification.request.content.data,
+    clearOpenedData: Notifications.clearLastNotificationResponse,
+  };
+}

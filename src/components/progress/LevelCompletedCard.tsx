@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRecentCompletion } from '../../hooks/useRecentCompletion';
+import type { Schema } from '../../services/apiTypes';
+import { IconButton } from '../buttons/IconButton';
+import { Icon } from '../icons/Icon';
+import { SpringIn } from '../illustrations/SpringIn';
+import { HeroCard } from '../layout/HeroCard';
+import { Text } from '../text/Text';
+
+interface LevelCompletedCardProps {
+  student: Schema<'Student'>;
+  pathway: Schema<'PathwayProgress'>;
+}
+
+export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps) {
+  const { t } = useTranslation('progress');
+  const completion = useRecentCompletion(student.id, pathway);
+  if (!completion) {
+    return null;
+  }
+  const { level, nextLevel, dismiss } = completion;
+  return (
+    <HeroCard>
+      <View className="-mr-3 flex-row items-center gap-3">
+        <SpringIn key={level.id}>
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-amberTint">
+            <Icon name="trophy" color="amber" size={30} />
+          </View>
+        </SpringIn>
+        <View className="flex-1">
+          <Text variant="section" color="onHero" role="heading">
+            {t('levelCompleted.title', { name: student.firstName, level: level.name })}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {nextLevel
+              ? t('levelCompleted.nextLevel', { level: nextLevel.name })
+              : t('levelCompleted.lastLevel', { pathway: pathway.name })}
+          </Text>
+        </View>
+        <IconButton
+          icon="close"
+          color="onHeroMuted"
+          label={t('levelCompleted.dismiss')}
+          onPress={dismiss}
+        />
+      </View>
+    </HeroCard>
+  );
+}

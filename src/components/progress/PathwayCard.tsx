@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useServices } from '../../providers/ServicesContext';
+import type { Schema } from '../../services/apiTypes';
+import { Text } from '../text/Text';
+import { LevelSkills } from './LevelSkills';
+import { PathwayTrack } from './PathwayTrack';
+
+export function PathwayCard({ pathway }: { pathway: Schema<'PathwayProgress'> }) {
+  const { t } = useTranslation('progress');
+  const { haptics } = useServices();
+  const { getLocalDate, formatRelativeDate } = useCentreFormat();
+  const [tappedIndex, setTappedIndex] = useState<number>();
+  // The current level or, in a finished pathway, the last one.
+  const reachedIndex = pathway.levels.filter((level) => level.state !== 'locked').length - 1;
+  const selectedIndex = Math.min(tappedIndex ?? reachedIndex, pathway.levels.length - 1);
+  const selectedLevel = pathway.levels[selectedIndex];
+
+  return (
+    <View className="overflow-hidden rounded-card bg-surface pb-4 pt-3">
+      <PathwayTrack
+        key={reachedIndex}
+        levels={pathway.levels}
+        anchorIndex={reachedIndex}
+        selectedIndex={selectedIndex}
+        onSelect={(index) => {
+          haptics.playSelection();
+          setTappedIndex(index);
+        }}
+      />
+      <View className="mx-4 mt-3 gap-3 border-t border-border pt-3">
+        {selectedLevel && <LevelSkills level={selectedLevel} />}
+        <Text variant="caption" color="textMuted">
+          {t('lastUpdated', {
+            date: formatRelativeDate(getLocalDate(pathway.updatedAt), 'shortWithYear'),
+          })}
+        </Text>
+      </View>
+    </View>
+  );
+}

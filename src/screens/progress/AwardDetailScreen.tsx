@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwardCard } from '../../components/awards/AwardCard';
+import { AwardCounts } from '../../components/awards/AwardCounts';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useAwards, useMarkAwardSeen } from '../../hooks/useAwards';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../providers/ServicesContext';
+import type { MemberScreenProps } from '../../routes/paramLists';
+
+export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'AwardDetail'>) {
+  const { t } = useTranslation('progress');
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const awardsQuery = useAwards();
+  const { mutate: markSeen } = useMarkAwardSeen();
+  const award = awardsQuery.data?.find(({ id }) => id === route.params.awardId);
+  const unseenAwardId = award?.seen === false ? award.id : undefined;
+
+  useEffect(() => {
+    if (unseenAwardId) {
+      haptics.playSuccess();
+    }
+  }, [unseenAwardId, haptics]);
+
+  useEffect(() => {
+    if (unseenAwardId && isOnline) {
+      markSeen(unseenAwardId);
+    }
+  }, [unseenAwardId, isOnline, markSeen]);
+
+  // A notification can name an award that is newer than the cached list.
+  const isListConclusive =
+    award !== undefined || (awardsQuery.isSuccess && !awardsQuery.isFetching);
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('awardDetail.title')} />
+          <OfflineStrip updatedAt={awardsQuery.dataUpdatedAt} />
+        </>
+      }
+    >
+      <QueryContent
+        query={{
+          data: isListConclusive ? awardsQuery.data : undefined,
+          error: awardsQuery.error,
+          refetch: awardsQuery.refetch,
+        }}
+        skeleton={<Skeleton blockHeights={[416, 116]} />}
+      >
+        {(awards) =>
+          award ? (
+            <>
+              <AwardCard key={award.id} award={award} />
+              <AwardCounts
+                awards={awards.filter(({ student }) => student.id === award.student.id)}
+              />
+            </>
+          ) : (
+            <EmptyState
+              illustration={<IconIllustration icon="medal-outline" tone="amber" />}
+              title={t('awardDetail.missingTitle')}
+              message={t('awardDetail.missingMessage')}
+              action={{
+                label: t('awardDetail.missingAction'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Progress' }),
+              }}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

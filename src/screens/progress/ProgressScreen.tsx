@@ -1,0 +1,109 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AwardsStrip } from '../../components/awards/AwardsStrip';
+import { SiblingAwards } from '../../components/awards/SiblingAwards';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { PushPrompt } from '../../components/notifications/PushPrompt';
+import { AssessmentNotice } from '../../components/progress/AssessmentNotice';
+import { LevelCompletedCard } from '../../components/progress/LevelCompletedCard';
+import { NoLevelCard } from '../../components/progress/NoLevelCard';
+import { NoStudentsState } from '../../components/progress/NoStudentsState';
+import { PathwayCard } from '../../components/progress/PathwayCard';
+import { PathwayChoice } from '../../components/progress/PathwayChoice';
+import { StudentChips } from '../../components/students/StudentChips';
+import { useAwards } from '../../hooks/useAwards';
+import { useInvalidate } from '../../hooks/useInvalidate';
+import { useProgress } from '../../hooks/useProgress';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useMembership } from '../../providers/MembershipContext';
+import type { TabParamList } from '../../routes/paramLists';
+
+export function ProgressScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Progress'>) {
+  const { t } = useTranslation('progress');
+  const { centre } = useMembership();
+  const progressQuery = useProgress();
+  const awardsQuery = useAwards();
+  const invalidate = useInvalidate();
+  const reload = useCallback(() => invalidate('progress', 'awards'), [invalidate]);
+  const pullToRefresh = usePullToRefresh(reload);
+  useRefreshOnFocus(reload);
+
+  const [pathwayId, setPathwayId] = useState<string>();
+  const allProgress = progressQuery.data ?? [];
+  const selected =
+    allProgress.find(({ student }) => student.id === route.params?.studentId) ?? allProgress[0];
+  const pathway = selected?.pathways.find(({ id }) => id === pathwayId) ?? selected?.pathways[0];
+
+  function renderContent() {
+    if (!selected) {
+      return <NoStudentsState />;
+    }
+    const { student, pathways, openAssessments } = selected;
+    return (
+      <>
+        <StudentChips
+          students={allProgress.map((progress) => progress.student)}
+          selectedId={student.id}
+          onSelect={(studentId) => navigation.setParams({ studentId })}
+        />
+        {openAssessments.map((assessment) => (
+          <AssessmentNotice
+            key={assessment.id}
+            assessment={assessment}
+            studentName={student.firstName}
+          />
+        ))}
+        {pathway && (
+          <>
+            {pathways.length > 1 && (
+              <PathwayChoice pathways={pathways} selectedId={pathway.id} onSelect={setPathwayId} />
+            )}
+            <LevelCompletedCard student={student} pathway={pathway} />
+            <PathwayCard key={`${student.id}:${pathway.id}`} pathway={pathway} />
+          </>
+        )}
+        {!pathway && openAssessments.length === 0 && (
+          <NoLevelCard studentName={student.firstName} />
+        )}
+        <QueryContent query={awardsQuery} skeleton={<Skeleton blockHeights={[152]} />}>
+          {(awards) => (
+            <>
+              <AwardsStrip
+                key={student.id}
+                student={student}
+                awards={awards.filter((award) => award.student.id === student.id)}
+              />
+              <SiblingAwards awards={awards} selectedStudentId={student.id} />
+            </>
+          )}
+        </QueryContent>
+        <PushPrompt />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          caption={pathway?.name ?? centre.name}
+          title={t('title')}
+          updatedAt={progressQuery.dataUpdatedAt}
+        />
+      }
+      pullToRefresh={pullToRefresh}
+    >
+      <QueryContent query={progressQuery} skeleton={<Skeleton blockHeights={[40, 380, 152]} />}>
+        {renderContent}
+      </QueryContent>
+    </Screen>
+  );
+}
