@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMembership } from '../providers/MembershipContext';
 import { useServices } from '../providers/ServicesContext';
 import { isConflict } from '../services/ApiError';
+import type { Schema } from '../services/apiTypes';
 import { queryKeys } from './queryKeys';
 import { useInvalidate } from './useInvalidate';
 
@@ -30,7 +31,7 @@ export function useBookMakeup(creditId: string) {
   const { api } = useServices();
   const invalidate = useInvalidate();
   return useMutation({
-    mutationFn: ({ sessionId }: { sessionId: string }) =>
+    mutationFn: ({ sessionId }: Schema<'MakeupOption'>) =>
       api.request('POST /v1/credits/{creditId}/makeup', {
         path: { creditId },
         body: { sessionId },

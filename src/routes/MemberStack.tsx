@@ -1,4 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { BookMakeupScreen } from '../screens/absences/BookMakeupScreen';
+import { CreditsScreen } from '../screens/absences/CreditsScreen';
+import { SessionDetailScreen } from '../screens/absences/SessionDetailScreen';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
@@ -34,6 +37,9 @@ export function MemberStack() {
 
       {/* Schedule */}
       <Stack.Screen name="ScheduleHistory" component={ScheduleHistoryScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="BookMakeup" component={BookMakeupScreen} />
 
       {/* Booking */}
       <Stack.Screen name="BookClass" component={BookStudentScreen} />

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useLinks } from '../../hooks/useLinks';
+import { useMembership } from '../../providers/MembershipContext';
+import { Button } from '../buttons/Button';
+import { Text } from '../text/Text';
+
+/** Explains that absences need a connection, and offers the phone instead. */
+export function CallCentreNotice() {
+  const { t } = useTranslation('absences');
+  const { phone } = useMembership().centre;
+  const { callPhone } = useLinks();
+  return (
+    <>
+      <Text variant="caption" color="textMuted" className="text-center">
+        {t('session.offline')}
+      </Text>
+      <Button
+        variant="secondary"
+        icon="phone-outline"
+        label={t('session.call', { phone })}
+        onPress={() => callPhone(phone)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { addMinutes } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { Schema } from '../../services/apiTypes';
+import type { Tone } from '../../theme/colors';
+import { Notice } from '../feedback/Notice';
+import { Pill } from '../feedback/Pill';
+import { ACTIVITY_ICONS } from '../icons/activityIcons';
+import { Icon } from '../icons/Icon';
+import { HeroCard } from '../layout/HeroCard';
+import { DetailRow } from '../lists/DetailRow';
+import { ListGroup } from '../lists/ListGroup';
+import { StudentAvatar } from '../students/StudentAvatar';
+import { Text } from '../text/Text';
+
+const TONES_BY_STATE = {
+  booked: 'primary',
+  makeup: 'primary',
+  absent_notified: 'warning',
+  attended: 'success',
+  no_show: undefined,
+  cancelled: 'danger',
+} satisfies Record<string, Tone | undefined>;
+
+interface SessionSummaryProps {
+  entry: Schema<'ScheduleEntry'>;
+  absenceReason?: string | null;
+}
+
+export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
+  const { t } = useTranslation('absences');
+  const { formatLocalDate, formatTime } = useCentreFormat();
+  const { student, startsAt } = entry;
+  const state = entry.isCancelled ? 'cancelled' : entry.state;
+  const endsAt = addMinutes(startsAt, entry.durationMin);
+
+  return (
+    <>
+      <HeroCard>
+        <View className="mb-2 flex-row items-center gap-3">
+          <StudentAvatar student={student} />
+          <Text variant="bodyStrong" color="onHero" className="flex-1">
+            {student.firstName}
+          </Text>
+          <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
+        </View>
+        <Text variant="stepTitle" color="onHero" role="heading">
+          {t('className', { program: entry.programName, level: entry.levelName })}
+        </Text>
+        <Text color="onHeroMuted">
+          {`${formatLocalDate(startsAt, 'weekdayLong')} · ${formatTime(startsAt)}–${formatTime(endsAt)}`}
+        </Text>
+      </HeroCard>
+      {entry.isCancelled && (
+        <Notice
+          tone="danger"
+          icon="calendar-remove-outline"
+          title={t('session.cancelledTitle')}
+          message={entry.cancellationReason ?? t('session.cancelledMessage')}
+        />
+      )}
+      <ListGroup>
+        <DetailRow icon="map-marker-outline" label={t('session.venue')} value={entry.venue} />
+        <DetailRow icon="whistle-outline" label={t('session.instructor')} value={entry.instructor} />
+        <DetailRow
+          icon="calendar-check-outline"
+          label={t('session.attendance')}
+          value={<Pill label={t(`session.state.${state}`)} tone={TONES_BY_STATE[state]} />}
+        />
+        {absenceReason ? (
+          <DetailRow icon="note-text-outline" label={t('session.reason')} value={absenceReason} />
+        ) : null}
+      </ListGroup>
+    </>
+  );
+}

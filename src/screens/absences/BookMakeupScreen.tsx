@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MakeupConfirmation } from '../../components/absences/MakeupConfirmation';
+import { MakeupOptionList } from '../../components/absences/MakeupOptionList';
+import { NoMakeupOptions } from '../../components/absences/NoMakeupOptions';
+import { OverdueBanner } from '../../components/billing/OverdueBanner';
+import { Button } from '../../components/buttons/Button';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { PageTitle } from '../../components/text/PageTitle';
+import { Text } from '../../components/text/Text';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useBookMakeup, useMakeupOptions } from '../../hooks/useCredits';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useServices } from '../../providers/ServicesContext';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import { formatDate } from '../../utils/dates';
+
+export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookMakeup'>) {
+  const { creditId } = route.params;
+  const { t } = useTranslation('absences');
+  const { haptics } = useServices();
+  const { formatLocalDate, formatTime } = useCentreFormat();
+  const isOnline = useIsOnline();
+  const query = useMakeupOptions(creditId);
+  const bookMakeup = useBookMakeup(creditId);
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const [chosenSessionId, setChosenSessionId] = useState<string>();
+  useRefreshOnFocus(query.refetch);
+
+  if (bookMakeup.isSuccess) {
+    return (
+      <MakeupConfirmation
+        spentCredit={bookMakeup.data}
+        requestedCreditId={creditId}
+        option={bookMakeup.variables}
+      />
+    );
+  }
+
+  const options = query.data?.options ?? [];
+  const overdueAmount = query.data?.overdueAmount;
+  // A sole option is preselected, but never in place of a chosen one that has filled up.
+  const selectedSessionId = chosenSessionId ?? (options.length === 1 ? options[0]?.sessionId : undefined);
+  const selectedOption = options.find((option) => option.sessionId === selectedSessionId);
+
+  const selectSession = (sessionId: string) => {
+    haptics.playSelection();
+    setChosenSessionId(sessionId);
+  };
+
+  const getFooterText = () => {
+    if (!isOnline) {
+      return t('makeup.offline');
+    }
+    if (overdueAmount) {
+      return t('makeup.overdue');
+    }
+    return selectedOption
+      ? t('makeup.summary', {
+          date: formatLocalDate(selectedOption.startsAt, 'weekdayShort'),
+          time: formatTime(selectedOption.startsAt),
+        })
+      : t('makeup.prompt');
+  };
+
+  const footer = (
+    <>
+      <ErrorNotice error={bookMakeup.error} />
+      <Text color="textMuted" className="text-center">
+        {getFooterText()}
+      </Text>
+      <Button
+        label={t('makeup.confirm')}
+        isBusy={bookMakeup.isPending}
+        isDisabled={!isOnline || !selectedOption || Boolean(overdueAmount)}
+        onPress={() => selectedOption && bookMakeup.mutate(selectedOption)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('makeup.title')} />
+          <OfflineStrip updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={options.length > 0 && footer}
+      pullToRefresh={pullToRefresh}
+    >
+      {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[56, 76, 76, 76]} />}>
+        {({ credit }) =>
+          options.length === 0 ? (
+            <>
+              <ErrorNotice error={bookMakeup.error} />
+              <NoMakeupOptions
+                credit={credit}
+                onRefresh={pullToRefresh.onRefresh}
+                onOpenCredits={() => navigation.popTo('Credits')}
+              />
+            </>
+          ) : (
+            <>
+              <PageTitle
+                title={t('makeup.heading', { name: credit.student.firstName })}
+                subtitle={t('makeup.subheading', {
+                  program: credit.programName,
+                  level: credit.levelName,
+                  date: formatDate(credit.expiresOn, 'long'),
+                })}
+              />
+              <MakeupOptionList
+                options={options}
+                selectedSessionId={selectedSessionId}
+                onSelect={selectSession}
+              />
+            </>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { absentSessionDetail, buildSessionDetail } from '../../../test/fixtures/absences';
+import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { queryKeys } from '../../hooks/queryKeys';
+import type { Schema } from '../../services/apiTypes';
+import { SessionDetailScreen } from './SessionDetailScreen';
+
+const GET_DETAIL = 'GET /v1/attendances/{attendanceId}';
+const PUT_ABSENCE = 'PUT /v1/attendances/{attendanceId}/absence';
+const params = { attendanceId: 'attendance-1' };
+
+async function renderDetail(detail: Schema<'SessionDetail'>, services = createTestServices()) {
+  services.api.respondTo(GET_DETAIL, detail);
+  const result = await renderScreen(SessionDetailScreen, { services, params });
+  await screen.findByText('Swimming · Stage 3');
+  return { ...services, ...result };
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it("shows the session's time range in the centre's timezone", async () => {
+  await renderDetail(buildSessionDetail({ startsAt: '2027-06-01T15:30:00.000Z' }));
+
+  expect(screen.getByText('Tuesday 1 June · 16:30–17:00')).toBeOnTheScreen();
+});
+
+it("shows Home's entry while the detail is loading", async () => {
+  const services = createTestServices();
+  services.queryClient.setQueryData(queryKeys.home, buildHome());
+
+  await renderScreen(SessionDetailScreen, { services, params });
+
+  expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+});
+
+it("disables Report absence and offers the centre's phone number when offline", async () => {
+  const services = createTestServices();
+  services.queryClient.setQueryData([...queryKeys.schedule, 'upcoming'], [buildScheduleEntry()]);
+  await renderScreen(SessionDetailScreen, { services, params });
+
+  await act(async () => services.network.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Report absence' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Call 01632 960123' })).toBeEnabled();
+});
+
+it('replaces a cached entry with an error when the attendance was removed', async () => {
+  const services = createTestServices();
+  services.queryClient.setQueryData(queryKeys.home, buildHome());
+  services.api.failWith(GET_DETAIL, 'not_found', 404);
+
+  await renderScreen(SessionDetailScreen, { services, params });
+
+  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
+});
+
+it('states the credit and its expiry before a report is confirmed', async () => {
+  await renderDetail(buildSessionDetail());
+
+  await pressButton('Report absence');
+
+  expect(screen.getByText('Mia will get a make-up credit')).toBeOnTheScreen();
+  expect(screen.getByText('It will be valid until 18 February.')).toBeOnTheScreen();
+});
+
+it('states that there is no credit when the cutoff has passed since the screen loaded', async () => {
+  const { api } = await renderDetail(buildSessionDetail());
+  const absenceOutcome = { cutoffAt: '2027-01-18T16:30:00.000Z', creditExpiresOn: null };
+  api.respondTo(GET_DETAIL, buildSessionDetail({ absenceOutcome }));
+
+  await pressButton('Report absence');
+
+  expect(await screen.findByText('Mia won’t get a make-up credit')).toBeOnTheScreen();
+});
+
+it('sends the reason and then offers the make-up', async () => {
+  const { api } = await renderDetail(buildSessionDetail());
+  await pressButton('Report absence');
+  api.respondTo(PUT_ABSENCE, absentSessionDetail);
+  api.respondTo(GET_DETAIL, absentSessionDetail);
+
+  await userEvent.type(screen.getByLabelText('Reason (optional)'), 'Earache');
+  await pressButton('Confirm absence');
+
+  expect(await screen.findByRole('button', { name: 'Book make-up' })).toBeOnTheScreen();
+  expect(api.getInputs(PUT_ABSENCE)).toEqual([{ path: params, body: { reason: 'Earache' } }]);
+});
+
+it('keeps the reason when the report fails', async () => {
+  const { api } = await renderDetail(buildSessionDetail());
+  api.failWith(PUT_ABSENCE, 'internal_error', 500);
+  await pressButton('Report absence');
+
+  await userEvent.type(screen.getByLabelText('Reason (optional)'), 'Earache');
+  await pressButton('Confirm absence');
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Earache');
+});
+
+it('returns to the booked state after a withdrawal', async () => {
+  const { api } = await renderDetail(absentSessionDetail);
+  api.respondTo('DELETE /v1/attendances/{attendanceId}/absence', buildSessionDetail());
+  api.respondTo(GET_DETAIL, buildSessionDetail());
+
+  await pressButton('Mia can come after all');
+  await pressButton('Yes, Mia is coming');
+
+  expect(await screen.findByText('Booked')).toBeOnTheScreen();
+});
+
+it("shows the centre's reason for a cancellation", async () => {
+  await renderDetail(
+    buildSessionDetail({ isCancelled: true, cancellationReason: 'Gala', absenceOutcome: null }),
+  );
+
+  expect(screen.getByText('Cancelled by centre')).toBeOnTheScreen();
+  expect(screen.getByText('Gala')).toBeOnTheScreen();
+});
+
+it('shows a relative no action and nothing about credits', async () => {
+  const detail = buildSessionDetail({ state: 'absent_notified', absenceOutcome: null });
+
+  await renderDetail(detail, createTestServices({ role: 'relative' }));
+
+  expect(screen.queryByText(/credit|Report absence|Message the centre/)).not.toBeOnTheScreen();
+});
