@@ -30,7 +30,12 @@ interface ReportAbsenceSheetProps {
 }
 
 /** Stays mounted while hidden, so that closing it by accident keeps the typed reason. */
-export function ReportAbsenceSheet({ isVisible, entry, outcome, onClose }: ReportAbsenceSheetProps) {
+export function ReportAbsenceSheet({
+  isVisible,
+  entry,
+  outcome,
+  onClose,
+}: ReportAbsenceSheetProps) {
   const { t } = useTranslation(['absences', 'common']);
   const { haptics } = useServices();
   const { formatLocalDate, formatTime } = useCentreFormat();

@@ -62,7 +62,11 @@ export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
       )}
       <ListGroup>
         <DetailRow icon="map-marker-outline" label={t('session.venue')} value={entry.venue} />
-        <DetailRow icon="whistle-outline" label={t('session.instructor')} value={entry.instructor} />
+        <DetailRow
+          icon="whistle-outline"
+          label={t('session.instructor')}
+          value={entry.instructor}
+        />
         <DetailRow
           icon="calendar-check-outline"
           label={t('session.attendance')}

@@ -15,7 +15,12 @@ const saturday = buildMakeupOption({
 });
 
 function buildOptions(overrides: Partial<Schema<'MakeupOptions'>> = {}) {
-  return { credit: buildCredit(), overdueAmount: null, options: [thursday, saturday], ...overrides };
+  return {
+    credit: buildCredit(),
+    overdueAmount: null,
+    options: [thursday, saturday],
+    ...overrides,
+  };
 }
 
 async function renderMakeup(overrides?: Partial<Schema<'MakeupOptions'>>) {

@@ -47,7 +47,8 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
   const options = query.data?.options ?? [];
   const overdueAmount = query.data?.overdueAmount;
   // A sole option is preselected, but never in place of a chosen one that has filled up.
-  const selectedSessionId = chosenSessionId ?? (options.length === 1 ? options[0]?.sessionId : undefined);
+  const selectedSessionId =
+    chosenSessionId ?? (options.length === 1 ? options[0]?.sessionId : undefined);
   const selectedOption = options.find((option) => option.sessionId === selectedSessionId);
 
   const selectSession = (sessionId: string) => {

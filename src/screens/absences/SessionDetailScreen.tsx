@@ -40,7 +40,8 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
   const loadError = isOnline && !detail ? query.error : null;
   const canReport = detail ? detail.absenceOutcome !== null : entry && isStudentExpected(entry);
   const availableCreditId = detail?.credit?.status === 'available' ? detail.credit.id : null;
-  const hasActions = isHolder && Boolean(canReport || availableCreditId || detail?.canWithdrawAbsence);
+  const hasActions =
+    isHolder && Boolean(canReport || availableCreditId || detail?.canWithdrawAbsence);
 
   const openReportSheet = () => {
     // The cutoff may have passed since the screen loaded.
