@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import getPort from 'get-port';
 import { createApp } from '../src/app.js';
 import { parseConfig } from '../src/config/config.js';
 import { createDependencies } from '../src/createDependencies.js';
@@ -46,11 +47,28 @@ export async function startStack({ databaseUrl, ports, publicHost, bindHost }: S
   const dependencies = { ...createDependencies(config), clock };
   await migrateDatabase(dependencies.pool);
 
-  const emails = await startMailbox({ bindHost, pagePort: ports.mailbox, smtpPort: ports.smtp });
-  const { context, httpServer } = createApp(dependencies);
-  await once(httpServer.listen({ port: ports.api, host: bindHost }), 'listening');
+  const mailbox = await startMailbox({ bindHost, pagePort: ports.mailbox, smtpPort: ports.smtp });
+  const app = createApp(dependencies);
+  await once(app.httpServer.listen({ port: ports.api, host: bindHost }), 'listening');
 
-  return { urls, context, clock, emails };
+  async function close(): Promise<void> {
+    mailbox.close();
+    await gateway.close();
+    await app.close();
+    await dependencies.pool.end();
+  }
+
+  return { urls, context: app.context, clock, emails: mailbox.emails, close };
+}
+
+export async function startLoopbackStack(databaseUrl: string) {
+  const ports = {
+    api: await getPort(),
+    mailbox: await getPort(),
+    smtp: await getPort(),
+    gateway: await getPort(),
+  };
+  return startStack({ databaseUrl, ports, publicHost: '127.0.0.1', bindHost: '127.0.0.1' });
 }
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;

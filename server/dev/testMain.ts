@@ -13,7 +13,7 @@ import type { Context } from '../src/services/context.js';
 import { createPostgresDatabase, dropPostgresDatabase, getDatabaseUrl } from './databases.js';
 import { exitWithAdvice } from './exitWithAdvice.js';
 import { seedDatabaseOnce } from './seed/seedDatabaseOnce.js';
-import { startStack } from './startStack.js';
+import { startLoopbackStack } from './startStack.js';
 
 const HOST = '127.0.0.1';
 
@@ -31,17 +31,7 @@ async function startOperatorServer(context: Context): Promise<string> {
 }
 
 async function startTestStack(databaseName: string, seedTime: string | undefined) {
-  const stack = await startStack({
-    databaseUrl: getDatabaseUrl(databaseName),
-    ports: {
-      api: await getPort(),
-      mailbox: await getPort(),
-      smtp: await getPort(),
-      gateway: await getPort(),
-    },
-    publicHost: HOST,
-    bindHost: HOST,
-  });
+  const stack = await startLoopbackStack(getDatabaseUrl(databaseName));
   if (seedTime) {
     stack.clock.freezeAt(new Date(seedTime));
     await seedDatabaseOnce(stack);

@@ -40,6 +40,13 @@ export async function startMailbox({ bindHost, pagePort, smtpPort }: MailboxOpti
   page.get('/emails', (_request, response) => response.json(emails));
 
   await once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
-  await once(page.listen({ port: pagePort, host: bindHost }), 'listening');
-  return emails;
+  const pageServer = page.listen({ port: pagePort, host: bindHost });
+  await once(pageServer, 'listening');
+
+  function close(): void {
+    smtpServer.close();
+    pageServer.close();
+  }
+
+  return { emails, close };
 }
