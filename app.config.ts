@@ -37,6 +37,15 @@ const config: ExpoConfig = {
   extra: { hasFirebase },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Lapwing uses the camera to scan your centre’s QR code.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-image',
     [

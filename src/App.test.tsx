@@ -1,9 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../test/support/createTestServices';
 import { App } from './App';
 
-it('opens on centre connect on a fresh install', async () => {
+it('opens centre connect after the introduction on a fresh install', async () => {
   render(<App services={createTestServices({ role: null })} />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Skip' }));
 
   expect(
     await screen.findByRole('heading', { name: 'Find your leisure centre' }),

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLinkOpener } from './browserLinkOpener';
+import { browserQrScanner } from './browserQrScanner';
 
 /** Replaces what a browser lacks, for the preview only. */
 export const browserAdapters: Partial<DeviceAdapters> = {
   DatePicker: BrowserDatePicker,
   linkOpener: browserLinkOpener,
+  qrScanner: browserQrScanner,
   secureStorage: AsyncStorage,
 };

@@ -9,6 +9,7 @@ import { linkOpener } from './linkOpener';
 import { InlineDatePicker } from './InlineDatePicker';
 import { linkReceiver } from './linkReceiver';
 import { networkMonitor } from './networkMonitor';
+import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
 
 /** Push and crash reports reach outside services, so each entry point adds its own. */
@@ -21,6 +22,7 @@ export const deviceAdapters: Omit<DeviceAdapters, 'push' | 'crashReporter'> = {
   clock: { now: () => new Date() },
   network: networkMonitor,
   links: linkReceiver,
+  qrScanner,
   haptics,
   DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
 };

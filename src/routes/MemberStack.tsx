@@ -4,6 +4,8 @@ import { CreditsScreen } from '../screens/absences/CreditsScreen';
 import { SessionDetailScreen } from '../screens/absences/SessionDetailScreen';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
 import { InvoiceDetailScreen } from '../screens/billing/InvoiceDetailScreen';
 import { PayInvoicesScreen } from '../screens/billing/PayInvoicesScreen';
@@ -15,12 +17,18 @@ import { BookPaymentScreen } from '../screens/booking/BookPaymentScreen';
 import { BookProgramScreen } from '../screens/booking/BookProgramScreen';
 import { BookResultScreen } from '../screens/booking/BookResultScreen';
 import { BookStudentScreen } from '../screens/booking/BookStudentScreen';
+import { FindCentreScreen } from '../screens/centres/FindCentreScreen';
+import { JoinCentreScreen } from '../screens/centres/JoinCentreScreen';
+import { SwitchCentreScreen } from '../screens/centres/SwitchCentreScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
-import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { ChangeEmailScreen } from '../screens/profile/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
+import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
 import { AwardDetailScreen } from '../screens/progress/AwardDetailScreen';
 import { AwardsScreen } from '../screens/progress/AwardsScreen';
+import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
 import { AddStudentScreen } from '../screens/students/AddStudentScreen';
 import { EditStudentScreen } from '../screens/students/EditStudentScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
@@ -68,6 +76,14 @@ export function MemberStack() {
       <Stack.Screen name="EditStudent" component={EditStudentScreen} />
 
       {/* Personal details and centres */}
+      <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="SwitchCentre" component={SwitchCentreScreen} />
+      <Stack.Screen name="FindCentre" component={FindCentreScreen} />
+      <Stack.Screen name="JoinCentre" component={JoinCentreScreen} />
 
       {/* Notifications */}
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

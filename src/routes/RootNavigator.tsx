@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { useProfileRefresh } from '../hooks/useProfile';
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { MembershipProvider } from '../providers/MembershipProvider';
 import { useServices } from '../providers/ServicesContext';
@@ -15,6 +16,7 @@ export function RootNavigator() {
   const membership = selectMembership(session);
   const navigationRef = useNavigationContainerRef<ReactNavigation.RootParamList>();
   const openPendingLink = useLinkNavigation(navigationRef);
+  useProfileRefresh();
   useTokenRevocation();
 
   // The key discards every screen and the query cache when the user or membership changes.

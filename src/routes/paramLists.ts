@@ -12,17 +12,22 @@ export type BookingDraft = {
   checkout: Schema<'Checkout'>;
 };
 
-/** Screens that an emailed link opens, signed in or not. */
-type LinkParamList = {
+/** Screens of both stacks. An emailed link opens the first two, signed in or not. */
+type SharedParamList = {
   ResetPassword: { token: string };
   Invitation: { token: string };
+  ForgotPassword: { email: string } | undefined;
+  FindCentre: undefined;
+  JoinCentre: { centre: Schema<'Centre'> };
 };
 
-export type AuthParamList = LinkParamList & {
+export type AuthParamList = SharedParamList & {
   Introduction: undefined;
 
   Connect: undefined;
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
+  Register: { centre: Schema<'Centre'>; email: string };
+  NoMembership: undefined;
 };
 
 export type TabParamList = {
@@ -32,7 +37,7 @@ export type TabParamList = {
   Messages: undefined;
 };
 
-export type MemberParamList = LinkParamList & {
+export type MemberParamList = SharedParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Schedule
@@ -72,6 +77,8 @@ export type MemberParamList = LinkParamList & {
 
   // Personal details and centres
   PersonalDetails: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
   SwitchCentre: undefined;
 
   // Notifications

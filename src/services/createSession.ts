@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { SessionStore, SignOutReason } from '../stores/sessionStore';
 import type { TokenStore } from '../stores/tokenStore';
 import type { Schema } from './apiTypes';
@@ -39,6 +40,11 @@ export function createSession({ tokenStore, sessionStore }: SessionOptions) {
     sessionStore.setState({ profile: null, membershipId: null, signOutReason });
   }
 
+  /** Unchanged parts keep their identity, so that reloading the profile re-renders no screen. */
+  function setProfile(profile: Schema<'Profile'>): void {
+    sessionStore.setState((state) => ({ profile: replaceEqualDeep(state.profile, profile) }));
+  }
+
   function switchMembership({ id, centre }: Schema<'Membership'>): void {
     sessionStore.setState({ membershipId: id, centre });
   }
@@ -52,7 +58,7 @@ export function createSession({ tokenStore, sessionStore }: SessionOptions) {
     }));
   }
 
-  return { startSession, endSession, switchMembership, removeMembership };
+  return { startSession, endSession, setProfile, switchMembership, removeMembership };
 }
 
 export type Session = ReturnType<typeof createSession>;

@@ -25,6 +25,22 @@ export interface LinkOpener {
   openInOtherApp(url: string): Promise<void>;
 }
 
+/** After `blocked` the system no longer asks, and only its Settings app can allow the camera. */
+export type CameraPermission = 'granted' | 'denied' | 'blocked';
+
+export interface QrCameraProps {
+  /** Called repeatedly for as long as a code is in view. */
+  onScan: (qrContent: string) => void;
+  onError: () => void;
+}
+
+export interface QrScanner {
+  requestPermission(): Promise<CameraPermission>;
+  openSettings(): Promise<void>;
+  /** The live picture. It fills its parent. */
+  Camera: ComponentType<QrCameraProps>;
+}
+
 export interface LinkReceiver {
   /** The URL that started the app, if any. */
   getInitialUrl(): Promise<string | null>;
@@ -80,6 +96,7 @@ export interface DeviceAdapters {
   clock: Clock;
   network: NetworkMonitor;
   links: LinkReceiver;
+  qrScanner: QrScanner;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   crashReporter: CrashReporter;

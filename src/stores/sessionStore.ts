@@ -29,3 +29,9 @@ export type SessionStore = ReturnType<typeof createSessionStore>;
 export function selectMembership({ profile, membershipId }: SessionState) {
   return profile?.memberships.find((membership) => membership.id === membershipId);
 }
+
+export function findHolderMembership(profile: Schema<'Profile'> | null, centreId: string) {
+  return profile?.memberships.find(
+    ({ role, centre }) => role === 'holder' && centre.id === centreId,
+  );
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FakePushService } from '../../dev/fakes/FakePushService';
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
+import { createFakeQrScanner } from './createFakeQrScanner';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeLinkReceiver } from './FakeLinkReceiver';
 import { FakeNetwork } from './FakeNetwork';
@@ -23,6 +24,7 @@ export function createFakeAdapters() {
     network: new FakeNetwork(),
     DatePicker: FakeDatePicker,
     links: new FakeLinkReceiver(),
+    qrScanner: createFakeQrScanner(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn(), setEnabled: jest.fn() },
     push: new FakePushService(),

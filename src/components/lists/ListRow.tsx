@@ -4,7 +4,8 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
 interface ListRowProps {
-  title: string;
+  /** A string, or nested Text. */
+  title: ReactNode;
   subtitle?: string;
   /** Short text at the end of the row, such as a count. */
   value?: string;

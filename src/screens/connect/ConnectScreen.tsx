@@ -1,54 +1,67 @@
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
-import { IconTile } from '../../components/icons/IconTile';
-import { Field } from '../../components/inputs/Field';
-import { TextInput } from '../../components/inputs/TextInput';
-import { HeroCard } from '../../components/layout/HeroCard';
-import { Screen } from '../../components/layout/Screen';
-import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CentrePicker } from '../../components/centres/CentrePicker';
+import { Logo } from '../../components/illustrations/Logo';
+import { Waves } from '../../components/illustrations/Waves';
+import { PAGE_MARGIN } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
-import { MIN_SEARCH_LENGTH, useCentreSearch } from '../../hooks/useCentres';
+import { useServices } from '../../providers/ServicesContext';
+import type { Schema } from '../../services/apiTypes';
+
+/** Keeps the first results visible between the search field and the keyboard. */
+const RESULTS_PREVIEW_HEIGHT = 150;
 
 export function ConnectScreen() {
-  const { t } = useTranslation('connect');
-  const [searchText, setSearchText] = useState('');
-  const search = searchText.trim();
-  const centresQuery = useCentreSearch(search);
+  const { t } = useTranslation(['connect', 'common']);
+  const navigation = useNavigation();
+  const { sessionStore } = useServices();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  const selectCentre = (centre: Schema<'Centre'>) => {
+    sessionStore.setState({ centre });
+    navigation.navigate('SignIn', undefined, { pop: true });
+  };
 
   return (
-    <Screen>
-      <HeroCard>
-        <Text variant="screenTitle" color="onHero" role="heading">
-          {t('title')}
-        </Text>
-      </HeroCard>
-      <Field label={t('searchLabel')}>
-        <TextInput
-          aria-label={t('searchLabel')}
-          className="flex-1 px-4 py-3"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </Field>
-      {search.length >= MIN_SEARCH_LENGTH && (
-        <QueryContent query={centresQuery} skeleton={<Skeleton blockHeights={[168]} />}>
-          {(centres) => (
-            <ListGroup>
-              {centres.map((centre) => (
-                <ListRow
-                  key={centre.id}
-                  title={centre.name}
-                  subtitle={centre.town}
-                  leading={<IconTile name="map-marker-outline" />}
-                />
-              ))}
-            </ListGroup>
-          )}
-        </QueryContent>
-      )}
-    </Screen>
+    <View className="flex-1 bg-background">
+      {isFocused && <StatusBar style="light" />}
+      <View className="bg-hero" style={{ height: insets.top }} />
+      <KeyboardAwareScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={RESULTS_PREVIEW_HEIGHT}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: PAGE_MARGIN + insets.bottom }}
+      >
+        <View className="overflow-hidden rounded-b-[32px] bg-hero">
+          <Waves />
+          <View className="gap-2 px-6 pb-8 pt-8">
+            <View className="mb-4 flex-row items-center gap-2.5">
+              <Logo />
+              <Text variant="stepTitle" color="onHero">
+                {t('common:appName')}
+              </Text>
+            </View>
+            <Text
+              variant="screenTitle"
+              color="onHero"
+              role="heading"
+              maxFontSizeMultiplier={1.3}
+              className="max-w-56"
+            >
+              {t('title')}
+            </Text>
+            <Text color="onHeroMuted">{t('tagline')}</Text>
+          </View>
+        </View>
+        <View className="grow px-4 pt-5">
+          <CentrePicker onSelect={selectCentre} />
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }

@@ -7,12 +7,12 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { SwitchRow } from '../../components/lists/SwitchRow';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useAddStudent, useStudents } from '../../hooks/useStudents';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { SaveStudentFooter } from './SaveStudentFooter';
 import { StudentFields } from './StudentFields';
-import { useGoBackWhen } from './useGoBackWhen';
 import { useStudentForm } from './useStudentForm';
 
 export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {

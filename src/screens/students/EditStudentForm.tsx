@@ -11,11 +11,11 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { StudentAvatar } from '../../components/students/StudentAvatar';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useDeleteStudent, useUpdateStudent } from '../../hooks/useStudents';
 import type { Schema } from '../../services/apiTypes';
 import { SaveStudentFooter } from './SaveStudentFooter';
 import { StudentFields } from './StudentFields';
-import { useGoBackWhen } from './useGoBackWhen';
 import { useStudentForm } from './useStudentForm';
 
 export function EditStudentForm({ student }: { student: Schema<'StudentDetail'> }) {

@@ -1,0 +1,37 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { SignInValues } from '../../utils/authSchemas';
+import { inputPresets } from '../inputs/inputPresets';
+import { TextField } from '../inputs/TextField';
+
+interface SignInFieldsProps {
+  form: UseFormReturn<SignInValues>;
+  isEmailReadOnly?: boolean;
+  onSubmit: () => void;
+}
+
+export function SignInFields({ form, isEmailReadOnly = false, onSubmit }: SignInFieldsProps) {
+  const { t } = useTranslation('auth');
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        {...inputPresets.email}
+        textContentType="username"
+        readOnly={isEmailReadOnly}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('fields.password')}
+        {...inputPresets.currentPassword}
+        returnKeyType="go"
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { ForgotPasswordLink } from '../../components/auth/ForgotPasswordLink';
+import { SignInFields } from '../../components/auth/SignInFields';
+import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { Button } from '../../components/buttons/Button';
+import { CentreHero } from '../../components/centres/CentreHero';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Text } from '../../components/text/Text';
+import { useSignIn } from '../../hooks/useAuth';
+import { useSignInForm } from '../../hooks/useAuthForms';
+import { useServices } from '../../providers/ServicesContext';
+import type { AuthScreenProps } from '../../routes/paramLists';
+
+export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
+  const { t } = useTranslation('auth');
+  const { centre, signOutReason } = useStore(useServices().sessionStore);
+  const form = useSignInForm(route.params?.email);
+  const signIn = useSignIn();
+  const submitForm = form.handleSubmit((values) => signIn.mutate(values));
+
+  return (
+    <Screen
+      header={<StackHeader title={t('signIn.title')} />}
+      footer={
+        <SubmitFooter
+          label={t('signIn.submit')}
+          isBusy={signIn.isPending}
+          error={signIn.error}
+          onSubmit={submitForm}
+        />
+      }
+    >
+      {centre && (
+        <CentreHero
+          centre={centre}
+          onChange={() => navigation.navigate('Connect', undefined, { pop: true })}
+        />
+      )}
+      {signOutReason === 'forced' && (
+        <Notice tone="blue" icon="lock-outline" message={t('signIn.expired')} />
+      )}
+      <SignInFields form={form} onSubmit={submitForm} />
+      <ForgotPasswordLink getEmail={() => form.getValues('email')} />
+      {centre && (
+        <View className="grow justify-end gap-3">
+          <Text variant="caption" color="textMuted" className="text-center">
+            {t('signIn.newHere')}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t('signIn.register')}
+            onPress={() =>
+              navigation.navigate('Register', { centre, email: form.getValues('email') })
+            }
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
