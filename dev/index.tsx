@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { deviceAdapters } from '../src/adapters/deviceAdapters';
 import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
@@ -11,6 +12,9 @@ import { FakePushService } from './fakes/FakePushService';
 import { relayAwardNotifications } from './fakes/relayAwardNotifications';
 
 const isBrowser = Platform.OS === 'web';
+
+// The default on a phone. Without it a browser leaves the controls of inactive tabs focusable.
+enableScreens();
 
 // The API runs on the machine that served this bundle, so a phone needs no setting to reach it.
 const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];

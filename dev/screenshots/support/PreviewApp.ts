@@ -28,6 +28,10 @@ export class PreviewApp {
         localStorage[key] ??= JSON.stringify({ state, version: 0 });
       }
     }, storedStates);
+    // The app's request timeout would turn a stalled request into an error during the capture.
+    await this.page.addInitScript(() => {
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} });
+    });
     await this.page.goto(path);
     await this.page.locator('#root [role]').first().waitFor({ state: 'attached' });
     // The browser loads a font on first use, which is too late for a scene that goes offline.

@@ -54,17 +54,22 @@ export const scene = test.extend<{ app: PreviewApp }>({
         return;
       }
 
-      const violations = new Set<string>();
       for (const phone of phones) {
         await emulatePhone(phone);
         for (const colorScheme of colorSchemes) {
           await page.emulateMedia({ colorScheme });
           await app.waitUntilIdle();
           await saveScreenshot(page, testInfo, getVariantName(phone, colorScheme));
-          if (phone === largePhone) {
-            (await findAccessibilityViolations(page)).forEach((line) => violations.add(line));
-          }
         }
+      }
+
+      // axe is slow, so it runs after the captures, which may show a toast.
+      const violations = new Set<string>();
+      await emulatePhone(largePhone);
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({ colorScheme });
+        await app.waitUntilIdle();
+        (await findAccessibilityViolations(page)).forEach((line) => violations.add(line));
       }
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       expect([...violations], 'Serious or critical axe violations').toEqual([]);
