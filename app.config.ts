@@ -27,6 +27,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.lapwing.members', googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
   android: {
     package: 'app.lapwing.members',
+    // The system photo picker needs neither.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
@@ -48,6 +53,13 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-image',
+    [
+      'expo-image-picker',
+      {
+        microphonePermission: false,
+        photosPermission: 'Lapwing sends only the photo that you choose to your centre.',
+      },
+    ],
     [
       'expo-notifications',
       {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
+import { browserImageStorage } from './browserImageStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLinkOpener } from './browserLinkOpener';
 import { browserQrScanner } from './browserQrScanner';
@@ -10,4 +11,5 @@ export const browserAdapters: Partial<DeviceAdapters> = {
   linkOpener: browserLinkOpener,
   qrScanner: browserQrScanner,
   secureStorage: AsyncStorage,
+  imageStorage: browserImageStorage,
 };

@@ -4,7 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { DeviceAdapters } from '../services/deviceInterfaces';
 import { DialogDatePicker } from './DialogDatePicker';
+import { foregroundMonitor } from './foregroundMonitor';
 import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
+import { imageStorage } from './imageStorage';
 import { linkOpener } from './linkOpener';
 import { InlineDatePicker } from './InlineDatePicker';
 import { linkReceiver } from './linkReceiver';
@@ -21,6 +24,9 @@ export const deviceAdapters: Omit<DeviceAdapters, 'push' | 'crashReporter'> = {
   linkOpener,
   clock: { now: () => new Date() },
   network: networkMonitor,
+  foreground: foregroundMonitor,
+  imagePicker,
+  imageStorage,
   links: linkReceiver,
   qrScanner,
   haptics,

@@ -13,6 +13,7 @@ export const queryKeys = {
   payment: ['payment'],
   progress: ['progress'],
   awards: ['awards'],
+  connection: ['connection'],
   messages: ['messages'],
   notificationSettings: ['notificationSettings'],
   pushPermission: ['pushPermission'],

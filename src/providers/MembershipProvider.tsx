@@ -1,8 +1,10 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, useEffect, useMemo, useState } from 'react';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type PropsWithChildren, useMemo, useState } from 'react';
 import type { Schema } from '../services/apiTypes';
 import { createQueryClient } from '../services/createQueryClient';
+import { createPersistOptions } from './createPersistOptions';
 import { MembershipContext } from './MembershipContext';
+import { ServerSync } from './ServerSync';
 import { useServices } from './ServicesContext';
 
 interface MembershipProviderProps extends PropsWithChildren {
@@ -12,16 +14,19 @@ interface MembershipProviderProps extends PropsWithChildren {
 
 /** Mounted once per membership, so a response that arrives after a switch reaches a discarded cache. */
 export function MembershipProvider({ user, membership, children }: MembershipProviderProps) {
-  const { socket } = useServices();
+  const services = useServices();
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => socket.open(), [socket]);
+  const [persistOptions] = useState(() => createPersistOptions(services, membership.id));
   const activeMembership = useMemo(
     () => ({ user, membership, centre: membership.centre, isHolder: membership.role === 'holder' }),
     [user, membership],
   );
   return (
     <MembershipContext value={activeMembership}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <ServerSync />
+        {children}
+      </PersistQueryClientProvider>
     </MembershipContext>
   );
 }

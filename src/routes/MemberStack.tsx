@@ -22,6 +22,7 @@ import { JoinCentreScreen } from '../screens/centres/JoinCentreScreen';
 import { SwitchCentreScreen } from '../screens/centres/SwitchCentreScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
+import { MessageImageScreen } from '../screens/messages/MessageImageScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { ChangeEmailScreen } from '../screens/profile/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
@@ -69,6 +70,7 @@ export function MemberStack() {
       <Stack.Screen name="AwardDetail" component={AwardDetailScreen} />
 
       {/* Messages */}
+      <Stack.Screen name="MessageImage" component={MessageImageScreen} />
 
       {/* Students and relatives */}
       <Stack.Screen name="Students" component={StudentsScreen} />

@@ -8,7 +8,9 @@ import { Icon, type IconName } from '../components/icons/Icon';
 import { useDataChangeEvents } from '../hooks/useDataChangeEvents';
 import { useOpenedNotification } from '../hooks/useOpenedNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useMembership } from '../providers/MembershipContext';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { useColors } from '../theme/ColorSchemeContext';
@@ -41,6 +43,7 @@ export function MemberTabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isHolder } = useMembership();
   const badgesByTab = useTabBadges();
   useDataChangeEvents();
   usePushRegistration();
@@ -72,6 +75,13 @@ export function MemberTabs() {
         component={ProgressScreen}
         options={createTabOptions(t('tabs.progress'), 'flag-variant-outline', 'flag-variant')}
       />
+      {isHolder && (
+        <Tabs.Screen
+          name="Messages"
+          component={MessagesScreen}
+          options={createTabOptions(t('tabs.messages'), 'chat-outline', 'chat')}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

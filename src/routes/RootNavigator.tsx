@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useProfileRefresh } from '../hooks/useProfile';
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { MembershipProvider } from '../providers/MembershipProvider';
+import { OfflinePrefetch } from '../providers/OfflinePrefetch';
 import { useServices } from '../providers/ServicesContext';
 import { selectMembership } from '../stores/sessionStore';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
@@ -30,6 +31,7 @@ export function RootNavigator() {
     >
       {session.profile && membership ? (
         <MembershipProvider user={session.profile.user} membership={membership}>
+          <OfflinePrefetch />
           <MemberStack />
         </MembershipProvider>
       ) : (

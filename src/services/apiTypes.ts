@@ -20,7 +20,14 @@ interface JsonContent<Value> {
   content: { 'application/json': Value };
 }
 
-/** The `path`, `query` and `body` that an endpoint takes. */
+/** A file in a multipart request. React Native reads it from `uri` while it sends. */
+export type UploadFile = Blob | { uri: string; name: string; type: string };
+
+interface FormContent<Fields> {
+  content: { 'multipart/form-data': Fields };
+}
+
+/** The `path`, `query`, and JSON `body` or multipart `form` that an endpoint takes. */
 export type EndpointInput<E extends Endpoint> = (Operation<E> extends {
   parameters: infer Parameters;
 }
@@ -28,7 +35,10 @@ export type EndpointInput<E extends Endpoint> = (Operation<E> extends {
   : never) &
   (Operation<E> extends { requestBody: JsonContent<infer Body> }
     ? { body: Body }
-    : { body?: never });
+    : { body?: never }) &
+  (Operation<E> extends { requestBody: FormContent<infer Fields> }
+    ? { form: { [Name in keyof Fields]: Fields[Name] | UploadFile } }
+    : { form?: never });
 
 export type EndpointBody<E extends Endpoint> = EndpointInput<E>['body'];
 

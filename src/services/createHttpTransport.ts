@@ -4,11 +4,13 @@ import { ApiError } from './ApiError';
 import type { Endpoint, Schema } from './apiTypes';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
 
 export interface RequestInput {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
+  form?: object;
 }
 
 export type HttpTransport = (
@@ -19,13 +21,20 @@ export type HttpTransport = (
 
 function toRequestConfig(
   endpoint: Endpoint,
-  { path = {}, query, body }: RequestInput,
+  { path = {}, query, body, form }: RequestInput,
+  headers?: Record<string, string>,
 ): AxiosRequestConfig {
   const [method, urlTemplate = ''] = endpoint.split(' ');
   const url = urlTemplate.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(path[name] ?? ''),
   );
-  return { method, url, params: query, data: body };
+  const config = { method, url, params: query, data: body, headers };
+  if (!form) {
+    return config;
+  }
+  // Given this content type, axios turns the object into FormData.
+  const formHeaders = { ...headers, 'Content-Type': 'multipart/form-data' };
+  return { ...config, data: form, headers: formHeaders, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 function toApiError(error: unknown): ApiError {
@@ -44,10 +53,7 @@ export function createHttpTransport(
 
   return async (endpoint, input, headers) => {
     try {
-      const response = await http.request<unknown>({
-        ...toRequestConfig(endpoint, input),
-        headers,
-      });
+      const response = await http.request<unknown>(toRequestConfig(endpoint, input, headers));
       connectivityStore.setState({ isServerReachable: true });
       return response.data;
     } catch (error) {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { UploadFile } from './apiTypes';
 import type { Schema } from './apiTypes';
 
 export interface KeyValueStorage {
@@ -48,6 +49,36 @@ export interface LinkReceiver {
   subscribe(listener: (url: string) => void): () => void;
 }
 
+export interface ForegroundMonitor {
+  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  subscribe(listener: (isInForeground: boolean) => void): () => void;
+}
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+export interface LocalImage extends ImageSize {
+  uri: string;
+}
+
+export interface ImagePicker {
+  /** Resolves with a temporary JPEG file, or with null when the member cancels. */
+  pickImage(): Promise<LocalImage | null>;
+}
+
+/** Holds the images of queued messages across restarts. */
+export interface ImageStorage {
+  saveImage(id: string, sourceUri: string): Promise<void>;
+  getImageUri(id: string): string;
+  /** Rejects when the image is missing. */
+  getUploadFile(id: string): Promise<UploadFile>;
+  deleteImage(id: string): void;
+  /** Deletes the cached copies of images that were shown from the server. */
+  clearDownloads(): Promise<void>;
+}
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
@@ -95,6 +126,9 @@ export interface DeviceAdapters {
   linkOpener: LinkOpener;
   clock: Clock;
   network: NetworkMonitor;
+  foreground: ForegroundMonitor;
+  imagePicker: ImagePicker;
+  imageStorage: ImageStorage;
   links: LinkReceiver;
   qrScanner: QrScanner;
   haptics: Haptics;

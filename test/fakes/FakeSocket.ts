@@ -1,6 +1,8 @@
 import type {
   IncomingEventName,
   IncomingEvents,
+  OutgoingEventName,
+  OutgoingEvents,
   SocketClient,
 } from '../../src/services/socketTypes';
 
@@ -9,10 +11,32 @@ interface Subscription {
   listener: (payload: never) => void;
 }
 
-/** Replays the server's events. */
+type Handler<Name extends OutgoingEventName> = (
+  payload: OutgoingEvents[Name]['payload'],
+) => Promise<OutgoingEvents[Name]['response']>;
+
+/** Replays the server's events. An event with no handler is never acknowledged. */
 export class FakeSocket implements SocketClient {
   isOpen = false;
   private readonly subscriptions = new Set<Subscription>();
+  private readonly handlers = new Map<OutgoingEventName, (payload: never) => unknown>();
+  private readonly requests: { eventName: OutgoingEventName; payload: unknown }[] = [];
+
+  request = (async (eventName: OutgoingEventName, payload: never) => {
+    this.requests.push({ eventName, payload });
+    const handler = this.handlers.get(eventName);
+    return handler ? handler(payload) : new Promise(() => {});
+  }) as SocketClient['request'];
+
+  handle<Name extends OutgoingEventName>(eventName: Name, handler: Handler<Name>): void {
+    this.handlers.set(eventName, handler);
+  }
+
+  getPayloads<Name extends OutgoingEventName>(eventName: Name) {
+    return this.requests
+      .filter((request) => request.eventName === eventName)
+      .map(({ payload }) => payload as OutgoingEvents[Name]['payload']);
+  }
 
   open() {
     this.isOpen = true;

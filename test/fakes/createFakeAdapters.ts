@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { FakePushService } from '../../dev/fakes/FakePushService';
-import type { DeviceAdapters } from '../../src/services/deviceInterfaces';
+import type { DeviceAdapters, LocalImage } from '../../src/services/deviceInterfaces';
 import { NOW } from '../fixtures/session';
 import { createFakeQrScanner } from './createFakeQrScanner';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeLinkReceiver } from './FakeLinkReceiver';
+import { FakeForeground } from './FakeForeground';
 import { FakeNetwork } from './FakeNetwork';
+import { MemoryImageStorage } from './MemoryImageStorage';
 import { MemoryStorage } from './MemoryStorage';
 
 /** One phone. Passing the same adapters to a second app simulates a restart. */
@@ -22,6 +24,9 @@ export function createFakeAdapters() {
     },
     clock: { now: () => new Date(NOW) },
     network: new FakeNetwork(),
+    foreground: new FakeForeground(),
+    imagePicker: { pickImage: jest.fn<Promise<LocalImage | null>, []>(async () => null) },
+    imageStorage: new MemoryImageStorage(),
     DatePicker: FakeDatePicker,
     links: new FakeLinkReceiver(),
     qrScanner: createFakeQrScanner(),

@@ -1,0 +1,56 @@
+import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../providers/ServicesContext';
+import { selectIsOnline } from '../stores/connectivityStore';
+import { createThrottle } from '../utils/createThrottle';
+import { queryKeys } from './queryKeys';
+
+const PROBE_INTERVAL_MS = 5_000;
+const MIN_CATCH_UP_INTERVAL_MS = 3_000;
+
+/** Polls while the server is unreachable. Its first answer marks the app as online again. */
+function useServerProbe(): void {
+  const { api, connectivityStore } = useServices();
+  const isProbeNeeded = useStore(
+    connectivityStore,
+    (state) => state.isDeviceConnected && !state.isServerReachable,
+  );
+  useQuery({
+    queryKey: queryKeys.connection,
+    queryFn: () => api.request('GET /v1/connection').then(() => null),
+    enabled: isProbeNeeded,
+    refetchInterval: PROBE_INTERVAL_MS,
+  });
+}
+
+/** Reloads what may have changed while the app was offline, disconnected or in the background. */
+export function useCatchUp(): void {
+  const { socket, connectivityStore, foreground } = useServices();
+  const queryClient = useQueryClient();
+  useServerProbe();
+
+  // TanStack refetches on regaining focus, and pauses its polling without it.
+  useEffect(
+    () => foreground.subscribe((isInForeground) => focusManager.setFocused(isInForeground)),
+    [foreground],
+  );
+
+  useEffect(() => {
+    // Throttled, because one endpoint that keeps failing makes the online state alternate.
+    const catchUp = createThrottle(
+      () => void queryClient.invalidateQueries(),
+      MIN_CATCH_UP_INTERVAL_MS,
+    );
+    const cleanups = [
+      catchUp.cancel,
+      socket.subscribe('connect', catchUp.request),
+      connectivityStore.subscribe((state, previousState) => {
+        if (selectIsOnline(state) && !selectIsOnline(previousState)) {
+          catchUp.request();
+        }
+      }),
+    ];
+    return () => cleanups.forEach((cleanUp) => cleanUp());
+  }, [socket, connectivityStore, queryClient]);
+}

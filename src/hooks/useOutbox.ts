@@ -1,0 +1,30 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useMembership } from '../providers/MembershipContext';
+import { useServices } from '../providers/ServicesContext';
+import type { MessageDraft } from '../services/messages/createOutbox';
+import type { OutboxEntry } from '../stores/outboxStore';
+
+export function useOutboxEntries(): OutboxEntry[] {
+  const { membership } = useMembership();
+  return useStore(
+    useServices().outboxStore,
+    useShallow(({ entries }) => entries.filter((entry) => entry.membershipId === membership.id)),
+  );
+}
+
+/** Across all of the user's memberships, since signing out deletes them all. */
+export function useUnsentMessageCount(): number {
+  const { user } = useMembership();
+  return useStore(
+    useServices().outboxStore,
+    ({ entries }) => entries.filter((entry) => entry.userId === user.id).length,
+  );
+}
+
+export function useQueueMessage() {
+  const { outbox } = useServices();
+  const { user, membership } = useMembership();
+  return (draft: MessageDraft) =>
+    outbox.addEntry({ userId: user.id, membershipId: membership.id }, draft);
+}

@@ -1,0 +1,68 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildMessage, serveThread } from '../../test/fixtures/messages';
+import { buildMembership } from '../../test/fixtures/session';
+import { createTestServices } from '../../test/support/createTestServices';
+import { renderScreen } from '../../test/support/renderScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { getCacheKey } from '../services/offline/cacheStorage';
+
+async function renderThread(services = createTestServices()) {
+  const { thread } = serveThread(services, [buildMessage(1)]);
+  await renderScreen(MessagesScreen, { services });
+  await screen.findByText('Message 1');
+  return { ...services, thread };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  '{"timestamp":1,"clientSta',
+  '{"timestamp":1,"buster":"1.0.0","clientState":{"queries":7}}',
+])('loads from the server when the stored cache is %s', async (corruptCache) => {
+  // TanStack logs the cache that it discards.
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+  const services = createTestServices();
+  await services.storage.setItem(getCacheKey(buildMembership().id), corruptCache);
+
+  await renderThread(services);
+
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+});
+
+it('catches up when the network returns', async () => {
+  const { network, thread } = await renderThread();
+  act(() => network.setConnected(false));
+  thread.push(buildMessage(2));
+
+  act(() => network.setConnected(true));
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+it('catches up on return to the foreground', async () => {
+  const { foreground, thread } = await renderThread();
+  act(() => foreground.setInForeground(false));
+  thread.push(buildMessage(2));
+
+  act(() => foreground.setInForeground(true));
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
+it('probes a server that was unreachable', async () => {
+  const { api, connectivityStore } = await renderThread();
+
+  act(() => connectivityStore.setState({ isServerReachable: false }));
+
+  await waitFor(() => expect(api.getInputs('GET /v1/connection')).toHaveLength(1));
+});
+
+it('closes the socket when the membership is left', async () => {
+  const { socket } = await renderThread();
+  const wasOpen = socket.isOpen;
+
+  screen.unmount();
+
+  expect([wasOpen, socket.isOpen]).toEqual([true, false]);
+});

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { PAGE_MARGIN, Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { Composer } from '../../components/messages/Composer';
+import { MessageList } from '../../components/messages/MessageList';
+import { listThreadItems } from '../../components/messages/threadItems';
+import { useOutboxEntries } from '../../hooks/useOutbox';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { useMarkThreadRead, useReloadThread, useThread } from '../../hooks/useThread';
+import { useMembership } from '../../providers/MembershipContext';
+
+export function MessagesScreen() {
+  const { t } = useTranslation('messages');
+  const { centre } = useMembership();
+  const { data: thread, dataUpdatedAt, failureReason } = useThread();
+  const reloadThread = useReloadThread();
+  const entries = useOutboxEntries();
+  const items = useMemo(() => listThreadItems(thread ?? [], entries), [thread, entries]);
+
+  useRefreshOnFocus(reloadThread);
+  useMarkThreadRead(thread);
+  useSocketEvent('message:new', ({ senderType, senderName }) => {
+    if (senderType === 'staff') {
+      AccessibilityInfo.announceForAccessibility(t('announcement', { name: senderName }));
+    }
+  });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen
+        hasOwnScroll
+        header={<TabHeader caption={centre.name} title={t('title')} updatedAt={dataUpdatedAt} />}
+      >
+        {items.length > 0 ? (
+          <MessageList items={items} />
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1, padding: PAGE_MARGIN }}
+          >
+            <QueryContent
+              query={{ data: thread, error: failureReason, refetch: reloadThread }}
+              skeleton={
+                <View className="w-4/5 grow justify-end">
+                  <Skeleton blockHeights={[62, 42, 62]} />
+                </View>
+              }
+            >
+              {() => (
+                <EmptyState
+                  illustration={<IconIllustration icon="chat-outline" />}
+                  title={t('empty.title')}
+                  message={t('empty.message', { centreName: centre.name })}
+                />
+              )}
+            </QueryContent>
+          </ScrollView>
+        )}
+        <Composer />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
