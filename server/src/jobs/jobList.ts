@@ -1,6 +1,7 @@
 import { renderEmail } from '../emails/renderEmail.js';
 import { deleteExpiredTokens } from '../services/auth/deleteExpiredTokens.js';
 import { sendPasswordReset } from '../services/auth/passwordReset.js';
+import { sendOverdueNotices } from '../services/billing/sendOverdueNotices.js';
 import { expireReservations } from '../services/booking/expireReservations.js';
 import { deleteGatewayCard } from '../services/cards/savedCards.js';
 import { reconcilePayments, verifyGatewayRecord } from '../services/payments/reconcilePayments.js';
@@ -35,5 +36,6 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   generate_sessions: { schedule: '10 * * * *', run: generateSessions },
   delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
   expire_reservations: { schedule: '* * * * *', run: expireReservations },
+  send_overdue_notices: { schedule: '5 * * * *', run: sendOverdueNotices },
   reconcile_payments: { schedule: '* * * * *', run: reconcilePayments },
 };

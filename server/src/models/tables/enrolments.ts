@@ -34,11 +34,17 @@ export const enrolments = pgTable(
     status: enrolmentStatus().notNull(),
     /** The price when booked. Refunds use it, since the class's price can change. */
     pricePerSession: moneyColumn().notNull(),
-    /** End of the reservation while `status` is `pending_payment`. */
+    /** End of the reservation. It stays set on one that expired, which a late payment can revive. */
     reservedUntil: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index().on(table.studentId), index().on(table.classId)],
+  (table) => [
+    index().on(table.studentId),
+    index().on(table.classId),
+    index()
+      .on(table.reservedUntil)
+      .where(sql`${table.status} = 'pending_payment'`),
+  ],
 );
 
 export const attendanceState = pgEnum('attendance_state', [

@@ -8,6 +8,7 @@ import { sessions } from '../../models/tables/timetable.js';
 import { calculateCancellationAmount } from '../../rules/cancellationAmount.js';
 import { isPositiveAmount, subtractAmount, sumAmounts } from '../../rules/money.js';
 import { releaseReservations } from '../capacity/reservations.js';
+import { voidUnusedCredits } from '../credits/creditWrites.js';
 import { insertRefund } from '../payments/refunds.js';
 
 interface EndedEnrolment {
@@ -63,16 +64,7 @@ export async function endEnrolment(
     .update(attendances)
     .set({ removedAt: now, updatedAt: now })
     .where(inArray(attendances.id, removedIds));
-  await tx
-    .update(makeupCredits)
-    .set({ voidedAt: now })
-    .where(
-      and(
-        inArray(makeupCredits.sourceAttendanceId, removedIds),
-        isNull(makeupCredits.usedOnSessionId),
-        isNull(makeupCredits.voidedAt),
-      ),
-    );
+  await voidUnusedCredits(tx, removedIds, now);
 
   const unusedCount = removed.filter(({ usedCreditId }) => !usedCreditId).length;
   return {

@@ -10,6 +10,8 @@ import { enrolments } from '../../models/tables/enrolments.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import { lockClasses } from '../capacity/locks.js';
 import { releaseReservations } from '../capacity/reservations.js';
+import type { Context } from '../context.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { assertExpectedAmount } from '../payments/insertPendingPayment.js';
 import { insertRefund } from '../payments/refunds.js';
 import { insertAttendances } from './enrolStudent.js';
@@ -93,10 +95,11 @@ async function insertPaidInvoice(tx: Transaction, centre: Centre, payment: Payme
 
 /** Confirms the booking that `payment` paid for, or refunds it. Needs the account lock. */
 export async function settleBookingPayment(
+  context: Context,
   tx: Transaction,
-  clock: Clock,
   payment: PaymentRow,
 ): Promise<void> {
+  const { clock } = context;
   const { centre } = getOnlyRow(
     await tx
       .select({ centre: centres })
@@ -112,5 +115,6 @@ export async function settleBookingPayment(
       { paymentId: payment.id, amount: payment.amount, reason: 'booking_unavailable' },
       clock.now(),
     );
+    await enqueueNotification(context, tx, 'booking_refunded', { paymentId: payment.id });
   }
 }

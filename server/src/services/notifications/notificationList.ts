@@ -1,5 +1,6 @@
 import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
+import { bookingRefunded, paymentFailed } from './definitions/paymentUnsuccessful.js';
 import { sessionCancelled, sessionMoved } from './definitions/sessionChanged.js';
 import { staffReply } from './definitions/staffReply.js';
 import { classChanged, instructorChanged } from './definitions/timetableChanged.js';
@@ -8,9 +9,11 @@ import type { NotificationDefinition } from './NotificationDefinition.js';
 /** A new notification is one file in `definitions/` and one line here. */
 const definitions = {
   award_granted: awardGranted,
+  booking_refunded: bookingRefunded,
   class_changed: classChanged,
   instructor_changed: instructorChanged,
   invoice_overdue: invoiceOverdue,
+  payment_failed: paymentFailed,
   session_cancelled: sessionCancelled,
   session_moved: sessionMoved,
   staff_reply: staffReply,

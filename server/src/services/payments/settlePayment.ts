@@ -9,11 +9,13 @@ import {
 } from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { isPositiveAmount, subtractAmount, sumAmounts } from '../../rules/money.js';
+import { wasReportedAsProcessing } from '../../rules/paymentDeadlines.js';
 import { settleBookingPayment } from '../booking/settleBookingPayment.js';
 import { lockAccount } from '../capacity/locks.js';
 import { releaseReservations } from '../capacity/reservations.js';
 import { saveCard } from '../cards/savedCards.js';
 import type { Context } from '../context.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { getOpenCheckoutUrl, getTransferStatus } from './gatewayAccess.js';
 import { insertRefund } from './refunds.js';
 
@@ -60,15 +62,29 @@ async function applyToInvoices(tx: Transaction, payment: PaymentRow, now: Date):
   }
 }
 
-/** Applies a result that was read from the gateway. Safe to repeat, also concurrently. */
+async function applyFailure(context: Context, tx: Transaction, payment: PaymentRow): Promise<void> {
+  const now = context.clock.now();
+  if (payment.forEnrolmentId) {
+    await releaseReservations(tx, eq(enrolments.id, payment.forEnrolmentId), now);
+  }
+  if (wasReportedAsProcessing(payment, now)) {
+    await enqueueNotification(context, tx, 'payment_failed', { paymentId: payment.id });
+  }
+}
+
+/**
+ * Applies a result that was read from the gateway. `pending` is the payment as it was before that
+ * request. Safe to repeat, also concurrently.
+ */
 export function settlePayment(
-  { db, clock }: Context,
-  { id, accountId }: Pick<PaymentRow, 'id' | 'accountId'>,
+  context: Context,
+  pending: PaymentRow,
   result: GatewayCheckout,
 ): Promise<void> {
-  return db.transaction(async (tx) => {
+  const { id, accountId } = pending;
+  return context.db.transaction(async (tx) => {
     await lockAccount(tx, accountId);
-    const payment = await updatePendingPayment(tx, id, result, clock.now());
+    const payment = await updatePendingPayment(tx, id, result, context.clock.now());
     if (!payment || payment.status === 'pending') {
       return;
     }
@@ -78,18 +94,16 @@ export function settlePayment(
       .where(eq(paymentInvoices.paymentId, id));
 
     if (payment.status === 'failed') {
-      if (payment.forEnrolmentId) {
-        await releaseReservations(tx, eq(enrolments.id, payment.forEnrolmentId), clock.now());
-      }
+      await applyFailure(context, tx, pending);
       return;
     }
     if (payment.method === 'hosted_page' && result.card) {
       await saveCard(tx, accountId, result.card);
     }
     if (payment.purpose === 'booking') {
-      await settleBookingPayment(tx, clock, payment);
+      await settleBookingPayment(context, tx, payment);
     } else {
-      await applyToInvoices(tx, payment, clock.now());
+      await applyToInvoices(tx, payment, context.clock.now());
     }
   });
 }

@@ -63,17 +63,25 @@ export async function cancelPayment(
   { accountId }: MemberActor,
   paymentId: string,
 ): Promise<Payment> {
-  const payment = await getAccountPayment(context.db, accountId, paymentId);
-  if (payment.status !== 'pending') {
-    return payment;
-  }
-  const result = await callGateway(context, (gateway) => gateway.cancelPayment(paymentId));
-  if (!result) {
-    throw createGatewayUnavailableError();
-  }
-  await settlePayment(context, payment, result);
-  if (result.status === 'processing') {
-    throw new AppError('payment_in_progress', `Payment ${paymentId} is already being processed`);
+  const [pending] = await context.db
+    .select()
+    .from(payments)
+    .where(
+      and(
+        eq(payments.id, paymentId),
+        eq(payments.accountId, accountId),
+        eq(payments.status, 'pending'),
+      ),
+    );
+  if (pending) {
+    const result = await callGateway(context, (gateway) => gateway.cancelPayment(pending.id));
+    if (!result) {
+      throw createGatewayUnavailableError();
+    }
+    await settlePayment(context, pending, result);
+    if (result.status === 'processing') {
+      throw new AppError('payment_in_progress', `Payment ${paymentId} is already being processed`);
+    }
   }
   return getAccountPayment(context.db, accountId, paymentId);
 }
