@@ -1,0 +1,117 @@
+import type { Schema } from '../../src/services/apiTypes';
+import { buildInvoice, buildPayment, buildRefund, CHECKOUT_URL, checkouts } from '../../test/fixtures/billing';
+import { buildBookableClasses, buildBooking, buildBookingOption } from '../../test/fixtures/booking';
+import type { PreviewApp } from './support/PreviewApp';
+import { scene } from './support/scene';
+
+const CLASSES_ENDPOINT = 'GET /v1/students/{studentId}/programs/{programId}/classes';
+
+async function openStep(app: PreviewApp, stepNumber: number) {
+  await app.signIn('family');
+  await app.tap('Book a class');
+  for (const answer of [/^Mia/, /^Swimming/, null, /Thursdays/].slice(0, stepNumber - 1)) {
+    if (answer) {
+      await app.tap(answer);
+    }
+    await app.tap('Continue');
+  }
+}
+
+/** The booking never reaches the server, so that scenes leave the seed unchanged. */
+async function payForBooking(app: PreviewApp, overrides: Partial<Schema<'Payment'>>) {
+  const payment = buildPayment({ purpose: 'booking', description: 'Swimming, Stage 3', amount: '150.00', ...overrides });
+  await app.respondTo('POST /v1/bookings', buildBooking({ payment: buildPayment() }));
+  await app.respondTo('GET /v1/payments/{paymentId}', payment);
+  await openStep(app, 5);
+  await app.tap(/^Pay £/);
+}
+
+async function openReceptionStep(app: PreviewApp) {
+  await app.editResponse(CLASSES_ENDPOINT, (classes) => ({ ...classes, checkout: checkouts.reception }));
+  await openStep(app, 5);
+}
+
+scene('student', async ({ app }) => {
+  await openStep(app, 1);
+  await app.tap(/^Mia/);
+});
+
+scene('program', ({ app }) => openStep(app, 2));
+
+scene('level', ({ app }) => openStep(app, 3));
+
+scene('whole term', async ({ app }) => {
+  await openStep(app, 4);
+  await app.tap(/Thursdays/);
+});
+
+scene('confirm', ({ app }) => openStep(app, 5));
+
+scene('booked', ({ app }) => payForBooking(app, { status: 'succeeded' }));
+
+scene('awaiting payer', ({ app, preview }) =>
+  payForBooking(app, {
+    checkoutUrl: CHECKOUT_URL,
+    enrolment: { id: 'enrolment-1', studentId: 'student-mia', status: 'pending_payment', reservedUntil: preview.time },
+  }),
+);
+
+scene('declined', ({ app }) => payForBooking(app, { status: 'failed', failureReason: 'declined' }));
+
+scene('refunded', ({ app }) => payForBooking(app, { status: 'succeeded', refunds: [buildRefund()] }));
+
+scene('assessment', async ({ app, preview }) => {
+  await app.respondTo('POST /v1/level-checks', {
+    level: null,
+    assessment: { id: 'assessment-1', programId: 'program-1', status: 'requested', scheduledAt: null, venue: null, createdAt: preview.time },
+  });
+  await openStep(app, 3);
+});
+
+scene('no students', async ({ app }) => {
+  await app.signIn('new');
+  await app.tap('Book a class');
+});
+
+scene('overdue', async ({ app }) => {
+  await app.signIn('overdue');
+  await app.tap('Book a class');
+});
+
+scene('single lessons offline', async ({ app }) => {
+  await openStep(app, 4);
+  await app.tap('Single lesson');
+  await app.goOffline();
+});
+
+scene('classes full', async ({ app }) => {
+  await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [], singleOptions: [] }));
+  await openStep(app, 4);
+});
+
+scene('conflict with long content', async ({ app }) => {
+  const option = buildBookingOption({ weekday: 4, amount: '1234.50', pricePerSession: '123.45', instructor: 'Alexandra Featherstonehaugh-Cholmondeley' });
+  await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [option] }));
+  await app.failWith('POST /v1/bookings', 'price_changed', 409);
+  await openStep(app, 5);
+  await app.tap(/^Pay £/);
+});
+
+scene('classes loading', async ({ app }) => {
+  await app.stall(CLASSES_ENDPOINT);
+  await openStep(app, 4);
+});
+
+scene('confirm error', async ({ app }) => {
+  await app.failWith('POST /v1/bookings');
+  await openStep(app, 5);
+  await app.tap(/^Pay £/);
+});
+
+scene('confirm at reception', ({ app }) => openReceptionStep(app));
+
+scene('booked at reception', async ({ app }) => {
+  await app.respondTo('POST /v1/bookings', buildBooking({ status: 'active', payment: null, invoice: buildInvoice() }));
+  await openReceptionStep(app);
+  await app.tap('Confirm booking');
+});

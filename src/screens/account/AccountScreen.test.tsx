@@ -1,0 +1,50 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { buildBillingOverview, overdueBalance } from '../../../test/fixtures/billing';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { AccountScreen } from './AccountScreen';
+
+it('shows the saved card on the Billing row', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/billing', buildBillingOverview());
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(await screen.findByText('Visa ···· 4242')).toBeOnTheScreen();
+});
+
+it('leads from the overdue banner to paying', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/billing', buildBillingOverview(overdueBalance));
+  const { onNavigate } = await renderScreen(AccountScreen, { services });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Pay now' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'PayInvoices' }]);
+});
+
+it('marks an unconfirmed email address', async () => {
+  const services = createTestServices();
+  services.sessionStore.setState(({ profile }) => ({
+    profile: profile && { ...profile, user: { ...profile.user, isEmailConfirmed: false } },
+  }));
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(screen.getByText('Email not confirmed')).toBeOnTheScreen();
+});
+
+it('shows a relative no student, relative or billing row', async () => {
+  await renderScreen(AccountScreen, { services: createTestServices({ role: 'relative' }) });
+
+  expect(screen.queryByRole('button', { name: /Students|Relatives|Billing/ })).not.toBeOnTheScreen();
+});
+
+it('stores the crash reports switch', async () => {
+  const services = createTestServices();
+  await renderScreen(AccountScreen, { services });
+
+  fireEvent(screen.getByLabelText('Send crash reports'), 'valueChange', false);
+
+  expect(services.preferencesStore.getState().isCrashReportingEnabled).toBe(false);
+});

@@ -1,0 +1,27 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import type { Schema } from '../../services/apiTypes';
+import { InvoiceDetailScreen } from './InvoiceDetailScreen';
+
+async function renderInvoice(overrides: Partial<Schema<'Invoice'>> = {}) {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/invoices/{invoiceId}', { ...buildInvoice(overrides), payments: [] });
+  const result = await renderScreen(InvoiceDetailScreen, { services, params: { invoiceId: 'invoice-1' } });
+  await screen.findByText('Invoice no. 1001');
+  return result;
+}
+
+it('leads to paying an unpaid invoice', async () => {
+  const { onNavigate } = await renderInvoice();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Pay this invoice' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'PayInvoices', params: { invoiceId: 'invoice-1' } }]);
+});
+
+it('marks an invoice that was refunded in part', async () => {
+  await renderInvoice({ status: 'paid', isOverdue: false, refundedAmount: '15.00' });
+
+  expect(screen.getByText('Part refunded')).toBeOnTheScreen();
+});

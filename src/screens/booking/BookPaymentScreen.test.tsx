@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildPayment, buildRefund } from '../../../test/fixtures/billing';
+import { buildBookingDraft } from '../../../test/fixtures/booking';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import type { Schema } from '../../services/apiTypes';
+import { BookPaymentScreen } from './BookPaymentScreen';
+
+async function renderPayment(overrides: Partial<Schema<'Payment'>>) {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/payments/{paymentId}', buildPayment(overrides));
+  const params = { draft: buildBookingDraft(), paymentId: 'payment-1' };
+  return { services, ...(await renderScreen(BookPaymentScreen, { services, params })) };
+}
+
+it('confirms the booking with a haptic once polling finds the payment succeeded', async () => {
+  const { services } = await renderPayment({ status: 'pending' });
+  await screen.findByText('Waiting for your bank');
+
+  services.api.respondTo('GET /v1/payments/{paymentId}', buildPayment({ status: 'succeeded' }));
+
+  expect(await screen.findByText('Mia is booked in!')).toBeOnTheScreen();
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+it('leads from the confirmation to Schedule', async () => {
+  const { onNavigate } = await renderPayment({ status: 'succeeded' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'View schedule' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Tabs', params: { screen: 'Schedule' } }]);
+});
+
+it('starts a new attempt after a declined card', async () => {
+  const { onNavigate } = await renderPayment({ status: 'failed', failureReason: 'declined' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ type: 'REPLACE', name: 'BookConfirm' }]);
+});
+
+it('reports a refund, not a booking, when the payment succeeded after the spot had gone', async () => {
+  await renderPayment({ status: 'succeeded', refunds: [buildRefund()] });
+
+  expect(await screen.findByText('We couldn’t keep the spot')).toBeOnTheScreen();
+});

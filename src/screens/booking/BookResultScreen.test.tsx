@@ -1,0 +1,13 @@
+import { screen } from '@testing-library/react-native';
+import { buildBookingDraft } from '../../../test/fixtures/booking';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { BookResultScreen } from './BookResultScreen';
+
+it('says what to pay at reception and by when', async () => {
+  const params = { draft: buildBookingDraft(), dueOn: '2027-01-18' };
+
+  await renderScreen(BookResultScreen, { services: createTestServices(), params });
+
+  expect(screen.getByText(/pay £150.00 at reception by 18 January/)).toBeOnTheScreen();
+});
