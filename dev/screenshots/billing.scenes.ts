@@ -1,4 +1,9 @@
-import { buildBillingOverview, buildPayment, buildRefund, checkouts } from '../../test/fixtures/billing';
+import {
+  buildBillingOverview,
+  buildPayment,
+  buildRefund,
+  checkouts,
+} from '../../test/fixtures/billing';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
@@ -13,8 +18,13 @@ scene('invoices', ({ app }) => openBilling(app, 'family'));
 scene('overdue', ({ app }) => openBilling(app, 'overdue'));
 
 scene('pending payment and refund', async ({ app }) => {
-  await app.respondTo('GET /v1/billing', buildBillingOverview({ pendingPayments: [buildPayment()] }));
-  await app.respondTo('GET /v1/payments', [buildPayment({ status: 'succeeded', refunds: [buildRefund()] })]);
+  await app.respondTo(
+    'GET /v1/billing',
+    buildBillingOverview({ pendingPayments: [buildPayment()] }),
+  );
+  await app.respondTo('GET /v1/payments', [
+    buildPayment({ status: 'succeeded', refunds: [buildRefund()] }),
+  ]);
   await openBilling(app, 'family');
   await app.tap('Payments');
 });

@@ -1,6 +1,16 @@
 import type { Schema } from '../../src/services/apiTypes';
-import { buildInvoice, buildPayment, buildRefund, CHECKOUT_URL, checkouts } from '../../test/fixtures/billing';
-import { buildBookableClasses, buildBooking, buildBookingOption } from '../../test/fixtures/booking';
+import {
+  buildInvoice,
+  buildPayment,
+  buildRefund,
+  CHECKOUT_URL,
+  checkouts,
+} from '../../test/fixtures/billing';
+import {
+  buildBookableClasses,
+  buildBooking,
+  buildBookingOption,
+} from '../../test/fixtures/booking';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
@@ -19,7 +29,12 @@ async function openStep(app: PreviewApp, stepNumber: number) {
 
 /** The booking never reaches the server, so that scenes leave the seed unchanged. */
 async function payForBooking(app: PreviewApp, overrides: Partial<Schema<'Payment'>>) {
-  const payment = buildPayment({ purpose: 'booking', description: 'Swimming, Stage 3', amount: '150.00', ...overrides });
+  const payment = buildPayment({
+    purpose: 'booking',
+    description: 'Swimming, Stage 3',
+    amount: '150.00',
+    ...overrides,
+  });
   await app.respondTo('POST /v1/bookings', buildBooking({ payment: buildPayment() }));
   await app.respondTo('GET /v1/payments/{paymentId}', payment);
   await openStep(app, 5);
@@ -27,7 +42,10 @@ async function payForBooking(app: PreviewApp, overrides: Partial<Schema<'Payment
 }
 
 async function openReceptionStep(app: PreviewApp) {
-  await app.editResponse(CLASSES_ENDPOINT, (classes) => ({ ...classes, checkout: checkouts.reception }));
+  await app.editResponse(CLASSES_ENDPOINT, (classes) => ({
+    ...classes,
+    checkout: checkouts.reception,
+  }));
   await openStep(app, 5);
 }
 
@@ -52,18 +70,32 @@ scene('booked', ({ app }) => payForBooking(app, { status: 'succeeded' }));
 scene('awaiting payer', ({ app, preview }) =>
   payForBooking(app, {
     checkoutUrl: CHECKOUT_URL,
-    enrolment: { id: 'enrolment-1', studentId: 'student-mia', status: 'pending_payment', reservedUntil: preview.time },
+    enrolment: {
+      id: 'enrolment-1',
+      studentId: 'student-mia',
+      status: 'pending_payment',
+      reservedUntil: preview.time,
+    },
   }),
 );
 
 scene('declined', ({ app }) => payForBooking(app, { status: 'failed', failureReason: 'declined' }));
 
-scene('refunded', ({ app }) => payForBooking(app, { status: 'succeeded', refunds: [buildRefund()] }));
+scene('refunded', ({ app }) =>
+  payForBooking(app, { status: 'succeeded', refunds: [buildRefund()] }),
+);
 
 scene('assessment', async ({ app, preview }) => {
   await app.respondTo('POST /v1/level-checks', {
     level: null,
-    assessment: { id: 'assessment-1', programId: 'program-1', status: 'requested', scheduledAt: null, venue: null, createdAt: preview.time },
+    assessment: {
+      id: 'assessment-1',
+      programId: 'program-1',
+      status: 'requested',
+      scheduledAt: null,
+      venue: null,
+      createdAt: preview.time,
+    },
   });
   await openStep(app, 3);
 });
@@ -85,12 +117,20 @@ scene('single lessons offline', async ({ app }) => {
 });
 
 scene('classes full', async ({ app }) => {
-  await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [], singleOptions: [] }));
+  await app.respondTo(
+    CLASSES_ENDPOINT,
+    buildBookableClasses({ upfrontOptions: [], singleOptions: [] }),
+  );
   await openStep(app, 4);
 });
 
 scene('conflict with long content', async ({ app }) => {
-  const option = buildBookingOption({ weekday: 4, amount: '1234.50', pricePerSession: '123.45', instructor: 'Alexandra Featherstonehaugh-Cholmondeley' });
+  const option = buildBookingOption({
+    weekday: 4,
+    amount: '1234.50',
+    pricePerSession: '123.45',
+    instructor: 'Alexandra Featherstonehaugh-Cholmondeley',
+  });
   await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [option] }));
   await app.failWith('POST /v1/bookings', 'price_changed', 409);
   await openStep(app, 5);
@@ -111,7 +151,10 @@ scene('confirm error', async ({ app }) => {
 scene('confirm at reception', ({ app }) => openReceptionStep(app));
 
 scene('booked at reception', async ({ app }) => {
-  await app.respondTo('POST /v1/bookings', buildBooking({ status: 'active', payment: null, invoice: buildInvoice() }));
+  await app.respondTo(
+    'POST /v1/bookings',
+    buildBooking({ status: 'active', payment: null, invoice: buildInvoice() }),
+  );
   await openReceptionStep(app);
   await app.tap('Confirm booking');
 });

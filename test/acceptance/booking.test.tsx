@@ -22,7 +22,9 @@ async function setUpFamily({ hasLevel = true } = {}) {
 /** A phone whose owner pays with `cardId` on every hosted page. */
 function createPayingAdapters(cardId: Parameters<typeof payOnHostedPage>[1]) {
   const adapters = createFakeAdapters();
-  adapters.linkOpener.openPaymentPage.mockImplementation(async (url) => void (await payOnHostedPage(url, cardId)));
+  adapters.linkOpener.openPaymentPage.mockImplementation(
+    async (url) => void (await payOnHostedPage(url, cardId)),
+  );
   return adapters;
 }
 
@@ -64,7 +66,10 @@ it('4. Assessment needed: a student with no level gets a request and no classes'
 
 it('5. Full class hidden: a class of 8 with 8 enrolments is not listed', async () => {
   const { centre, program, user } = await setUpFamily();
-  const fullClass = await publishClass(centre, program, { instructor: 'Tom Ellis', startsInHours: 72 });
+  const fullClass = await publishClass(centre, program, {
+    instructor: 'Tom Ellis',
+    startsInHours: 72,
+  });
   await fillClass(centre, fullClass);
   await renderApp(centre, { user });
 
@@ -104,7 +109,9 @@ it('9. Overdue block: a successful payment unblocks booking', async () => {
   await payOverdueInvoice();
   await pressButton('Done');
 
-  expect(await screen.findByRole('button', { name: 'Continue', disabled: false })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Continue', disabled: false }),
+  ).toBeOnTheScreen();
 });
 
 it('9. Overdue block: a declined payment leaves booking blocked', async () => {

@@ -37,7 +37,9 @@ it('marks an unconfirmed email address', async () => {
 it('shows a relative no student, relative or billing row', async () => {
   await renderScreen(AccountScreen, { services: createTestServices({ role: 'relative' }) });
 
-  expect(screen.queryByRole('button', { name: /Students|Relatives|Billing/ })).not.toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /Students|Relatives|Billing/ }),
+  ).not.toBeOnTheScreen();
 });
 
 it('stores the crash reports switch', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppSettingsGroup } from '../../components/account/AppSettingsGroup';
 import { FamilyGroup } from '../../components/account/FamilyGroup';
 import { ProfileCard } from '../../components/account/ProfileCard';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { IconTile } from '../../components/icons/IconTile';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -20,6 +21,7 @@ export function AccountScreen() {
       {isHolder && <FamilyGroup />}
       <AppSettingsGroup />
       <ListGroup>
+        <SignOutRow />
         <ListRow
           isDestructive
           title={t('rows.deleteAccount')}

@@ -1,5 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildBillingOverview, buildInvoice, buildPayment, buildRefund, CHECKOUT_URL, checkouts } from '../../../test/fixtures/billing';
+import {
+  buildBillingOverview,
+  buildInvoice,
+  buildPayment,
+  buildRefund,
+  CHECKOUT_URL,
+  checkouts,
+} from '../../../test/fixtures/billing';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
@@ -9,20 +16,25 @@ async function renderBilling(overrides: Partial<Schema<'BillingOverview'>> = {})
   const services = createTestServices();
   services.api.respondTo('GET /v1/billing', buildBillingOverview(overrides));
   services.api.respondTo('GET /v1/invoices', [buildInvoice()]);
-  services.api.respondTo('GET /v1/payments', [buildPayment({ status: 'succeeded', refunds: [buildRefund()] })]);
+  services.api.respondTo('GET /v1/payments', [
+    buildPayment({ status: 'succeeded', refunds: [buildRefund()] }),
+  ]);
   const { onNavigate } = await renderScreen(BillingScreen, { services });
   await screen.findByText('Holiday swim camp');
   return { services, onNavigate };
 }
 
-const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('button', { name }));
 
 it('opens an invoice from the list', async () => {
   const { onNavigate } = await renderBilling();
 
   await pressButton(/Holiday swim camp/);
 
-  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'InvoiceDetail', params: { invoiceId: 'invoice-1' } }]);
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'InvoiceDetail', params: { invoiceId: 'invoice-1' } },
+  ]);
 });
 
 it('lists a refund as a negative amount', async () => {
@@ -38,13 +50,23 @@ it('leads back to a payment that is still pending', async () => {
 
   await pressButton('View');
 
-  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Payment', params: { paymentId: 'payment-1' } }]);
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'Payment', params: { paymentId: 'payment-1' } },
+  ]);
 });
 
 it('shows the card once its set-up has succeeded', async () => {
   const { services } = await renderBilling({ checkout: checkouts.hostedPage });
-  services.api.respondTo('POST /v1/card-setups', { id: 'setup-1', status: 'pending', checkoutUrl: CHECKOUT_URL });
-  services.api.respondTo('GET /v1/card-setups/{setupId}', { id: 'setup-1', status: 'succeeded', checkoutUrl: null });
+  services.api.respondTo('POST /v1/card-setups', {
+    id: 'setup-1',
+    status: 'pending',
+    checkoutUrl: CHECKOUT_URL,
+  });
+  services.api.respondTo('GET /v1/card-setups/{setupId}', {
+    id: 'setup-1',
+    status: 'succeeded',
+    checkoutUrl: null,
+  });
   services.api.respondTo('GET /v1/billing', buildBillingOverview());
 
   await pressButton('Add a card');
@@ -55,7 +77,10 @@ it('shows the card once its set-up has succeeded', async () => {
 it('removes the card after a confirmation', async () => {
   const { services } = await renderBilling();
   services.api.respondTo('DELETE /v1/saved-card', undefined);
-  services.api.respondTo('GET /v1/billing', buildBillingOverview({ checkout: checkouts.hostedPage }));
+  services.api.respondTo(
+    'GET /v1/billing',
+    buildBillingOverview({ checkout: checkouts.hostedPage }),
+  );
 
   await pressButton('Remove');
   await pressButton('Remove card');

@@ -6,8 +6,14 @@ import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 
 async function renderInvoice(overrides: Partial<Schema<'Invoice'>> = {}) {
   const services = createTestServices();
-  services.api.respondTo('GET /v1/invoices/{invoiceId}', { ...buildInvoice(overrides), payments: [] });
-  const result = await renderScreen(InvoiceDetailScreen, { services, params: { invoiceId: 'invoice-1' } });
+  services.api.respondTo('GET /v1/invoices/{invoiceId}', {
+    ...buildInvoice(overrides),
+    payments: [],
+  });
+  const result = await renderScreen(InvoiceDetailScreen, {
+    services,
+    params: { invoiceId: 'invoice-1' },
+  });
   await screen.findByText('Invoice no. 1001');
   return result;
 }
@@ -17,7 +23,9 @@ it('leads to paying an unpaid invoice', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Pay this invoice' }));
 
-  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'PayInvoices', params: { invoiceId: 'invoice-1' } }]);
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'PayInvoices', params: { invoiceId: 'invoice-1' } },
+  ]);
 });
 
 it('marks an invoice that was refunded in part', async () => {

@@ -1,11 +1,19 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { buildBillingOverview, buildInvoice, checkouts, overdueBalance } from '../../../test/fixtures/billing';
+import {
+  buildBillingOverview,
+  buildInvoice,
+  checkouts,
+  overdueBalance,
+} from '../../../test/fixtures/billing';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { PayInvoicesScreen } from './PayInvoicesScreen';
 
-async function renderCheckout(invoices = [buildInvoice()], checkout: Schema<'Checkout'> = checkouts.savedCard) {
+async function renderCheckout(
+  invoices = [buildInvoice()],
+  checkout: Schema<'Checkout'> = checkouts.savedCard,
+) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/billing', buildBillingOverview({ ...overdueBalance, checkout }));
   services.api.respondTo('GET /v1/invoices', invoices);
@@ -17,11 +25,16 @@ async function renderCheckout(invoices = [buildInvoice()], checkout: Schema<'Che
 const PAY_BUTTON = { name: 'Pay £45.00' };
 
 it('pays only the overdue invoices', async () => {
-  const { api } = await renderCheckout([buildInvoice(), buildInvoice({ id: 'invoice-2', isOverdue: false })]);
+  const { api } = await renderCheckout([
+    buildInvoice(),
+    buildInvoice({ id: 'invoice-2', isOverdue: false }),
+  ]);
 
   await userEvent.press(screen.getByRole('button', PAY_BUTTON));
 
-  expect(api.getInputs('POST /v1/payments')).toMatchObject([{ body: { invoiceIds: ['invoice-1'], expectedAmount: '45.00' } }]);
+  expect(api.getInputs('POST /v1/payments')).toMatchObject([
+    { body: { invoiceIds: ['invoice-1'], expectedAmount: '45.00' } },
+  ]);
 });
 
 it('offers the pending payment instead of a second one', async () => {
@@ -34,7 +47,10 @@ it('offers the pending payment instead of a second one', async () => {
 it('reloads the amount after a 409', async () => {
   const { api } = await renderCheckout();
   api.failWith('POST /v1/payments', 'price_changed', 409);
-  api.respondTo('GET /v1/billing', buildBillingOverview({ ...overdueBalance, overdueAmount: '60.00' }));
+  api.respondTo(
+    'GET /v1/billing',
+    buildBillingOverview({ ...overdueBalance, overdueAmount: '60.00' }),
+  );
 
   await userEvent.press(screen.getByRole('button', PAY_BUTTON));
 

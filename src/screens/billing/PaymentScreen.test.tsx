@@ -6,7 +6,10 @@ import { PaymentScreen } from './PaymentScreen';
 
 async function renderOpenPayment() {
   const services = createTestServices();
-  services.api.respondTo('GET /v1/payments/{paymentId}', buildPayment({ checkoutUrl: CHECKOUT_URL }));
+  services.api.respondTo(
+    'GET /v1/payments/{paymentId}',
+    buildPayment({ checkoutUrl: CHECKOUT_URL }),
+  );
   await renderScreen(PaymentScreen, { services, params: { paymentId: 'payment-1' } });
   await screen.findByText('Finish paying');
   return services;

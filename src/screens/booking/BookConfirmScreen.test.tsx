@@ -17,7 +17,9 @@ it('sends the amount that it showed, with the saved card', async () => {
 
   await pressPay();
 
-  expect(services.api.getInputs('POST /v1/bookings')).toMatchObject([{ body: { expectedAmount: '150.00', useSavedCard: true } }]);
+  expect(services.api.getInputs('POST /v1/bookings')).toMatchObject([
+    { body: { expectedAmount: '150.00', useSavedCard: true } },
+  ]);
 });
 
 it('leaves the saved card alone when another card is chosen', async () => {
@@ -26,7 +28,9 @@ it('leaves the saved card alone when another card is chosen', async () => {
   await userEvent.press(screen.getByRole('radio', { name: /Another card/ }));
   await pressPay();
 
-  expect(services.api.getInputs('POST /v1/bookings')).toMatchObject([{ body: { useSavedCard: false } }]);
+  expect(services.api.getInputs('POST /v1/bookings')).toMatchObject([
+    { body: { useSavedCard: false } },
+  ]);
 });
 
 it('repeats the idempotency key when a failed request is retried', async () => {
@@ -42,12 +46,19 @@ it('repeats the idempotency key when a failed request is retried', async () => {
 });
 
 it('opens the hosted page when the payment needs one', async () => {
-  const { services } = await renderConfirmStep(buildBookingDraft({ checkout: checkouts.hostedPage }));
-  services.api.respondTo('POST /v1/bookings', buildBooking({ payment: buildPayment({ checkoutUrl: CHECKOUT_URL }) }));
+  const { services } = await renderConfirmStep(
+    buildBookingDraft({ checkout: checkouts.hostedPage }),
+  );
+  services.api.respondTo(
+    'POST /v1/bookings',
+    buildBooking({ payment: buildPayment({ checkoutUrl: CHECKOUT_URL }) }),
+  );
 
   await pressPay();
 
-  await waitFor(() => expect(services.linkOpener.openPaymentPage).toHaveBeenCalledWith(CHECKOUT_URL));
+  await waitFor(() =>
+    expect(services.linkOpener.openPaymentPage).toHaveBeenCalledWith(CHECKOUT_URL),
+  );
 });
 
 it('returns to the class list with the code of a 409', async () => {
@@ -56,7 +67,11 @@ it('returns to the class list with the code of a 409', async () => {
 
   await pressPay();
 
-  await waitFor(() => expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'BookOption', params: { conflictCode: 'class_full' } }]));
+  await waitFor(() =>
+    expect(onNavigate.mock.lastCall).toMatchObject([
+      { name: 'BookOption', params: { conflictCode: 'class_full' } },
+    ]),
+  );
 });
 
 it('says when to pay at reception, and shows no card, without a gateway', async () => {

@@ -6,7 +6,14 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { BookLevelScreen } from './BookLevelScreen';
 
-const assessment: Schema<'Assessment'> = { id: 'assessment-1', programId: swimming.id, status: 'requested', scheduledAt: null, venue: null, createdAt: '2027-01-12T14:30:00Z' };
+const assessment: Schema<'Assessment'> = {
+  id: 'assessment-1',
+  programId: swimming.id,
+  status: 'requested',
+  scheduledAt: null,
+  venue: null,
+  createdAt: '2027-01-12T14:30:00Z',
+};
 
 async function renderLevelCheck(levelCheck: Schema<'LevelCheck'>) {
   const services = createTestServices();
@@ -15,7 +22,10 @@ async function renderLevelCheck(levelCheck: Schema<'LevelCheck'>) {
 }
 
 it('names the student’s level', async () => {
-  await renderLevelCheck({ level: { id: 'level-3', pathwayId: swimming.pathwayId, name: 'Stage 3' }, assessment: null });
+  await renderLevelCheck({
+    level: { id: 'level-3', pathwayId: swimming.pathwayId, name: 'Stage 3' },
+    assessment: null,
+  });
 
   expect(await screen.findByText('Mia is at Stage 3')).toBeOnTheScreen();
 });
@@ -28,7 +38,10 @@ it('stops at the assessment request when the student has no level', async () => 
 });
 
 it('shows a scheduled assessment in the centre’s timezone', async () => {
-  await renderLevelCheck({ level: null, assessment: { ...assessment, status: 'scheduled', scheduledAt: '2027-01-16T09:00:00Z' } });
+  await renderLevelCheck({
+    level: null,
+    assessment: { ...assessment, status: 'scheduled', scheduledAt: '2027-01-16T09:00:00Z' },
+  });
 
   expect(await screen.findByText('Sat 16 Jan, 09:00')).toBeOnTheScreen();
 });

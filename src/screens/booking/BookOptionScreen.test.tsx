@@ -8,7 +8,10 @@ import { BookOptionScreen } from './BookOptionScreen';
 async function renderOptions(classes = buildBookableClasses(), conflictCode?: string) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/students/{studentId}/programs/{programId}/classes', classes);
-  await renderScreen(BookOptionScreen, { services, params: { student: mia, program: swimming, conflictCode } });
+  await renderScreen(BookOptionScreen, {
+    services,
+    params: { student: mia, program: swimming, conflictCode },
+  });
   await screen.findByText('Swimming · Stage 3');
 }
 
@@ -39,7 +42,9 @@ it('offers no choice of type when the level is upfront only', async () => {
 });
 
 it('disables a class that is already booked', async () => {
-  await renderOptions(buildBookableClasses({ upfrontOptions: [buildBookingOption({ conflict: 'already_booked' })] }));
+  await renderOptions(
+    buildBookableClasses({ upfrontOptions: [buildBookingOption({ conflict: 'already_booked' })] }),
+  );
 
   expect(screen.getByRole('radio', { name: /Already booked/ })).toBeDisabled();
 });

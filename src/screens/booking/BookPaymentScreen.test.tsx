@@ -28,7 +28,9 @@ it('leads from the confirmation to Schedule', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'View schedule' }));
 
-  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Tabs', params: { screen: 'Schedule' } }]);
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'Tabs', params: { screen: 'Schedule' } },
+  ]);
 });
 
 it('starts a new attempt after a declined card', async () => {

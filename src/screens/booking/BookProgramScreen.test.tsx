@@ -8,12 +8,17 @@ import { BookProgramScreen } from './BookProgramScreen';
 it('continues to the level check with the only program', async () => {
   const services = createTestServices();
   services.api.respondTo('GET /v1/programs', [swimming]);
-  const { onNavigate } = await renderScreen(BookProgramScreen, { services, params: { student: mia } });
+  const { onNavigate } = await renderScreen(BookProgramScreen, {
+    services,
+    params: { student: mia },
+  });
   await screen.findByText('Swimming');
 
   await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
 
-  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'BookLevel', params: { student: mia, program: swimming } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'BookLevel', params: { student: mia, program: swimming } }),
+  );
 });
 
 it('offers Retry when the programs fail to load', async () => {

@@ -35,7 +35,9 @@ it('continues with the chosen student', async () => {
   await userEvent.press(screen.getByRole('radio', { name: /Leo/ }));
   await userEvent.press(getContinueButton());
 
-  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'BookProgram', params: { student: leo } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'BookProgram', params: { student: leo } }),
+  );
 });
 
 it('offers to add a student when there is none', async () => {
