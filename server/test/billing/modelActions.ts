@@ -1,0 +1,132 @@
+import { addMinutes } from 'date-fns';
+import fc from 'fast-check';
+import type { Response } from 'supertest';
+import type { ScheduleEntry } from '../../src/models/schemas/schedule.js';
+import { expireReservations } from '../../src/services/booking/expireReservations.js';
+import type { Booker } from '../fixtures/bookingScenario.js';
+import type { TestCentre } from '../fixtures/centres.js';
+import type { TestServer } from '../support/testServer.js';
+
+export interface ActionContext {
+  server: TestServer;
+  centre: TestCentre;
+  booker: Booker;
+  sessionIds: string[];
+  /** Selects the action's target among those that exist. */
+  choice: number;
+}
+
+function selectItem<Item>(items: Item[], choice: number): Item | undefined {
+  return items[choice % items.length];
+}
+
+/** An action may be refused with a conflict, but must not fail in any other way. */
+function assertHandled({ status, text }: Response): void {
+  if (status !== 200 && status !== 409) {
+    throw new Error(`Expected status 200 or 409, received ${status}: ${text}`);
+  }
+}
+
+export async function listSchedule({ family }: Booker): Promise<ScheduleEntry[]> {
+  return (await family.api.get('/v1/schedule').expect(200)).body;
+}
+
+async function bookOption(
+  { booker, choice }: ActionContext,
+  list: 'upfrontOptions' | 'singleOptions',
+) {
+  const option = selectItem((await booker.listClasses())[list], choice);
+  if (option) {
+    const { classId, sessionId, amount } = option;
+    assertHandled(await booker.requestBooking({ classId, sessionId, expectedAmount: amount }));
+  }
+}
+
+async function submitCard({ booker, choice }: ActionContext, cardId: 'succeeds' | 'declines') {
+  const payment = selectItem((await booker.getOverview()).pendingPayments, choice);
+  if (payment) {
+    await booker.completeCheckout(payment, cardId);
+  }
+}
+
+const ACTIONS = {
+  bookUpfront: (context) => bookOption(context, 'upfrontOptions'),
+  bookSingle: (context) => bookOption(context, 'singleOptions'),
+  pay: (context) => submitCard(context, 'succeeds'),
+  decline: (context) => submitCard(context, 'declines'),
+  async expire({ server, choice }) {
+    server.clock.setTime(addMinutes(server.clock.now(), 10).toISOString());
+    if (choice % 2 === 0) {
+      await expireReservations(server.context);
+    }
+  },
+  async reportAbsence({ booker, choice }) {
+    const entry = selectItem(await listSchedule(booker), choice);
+    if (entry) {
+      assertHandled(
+        await booker.family.api.put(`/v1/attendances/${entry.attendanceId}/absence`).send({}),
+      );
+    }
+  },
+  async withdrawAbsence({ booker, choice }) {
+    const absences = (await listSchedule(booker)).filter(
+      ({ state }) => state === 'absent_notified',
+    );
+    const entry = selectItem(absences, choice);
+    if (entry) {
+      assertHandled(
+        await booker.family.api.delete(`/v1/attendances/${entry.attendanceId}/absence`),
+      );
+    }
+  },
+  async bookMakeup({ booker, sessionIds, choice }) {
+    const credit = selectItem(await booker.listCredits(), choice);
+    if (credit) {
+      const sessionId = selectItem(sessionIds, choice);
+      assertHandled(
+        await booker.family.api.post(`/v1/credits/${credit.id}/makeup`).send({ sessionId }),
+      );
+    }
+  },
+  async cancelEnrolment({ centre, booker, choice }) {
+    const enrolment = selectItem(await booker.listPayments(), choice)?.enrolment;
+    if (enrolment) {
+      await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/cancel`).expect(200);
+    }
+  },
+  async cancelSession({ centre, sessionIds, choice }) {
+    await centre.staff
+      .post(`/v1/staff/sessions/${selectItem(sessionIds, choice)}/cancel`)
+      .send({})
+      .expect(200);
+  },
+} satisfies Record<string, (context: ActionContext) => Promise<void>>;
+
+type ActionName = keyof typeof ACTIONS;
+
+const WEIGHT_BY_ACTION: Record<ActionName, number> = {
+  bookUpfront: 4,
+  bookSingle: 3,
+  pay: 7,
+  decline: 1,
+  expire: 2,
+  reportAbsence: 4,
+  withdrawAbsence: 2,
+  bookMakeup: 5,
+  cancelEnrolment: 1,
+  cancelSession: 1,
+};
+
+export const actionNameArbitrary = fc.oneof(
+  ...Object.entries(WEIGHT_BY_ACTION).map(([name, weight]) => ({
+    arbitrary: fc.constant(name as ActionName),
+    weight,
+  })),
+);
+
+export async function runAction(name: ActionName, context: ActionContext): Promise<void> {
+  await ACTIONS[name](context);
+  // Distinct creation times keep lists in the same order on every run of a seed.
+  const { clock } = context.server;
+  clock.setTime(new Date(clock.now().getTime() + 1000).toISOString());
+}
