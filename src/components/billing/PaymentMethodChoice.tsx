@@ -33,6 +33,9 @@ export function PaymentMethodChoice({
   }
   return (
     <View role="radiogroup" aria-label={t('method.title')} className="gap-3">
+      <Text variant="captionStrong" color="textMuted" className="-mb-1 mt-1 px-1">
+        {t('method.title')}
+      </Text>
       <ChoiceCard isSelected={useSavedCard} onPress={() => onChange(true)}>
         <Text variant="itemTitle">{formatCard(card)}</Text>
         <Text variant="caption" color="textMuted">

@@ -41,7 +41,7 @@ export function BookingConfirmation({ draft, paymentMessage }: BookingConfirmati
     >
       <SuccessState
         title={t('booked.title', { studentName: draft.student.firstName })}
-        message={`${t('booked.message', { date })} ${paymentMessage}`}
+        message={`${t('booked.message', { date })}\n${paymentMessage}`}
       >
         <BookingSummary draft={draft} />
       </SuccessState>

@@ -40,13 +40,15 @@ export function BookingOptionCard({ option, isSelected, onSelect }: BookingOptio
             tone={availableSpotCount <= LOW_SPOT_COUNT ? 'warning' : 'success'}
           />
         )}
-        <Text variant="caption" color="textMuted">
-          {option.type === 'upfront'
-            ? [t('lessonCount', { count: option.sessionCount }), option.termName]
-                .filter(Boolean)
-                .join(' · ')
-            : t('duration', { minutes: option.durationMin })}
-        </Text>
+        {!conflict && (
+          <Text variant="caption" color="textMuted">
+            {option.type === 'upfront'
+              ? [t('lessonCount', { count: option.sessionCount }), option.termName]
+                  .filter(Boolean)
+                  .join(' · ')
+              : t('duration', { minutes: option.durationMin })}
+          </Text>
+        )}
       </View>
     </ChoiceCard>
   );

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBillingOverview } from '../../hooks/useBilling';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { OverdueBanner } from '../billing/OverdueBanner';
+import { PendingPaymentNotice } from '../billing/PendingPaymentNotice';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 import { Screen } from '../layout/Screen';
@@ -28,9 +30,12 @@ export function BookingStep({
   children,
 }: BookingStepProps) {
   const { t } = useTranslation(['booking', 'common']);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { data: billing } = useBillingOverview();
   const overdueAmount = billing?.overdueSince ? billing.overdueAmount : null;
+  // A reserved class is listed as already booked, so its unfinished payment must be within reach.
+  const pendingPayment = billing?.pendingPayments.find(({ purpose }) => purpose === 'booking');
   return (
     <Screen
       header={<StepHeader stepNumber={stepNumber} />}
@@ -48,6 +53,12 @@ export function BookingStep({
     >
       {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
       {overdueAmount !== null && <OverdueBanner amount={overdueAmount} />}
+      {pendingPayment && (
+        <PendingPaymentNotice
+          message={pendingPayment.description}
+          onView={() => navigation.navigate('Payment', { paymentId: pendingPayment.id })}
+        />
+      )}
       {children}
     </Screen>
   );

@@ -30,7 +30,10 @@ export function BookProgramScreen({ navigation, route }: MemberScreenProps<'Book
         (() => navigation.navigate('BookLevel', { student, program: selectedProgram }))
       }
     >
-      <PageTitle title={t('programs.title', { studentName: student.firstName })} />
+      <PageTitle
+        title={t('programs.title', { studentName: student.firstName })}
+        subtitle={t('programs.subtitle')}
+      />
       <QueryContent query={programsQuery} skeleton={<Skeleton blockHeights={[72, 72, 72]} />}>
         {(programs) =>
           programs.length === 0 ? (
@@ -54,9 +57,11 @@ export function BookProgramScreen({ navigation, route }: MemberScreenProps<'Book
                   <View className="flex-row items-center gap-3">
                     <View className="flex-1">
                       <Text variant="itemTitle">{program.name}</Text>
-                      <Text variant="caption" color="textMuted">
-                        {program.pathwayName}
-                      </Text>
+                      {program.pathwayName !== program.name && (
+                        <Text variant="caption" color="textMuted">
+                          {program.pathwayName}
+                        </Text>
+                      )}
                     </View>
                     <IconTile name={ACTIVITY_ICONS[program.activity]} />
                   </View>

@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { buildBillingOverview, overdueBalance } from '../../../test/fixtures/billing';
+import { buildBillingOverview, buildPayment, overdueBalance } from '../../../test/fixtures/billing';
 import { leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -62,4 +62,15 @@ it('disables Continue and says why when offline', async () => {
 
   expect(screen.getByText(/Reconnect to book/)).toBeOnTheScreen();
   expect(getContinueButton()).toBeDisabled();
+});
+
+it('leads back to the unfinished payment of an earlier booking', async () => {
+  const pendingPayments = [buildPayment({ purpose: 'booking' })];
+  const { onNavigate } = await renderStudents([mia], buildBillingOverview({ pendingPayments }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'View' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'Payment', params: { paymentId: 'payment-1' } },
+  ]);
 });
