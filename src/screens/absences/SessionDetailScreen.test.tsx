@@ -3,7 +3,9 @@ import { absentSessionDetail, buildSessionDetail } from '../../../test/fixtures/
 import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
-import { queryKeys } from '../../hooks/queryKeys';
+import { useHome } from '../../hooks/useHome';
+import { useSchedule } from '../../hooks/useSchedule';
+import type { MemberScreenProps } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
 import { SessionDetailScreen } from './SessionDetailScreen';
 
@@ -18,6 +20,13 @@ async function renderDetail(detail: Schema<'SessionDetail'>, services = createTe
   return { ...services, ...result };
 }
 
+/** Mounts the screen once Home or the schedule is in the cache, as navigating from either does. */
+function SessionDetailAfterList(props: MemberScreenProps<'SessionDetail'>) {
+  const home = useHome();
+  const schedule = useSchedule();
+  return home.data || schedule.data ? <SessionDetailScreen {...props} /> : null;
+}
+
 async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
@@ -30,17 +39,18 @@ it("shows the session's time range in the centre's timezone", async () => {
 
 it("shows Home's entry while the detail is loading", async () => {
   const services = createTestServices();
-  services.queryClient.setQueryData(queryKeys.home, buildHome());
+  services.api.respondTo('GET /v1/home', buildHome());
 
-  await renderScreen(SessionDetailScreen, { services, params });
+  await renderScreen(SessionDetailAfterList, { services, params });
 
-  expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
+  expect(await screen.findByText('Priya Nair')).toBeOnTheScreen();
 });
 
 it("disables Report absence and offers the centre's phone number when offline", async () => {
   const services = createTestServices();
-  services.queryClient.setQueryData([...queryKeys.schedule, 'upcoming'], [buildScheduleEntry()]);
-  await renderScreen(SessionDetailScreen, { services, params });
+  services.api.respondTo('GET /v1/schedule', [buildScheduleEntry()]);
+  await renderScreen(SessionDetailAfterList, { services, params });
+  await screen.findByText('Priya Nair');
 
   await act(async () => services.network.setConnected(false));
 
@@ -50,10 +60,10 @@ it("disables Report absence and offers the centre's phone number when offline", 
 
 it('replaces a cached entry with an error when the attendance was removed', async () => {
   const services = createTestServices();
-  services.queryClient.setQueryData(queryKeys.home, buildHome());
+  services.api.respondTo('GET /v1/home', buildHome());
   services.api.failWith(GET_DETAIL, 'not_found', 404);
 
-  await renderScreen(SessionDetailScreen, { services, params });
+  await renderScreen(SessionDetailAfterList, { services, params });
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
   expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();

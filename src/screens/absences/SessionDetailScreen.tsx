@@ -20,12 +20,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionDetail } from '../../hooks/useSessionDetail';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
-import type { Schema } from '../../services/apiTypes';
-
-/** Decides whether to show Report absence until the server's answer has loaded. */
-function isStudentExpected({ state, isCancelled }: Schema<'ScheduleEntry'>): boolean {
-  return !isCancelled && (state === 'booked' || state === 'makeup');
-}
+import { isStudentExpected } from '../../utils/scheduleEntries';
 
 export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'SessionDetail'>) {
   const { t } = useTranslation(['absences', 'common']);
@@ -38,6 +33,7 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
 
   const detail = entry && query.data;
   const loadError = isOnline && !detail ? query.error : null;
+  // Until the detail loads, the cached entry decides whether Report absence is shown.
   const canReport = detail ? detail.absenceOutcome !== null : entry && isStudentExpected(entry);
   const availableCreditId = detail?.credit?.status === 'available' ? detail.credit.id : null;
   const hasActions =
