@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { Schema } from '../../services/apiTypes';
-import type { Tone } from '../../theme/colors';
+import { getEntryStatus } from '../../utils/scheduleEntries';
 import { Notice } from '../feedback/Notice';
 import { Pill } from '../feedback/Pill';
 import { ACTIVITY_ICONS } from '../icons/activityIcons';
@@ -14,15 +14,6 @@ import { ListGroup } from '../lists/ListGroup';
 import { StudentAvatar } from '../students/StudentAvatar';
 import { Text } from '../text/Text';
 
-const TONES_BY_STATE = {
-  booked: 'primary',
-  makeup: 'primary',
-  absent_notified: 'warning',
-  attended: 'success',
-  no_show: undefined,
-  cancelled: 'danger',
-} satisfies Record<string, Tone | undefined>;
-
 interface SessionSummaryProps {
   entry: Schema<'ScheduleEntry'>;
   absenceReason?: string | null;
@@ -32,7 +23,7 @@ export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
   const { t } = useTranslation('absences');
   const { formatLocalDate, formatTime } = useCentreFormat();
   const { student, startsAt } = entry;
-  const state = entry.isCancelled ? 'cancelled' : entry.state;
+  const status = getEntryStatus(entry) ?? ({ name: 'booked', tone: 'primary' } as const);
   const endsAt = addMinutes(startsAt, entry.durationMin);
 
   return (
@@ -70,7 +61,7 @@ export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
         <DetailRow
           icon="calendar-check-outline"
           label={t('session.attendance')}
-          value={<Pill label={t(`session.state.${state}`)} tone={TONES_BY_STATE[state]} />}
+          value={<Pill label={t(`session.state.${status.name}`)} tone={status.tone} />}
         />
         {absenceReason ? (
           <DetailRow icon="note-text-outline" label={t('session.reason')} value={absenceReason} />

@@ -20,7 +20,11 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionDetail } from '../../hooks/useSessionDetail';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
-import { isStudentExpected } from '../../utils/scheduleEntries';
+import type { Schema } from '../../services/apiTypes';
+
+function isAwaitingAttendance({ state, isCancelled }: Schema<'ScheduleEntry'>): boolean {
+  return !isCancelled && (state === 'booked' || state === 'makeup');
+}
 
 export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'SessionDetail'>) {
   const { t } = useTranslation(['absences', 'common']);
@@ -34,7 +38,7 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
   const detail = entry && query.data;
   const loadError = isOnline && !detail ? query.error : null;
   // Until the detail loads, the cached entry decides whether Report absence is shown.
-  const canReport = detail ? detail.absenceOutcome !== null : entry && isStudentExpected(entry);
+  const canReport = detail ? detail.absenceOutcome !== null : entry && isAwaitingAttendance(entry);
   const availableCreditId = detail?.credit?.status === 'available' ? detail.credit.id : null;
   const hasActions =
     isHolder && Boolean(canReport || availableCreditId || detail?.canWithdrawAbsence);
