@@ -24,7 +24,12 @@ export function CreditCard({ credit, isBookingDisabled, onBook }: CreditCardProp
   const expiryDate = formatDate(credit.expiresOn, 'long');
 
   return (
-    <View className={clsx('gap-3 rounded-card p-4', isExpired ? 'bg-surfaceMuted' : 'bg-surface')}>
+    <View
+      className={clsx(
+        'gap-3 rounded-card border p-4',
+        isExpired ? 'border-dashed border-borderStrong' : 'border-surface bg-surface',
+      )}
+    >
       <View accessible className="flex-row gap-3">
         {isExpired ? (
           <View className="h-10 w-10 items-center justify-center">
