@@ -1,20 +1,117 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestCentre } from './fixtures/centres.js';
-import { registerFamily } from './fixtures/families.js';
+import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
+import { createTestCentre, type TestCentre } from './fixtures/centres.js';
+import { type MemberClient, registerFamily } from './fixtures/families.js';
+import { sendStaffReply } from './fixtures/messages.js';
+import { addRelative } from './fixtures/relatives.js';
+import { createEnrolledFamily, getHome, getSchedule } from './fixtures/schedule.js';
+import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
+
+async function grantAward(centre: TestCentre, studentId: string): Promise<{ id: string }> {
+  const { body } = await centre.staff
+    .post(`/v1/staff/students/${studentId}/awards`)
+    .send({ externalId: randomUUID(), kind: 'effort', note: 'Great kicking', awardedBy: 'Sam' })
+    .expect(200);
+  return body;
+}
+
+async function reportFirstAbsence(family: MemberClient) {
+  const [entry] = await getSchedule(family);
+  await family.api.put(`/v1/attendances/${entry?.attendanceId}/absence`).send({}).expect(200);
+}
 
 describe('GET /v1/home', () => {
   it('is empty for a new family', async () => {
     const family = await registerFamily(server, await createTestCentre(server));
 
-    const { body } = await family.api.get('/v1/home').expect(200);
-    await family.api.get('/v1/schedule').expect(200);
-
-    expect(body).toEqual({
+    expect(await getHome(family)).toEqual({
       nextSessions: [],
       hasStudents: false,
+      unreadMessageCount: 0,
+      unseenAwardCount: 0,
+      unseenAwardStudentId: null,
+      hasAvailableCredit: false,
+      overdueAmount: null,
+    });
+  });
+
+  it('lists the next 5 sessions across all students', async () => {
+    const { centre, family, timetable } = await createEnrolledFamily(server);
+    const leo = await addStudent(family, { firstName: 'Leo' });
+    await bookUpfront(centre, family, leo.id, timetable.classOffering);
+
+    const { nextSessions } = await getHome(family);
+
+    expect(nextSessions).toEqual((await getSchedule(family)).slice(0, 5));
+  });
+
+  it.each([
+    ['2027-01-05T16:29:59Z', '2027-01-05T16:00:00.000Z'],
+    ['2027-01-05T16:30:00Z', '2027-01-12T16:00:00.000Z'],
+  ])('at %s starts with the session at %s', async (now, startsAt) => {
+    const { family } = await createEnrolledFamily(server);
+    server.clock.setTime(now);
+
+    expect((await getHome(family)).nextSessions[0]).toMatchObject({ startsAt });
+  });
+
+  it("counts the centre's unread messages", async () => {
+    const { centre, family } = await createEnrolledFamily(server);
+    await sendStaffReply(centre, family, 'Hello');
+    await sendStaffReply(centre, family, 'The pool opens at 9');
+
+    expect(await getHome(family)).toMatchObject({ unreadMessageCount: 2 });
+  });
+
+  it('counts unseen awards per user', async () => {
+    const { centre, family, student } = await createEnrolledFamily(server);
+    const relative = await addRelative(server, family, [student.id]);
+    const award = await grantAward(centre, student.id);
+
+    await relative.api.put(`/v1/awards/${award.id}/seen`).expect(204);
+
+    expect(await getHome(relative)).toMatchObject({ unseenAwardCount: 0 });
+    expect(await getHome(family)).toMatchObject({
+      unseenAwardCount: 1,
+      unseenAwardStudentId: student.id,
+    });
+  });
+
+  it('gives the overdue amount without invoices that are not yet due', async () => {
+    const { centre, family } = await createEnrolledFamily(server);
+    await raiseInvoice(centre, family.accountId);
+    await raiseInvoice(centre, family.accountId, { amount: '10.00', dueOn: '2027-01-04' });
+
+    expect(await getHome(family)).toMatchObject({ overdueAmount: '45.00' });
+  });
+
+  it.each([
+    ['2027-02-04T23:59:00Z', true],
+    ['2027-02-05T00:00:00Z', false],
+  ])('at %s has hasAvailableCredit %s for a credit valid to 4 February', async (now, expected) => {
+    const { family } = await createEnrolledFamily(server);
+    await reportFirstAbsence(family);
+    server.clock.setTime(now);
+
+    expect((await getHome(family)).hasAvailableCredit).toBe(expected);
+  });
+
+  it('withholds messages, credits, billing and unshared students from a relative', async () => {
+    const { centre, family, student } = await createEnrolledFamily(server);
+    const leo = await addStudent(family, { firstName: 'Leo' });
+    const relative = await addRelative(server, family, [leo.id]);
+    await grantAward(centre, student.id);
+    await reportFirstAbsence(family);
+    await sendStaffReply(centre, family, 'Hello');
+    await raiseInvoice(centre, family.accountId);
+
+    expect(await getHome(relative)).toEqual({
+      nextSessions: [],
+      hasStudents: true,
       unreadMessageCount: 0,
       unseenAwardCount: 0,
       unseenAwardStudentId: null,
