@@ -66,7 +66,7 @@ describe('changing the day or time of a class', () => {
     expect(body.message).toContain(timetable.getSession('2027-03-23').id);
   });
 
-  it("refuses and names a student whose bookings would overlap", async () => {
+  it('refuses and names a student whose bookings would overlap', async () => {
     const { centre, timetable, family, student, editClass } = await createBookedClass();
     const { classOffering } = await publishClass(centre, timetable, { startTime: '16:30' });
     await bookUpfront(centre, family, student.id, classOffering);

@@ -46,7 +46,10 @@ describe('PUT /v1/staff/pathways/{externalId}', () => {
 
     const { body } = await republish(centre, 'pathways', pathway, { levels: [getLevel(1)] });
 
-    expect(body).toEqual({ code: 'timetable_conflict', message: expect.stringContaining(level.id) });
+    expect(body).toEqual({
+      code: 'timetable_conflict',
+      message: expect.stringContaining(level.id),
+    });
   });
 
   it('answers 400 when two levels share an externalId', async () => {

@@ -56,7 +56,9 @@ describe('session generation', () => {
   it("uses the centre's timezone", async () => {
     const centre = await createTestCentre(server, { timezone: 'Australia/Sydney' });
 
-    const { getSession } = await publishTimetable(centre, { classOffering: { startTime: '09:00' } });
+    const { getSession } = await publishTimetable(centre, {
+      classOffering: { startTime: '09:00' },
+    });
 
     expect(getSession('2027-01-12').startsAt).toBe('2027-01-11T22:00:00.000Z');
   });

@@ -18,7 +18,9 @@ async function createBookedSession() {
     getEntry: async () => (await getSchedule(family))[0],
     async listEmailSubjects() {
       await server.runQueuedJobs();
-      return server.sentEmails.filter(({ to }) => to === family.email).map(({ subject }) => subject);
+      return server.sentEmails
+        .filter(({ to }) => to === family.email)
+        .map(({ subject }) => subject);
     },
   };
 }

@@ -46,7 +46,7 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
         )}
         <CountCard kind="awards" count={home.unseenAwardCount} onPress={openAwards} />
       </View>
-      {home.hasAvailableCredit && <CreditsNotice />}
+      <CreditsNotice />
       {entries.length > 0 && <ComingUp entries={entries.filter((entry) => entry !== nextEntry)} />}
       {entries.length === 0 && !isNewFamily && <NoUpcomingClasses />}
       {isNewFamily && (

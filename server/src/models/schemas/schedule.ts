@@ -45,7 +45,6 @@ export const homeSchema = z
     unreadMessageCount: z.int().describe('0 for a relative'),
     unseenAwardCount: z.int(),
     unseenAwardStudentId: z.string().nullable().describe('The student of the latest unseen award'),
-    hasAvailableCredit: z.boolean().describe('False for a relative'),
     overdueAmount: z.string().nullable().describe('Null if nothing is overdue, and for a relative'),
   })
   .meta({ id: 'Home' });

@@ -1,9 +1,8 @@
-import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { type Database, definePreparedQuery, getOnlyRow } from '../../models/database.js';
 import type { Home, ScheduleEntry } from '../../models/schemas/schedule.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { awards, awardViews } from '../../models/tables/awards.js';
-import { makeupCredits } from '../../models/tables/enrolments.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
@@ -40,22 +39,6 @@ function selectUnseenAwardStudentIds(db: Database) {
   return sql<string[]>`to_json(array${studentIds})`;
 }
 
-function selectHasAvailableCredit(db: Database) {
-  const availableCredits = db
-    .select({ id: makeupCredits.id })
-    .from(students)
-    .innerJoin(makeupCredits, eq(makeupCredits.studentId, students.id))
-    .where(
-      and(
-        eq(students.accountId, accountId),
-        isNull(makeupCredits.voidedAt),
-        isNull(makeupCredits.usedOnSessionId),
-        gte(makeupCredits.expiresOn, sql.placeholder('today')),
-      ),
-    );
-  return sql<boolean>`exists ${availableCredits}`;
-}
-
 const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -70,7 +53,6 @@ const getHomeQuery = definePreparedQuery((db) =>
           isNull(messages.readAt),
         ),
       ),
-      hasAvailableCredit: selectHasAvailableCredit(db),
       balance: selectAccountBalance(accountId, sql.placeholder('today')),
     })
     .from(accounts)
@@ -89,7 +71,6 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
     unreadMessageCount: isHolder ? row.unreadMessageCount : 0,
-    hasAvailableCredit: isHolder && row.hasAvailableCredit,
     overdueAmount: isHolder && row.balance.overdueSince ? row.balance.overdueAmount : null,
   };
 }
