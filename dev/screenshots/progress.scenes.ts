@@ -1,0 +1,79 @@
+import type { Schema } from '../../src/services/apiTypes';
+import type { PreviewApp } from './support/PreviewApp';
+import { scene } from './support/scene';
+
+async function openProgress(app: PreviewApp, login: Parameters<PreviewApp['signIn']>[0] = 'family') {
+  await app.signIn(login);
+  await app.tap(/^Progress|Progress$/);
+}
+
+function editEveryStudent(app: PreviewApp, edit: (progress: Schema<'StudentProgress'>) => Partial<Schema<'StudentProgress'>>) {
+  return app.editResponse('GET /v1/progress', (students) => students.map((progress) => ({ ...progress, ...edit(progress) })));
+}
+
+scene('progress', ({ app }) => openProgress(app));
+
+scene('progress two pathways', async ({ app }) => {
+  await openProgress(app);
+  await app.tap('Leo');
+});
+
+scene('progress long pathway', ({ app }) => openProgress(app, 'large'));
+
+scene('progress level completed', async ({ app }) => {
+  await editEveryStudent(app, ({ pathways }) => ({
+    pathways: pathways.map((pathway) => ({
+      ...pathway,
+      levels: pathway.levels.map((level) => ({ ...level, completedAt: level.completedAt && pathway.updatedAt.slice(0, 10) })),
+    })),
+  }));
+  await openProgress(app);
+  await app.tap('Stage 2, completed');
+});
+
+scene('progress assessment', async ({ app }) => {
+  const createdAt = new Date().toISOString();
+  const request = { programId: 'program', createdAt, scheduledAt: null, venue: null };
+  await app.respondTo('GET /v1/awards', []);
+  await editEveryStudent(app, () => ({
+    pathways: [],
+    openAssessments: [
+      { ...request, id: 'requested', programName: 'Gymnastics', status: 'requested' },
+      { ...request, id: 'scheduled', programName: 'Swimming', status: 'scheduled', scheduledAt: createdAt, venue: 'Teaching Pool' },
+    ],
+  }));
+  await openProgress(app);
+});
+
+scene('progress no level', async ({ app }) => {
+  await editEveryStudent(app, () => ({ pathways: [] }));
+  await openProgress(app);
+});
+
+scene('progress no students', async ({ app }) => {
+  await app.respondTo('GET /v1/progress', []);
+  await openProgress(app);
+});
+
+scene('progress offline', async ({ app }) => {
+  await openProgress(app);
+  await app.goOffline();
+});
+
+scene('all awards', async ({ app }) => {
+  await openProgress(app);
+  await app.tap(/^See all \d/);
+});
+
+scene('award detail', async ({ app }) => {
+  // Keeps the seeded award unseen for the other scenes.
+  await app.stall('PUT /v1/awards/{awardId}/seen');
+  await openProgress(app);
+  await app.tap('New Perseverance award');
+});
+
+scene('notification settings', async ({ app }) => {
+  await app.signIn('family');
+  await app.tap('Account');
+  await app.tap('Notifications');
+});

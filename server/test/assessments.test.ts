@@ -1,0 +1,129 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCentre } from './fixtures/centres.js';
+import { registerFamily } from './fixtures/families.js';
+import { setLevel } from './fixtures/levels.js';
+import { createProgressScenario } from './fixtures/progressScenario.js';
+import { addRelative } from './fixtures/relatives.js';
+import { publishTimetable } from './fixtures/timetable.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+const SCHEDULE = { scheduledAt: '2027-01-09T10:00:00.000Z', venue: 'Teaching pool' };
+
+async function createScenario() {
+  const scenario = await createProgressScenario(server);
+  const input = { studentId: scenario.mia.id, programId: scenario.timetable.program.id };
+  const checkLevel = (member: Pick<typeof scenario.family, 'api'> = scenario.family) =>
+    member.api.post('/v1/level-checks').send(input);
+  return { ...scenario, checkLevel };
+}
+
+async function createScenarioWithRequest() {
+  const scenario = await createScenario();
+  const { body } = await scenario.checkLevel().expect(200);
+  const path = `/v1/staff/assessments/${body.assessment.id}`;
+  const putResult = (levelId: string) => scenario.centre.staff.put(`${path}/result`).send({ levelId });
+  return { ...scenario, path, putResult };
+}
+
+describe('level check', () => {
+  it('returns the level of a student who has one', async () => {
+    const { centre, mia, timetable, checkLevel } = await createScenario();
+    await setLevel(centre, mia.id, timetable.level.id);
+
+    const { body } = await checkLevel().expect(200);
+
+    expect(body).toMatchObject({ level: { name: 'Stage 2' }, assessment: null });
+  });
+
+  it('creates one request however often a student without a level is checked', async () => {
+    const { centre, checkLevel } = await createScenario();
+
+    await Promise.all([1, 2, 3].map(() => checkLevel().expect(200)));
+
+    const { body } = await centre.staff.get('/v1/staff/assessments').expect(200);
+    expect(body.items).toMatchObject([{ status: 'requested', programName: 'Swimming' }]);
+  });
+
+  it('refuses a relative', async () => {
+    const { family, mia, checkLevel } = await createScenario();
+
+    await checkLevel(await addRelative(server, family, [mia.id])).expect(403);
+  });
+
+  it("answers not_found for another family's student", async () => {
+    const { centre, checkLevel } = await createScenario();
+
+    await checkLevel(await registerFamily(server, centre)).expect(404);
+  });
+});
+
+describe('staff assessments', () => {
+  it('shows the family the scheduled time and venue', async () => {
+    const { centre, path, getProgress } = await createScenarioWithRequest();
+
+    await centre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(200);
+
+    expect((await getProgress()).openAssessments).toMatchObject([{ status: 'scheduled', ...SCHEDULE }]);
+  });
+
+  it('filters the list by status', async () => {
+    const { centre } = await createScenarioWithRequest();
+
+    const { body } = await centre.staff.get('/v1/staff/assessments?status=scheduled').expect(200);
+
+    expect(body.items).toEqual([]);
+  });
+
+  it("makes the result the student's level", async () => {
+    const { timetable, putResult, checkLevel } = await createScenarioWithRequest();
+
+    await putResult(timetable.getLevel(3).id).expect(200);
+
+    expect((await checkLevel()).body.level.name).toBe('Stage 3');
+  });
+
+  it('keeps a later promotion when the result is repeated', async () => {
+    const { centre, mia, timetable, putResult, checkLevel } = await createScenarioWithRequest();
+    await putResult(timetable.getLevel(1).id).expect(200);
+    await setLevel(centre, mia.id, timetable.getLevel(2).id);
+
+    await putResult(timetable.getLevel(1).id).expect(200);
+
+    expect((await checkLevel()).body.level.name).toBe('Stage 2');
+  });
+
+  it('closes the request when staff set a level directly', async () => {
+    const { centre, mia, timetable, getProgress } = await createScenarioWithRequest();
+
+    await setLevel(centre, mia.id, timetable.level.id);
+
+    expect((await getProgress()).openAssessments).toEqual([]);
+  });
+
+  it('refuses a result from another pathway', async () => {
+    const { centre, putResult } = await createScenarioWithRequest();
+    const otherTimetable = await publishTimetable(centre);
+
+    const { body } = await putResult(otherTimetable.level.id).expect(409);
+
+    expect(body.code).toBe('level_mismatch');
+  });
+
+  it('refuses to schedule an assessment that has a result', async () => {
+    const { centre, path, timetable, putResult } = await createScenarioWithRequest();
+    await putResult(timetable.level.id).expect(200);
+
+    const { body } = await centre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(409);
+
+    expect(body.code).toBe('assessment_done');
+  });
+
+  it("answers not_found for another centre's assessment", async () => {
+    const { path } = await createScenarioWithRequest();
+    const otherCentre = await createTestCentre(server);
+
+    await otherCentre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(404);
+  });
+});

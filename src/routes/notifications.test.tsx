@@ -1,0 +1,82 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { buildAward } from '../../test/fixtures/progress';
+import { buildMembership, user } from '../../test/fixtures/session';
+import { createTestServices } from '../../test/support/createTestServices';
+import { App } from '../App';
+
+const AWARD_NOTE = '“Great kicking!”';
+
+function buildAwardNotification(membershipId = buildMembership().id) {
+  return { title: 'Award', body: '', data: { type: 'award', awardId: 'award-effort', membershipId } };
+}
+
+function createServices() {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/awards', [buildAward()]);
+  return services;
+}
+
+async function renderHome(services = createServices()) {
+  render(<App services={services} />);
+  await screen.findByRole('heading', { name: 'Hello, Anna' });
+  return services;
+}
+
+describe('opening a notification', () => {
+  it('shows the award while the app is running', async () => {
+    const { push } = await renderHome();
+
+    act(() => push.openNotification(buildAwardNotification()));
+
+    expect(await screen.findByText(AWARD_NOTE)).toBeOnTheScreen();
+  });
+
+  it('shows the award on a cold start', async () => {
+    const services = createServices();
+    services.push.openNotification(buildAwardNotification());
+
+    render(<App services={services} />);
+
+    expect(await screen.findByText(AWARD_NOTE)).toBeOnTheScreen();
+  });
+
+  it('switches to the membership that the notification is for', async () => {
+    const services = createServices();
+    const otherMembership = buildMembership({ id: 'membership-other', role: 'relative' });
+    services.sessionStore.setState({ profile: { user, memberships: [buildMembership(), otherMembership] } });
+    await renderHome(services);
+
+    act(() => services.push.openNotification(buildAwardNotification(otherMembership.id)));
+
+    expect(await screen.findByText(AWARD_NOTE)).toBeOnTheScreen();
+    expect(services.sessionStore.getState().membershipId).toBe(otherMembership.id);
+  });
+
+  it("stays on Home for another user's notification", async () => {
+    const { push } = await renderHome();
+
+    await act(async () => push.openNotification(buildAwardNotification('membership-unknown')));
+
+    expect(screen.queryByRole('heading', { name: 'Award' })).toBeNull();
+  });
+});
+
+it('registers the push token when permission is granted', async () => {
+  const services = createServices();
+  services.push.permission = 'granted';
+
+  await renderHome(services);
+
+  await waitFor(() =>
+    expect(services.api.getInputs('PUT /v1/push-token')).toEqual([{ body: { token: 'fake-push-token', platform: 'android' } }]),
+  );
+});
+
+it('passes a stored crash report opt-out to the reporter', async () => {
+  const services = createServices();
+  services.preferencesStore.setState({ isCrashReportingEnabled: false });
+
+  await renderHome(services);
+
+  expect(services.crashReporter.setEnabled.mock.calls).toEqual([[false]]);
+});
