@@ -2,13 +2,21 @@ import type { Schema } from '../../src/services/apiTypes';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
-async function openProgress(app: PreviewApp, login: Parameters<PreviewApp['signIn']>[0] = 'family') {
+async function openProgress(
+  app: PreviewApp,
+  login: Parameters<PreviewApp['signIn']>[0] = 'family',
+) {
   await app.signIn(login);
   await app.tap(/^Progress|Progress$/);
 }
 
-function editEveryStudent(app: PreviewApp, edit: (progress: Schema<'StudentProgress'>) => Partial<Schema<'StudentProgress'>>) {
-  return app.editResponse('GET /v1/progress', (students) => students.map((progress) => ({ ...progress, ...edit(progress) })));
+function editEveryStudent(
+  app: PreviewApp,
+  edit: (progress: Schema<'StudentProgress'>) => Partial<Schema<'StudentProgress'>>,
+) {
+  return app.editResponse('GET /v1/progress', (students) =>
+    students.map((progress) => ({ ...progress, ...edit(progress) })),
+  );
 }
 
 scene('progress', ({ app }) => openProgress(app));
@@ -24,7 +32,10 @@ scene('progress level completed', async ({ app }) => {
   await editEveryStudent(app, ({ pathways }) => ({
     pathways: pathways.map((pathway) => ({
       ...pathway,
-      levels: pathway.levels.map((level) => ({ ...level, completedAt: level.completedAt && pathway.updatedAt.slice(0, 10) })),
+      levels: pathway.levels.map((level) => ({
+        ...level,
+        completedAt: level.completedAt && pathway.updatedAt.slice(0, 10),
+      })),
     })),
   }));
   await openProgress(app);
@@ -39,7 +50,14 @@ scene('progress assessment', async ({ app }) => {
     pathways: [],
     openAssessments: [
       { ...request, id: 'requested', programName: 'Gymnastics', status: 'requested' },
-      { ...request, id: 'scheduled', programName: 'Swimming', status: 'scheduled', scheduledAt: createdAt, venue: 'Teaching Pool' },
+      {
+        ...request,
+        id: 'scheduled',
+        programName: 'Swimming',
+        status: 'scheduled',
+        scheduledAt: createdAt,
+        venue: 'Teaching Pool',
+      },
     ],
   }));
   await openProgress(app);

@@ -23,7 +23,8 @@ async function createScenarioWithRequest() {
   const scenario = await createScenario();
   const { body } = await scenario.checkLevel().expect(200);
   const path = `/v1/staff/assessments/${body.assessment.id}`;
-  const putResult = (levelId: string) => scenario.centre.staff.put(`${path}/result`).send({ levelId });
+  const putResult = (levelId: string) =>
+    scenario.centre.staff.put(`${path}/result`).send({ levelId });
   return { ...scenario, path, putResult };
 }
 
@@ -65,7 +66,9 @@ describe('staff assessments', () => {
 
     await centre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(200);
 
-    expect((await getProgress()).openAssessments).toMatchObject([{ status: 'scheduled', ...SCHEDULE }]);
+    expect((await getProgress()).openAssessments).toMatchObject([
+      { status: 'scheduled', ...SCHEDULE },
+    ]);
   });
 
   it('filters the list by status', async () => {

@@ -86,7 +86,9 @@ it("pages the centre's awards for staff", async () => {
   await grantAward(centre, leo.id);
 
   const firstPage = await centre.staff.get('/v1/staff/awards?limit=1').expect(200);
-  const secondPage = await centre.staff.get(`/v1/staff/awards?cursor=${firstPage.body.nextCursor}`).expect(200);
+  const secondPage = await centre.staff
+    .get(`/v1/staff/awards?cursor=${firstPage.body.nextCursor}`)
+    .expect(200);
 
   expect([firstPage.body.items.length, secondPage.body.items.length]).toEqual([1, 1]);
 });
@@ -95,5 +97,8 @@ it("answers not_found when granting to another centre's student", async () => {
   const { mia } = await createScenario();
   const otherCentre = await createTestCentre(server);
 
-  await otherCentre.staff.post(`/v1/staff/students/${mia.id}/awards`).send(buildNewAward()).expect(404);
+  await otherCentre.staff
+    .post(`/v1/staff/students/${mia.id}/awards`)
+    .send(buildNewAward())
+    .expect(404);
 });

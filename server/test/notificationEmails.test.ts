@@ -14,7 +14,9 @@ const server = await startTestServer();
 /** Runs the queued jobs, and returns the member's notification emails so far. */
 async function listEmails({ email }: MemberClient) {
   await server.runQueuedJobs();
-  return server.sentEmails.filter(({ to, text }) => to === email && text.includes('Choose which emails'));
+  return server.sentEmails.filter(
+    ({ to, text }) => to === email && text.includes('Choose which emails'),
+  );
 }
 
 describe('session changes', () => {
@@ -49,7 +51,9 @@ describe('session changes', () => {
 
     await cancelSession();
 
-    expect(await listEmails(relative)).toMatchObject([{ subject: 'Swimming is cancelled for Mia' }]);
+    expect(await listEmails(relative)).toMatchObject([
+      { subject: 'Swimming is cancelled for Mia' },
+    ]);
   });
 
   it('gives the old and new time of a moved session', async () => {
@@ -58,7 +62,9 @@ describe('session changes', () => {
     await centre.staff.patch(sessionPath).send({ startsAt: '2027-02-24T17:30:00Z' }).expect(200);
 
     const [email] = await listEmails(family);
-    expect(email?.text).toContain('Tuesday 23 February at 16:00 is now on Wednesday 24 February at 17:30');
+    expect(email?.text).toContain(
+      'Tuesday 23 February at 16:00 is now on Wednesday 24 February at 17:30',
+    );
   });
 
   it('sends no email once the member has switched that kind off', async () => {
@@ -81,7 +87,9 @@ describe('staff replies', () => {
     await sendStaffReply(centre, family, 'First');
     await sendStaffReply(centre, family, 'Second');
 
-    expect(await listEmails(family)).toMatchObject([{ text: expect.stringContaining('Priya: Second') }]);
+    expect(await listEmails(family)).toMatchObject([
+      { text: expect.stringContaining('Priya: Second') },
+    ]);
   });
 
   it('sends no email for a reply that has been read', async () => {
@@ -105,7 +113,9 @@ describe('staff replies', () => {
 
 describe('overdue invoices', () => {
   function enqueueOverdueNotice(invoiceId: string) {
-    return server.context.db.transaction((tx) => enqueueNotification(server.context, tx, 'invoice_overdue', { invoiceId }));
+    return server.context.db.transaction((tx) =>
+      enqueueNotification(server.context, tx, 'invoice_overdue', { invoiceId }),
+    );
   }
 
   it('sends one email when the job is repeated', async () => {

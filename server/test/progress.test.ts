@@ -20,7 +20,9 @@ async function createScenarioAtLevel(order: number) {
     ...scenario,
     level,
     updateSkills: (skillIndexes: number[], isDone?: boolean) =>
-      centre.staff.patch(`${levelPath}/skills`).send({ skillIds: skillIndexes.map((index) => level.skills[index]?.id), isDone }),
+      centre.staff
+        .patch(`${levelPath}/skills`)
+        .send({ skillIds: skillIndexes.map((index) => level.skills[index]?.id), isDone }),
     completeLevel: () => centre.staff.put(`${levelPath}/completion`),
     getStates: async () => (await getLevels()).map(({ state }) => state),
     getTicks: async () => (await getLevels())[order - 1]?.skills.map(({ isDone }) => isDone),
@@ -47,7 +49,12 @@ describe('reading progress', () => {
     await setLevel(centre, mia.id, gymnastics.getLevel(4).id);
 
     const { pathways } = await getProgress();
-    expect(pathways.map(({ name, levels }) => [name, levels.find(({ state }) => state === 'current')?.name])).toEqual([
+    expect(
+      pathways.map(({ name, levels }) => [
+        name,
+        levels.find(({ state }) => state === 'current')?.name,
+      ]),
+    ).toEqual([
       ['Gymnastics', 'Stage 4'],
       ['Learn to Swim', 'Stage 2'],
     ]);

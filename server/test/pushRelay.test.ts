@@ -13,7 +13,11 @@ const RELAY_KEY = 'test-only-relay-key';
 
 const relay = await startPushRelay();
 // One test makes the relay fail, which the worker logs as an error.
-const server = await startTestServer({ PUSH_RELAY_URL: relay.url, PUSH_RELAY_KEY: RELAY_KEY, LOG_LEVEL: 'silent' });
+const server = await startTestServer({
+  PUSH_RELAY_URL: relay.url,
+  PUSH_RELAY_KEY: RELAY_KEY,
+  LOG_LEVEL: 'silent',
+});
 
 async function registerPushToken(member: MemberClient, token: string = randomUUID()) {
   await member.api.put('/v1/push-token').send({ token, platform: 'ios' }).expect(204);
@@ -35,7 +39,8 @@ async function createScenario() {
   return { centre, family, mia, token, deliverAward };
 }
 
-const listNotifiedTokens = () => relay.requests.flatMap(({ devices }) => devices.map(({ token }) => token));
+const listNotifiedTokens = () =>
+  relay.requests.flatMap(({ devices }) => devices.map(({ token }) => token));
 
 it('posts an award with its target and the device tokens', async () => {
   const { family, token, deliverAward } = await createScenario();
@@ -96,7 +101,10 @@ it("stops notifying a user once another user registers the phone's token", async
 
 it('posts nothing after sign-out', async () => {
   const { family, deliverAward } = await createScenario();
-  await server.api.post('/v1/auth/sign-out').send({ refreshToken: family.tokens.refreshToken }).expect(204);
+  await server.api
+    .post('/v1/auth/sign-out')
+    .send({ refreshToken: family.tokens.refreshToken })
+    .expect(204);
 
   await deliverAward();
 
@@ -106,7 +114,10 @@ it('posts nothing after sign-out', async () => {
 it('posts nothing to an earlier sign-in after a password reset', async () => {
   const { family, deliverAward } = await createScenario();
   const token = await requestResetToken(server, family.email);
-  await server.api.post('/v1/auth/reset-password').send({ token, password: 'a different passphrase' }).expect(200);
+  await server.api
+    .post('/v1/auth/reset-password')
+    .send({ token, password: 'a different passphrase' })
+    .expect(200);
 
   await deliverAward();
 

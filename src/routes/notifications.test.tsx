@@ -7,12 +7,17 @@ import { App } from '../App';
 const AWARD_NOTE = '“Great kicking!”';
 
 function buildAwardNotification(membershipId = buildMembership().id) {
-  return { title: 'Award', body: '', data: { type: 'award', awardId: 'award-effort', membershipId } };
+  return {
+    title: 'Award',
+    body: '',
+    data: { type: 'award', awardId: 'award-effort', membershipId },
+  };
 }
 
 function createServices() {
   const services = createTestServices();
-  services.api.respondTo('GET /v1/awards', [buildAward()]);
+  services.api.respondTo('GET /v1/awards', [buildAward({ seen: true })]);
+  services.api.respondTo('PUT /v1/push-token', undefined);
   return services;
 }
 
@@ -43,7 +48,9 @@ describe('opening a notification', () => {
   it('switches to the membership that the notification is for', async () => {
     const services = createServices();
     const otherMembership = buildMembership({ id: 'membership-other', role: 'relative' });
-    services.sessionStore.setState({ profile: { user, memberships: [buildMembership(), otherMembership] } });
+    services.sessionStore.setState({
+      profile: { user, memberships: [buildMembership(), otherMembership] },
+    });
     await renderHome(services);
 
     act(() => services.push.openNotification(buildAwardNotification(otherMembership.id)));
@@ -68,7 +75,9 @@ it('registers the push token when permission is granted', async () => {
   await renderHome(services);
 
   await waitFor(() =>
-    expect(services.api.getInputs('PUT /v1/push-token')).toEqual([{ body: { token: 'fake-push-token', platform: 'android' } }]),
+    expect(services.api.getInputs('PUT /v1/push-token')).toEqual([
+      { body: { token: 'fake-push-token', platform: 'android' } },
+    ]),
   );
 });
 

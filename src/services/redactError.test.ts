@@ -11,7 +11,9 @@ it('keeps the stack frames', () => {
 });
 
 it("keeps the message of an engine's error", () => {
-  expect(redactError(new TypeError('undefined is not a function')).message).toBe('undefined is not a function');
+  expect(redactError(new TypeError('undefined is not a function')).message).toBe(
+    'undefined is not a function',
+  );
 });
 
 it('reports only the type of a thrown value that is not an error', () => {

@@ -15,11 +15,20 @@ it('12. shows one notification and an unseen award when staff grant one', async 
 
   await centre.staff.request('POST /v1/staff/students/{studentId}/awards', {
     path: { studentId: mia.id },
-    body: { externalId: 'award-1', kind: 'teamwork', note: 'Helped a friend.', awardedBy: 'Priya Nair' },
+    body: {
+      externalId: 'award-1',
+      kind: 'teamwork',
+      note: 'Helped a friend.',
+      awardedBy: 'Priya Nair',
+    },
   });
 
-  expect(await screen.findByRole('button', { name: 'New Teamwork award, Today' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'New Teamwork award, Today' }),
+  ).toBeOnTheScreen();
   await waitFor(() =>
-    expect(adapters.push.trayStore.getState().notifications).toMatchObject([{ title: 'Mia earned an award for teamwork' }]),
+    expect(adapters.push.trayStore.getState().notifications).toMatchObject([
+      { title: 'Mia earned an award for teamwork' },
+    ]),
   );
 });

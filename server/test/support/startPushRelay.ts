@@ -23,5 +23,7 @@ export async function startPushRelay() {
     relay.response = { status: 200, body: {} };
   });
   afterAll(() => void httpServer.close());
-  return Object.assign(relay, { url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}` });
+  return Object.assign(relay, {
+    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
+  });
 }

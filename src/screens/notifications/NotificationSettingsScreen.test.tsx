@@ -11,6 +11,7 @@ async function renderSettings(services = createTestServices()) {
     { kind: 'sessions', channel: 'push', isEnabled: true },
     { kind: 'sessions', channel: 'email', isEnabled: true },
   ]);
+  services.api.respondTo(UPDATE_SETTING, undefined);
   await renderScreen(NotificationSettingsScreen, { services });
   return { services, emailSwitch: await screen.findByLabelText('Class changes: Email') };
 }
@@ -21,7 +22,9 @@ it('saves the switch that was changed', async () => {
   fireEvent(emailSwitch, 'valueChange', false);
 
   await waitFor(() => expect(emailSwitch).toHaveProp('value', false));
-  expect(services.api.getInputs(UPDATE_SETTING)).toEqual([{ body: { kind: 'sessions', channel: 'email', isEnabled: false } }]);
+  expect(services.api.getInputs(UPDATE_SETTING)).toEqual([
+    { body: { kind: 'sessions', channel: 'email', isEnabled: false } },
+  ]);
 });
 
 it('moves the switch back and says so when the save fails', async () => {

@@ -10,6 +10,7 @@ const params = { awardId: 'award-effort' };
 it('marks an unseen award as seen', async () => {
   const services = createTestServices();
   services.api.respondTo('GET /v1/awards', [buildAward()]);
+  services.api.respondTo(MARK_SEEN, undefined);
 
   await renderScreen(AwardDetailScreen, { services, params });
 
@@ -19,6 +20,7 @@ it('marks an unseen award as seen', async () => {
 it('marks an award that was opened offline once the phone reconnects', async () => {
   const services = createTestServices();
   services.api.respondTo('GET /v1/awards', [buildAward()]);
+  services.api.respondTo(MARK_SEEN, undefined);
   services.network.setConnected(false);
   await renderScreen(AwardDetailScreen, { services, params });
   await screen.findByText('“Great kicking!”');

@@ -23,5 +23,7 @@ it("counts only the chosen student's awards", async () => {
 it('shows the year of an award from an earlier year', async () => {
   await renderAwards();
 
-  expect(await screen.findByRole('button', { name: 'Effort award, 15 Dec 2026' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Effort award, 15 Dec 2026' }),
+  ).toBeOnTheScreen();
 });

@@ -20,7 +20,9 @@ async function renderProgress({
 it("opens on the current level's skills", async () => {
   await renderProgress();
 
-  expect(await screen.findByRole('tab', { name: 'Stage 2, current level, 1 of 2 skills' })).toBeSelected();
+  expect(
+    await screen.findByRole('tab', { name: 'Stage 2, current level, 1 of 2 skills' }),
+  ).toBeSelected();
   expect(screen.getByLabelText('Push and glide, not yet achieved')).toBeOnTheScreen();
 });
 
@@ -33,7 +35,10 @@ it('shows the skills of a tapped level', async () => {
 });
 
 it('shows the pathway that is chosen', async () => {
-  const levels = buildPathway().levels.map((level) => ({ ...level, name: level.name.replace('Stage', 'Badge') }));
+  const levels = buildPathway().levels.map((level) => ({
+    ...level,
+    name: level.name.replace('Stage', 'Badge'),
+  }));
   const gymnastics = buildPathway({ id: 'pathway-gym', name: 'Gymnastics', levels });
   await renderProgress({ progress: [buildProgress({ pathways: [buildPathway(), gymnastics] })] });
 
@@ -43,7 +48,9 @@ it('shows the pathway that is chosen', async () => {
 });
 
 it('offers booking for a chosen student who has no level', async () => {
-  await renderProgress({ progress: [buildProgress(), buildProgress({ student: leo, pathways: [] })] });
+  await renderProgress({
+    progress: [buildProgress(), buildProgress({ student: leo, pathways: [] })],
+  });
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Leo' }));
 
@@ -52,7 +59,10 @@ it('offers booking for a chosen student who has no level', async () => {
 });
 
 it('offers a relative no booking', async () => {
-  await renderProgress({ progress: [buildProgress({ pathways: [] })], services: createTestServices({ role: 'relative' }) });
+  await renderProgress({
+    progress: [buildProgress({ pathways: [] })],
+    services: createTestServices({ role: 'relative' }),
+  });
 
   expect(await screen.findByText('Mia doesn’t have a level yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book a class' })).toBeNull();
@@ -66,16 +76,25 @@ it('offers to add a student when the account has none', async () => {
 
 it("shows a scheduled assessment in the centre's timezone", async () => {
   const assessment = {
-    id: 'assessment', programId: 'program', programName: 'Swimming', status: 'scheduled' as const,
-    scheduledAt: '2027-01-16T07:30:00Z', venue: 'Teaching Pool', createdAt: '2027-01-10T10:00:00Z',
+    id: 'assessment',
+    programId: 'program',
+    programName: 'Swimming',
+    status: 'scheduled' as const,
+    scheduledAt: '2027-01-16T07:30:00Z',
+    venue: 'Teaching Pool',
+    createdAt: '2027-01-10T10:00:00Z',
   };
-  await renderProgress({ progress: [buildProgress({ pathways: [], openAssessments: [assessment] })] });
+  await renderProgress({
+    progress: [buildProgress({ pathways: [], openAssessments: [assessment] })],
+  });
 
   expect(await screen.findByText('Saturday 16 January at 07:30 · Teaching Pool')).toBeOnTheScreen();
 });
 
 it('celebrates a level completed this week until it is dismissed', async () => {
-  await renderProgress({ progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-05')] })] });
+  await renderProgress({
+    progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-05')] })],
+  });
   await screen.findByText('Mia completed Stage 1!');
 
   await userEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
@@ -84,7 +103,9 @@ it('celebrates a level completed this week until it is dismissed', async () => {
 });
 
 it('does not celebrate a level completed more than a week ago', async () => {
-  await renderProgress({ progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-04')] })] });
+  await renderProgress({
+    progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-04')] })],
+  });
 
   await screen.findByText('Stage 2 skills');
 
@@ -96,7 +117,9 @@ it('opens an unseen award from the strip', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'New Effort award, Today' }));
 
-  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'AwardDetail', params: { awardId: 'award-effort' } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'AwardDetail', params: { awardId: 'award-effort' } }),
+  );
 });
 
 it("points to another student's unseen award", async () => {
