@@ -1,3 +1,4 @@
+import { addDays, format } from 'date-fns';
 import type { Schema } from '../../src/services/apiTypes';
 import {
   buildInvoice,
@@ -101,8 +102,8 @@ scene('assessment', async ({ app, preview }) => {
 });
 
 scene('no students', async ({ app }) => {
-  await app.signIn('new');
-  await app.tap('Book a class');
+  await app.respondTo('GET /v1/students', []);
+  await openStep(app, 1);
 });
 
 scene('overdue', async ({ app }) => {
@@ -150,10 +151,11 @@ scene('confirm error', async ({ app }) => {
 
 scene('confirm at reception', ({ app }) => openReceptionStep(app));
 
-scene('booked at reception', async ({ app }) => {
+scene('booked at reception', async ({ app, preview }) => {
+  const dueOn = format(addDays(preview.time, 2), 'yyyy-MM-dd');
   await app.respondTo(
     'POST /v1/bookings',
-    buildBooking({ status: 'active', payment: null, invoice: buildInvoice() }),
+    buildBooking({ status: 'active', payment: null, invoice: buildInvoice({ dueOn }) }),
   );
   await openReceptionStep(app);
   await app.tap('Confirm booking');

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { buildInvoice } from '../../../test/fixtures/billing';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
