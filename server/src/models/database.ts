@@ -9,6 +9,33 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 /** A parameter of this type must be inside the caller's transaction. */
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
+const ABANDONED_CLIENT_TIMEOUT_MS = 1000;
+
+/**
+ * The Socket.IO adapter never releases a client whose connection has ended, nor does Drizzle when
+ * `begin` fails. Each would cost the pool a slot for good, and make `pool.end()` wait forever.
+ */
+function releaseAbandonedClients(pool: pg.Pool): void {
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+
+  function releaseIfAcquired(client: pg.PoolClient): void {
+    if (acquiredClients.has(client)) {
+      client.release(true);
+      // A second release would throw.
+      client.release = () => undefined;
+    }
+  }
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (acquiredClients.has(client)) {
+        setTimeout(releaseIfAcquired, ABANDONED_CLIENT_TIMEOUT_MS, client);
+      }
+    }),
+  );
+}
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionString: databaseUrl });
   // A dropped connection emits 'error', which ends the process unless it has a listener.
@@ -16,6 +43,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     logger.warn({ err: error }, 'Database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  releaseAbandonedClients(pool);
   return pool;
 }
 
