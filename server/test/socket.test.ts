@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily } from './fixtures/families.js';
-import { emitMessage } from './fixtures/messages.js';
+import { emitMessage, sendStaffReply } from './fixtures/messages.js';
+import { addRelative } from './fixtures/relatives.js';
 import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -72,5 +73,36 @@ describe('an open socket', () => {
     const { data } = await emitMessage(socket, 'Hello');
 
     expect(data?.sequence).toBe(1);
+  });
+});
+
+describe("a relative's socket", () => {
+  async function connectRelative() {
+    const family = await registerFamily(server, centre);
+    const { body: student } = await family.api
+      .post('/v1/students')
+      .send({ firstName: 'Mia', lastName: 'Taylor', birthDate: '2017-03-02' });
+    const relative = await addRelative(server, family, [student.id]);
+    return { family, socket: await connectSocket(server, relative) };
+  }
+
+  it('cannot send a message', async () => {
+    const { socket } = await connectRelative();
+
+    const { error } = await emitMessage(socket, 'Hello');
+
+    expect(error?.code).toBe('holder_required');
+  });
+
+  it('receives no message event', async () => {
+    const { family, socket } = await connectRelative();
+    const onEvent = vi.fn();
+    socket.onAny(onEvent);
+
+    await sendStaffReply(centre, family, 'For the holder');
+    // Packets arrive in order, so an event would precede this acknowledgement.
+    await emitMessage(socket, 'Hello');
+
+    expect(onEvent).not.toHaveBeenCalled();
   });
 });

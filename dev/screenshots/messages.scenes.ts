@@ -1,0 +1,83 @@
+import path from 'node:path';
+import { expect, type Page } from '@playwright/test';
+import { buildMessages } from '../../test/fixtures/messages';
+import type { PreviewApp } from './support/PreviewApp';
+import { scene } from './support/scene';
+
+const PHOTO_PATH = path.resolve(__dirname, '../../assets/brand/icon.png');
+
+async function openMessages(app: PreviewApp, login?: Parameters<PreviewApp['signIn']>[0]) {
+  await app.signIn(login);
+  await app.tap(/^Messages/);
+}
+
+async function attachPhoto(app: PreviewApp, page: Page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.tap('Add a photo');
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByText('Photo to send').waitFor();
+}
+
+scene('thread', ({ app }) => openMessages(app));
+
+scene('offline with a pending message', async ({ app, page }) => {
+  await openMessages(app);
+  await app.goOffline();
+  await page.getByPlaceholder('Write a message').fill('Brilliant, thank you. See you at 16:30.');
+  await app.tap('Send');
+});
+
+scene('empty', ({ app }) => openMessages(app, 'new'));
+
+scene('loading', async ({ app }) => {
+  await app.stall('GET /v1/messages');
+  await openMessages(app);
+});
+
+scene('error', async ({ app }) => {
+  await app.failWith('GET /v1/messages');
+  await openMessages(app);
+});
+
+scene('long thread', async ({ app, page }) => {
+  await app.respondTo('GET /v1/messages', { items: buildMessages(1, 5000), hasMore: false });
+  await openMessages(app);
+  await expect(page.getByText('Message 5000')).toBeInViewport();
+});
+
+scene('draft with a photo', async ({ app, page }) => {
+  await openMessages(app);
+  await attachPhoto(app, page);
+  await page.getByPlaceholder('Write a message').fill('Is this the badge she is working towards?');
+});
+
+scene('rejected photo', async ({ app, page }) => {
+  await app.failWith('POST /v1/image-messages', 'image_unreadable', 415);
+  await openMessages(app);
+  await attachPhoto(app, page);
+  await app.tap('Send');
+});
+
+scene('sent photo', async ({ app, page }) => {
+  await openMessages(app, 'large');
+  await attachPhoto(app, page);
+  await page.getByPlaceholder('Write a message').fill('Is this the badge?');
+  await app.tap('Send');
+  await page.getByRole('button', { name: 'Your photo' }).last().waitFor();
+});
+
+scene('photo full screen', async ({ app, page }) => {
+  await openMessages(app, 'overdue');
+  await attachPhoto(app, page);
+  await app.tap('Send');
+  await app.tap('Your photo');
+});
+
+scene('sign out with an unsent message', async ({ app, page }) => {
+  await openMessages(app);
+  await app.goOffline();
+  await page.getByPlaceholder('Write a message').fill('Running late');
+  await app.tap('Send');
+  await app.tap('Account');
+  await app.tap('Sign out');
+});
