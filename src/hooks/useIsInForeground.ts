@@ -1,7 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
+
 /** Reads the focus state that `useCatchUp` feeds to TanStack. */
 export function useIsInForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }

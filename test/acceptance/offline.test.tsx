@@ -2,32 +2,34 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCacheKey } from '../../src/services/offline/cacheStorage';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { bookClass } from '../stack/billing';
+import type { TestCentre } from '../stack/centres';
 import { addStudent, registerHolder, setLevel } from '../stack/families';
 import { publishClass, publishProgram } from '../stack/timetable';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 import { type NetworkProxy, startNetworkProxy } from './support/startNetworkProxy';
 
+let centre: TestCentre;
 let proxy: NetworkProxy;
+
+beforeEach(async () => {
+  centre = await createTestCentre();
+  proxy = await startNetworkProxy(centre.urls.apiUrl);
+});
 
 afterEach(() => proxy.close());
 
 /** A holder whose phone reaches the server through the proxy. */
 async function createPhone() {
-  const centre = await createTestCentre();
   const holder = await registerHolder(centre);
   const adapters = createFakeAdapters();
-  proxy = await startNetworkProxy(centre.urls.apiUrl);
   const proxiedCentre = { ...centre, urls: { ...centre.urls, apiUrl: proxy.url } };
-  const mia = await addStudent(holder);
-  const { accountId } = await centre.staff.request('GET /v1/staff/students/{studentId}', {
-    path: { studentId: mia.id },
-  });
+  const { items: accounts } = await centre.staff.request('GET /v1/staff/accounts');
+  const accountId = String(accounts[0]?.id);
 
   return {
-    centre,
     holder,
-    mia,
     adapters,
     startApp: () => renderApp(proxiedCentre, { user: holder, adapters }),
     setAirplaneMode(isEnabled: boolean) {
@@ -47,7 +49,7 @@ async function openTab(name: string) {
 }
 
 it('11. shows a message sent in airplane mode as pending, and delivers it once online', async () => {
-  const { centre, startApp, setAirplaneMode } = await createPhone();
+  const { startApp, setAirplaneMode } = await createPhone();
   await startApp();
   await openTab('Messages');
   await screen.findByText('Say hello');
@@ -65,11 +67,11 @@ it('11. shows a message sent in airplane mode as pending, and delivers it once o
 });
 
 it('opens tabs that were never visited from the cache on a cold start offline', async () => {
-  const { centre, holder, mia, adapters, startApp, setAirplaneMode, sendReply } =
-    await createPhone();
+  const { holder, adapters, startApp, setAirplaneMode, sendReply } = await createPhone();
+  const mia = await addStudent(holder);
   const program = await publishProgram(centre);
   await setLevel(centre, mia.id, program.level.id);
-  await enrolStudent(centre, mia.id, await publishClass(centre, program));
+  await bookClass(holder, mia.id, await publishClass(centre, program));
   await sendReply('Welcome to the pool');
   await startApp();
   await waitFor(() => {

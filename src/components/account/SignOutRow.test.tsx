@@ -9,6 +9,7 @@ async function openConfirmationWithUnsentMessage() {
   services.outboxStore.setState({ entries: [buildOutboxEntry()] });
   await renderScreen(SignOutRow, { services });
   fireEvent.press(screen.getByRole('button', { name: /Sign out/ }));
+  await screen.findByText('Sign out of Lapwing?');
   return services;
 }
 

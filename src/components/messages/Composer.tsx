@@ -52,7 +52,7 @@ export function Composer() {
           <Image
             source={{ uri: image.uri }}
             style={{ width: 64, height: 64, borderRadius: 14 }}
-            alt=""
+            accessibilityLabel=""
           />
           <Text variant="captionStrong" color="textMuted" className="flex-1">
             {t('attachedPhoto')}
@@ -76,6 +76,7 @@ export function Composer() {
         <View className="mr-2 min-h-12 flex-1 justify-center rounded-3xl bg-background">
           <TextInput
             multiline
+            numberOfLines={body === '' ? 1 : undefined}
             aria-label={t('placeholder')}
             placeholder={t('placeholder')}
             maxLength={MAX_BODY_LENGTH}

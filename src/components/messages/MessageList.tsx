@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLoadOlderMessages } from '../../hooks/useThread';
 import { PAGE_MARGIN } from '../layout/Screen';
@@ -10,9 +10,13 @@ import { isDelivered, type ThreadItem } from './threadItems';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const CONTENT_STYLE = { paddingHorizontal: PAGE_MARGIN, paddingBottom: 8 };
+const END_TOLERANCE = 48;
+
+function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  return contentOffset.y + layoutMeasurement.height >= contentSize.height - END_TOLERANCE;
+}
 
 export function MessageList({ items }: { items: ThreadItem[] }) {
-  const { t } = useTranslation('messages');
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const isOnline = useIsOnline();
   const olderMessages = useLoadOlderMessages();
@@ -34,24 +38,35 @@ export function MessageList({ items }: { items: ThreadItem[] }) {
     }
   }, [queuedClientId]);
 
+  // The keyboard and a growing composer shorten the list, which would hide its newest message.
+  const isAtEndRef = useRef(true);
+  function keepEndVisible() {
+    if (isAtEndRef.current) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      aria-label={t('title')}
-      data={items}
-      keyExtractor={(item) => item.clientId}
-      getItemType={(item) => (item.imageSize ? 'image' : 'text')}
-      renderItem={({ item, index }) => <MessageRow item={item} previousItem={items[index - 1]} />}
-      ListHeaderComponent={
-        hasOlderMessages ? (
-          <OlderMessagesHeader isLoading={olderMessages.isPending} onLoad={loadOlderMessages} />
-        ) : null
-      }
-      onStartReached={loadOlderMessages}
-      maintainVisibleContentPosition={CHAT_POSITIONING}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <View className="flex-1" onLayout={keepEndVisible}>
+      <FlashList
+        ref={listRef}
+        tabIndex={0}
+        data={items}
+        keyExtractor={(item) => item.clientId}
+        getItemType={(item) => (item.imageSize ? 'image' : 'text')}
+        renderItem={({ item, index }) => <MessageRow item={item} previousItem={items[index - 1]} />}
+        ListHeaderComponent={
+          hasOlderMessages ? (
+            <OlderMessagesHeader isLoading={olderMessages.isPending} onLoad={loadOlderMessages} />
+          ) : null
+        }
+        onScroll={({ nativeEvent }) => (isAtEndRef.current = isScrolledToEnd(nativeEvent))}
+        onStartReached={loadOlderMessages}
+        maintainVisibleContentPosition={CHAT_POSITIONING}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
   );
 }

@@ -38,7 +38,7 @@ export function MessageThumbnail({ item, imageSize, label }: MessageThumbnailPro
         <Image
           source={{ uri: imageStorage.getImageUri(item.clientId) }}
           recyclingKey={item.clientId}
-          alt={label}
+          accessibilityLabel={label}
           style={{ flex: 1 }}
         />
       )}

@@ -55,7 +55,7 @@ export function RemoteImage({ path, contentFit, label }: RemoteImageProps) {
       source={source}
       recyclingKey={path}
       contentFit={contentFit}
-      alt={label}
+      accessibilityLabel={label}
       style={{ flex: 1 }}
       onLoad={() => setFailedAttemptKey(undefined)}
       onError={handleError}

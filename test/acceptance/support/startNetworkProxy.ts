@@ -23,6 +23,7 @@ export async function startNetworkProxy(apiUrl: string) {
     serverSocket.on('error', closeConnection);
     clientSocket.pipe(serverSocket).pipe(clientSocket);
   });
+  proxy.unref();
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
   function setBlocked(shouldBlock: boolean): void {
