@@ -23,9 +23,9 @@ export function ScheduleEntryCard({ entry }: { entry: Schema<'ScheduleEntry'> })
     <Pressable
       role="button"
       onPress={() => navigation.navigate('SessionDetail', { attendanceId: entry.attendanceId })}
-      className="mb-2 flex-row items-center gap-3 rounded-card bg-surface py-3.5 pl-4 pr-3 active:bg-surfaceMuted"
+      className="mb-2 flex-row items-center gap-2.5 rounded-card bg-surface py-3.5 pl-4 pr-2 active:bg-surfaceMuted"
     >
-      <View className="min-w-12">
+      <View className="min-w-[51px]">
         <Text
           variant="itemTitle"
           color={entry.isCancelled ? 'textMuted' : 'text'}
