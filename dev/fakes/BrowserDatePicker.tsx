@@ -1,10 +1,11 @@
 import { useContext } from 'react';
 import type { DatePickerProps } from '../../src/services/deviceInterfaces';
-import { ColorSchemeContext } from '../../src/theme/ColorSchemeContext';
+import { ColorSchemeContext, useColors } from '../../src/theme/ColorSchemeContext';
 import { fontFamilies } from '../../src/theme/typography';
 
 export function BrowserDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
   const colorScheme = useContext(ColorSchemeContext);
+  const colors = useColors();
   return (
     <input
       autoFocus
@@ -15,6 +16,8 @@ export function BrowserDatePicker({ label, value, maximumDate, onChange }: DateP
       onChange={(event) => onChange(event.target.value)}
       style={{
         colorScheme,
+        color: colors.text,
+        backgroundColor: colors.surface,
         padding: 14,
         border: 0,
         borderRadius: 14,
