@@ -11,6 +11,7 @@ import { createDatabase } from './models/database.js';
 import { acceptConnections } from './realtime/acceptConnections.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { createApiRouter } from './routes/createApiRouter.js';
+import { createPageRouter } from './routes/pages/createPageRouter.js';
 import type { Context, Dependencies } from './services/context.js';
 
 export interface App {
@@ -24,11 +25,13 @@ function createExpressApp(context: Context): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.use(logRequests(context.logger));
-  app.use(helmet());
+  // Pages load only same-origin URLs, and upgrading those breaks them when PUBLIC_URL is http.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   if (context.config.CORS_ORIGIN) {
     app.use(cors({ origin: context.config.CORS_ORIGIN }));
   }
   app.use(createApiRouter(context));
+  app.use(createPageRouter(context));
   app.use((request) => {
     throw new AppError('not_found', `No route matches ${request.method} ${request.path}`);
   });

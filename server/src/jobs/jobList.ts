@@ -6,6 +6,8 @@ import { expireReservations } from '../services/booking/expireReservations.js';
 import { deleteGatewayCard } from '../services/cards/savedCards.js';
 import { reconcilePayments, verifyGatewayRecord } from '../services/payments/reconcilePayments.js';
 import type { Context } from '../services/context.js';
+import { sendDeletionLink } from '../services/deletion/deletionByEmail.js';
+import { enqueueDueErasures, eraseAccount } from '../services/deletion/eraseDeletedAccounts.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
 import { sendPush } from '../services/notifications/sendPush.js';
@@ -20,6 +22,8 @@ type QueuedJobs = {
 export const queuedJobs: QueuedJobs = {
   send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
   send_password_reset: sendPasswordReset,
+  send_deletion_link: sendDeletionLink,
+  erase_account: eraseAccount,
   verify_gateway_record: verifyGatewayRecord,
   delete_gateway_card: (context, { cardReference }) => deleteGatewayCard(context, cardReference),
   deliver_notification: deliverNotification,
@@ -34,6 +38,7 @@ interface PeriodicJob {
 
 export const periodicJobs: Record<string, PeriodicJob> = {
   generate_sessions: { schedule: '10 * * * *', run: generateSessions },
+  erase_deleted_accounts: { schedule: '25 * * * *', run: enqueueDueErasures },
   delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
   expire_reservations: { schedule: '* * * * *', run: expireReservations },
   send_overdue_notices: { schedule: '5 * * * *', run: sendOverdueNotices },

@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import { AppError } from '../models/AppError.js';
 import { STATUS_BY_ERROR_CODE } from '../models/errorCodes.js';
 
@@ -25,14 +25,20 @@ function toAppError(error: unknown): AppError {
   return new AppError('internal_error', 'The server failed to handle the request');
 }
 
-export const handleError: ErrorRequestHandler = (error, request, response, next) => {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const { code, message, fieldErrors } = toAppError(error);
-  if (code === 'internal_error') {
-    request.log.error({ err: error }, 'Request failed');
-  }
-  response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors });
-};
+export function createErrorHandler(sendError: (response: Response, error: AppError, status: number) => void): ErrorRequestHandler {
+  return (error, request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const appError = toAppError(error);
+    if (appError.code === 'internal_error') {
+      request.log.error({ err: error }, 'Request failed');
+    }
+    sendError(response, appError, STATUS_BY_ERROR_CODE[appError.code]);
+  };
+}
+
+export const handleError = createErrorHandler((response, { code, message, fieldErrors }, status) =>
+  response.status(status).json({ code, message, fieldErrors }),
+);

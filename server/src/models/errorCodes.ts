@@ -31,6 +31,7 @@ export const STATUS_BY_ERROR_CODE = {
   membership_already_active: 409,
   account_conflict: 409,
   account_erased: 409,
+  relative_required: 403,
 
   // Timetable
   session_cancelled: 409,

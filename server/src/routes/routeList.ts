@@ -3,6 +3,7 @@ import { absenceRoutes } from './member/absences.js';
 import { authRoutes } from './member/auth.js';
 import { creditRoutes } from './member/credits.js';
 import { profileRoutes } from './member/profile.js';
+import { deletionRoutes } from './member/deletion.js';
 import { invitationRoutes } from './member/invitations.js';
 import { relativeRoutes } from './member/relatives.js';
 import { staffAccountRoutes } from './staff/accounts.js';
@@ -42,6 +43,7 @@ export const routesByTag: Record<string, Route[]> = {
   Students: studentRoutes,
   Relatives: relativeRoutes,
   Invitations: invitationRoutes,
+  Deletion: deletionRoutes,
   Schedule: scheduleRoutes,
   Absences: absenceRoutes,
   'Credits and make-ups': creditRoutes,

@@ -13,6 +13,7 @@ type Purpose = EmailToken['purpose'];
 const LINK_SETTINGS: Record<Purpose, { path: string; lifetimeHours: number }> = {
   reset_password: { path: '/reset-password', lifetimeHours: 1 },
   confirm_email: { path: '/confirm-email', lifetimeHours: 168 },
+  delete_account: { path: '/confirm-deletion', lifetimeHours: 24 },
 };
 
 /** Stores a new token and returns the URL that carries it. */

@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
   password: { points: 10, duration: 15 * 60 },
   /** Per email: links sent to it. */
   resetEmail: { points: 5, duration: 60 * 60 },
+  deletionEmail: { points: 5, duration: 60 * 60 },
   /** Per user: links sent on their behalf, to any address. */
   confirmationEmail: { points: 5, duration: 60 * 60 },
   /** Per IP address. It is high because everyone on a centre's Wi-Fi shares one address. */

@@ -8,6 +8,8 @@ import { invitees } from '../../models/tables/invitations.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
 import { startAuthSession } from '../auth/authSessions.js';
+import { consumeRateLimit, resetRateLimit } from '../auth/rateLimits.js';
+import { toAuthId } from '../auth/users.js';
 import { lockAccount } from '../capacity/locks.js';
 import type { Context } from '../context.js';
 import { eraseAccountData } from '../deletion/eraseAccountData.js';
@@ -78,12 +80,13 @@ async function activateMembership(
 
 export async function acceptInvitation(context: Context, acceptance: InvitationAcceptance) {
   const now = context.clock.now();
-  const { membership } = await getPendingInvitation(context.db, acceptance.token, now);
+  const { membership, invitee } = await getPendingInvitation(context.db, acceptance.token, now);
+  await consumeRateLimit(context, 'password', toAuthId(invitee.email));
 
   const result = await context.db.transaction(async (tx) => {
     await lockAccount(tx, membership.accountId);
     // Read again: a revocation or another acceptance may have held the lock first.
-    const { invitee } = await getPendingInvitation(tx, acceptance.token, now);
+    await getPendingInvitation(tx, acceptance.token, now);
     const { userId, revokedAuthSessionIds } = await authenticateInvitee(
       tx,
       invitee.email,
@@ -104,5 +107,6 @@ export async function acceptInvitation(context: Context, acceptance: InvitationA
 
   context.realtime.disconnectAuthSessions(result.revokedAuthSessionIds);
   context.realtime.disconnectMemberships(result.revokedMembershipIds);
+  await resetRateLimit(context, 'password', toAuthId(invitee.email));
   return { ...result.authResponse, membershipId: membership.id };
 }

@@ -9,6 +9,8 @@ import type { PushJob } from '../notifications/sendPush.js';
 export interface JobPayloads {
   send_email: Email;
   send_password_reset: { email: string };
+  send_deletion_link: { email: string };
+  erase_account: { accountId: string };
   verify_gateway_record: GatewayEvent;
   delete_gateway_card: { cardReference: string };
   deliver_notification: NotificationJob;
