@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
+import { getEmailedToken } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
 import {
   acceptInvitation,
   addRelative,
   inviteRelative,
-  readInvitationToken,
 } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
 import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
@@ -59,7 +59,7 @@ describe('POST /v1/relatives', () => {
       .send({ email, studentIds: [mia.id] })
       .expect(200);
 
-    expect(text).not.toContain(await readInvitationToken(server, email));
+    expect(text).not.toContain(await getEmailedToken(server, email, '/invitation'));
   });
 
   it('refuses an email that is already invited, in any case', async () => {
@@ -141,7 +141,7 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
 
     await family.api.post(`/v1/relatives/${id}/invitation`).expect(200);
 
-    const { body } = await acceptInvitation(server, await readInvitationToken(server, email));
+    const { body } = await acceptInvitation(server, await getEmailedToken(server, email, '/invitation'));
     expect(body.membershipId).toBe(id);
   });
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestCentre, type TestCentre } from './fixtures/centres.js';
+import { getEmailedToken } from './fixtures/credentials.js';
 import { createMemberClient, registerFamily } from './fixtures/families.js';
-import { acceptInvitation, readInvitationToken } from './fixtures/relatives.js';
+import { acceptInvitation } from './fixtures/relatives.js';
 import { addStudent, buildNewStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -24,7 +25,7 @@ async function createInvitedAccount() {
   const { body: account } = await upsertAccount(centre).expect(200);
   await centre.staff.post(`/v1/staff/accounts/${account.id}/invitation`).expect(200);
   const email: string = account.holder.email;
-  return { centre, account, email, token: await readInvitationToken(server, email) };
+  return { centre, account, email, token: await getEmailedToken(server, email, '/invitation') };
 }
 
 describe('PUT /v1/staff/accounts/external/{externalId}', () => {

@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { accounts, memberships } from '../../models/tables/accounts.js';
+import { payments } from '../../models/tables/billing.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
+import { deleteSavedCard } from '../cards/savedCards.js';
 import { revokeMemberships } from '../invitations/invitationLifecycle.js';
 
 /**
@@ -22,6 +24,8 @@ export async function eraseAccountData(
   await revokeMemberships(tx, membershipIds);
   await tx.delete(students).where(eq(students.accountId, accountId));
   await tx.delete(messages).where(eq(messages.accountId, accountId));
+  await deleteSavedCard(tx, accountId);
+  await tx.update(payments).set({ cardReference: null, cardBrand: null, cardLastFour: null }).where(eq(payments.accountId, accountId));
   await tx
     .update(accounts)
     .set({ holderUserId: null, erasedAt: now })

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useLeaveAccount } from '../../hooks/useDeletion';
+import { useMembership } from '../../providers/MembershipContext';
+import { useServices } from '../../providers/ServicesContext';
+
+export function RelativeDeletion() {
+  const { t } = useTranslation('deletion', { keyPrefix: 'relative' });
+  const { user, membership } = useMembership();
+  const isLastMembership = useStore(useServices().sessionStore, ({ profile }) => profile?.memberships.length === 1);
+  const leaveAccount = useLeaveAccount(isLastMembership);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const context = isLastMembership ? undefined : 'leave';
+  const holder = membership.holderName;
+
+  return (
+    <Screen
+      header={<StackHeader title={t('title', { context })} />}
+      footer={<SubmitFooter variant="danger" label={t('action', { context })} onSubmit={() => setIsConfirming(true)} />}
+    >
+      <EmptyState illustration={<IconIllustration icon="hand-wave-outline" tone="amber" />} title={t('heading', { context, holder })} message={t('message', { context, holder })} />
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirming}
+        title={t('confirmTitle', { name: user.firstName })}
+        message={t('confirmMessage', { holder })}
+        confirmLabel={t('confirm', { context })}
+        isBusy={leaveAccount.isPending}
+        error={leaveAccount.error}
+        onConfirm={() => leaveAccount.mutate()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { Avatar } from '../../components/students/Avatar';
+import { Text } from '../../components/text/Text';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRelatives } from '../../hooks/useRelatives';
+import { useStudents } from '../../hooks/useStudents';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import type { Schema } from '../../services/apiTypes';
+
+export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) {
+  const { t } = useTranslation('relatives');
+  const query = useRelatives();
+  const { data: students = [] } = useStudents();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  const describeRelative = ({ status, studentIds }: Schema<'Relative'>) => {
+    const names = students.filter(({ id }) => studentIds.includes(id)).map(({ firstName }) => firstName);
+    return [t(`status.${status}`), names.join(', ')].filter(Boolean).join(' · ');
+  };
+
+  return (
+    <Screen
+      header={<><StackHeader title={t('list.title')} /><OfflineStrip updatedAt={query.dataUpdatedAt} /></>}
+      footer={query.data && <Button icon="plus" label={t('list.invite')} onPress={() => navigation.navigate('InviteRelative')} />}
+      pullToRefresh={pullToRefresh}
+    >
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[42, 128]} />}>
+        {(relatives) =>
+          relatives.length === 0 ? (
+            <EmptyState illustration={<IconIllustration icon="account-heart-outline" tone="pink" />} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+          ) : (
+            <>
+              <Text color="textMuted">{t('list.intro')}</Text>
+              <ListGroup>
+                {relatives.map((relative) => (
+                  <ListRow
+                    key={relative.id}
+                    title={relative.name ?? relative.email}
+                    subtitle={describeRelative(relative)}
+                    leading={<Avatar name={relative.name ?? relative.email} tone={relative.status === 'active' ? 'pink' : 'amber'} size={44} />}
+                    onPress={() => navigation.navigate('RelativeDetail', { relativeId: relative.id })}
+                  />
+                ))}
+              </ListGroup>
+            </>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

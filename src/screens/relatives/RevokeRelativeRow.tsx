@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
+import { showSuccessToast } from '../../components/feedback/toasts';
+import { IconTile } from '../../components/icons/IconTile';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { ListRow } from '../../components/lists/ListRow';
+import { useRevokeRelative } from '../../hooks/useRelatives';
+import type { Schema } from '../../services/apiTypes';
+
+interface RevokeRelativeRowProps {
+  relative: Schema<'Relative'>;
+  onRevoked: () => void;
+}
+
+export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProps) {
+  const { t } = useTranslation('relatives');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const revokeRelative = useRevokeRelative(relative.id);
+  const name = relative.name ?? relative.email;
+  const context = relative.status === 'active' ? undefined : 'invited';
+
+  const handleSuccess = () => {
+    setIsConfirming(false);
+    showSuccessToast(t('revoke.success', { name }));
+    onRevoked();
+  };
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow isDestructive title={t('revoke.action', { context })} leading={<IconTile name="account-remove-outline" tone="danger" />} onPress={() => setIsConfirming(true)} />
+      </ListGroup>
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirming}
+        title={t('revoke.title', { name })}
+        message={t('revoke.message', { name, context })}
+        confirmLabel={t('revoke.action', { context })}
+        cancelLabel={t('revoke.keep')}
+        isBusy={revokeRelative.isPending}
+        error={revokeRelative.error}
+        onConfirm={() => revokeRelative.mutate(undefined, { onSuccess: handleSuccess })}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
