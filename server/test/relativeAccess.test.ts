@@ -14,8 +14,8 @@ async function readAsRelative(): Promise<string> {
   await book();
   await addStudent(family, { firstName: 'Unshared' });
   await family.api.put(`/v1/students/${student.id}`).send(buildNewStudent({ medicalNote: 'Carries an inhaler' })).expect(200);
-  const [{ id: attendanceId }] = (await family.api.get('/v1/schedule')).body;
-  await family.api.post(`/v1/attendances/${attendanceId}/absence`).send({ reason: 'Hospital visit' }).expect(200);
+  const [{ attendanceId }] = (await family.api.get('/v1/schedule')).body;
+  await family.api.put(`/v1/attendances/${attendanceId}/absence`).send({ reason: 'Hospital visit' }).expect(200);
   await raiseInvoice(centre, family.accountId, { amount: '45.67' });
   await sendStaffReply(centre, family, 'About your invoice');
 

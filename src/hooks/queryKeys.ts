@@ -8,6 +8,8 @@ export const queryKeys = {
   students: ['students'],
   studentDetail: ['studentDetail'],
   relatives: ['relatives'],
+  invitation: ['invitation'],
+  deletion: ['deletion'],
   booking: ['booking'],
   billing: ['billing'],
   payment: ['payment'],

@@ -12,10 +12,10 @@ export function useInvitation(token: string) {
   });
 }
 
-export function useAcceptInvitation() {
+export function useAcceptInvitation(token: string) {
   const { api, session } = useServices();
   return useMutation({
-    mutationFn: (body: EndpointBody<'POST /v1/invitations/accept'>) => api.request('POST /v1/invitations/accept', { body }),
+    mutationFn: (credentials: Omit<EndpointBody<'POST /v1/invitations/accept'>, 'token'>) => api.request('POST /v1/invitations/accept', { body: { ...credentials, token } }),
     onSuccess: ({ membershipId, ...authResponse }) => session.startSession(authResponse, membershipId),
   });
 }

@@ -8,9 +8,11 @@ import billing from './en/billing.json';
 import booking from './en/booking.json';
 import common from './en/common.json';
 import connect from './en/connect.json';
+import deletion from './en/deletion.json';
 import errors from './en/errors.json';
 import help from './en/help.json';
 import home from './en/home.json';
+import invitation from './en/invitation.json';
 import messages from './en/messages.json';
 import notifications from './en/notifications.json';
 import progress from './en/progress.json';
@@ -26,9 +28,11 @@ const en = {
   booking,
   common,
   connect,
+  deletion,
   errors,
   help,
   home,
+  invitation,
   messages,
   notifications,
   progress,

@@ -9,6 +9,7 @@ import { FindCentreScreen } from '../screens/centres/FindCentreScreen';
 import { JoinCentreScreen } from '../screens/centres/JoinCentreScreen';
 import { NoMembershipScreen } from '../screens/centres/NoMembershipScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { InvitationScreen } from '../screens/invitation/InvitationScreen';
 import { IntroductionScreen } from '../screens/introduction/IntroductionScreen';
 import type { SessionState } from '../stores/sessionStore';
 import type { AuthParamList } from './paramLists';
@@ -44,6 +45,7 @@ export function AuthStack() {
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
 
       <Stack.Screen name="NoMembership" component={NoMembershipScreen} />
       <Stack.Screen name="FindCentre" component={FindCentreScreen} />

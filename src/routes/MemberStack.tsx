@@ -30,6 +30,11 @@ import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen'
 import { AwardDetailScreen } from '../screens/progress/AwardDetailScreen';
 import { AwardsScreen } from '../screens/progress/AwardsScreen';
 import { ScheduleHistoryScreen } from '../screens/schedule/ScheduleHistoryScreen';
+import { RelativesScreen } from '../screens/relatives/RelativesScreen';
+import { InviteRelativeScreen } from '../screens/relatives/InviteRelativeScreen';
+import { RelativeDetailScreen } from '../screens/relatives/RelativeDetailScreen';
+import { InvitationScreen } from '../screens/invitation/InvitationScreen';
+import { DeleteAccountScreen } from '../screens/deletion/DeleteAccountScreen';
 import { AddStudentScreen } from '../screens/students/AddStudentScreen';
 import { EditStudentScreen } from '../screens/students/EditStudentScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
@@ -76,6 +81,11 @@ export function MemberStack() {
       <Stack.Screen name="Students" component={StudentsScreen} />
       <Stack.Screen name="AddStudent" component={AddStudentScreen} />
       <Stack.Screen name="EditStudent" component={EditStudentScreen} />
+      <Stack.Screen name="Relatives" component={RelativesScreen} />
+      <Stack.Screen name="InviteRelative" component={InviteRelativeScreen} />
+      <Stack.Screen name="RelativeDetail" component={RelativeDetailScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
       {/* Personal details and centres */}
       <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />

@@ -73,6 +73,8 @@ export type MemberParamList = SharedParamList & {
   AddStudent: { isAccountHolder: boolean } | undefined;
   EditStudent: { studentId: string };
   Relatives: undefined;
+  InviteRelative: undefined;
+  RelativeDetail: { relativeId: string };
   DeleteAccount: undefined;
 
   // Personal details and centres

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBillingOverview } from '../../hooks/useBilling';
+import { useRelatives } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import { formatCard } from '../../utils/payments';
 import { OverdueBanner } from '../billing/OverdueBanner';
@@ -10,10 +11,13 @@ import { ListRow } from '../lists/ListRow';
 
 /** For holders only: the server refuses these queries to a relative. */
 export function FamilyGroup() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'relatives']);
   const navigation = useNavigation();
   const { data: students } = useStudents();
   const { data: billing } = useBillingOverview();
+  const { data: relatives = [] } = useRelatives();
+  const invitedCount = relatives.filter(({ status }) => status === 'invited').length;
+  const relativeCountLabel = relatives.length > 0 ? String(relatives.length) : undefined;
   const card = billing?.checkout.card;
   return (
     <>
@@ -27,6 +31,7 @@ export function FamilyGroup() {
         />
         <ListRow
           title={t('rows.relatives')}
+          value={invitedCount > 0 ? t('relatives:list.invitedCount', { count: invitedCount }) : relativeCountLabel}
           leading={<IconTile name="account-heart-outline" tone="pink" />}
           onPress={() => navigation.navigate('Relatives')}
         />

@@ -10,13 +10,14 @@ import { Text } from '../text/Text';
 
 interface SubmitFooterProps {
   label: string;
-  isBusy: boolean;
-  error: Error | null;
+  variant?: 'primary' | 'danger';
+  isBusy?: boolean;
+  error?: Error | null;
   onSubmit: () => void;
 }
 
 /** A form's error and main button, for a Screen's footer. It works signed in or out. */
-export function SubmitFooter({ label, isBusy, error, onSubmit }: SubmitFooterProps) {
+export function SubmitFooter({ label, variant, isBusy, error = null, onSubmit }: SubmitFooterProps) {
   const { t } = useTranslation('auth');
   const connectivity = useStore(useServices().connectivityStore);
   // Without a membership no socket notices the server's return, so the button must stay usable.
@@ -31,7 +32,7 @@ export function SubmitFooter({ label, isBusy, error, onSubmit }: SubmitFooterPro
           {t('offline')}
         </Text>
       )}
-      <Button label={label} isBusy={isBusy} isDisabled={!isOnline} onPress={onSubmit} />
+      <Button label={label} variant={variant} isBusy={isBusy} isDisabled={!isOnline} onPress={onSubmit} />
     </>
   );
 }

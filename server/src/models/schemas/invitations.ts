@@ -32,7 +32,7 @@ export const invitationAcceptanceSchema = z.object({
   password: currentPasswordSchema.describe(
     'The current password for `sign_in`, otherwise a new one',
   ),
-  details: personalDetailsSchema.optional().describe('Required for `register`'),
+  details: personalDetailsSchema.optional().describe('Required except for `sign_in`'),
 });
 
 export const acceptedInvitationSchema = authResponseSchema

@@ -10,59 +10,26 @@ import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { revokeUserAccess } from '../auth/revokeAccess.js';
 import { createUser, findUserByEmail, lockUser } from '../auth/users.js';
 
-const newPasswordBodySchema = z.object({ password: newPasswordSchema });
-const registrationBodySchema = newPasswordBodySchema.extend({ details: personalDetailsSchema });
-
-async function registerInvitee(
-  tx: Transaction,
-  email: string,
-  acceptance: InvitationAcceptance,
-  now: Date,
-) {
-  const { details, password } = parseInput(registrationBodySchema, acceptance, 'body');
-  const passwordHash = await hashPassword(password);
-  const user = await createUser(tx, {
-    ...details,
-    email,
-    passwordHash,
-    emailConfirmedAt: now,
-    createdAt: now,
-  });
-  return { userId: user.id, revokedAuthSessionIds: [] };
-}
-
-/** Anyone could have registered an unconfirmed address, so its password and sessions are replaced. */
-async function reclaimUser(
-  tx: Transaction,
-  userId: string,
-  acceptance: InvitationAcceptance,
-  now: Date,
-) {
-  const { password } = parseInput(newPasswordBodySchema, acceptance, 'body');
-  await tx
-    .update(users)
-    .set({ passwordHash: await hashPassword(password), emailConfirmedAt: now })
-    .where(eq(users.id, userId));
-  return { userId, revokedAuthSessionIds: await revokeUserAccess(tx, userId, now) };
-}
+const registrationBodySchema = z.object({ password: newPasswordSchema, details: personalDetailsSchema });
 
 /** Finds or creates the user for the invited `email`, which the invitation token has just proved. */
-export async function authenticateInvitee(
-  tx: Transaction,
-  email: string,
-  acceptance: InvitationAcceptance,
-  now: Date,
-): Promise<{ userId: string; revokedAuthSessionIds: string[] }> {
+export async function authenticateInvitee(tx: Transaction, email: string, acceptance: InvitationAcceptance, now: Date): Promise<{ userId: string; revokedAuthSessionIds: string[] }> {
   const existingUser = await findUserByEmail(tx, email);
-  if (!existingUser) {
-    return registerInvitee(tx, email, acceptance, now);
+  const user = existingUser && (await lockUser(tx, existingUser.id));
+  if (user?.emailConfirmedAt) {
+    if (!(await verifyPassword(user.passwordHash, acceptance.password))) {
+      throw new AppError('password_incorrect', "The password is not the invited user's");
+    }
+    return { userId: user.id, revokedAuthSessionIds: [] };
   }
-  const user = await lockUser(tx, existingUser.id);
-  if (!user.emailConfirmedAt) {
-    return reclaimUser(tx, user.id, acceptance, now);
+
+  const { details, password } = parseInput(registrationBodySchema, acceptance, 'body');
+  const values = { ...details, passwordHash: await hashPassword(password), emailConfirmedAt: now };
+  if (!user) {
+    const { id } = await createUser(tx, { ...values, email, createdAt: now });
+    return { userId: id, revokedAuthSessionIds: [] };
   }
-  if (!(await verifyPassword(user.passwordHash, acceptance.password))) {
-    throw new AppError('password_incorrect', "The password is not the invited user's");
-  }
-  return { userId: user.id, revokedAuthSessionIds: [] };
+  // Anyone could have registered an unconfirmed address, so this works like a password reset.
+  await tx.update(users).set(values).where(eq(users.id, user.id));
+  return { userId: user.id, revokedAuthSessionIds: await revokeUserAccess(tx, user.id, now) };
 }

@@ -35,13 +35,14 @@ export async function previewInvitation(
     .from(students)
     .where(isStudentVisibleTo({ ...membership, membershipId: membership.id }))
     .orderBy(students.createdAt, students.colorIndex);
+  const user = await findUserByEmail(db, invitee.email);
 
   return {
     role: membership.role,
     centre,
     holderFirstName,
     studentNames: visibleStudents.map((student) => student.firstName),
-    invitee,
-    acceptanceMethod: getAcceptanceMethod(await findUserByEmail(db, invitee.email)),
+    invitee: user ?? invitee,
+    acceptanceMethod: getAcceptanceMethod(user),
   };
 }

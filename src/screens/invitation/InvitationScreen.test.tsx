@@ -1,0 +1,51 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { centre } from '../../../test/fixtures/session';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import type { Schema } from '../../services/apiTypes';
+import { InvitationScreen } from './InvitationScreen';
+
+const params = { token: 'token-1' };
+
+async function renderInvitation(acceptanceMethod: Schema<'InvitationPreview'>['acceptanceMethod']) {
+  const services = createTestServices({ role: null });
+  services.api.respondTo('POST /v1/invitations/preview', {
+    role: 'relative',
+    centre,
+    holderFirstName: 'Anna',
+    studentNames: ['Mia'],
+    invitee: { email: 'joan@example.com', firstName: '', lastName: '', phone: '' },
+    acceptanceMethod,
+  });
+  await renderScreen(InvitationScreen, { services, params });
+  await screen.findByText('Anna has invited you');
+  return services;
+}
+
+it('fills in the invited email for registration', async () => {
+  await renderInvitation('register');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('joan@example.com');
+});
+
+it('accepts with only a password for an existing login', async () => {
+  const { api } = await renderInvitation('sign_in');
+
+  await userEvent.type(screen.getByLabelText('Password'), 'secret');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in and accept' }));
+
+  expect(api.getInputs('POST /v1/invitations/accept')).toEqual([{ body: { token: 'token-1', password: 'secret' } }]);
+});
+
+it.each([
+  ['invitation_expired', 'This invitation has expired'],
+  ['invitation_used', 'This invitation has been used'],
+  ['invitation_revoked', 'This invitation was withdrawn'],
+] as const)('explains %s', async (code, title) => {
+  const services = createTestServices({ role: null });
+  services.api.failWith('POST /v1/invitations/preview', code, 410);
+
+  await renderScreen(InvitationScreen, { services, params });
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});

@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { activeRelative, expiredRelative } from '../../../test/fixtures/relatives';
+import { leo, mia } from '../../../test/fixtures/students';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { RelativeDetailScreen } from './RelativeDetailScreen';
+
+async function renderRelative(relativeId: string) {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/students', [mia, leo]);
+  services.api.respondTo('GET /v1/relatives', [activeRelative, expiredRelative]);
+  await renderScreen(RelativeDetailScreen, { services, params: { relativeId } });
+  await screen.findByRole('checkbox', { name: /Leo/ });
+  return services;
+}
+
+it('saves a change of shared students', async () => {
+  const { api } = await renderRelative(activeRelative.id);
+
+  await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(api.getInputs('PUT /v1/relatives/{relativeId}/students')).toMatchObject([{ body: { studentIds: [mia.id, leo.id] } }]);
+});
+
+it('resends an expired invitation', async () => {
+  const { api } = await renderRelative(expiredRelative.id);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Resend' }));
+
+  expect(api.getInputs('POST /v1/relatives/{relativeId}/invitation')).toEqual([{ path: { relativeId: expiredRelative.id } }]);
+});
+
+it('names the relative before revoking their access', async () => {
+  const { api } = await renderRelative(activeRelative.id);
+
+  await userEvent.press(screen.getByRole('button', { name: /Remove access/ }));
+
+  expect(screen.getByRole('heading', { name: 'Remove Joan Clarke?' })).toBeOnTheScreen();
+  expect(api.getInputs('DELETE /v1/relatives/{relativeId}')).toEqual([]);
+});
