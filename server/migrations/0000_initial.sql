@@ -17,7 +17,7 @@ CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'awards
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
-CREATE TYPE "public"."email_token_purpose" AS ENUM('reset_password', 'confirm_email');--> statement-breakpoint
+CREATE TYPE "public"."email_token_purpose" AS ENUM('reset_password', 'confirm_email', 'delete_account');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,

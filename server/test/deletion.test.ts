@@ -4,7 +4,12 @@ import { createBooker, createBookingScenario } from './fixtures/bookingScenario.
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { getEmailedToken, postSignIn } from './fixtures/credentials.js';
-import { createMemberClient, type MemberClient, registerFamily, TEST_PASSWORD } from './fixtures/families.js';
+import {
+  createMemberClient,
+  type MemberClient,
+  registerFamily,
+  TEST_PASSWORD,
+} from './fixtures/families.js';
 import { sendStaffReply } from './fixtures/messages.js';
 import { acceptInvitation, addRelative } from './fixtures/relatives.js';
 import { startTestServer } from './support/testServer.js';
@@ -71,7 +76,9 @@ describe('a deletion request', () => {
 
     const { body } = await centre.staff.get('/v1/staff/deletion-requests').expect(200);
 
-    expect(body.items).toMatchObject([{ id: family.accountId, erasesAt: ERASURE_TIME, erasedAt: null }]);
+    expect(body.items).toMatchObject([
+      { id: family.accountId, erasesAt: ERASURE_TIME, erasedAt: null },
+    ]);
   });
 });
 
@@ -86,7 +93,9 @@ describe('erasure', () => {
   });
 
   it('frees the spots of future sessions', async () => {
-    const { centre, timetable, family, book } = await createBookingScenario(server, { classOffering: { capacity: 1 } });
+    const { centre, timetable, family, book } = await createBookingScenario(server, {
+      classOffering: { capacity: 1 },
+    });
     await book();
 
     await deleteAccount(family);
@@ -102,7 +111,9 @@ describe('erasure', () => {
     await deleteAccount(family);
 
     const { body } = await centre.staff.get('/v1/staff/invoices').expect(200);
-    expect(body.items).toMatchObject([{ accountId: family.accountId, amount: '180.00', status: 'paid' }]);
+    expect(body.items).toMatchObject([
+      { accountId: family.accountId, amount: '180.00', status: 'paid' },
+    ]);
   });
 
   it('refunds the sessions that had not started', async () => {
@@ -154,11 +165,20 @@ describe('erasure', () => {
 
   it('is not undone by a later import', async () => {
     const centre = await createTestCentre(server);
-    const holder = { email: 'erased@example.com', firstName: 'Anna', lastName: 'Clarke', phone: '07700 900123' };
-    const upsertAccount = () => centre.staff.put('/v1/staff/accounts/external/A1').send({ holder, students: [] });
+    const holder = {
+      email: 'erased@example.com',
+      firstName: 'Anna',
+      lastName: 'Clarke',
+      phone: '07700 900123',
+    };
+    const upsertAccount = () =>
+      centre.staff.put('/v1/staff/accounts/external/A1').send({ holder, students: [] });
     const { body: account } = await upsertAccount().expect(200);
     await centre.staff.post(`/v1/staff/accounts/${account.id}/invitation`).expect(200);
-    const acceptance = await acceptInvitation(server, await getEmailedToken(server, holder.email, '/invitation'));
+    const acceptance = await acceptInvitation(
+      server,
+      await getEmailedToken(server, holder.email, '/invitation'),
+    );
 
     await deleteAccount(await createMemberClient(server, acceptance.body));
 

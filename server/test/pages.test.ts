@@ -71,7 +71,9 @@ describe('/reset-password', () => {
   it('marks the field when the password is too short', async () => {
     const token = await requestResetToken(server, (await createFamily()).email);
 
-    const { text } = await postForm(`/reset-password?token=${token}`, { password: 'short' }).expect(400);
+    const { text } = await postForm(`/reset-password?token=${token}`, { password: 'short' }).expect(
+      400,
+    );
 
     expect(text).toContain('Use between 8 and 128 characters.');
   });
@@ -93,7 +95,9 @@ describe('/confirm-email', () => {
 
 describe('/delete-account', () => {
   it('answers the same for a known and an unknown email', async () => {
-    const knownResponse = await postForm('/delete-account', { email: (await createFamily()).email });
+    const knownResponse = await postForm('/delete-account', {
+      email: (await createFamily()).email,
+    });
     const unknownResponse = await postForm('/delete-account', { email: 'unknown@example.com' });
 
     expect(unknownResponse.text).toBe(knownResponse.text);
@@ -112,7 +116,9 @@ describe('/delete-account', () => {
 
     await postForm(await requestDeletionPath(family.email)).expect(200);
 
-    expect((await family.api.get('/v1/deletion-request')).body.erasesAt).toBe('2027-01-18T09:00:00.000Z');
+    expect((await family.api.get('/v1/deletion-request')).body.erasesAt).toBe(
+      '2027-01-18T09:00:00.000Z',
+    );
   });
 
   it("deletes a relative's login on confirmation", async () => {
@@ -121,7 +127,9 @@ describe('/delete-account', () => {
 
     await postForm(await requestDeletionPath(email)).expect(200);
 
-    expect((await postSignIn(server, { email, password: TEST_PASSWORD })).body.code).toBe('credentials_incorrect');
+    expect((await postSignIn(server, { email, password: TEST_PASSWORD })).body.code).toBe(
+      'credentials_incorrect',
+    );
   });
 
   it('accepts a link only once', async () => {

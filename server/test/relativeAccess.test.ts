@@ -13,15 +13,31 @@ async function readAsRelative(): Promise<string> {
   const { centre, family, student, book } = await createBookingScenario(server);
   await book();
   await addStudent(family, { firstName: 'Unshared' });
-  await family.api.put(`/v1/students/${student.id}`).send(buildNewStudent({ medicalNote: 'Carries an inhaler' })).expect(200);
+  await family.api
+    .put(`/v1/students/${student.id}`)
+    .send(buildNewStudent({ medicalNote: 'Carries an inhaler' }))
+    .expect(200);
   const [{ attendanceId }] = (await family.api.get('/v1/schedule')).body;
-  await family.api.put(`/v1/attendances/${attendanceId}/absence`).send({ reason: 'Hospital visit' }).expect(200);
+  await family.api
+    .put(`/v1/attendances/${attendanceId}/absence`)
+    .send({ reason: 'Hospital visit' })
+    .expect(200);
   await raiseInvoice(centre, family.accountId, { amount: '45.67' });
   await sendStaffReply(centre, family, 'About your invoice');
 
   const relative = await addRelative(server, family, [student.id]);
-  const paths = ['profile', 'home', 'schedule', 'students', 'progress', 'awards', `attendances/${attendanceId}`];
-  const responses = await Promise.all(paths.map((path) => relative.api.get(`/v1/${path}`).expect(200)));
+  const paths = [
+    'profile',
+    'home',
+    'schedule',
+    'students',
+    'progress',
+    'awards',
+    `attendances/${attendanceId}`,
+  ];
+  const responses = await Promise.all(
+    paths.map((path) => relative.api.get(`/v1/${path}`).expect(200)),
+  );
   return responses.map(({ text }) => text).join('\n');
 }
 

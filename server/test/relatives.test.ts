@@ -2,11 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
 import { getEmailedToken } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
-import {
-  acceptInvitation,
-  addRelative,
-  inviteRelative,
-} from './fixtures/relatives.js';
+import { acceptInvitation, addRelative, inviteRelative } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
 import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
@@ -141,7 +137,10 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
 
     await family.api.post(`/v1/relatives/${id}/invitation`).expect(200);
 
-    const { body } = await acceptInvitation(server, await getEmailedToken(server, email, '/invitation'));
+    const { body } = await acceptInvitation(
+      server,
+      await getEmailedToken(server, email, '/invitation'),
+    );
     expect(body.membershipId).toBe(id);
   });
 

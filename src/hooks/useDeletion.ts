@@ -5,10 +5,15 @@ import { queryKeys } from './queryKeys';
 
 export function useDeletionStatus() {
   const { api } = useServices();
-  return useQuery({ queryKey: queryKeys.deletion, queryFn: () => api.request('GET /v1/deletion-request') });
+  return useQuery({
+    queryKey: queryKeys.deletion,
+    queryFn: () => api.request('GET /v1/deletion-request'),
+  });
 }
 
-function useDeletionMutation(endpoint: 'POST /v1/deletion-request' | 'DELETE /v1/deletion-request') {
+function useDeletionMutation(
+  endpoint: 'POST /v1/deletion-request' | 'DELETE /v1/deletion-request',
+) {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
@@ -25,6 +30,7 @@ export function useLeaveAccount(isLastMembership: boolean) {
   const { membership } = useMembership();
   return useMutation({
     mutationFn: () => api.request('DELETE /v1/membership'),
-    onSuccess: () => (isLastMembership ? session.endSession('voluntary') : session.removeMembership(membership.id)),
+    onSuccess: () =>
+      isLastMembership ? session.endSession('voluntary') : session.removeMembership(membership.id),
   });
 }

@@ -15,7 +15,9 @@ export function useInvitation(token: string) {
 export function useAcceptInvitation(token: string) {
   const { api, session } = useServices();
   return useMutation({
-    mutationFn: (credentials: Omit<EndpointBody<'POST /v1/invitations/accept'>, 'token'>) => api.request('POST /v1/invitations/accept', { body: { ...credentials, token } }),
-    onSuccess: ({ membershipId, ...authResponse }) => session.startSession(authResponse, membershipId),
+    mutationFn: (credentials: Omit<EndpointBody<'POST /v1/invitations/accept'>, 'token'>) =>
+      api.request('POST /v1/invitations/accept', { body: { ...credentials, token } }),
+    onSuccess: ({ membershipId, ...authResponse }) =>
+      session.startSession(authResponse, membershipId),
   });
 }

@@ -6,7 +6,10 @@ import { useInvalidate } from './useInvalidate';
 
 export function useRelatives() {
   const { api } = useServices();
-  return useQuery({ queryKey: queryKeys.relatives, queryFn: () => api.request('GET /v1/relatives') });
+  return useQuery({
+    queryKey: queryKeys.relatives,
+    queryFn: () => api.request('GET /v1/relatives'),
+  });
 }
 
 /** Reloads after a refusal too, since a 409 means that the list has changed. */
@@ -18,7 +21,8 @@ function useReloadRelatives() {
 export function useInviteRelative() {
   const { api } = useServices();
   return useMutation({
-    mutationFn: (body: EndpointBody<'POST /v1/relatives'>) => api.request('POST /v1/relatives', { body }),
+    mutationFn: (body: EndpointBody<'POST /v1/relatives'>) =>
+      api.request('POST /v1/relatives', { body }),
     onSettled: useReloadRelatives(),
   });
 }
@@ -26,7 +30,8 @@ export function useInviteRelative() {
 export function useResendInvitation(relativeId: string) {
   const { api } = useServices();
   return useMutation({
-    mutationFn: () => api.request('POST /v1/relatives/{relativeId}/invitation', { path: { relativeId } }),
+    mutationFn: () =>
+      api.request('POST /v1/relatives/{relativeId}/invitation', { path: { relativeId } }),
     onSettled: useReloadRelatives(),
   });
 }
@@ -34,7 +39,11 @@ export function useResendInvitation(relativeId: string) {
 export function useShareStudents(relativeId: string) {
   const { api } = useServices();
   return useMutation({
-    mutationFn: (studentIds: string[]) => api.request('PUT /v1/relatives/{relativeId}/students', { path: { relativeId }, body: { studentIds } }),
+    mutationFn: (studentIds: string[]) =>
+      api.request('PUT /v1/relatives/{relativeId}/students', {
+        path: { relativeId },
+        body: { studentIds },
+      }),
     onSettled: useReloadRelatives(),
   });
 }

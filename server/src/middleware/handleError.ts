@@ -25,7 +25,9 @@ function toAppError(error: unknown): AppError {
   return new AppError('internal_error', 'The server failed to handle the request');
 }
 
-export function createErrorHandler(sendError: (response: Response, error: AppError, status: number) => void): ErrorRequestHandler {
+export function createErrorHandler(
+  sendError: (response: Response, error: AppError, status: number) => void,
+): ErrorRequestHandler {
   return (error, request, response, next) => {
     if (response.headersSent) {
       next(error);

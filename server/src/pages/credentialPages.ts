@@ -5,7 +5,13 @@ export function createResetPasswordPage(error?: string): Page {
     title: 'Choose a new password',
     paragraphs: ['You’ll be signed out on every device, and can sign in again with the new one.'],
     form: {
-      field: { name: 'password', label: 'New password (8 characters or more)', type: 'password', autocomplete: 'new-password', error },
+      field: {
+        name: 'password',
+        label: 'New password (8 characters or more)',
+        type: 'password',
+        autocomplete: 'new-password',
+        error,
+      },
       submitLabel: 'Save password',
     },
   };
@@ -24,5 +30,9 @@ export const confirmEmailPage: Page = {
 };
 
 export function createEmailConfirmedPage(email: string): Page {
-  return { title: 'Email confirmed', paragraphs: [`Thank you. ${email} is confirmed.`], appLink: { path: '' } };
+  return {
+    title: 'Email confirmed',
+    paragraphs: [`Thank you. ${email} is confirmed.`],
+    appLink: { path: '' },
+  };
 }

@@ -11,7 +11,13 @@ export function createDeletionRequestPage(field: { value?: string; error?: strin
     title: 'Delete your account',
     paragraphs: CONSEQUENCES,
     form: {
-      field: { name: 'email', label: 'The email you sign in with', type: 'email', autocomplete: 'email', ...field },
+      field: {
+        name: 'email',
+        label: 'The email you sign in with',
+        type: 'email',
+        autocomplete: 'email',
+        ...field,
+      },
       submitLabel: 'Email me a link',
     },
   };
@@ -19,7 +25,9 @@ export function createDeletionRequestPage(field: { value?: string; error?: strin
 
 export const deletionLinkSentPage: Page = {
   title: 'Check your email',
-  paragraphs: ['If that address has a Lapwing login, a link is on its way. Nothing is deleted until you open it and confirm.'],
+  paragraphs: [
+    'If that address has a Lapwing login, a link is on its way. Nothing is deleted until you open it and confirm.',
+  ],
 };
 
 export const confirmDeletionPage: Page = {
@@ -30,7 +38,9 @@ export const confirmDeletionPage: Page = {
 
 export const deletionRequestedPage: Page = {
   title: 'Request received',
-  paragraphs: [`Your account will be deleted in ${DELETION_WITHDRAWAL_DAYS} days. Until then you can keep it from Account in the app.`],
+  paragraphs: [
+    `Your account will be deleted in ${DELETION_WITHDRAWAL_DAYS} days. Until then you can keep it from Account in the app.`,
+  ],
 };
 
 export const loginDeletedPage: Page = {

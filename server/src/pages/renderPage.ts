@@ -1,7 +1,14 @@
 import Handlebars from 'handlebars';
 
 interface PageForm {
-  field?: { name: string; label: string; type: 'email' | 'password'; autocomplete: string; value?: string; error?: string };
+  field?: {
+    name: string;
+    label: string;
+    type: 'email' | 'password';
+    autocomplete: string;
+    value?: string;
+    error?: string;
+  };
   submitLabel: string;
   isDestructive?: boolean;
 }

@@ -31,7 +31,11 @@ export function FamilyGroup() {
         />
         <ListRow
           title={t('rows.relatives')}
-          value={invitedCount > 0 ? t('relatives:list.invitedCount', { count: invitedCount }) : relativeCountLabel}
+          value={
+            invitedCount > 0
+              ? t('relatives:list.invitedCount', { count: invitedCount })
+              : relativeCountLabel
+          }
           leading={<IconTile name="account-heart-outline" tone="pink" />}
           onPress={() => navigation.navigate('Relatives')}
         />

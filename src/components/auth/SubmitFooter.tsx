@@ -17,7 +17,13 @@ interface SubmitFooterProps {
 }
 
 /** A form's error and main button, for a Screen's footer. It works signed in or out. */
-export function SubmitFooter({ label, variant, isBusy, error = null, onSubmit }: SubmitFooterProps) {
+export function SubmitFooter({
+  label,
+  variant,
+  isBusy,
+  error = null,
+  onSubmit,
+}: SubmitFooterProps) {
   const { t } = useTranslation('auth');
   const connectivity = useStore(useServices().connectivityStore);
   // Without a membership no socket notices the server's return, so the button must stay usable.
@@ -32,7 +38,13 @@ export function SubmitFooter({ label, variant, isBusy, error = null, onSubmit }:
           {t('offline')}
         </Text>
       )}
-      <Button label={label} variant={variant} isBusy={isBusy} isDisabled={!isOnline} onPress={onSubmit} />
+      <Button
+        label={label}
+        variant={variant}
+        isBusy={isBusy}
+        isDisabled={!isOnline}
+        onPress={onSubmit}
+      />
     </>
   );
 }

@@ -6,7 +6,8 @@ import { DeleteAccountScreen } from './DeleteAccountScreen';
 const notRequested = { erasesAt: null, withdrawalDays: 14 };
 const requested = { erasesAt: '2027-01-26T14:30:00Z', withdrawalDays: 14 };
 
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 it('shows the erasure date after a holder confirms', async () => {
   const services = createTestServices();

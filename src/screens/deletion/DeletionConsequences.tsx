@@ -10,12 +10,30 @@ export function DeletionConsequences({ withdrawalDays }: { withdrawalDays: numbe
   const { centre } = useMembership();
   return (
     <>
-      <PageTitle title={t('heading')} subtitle={t('intro', { count: withdrawalDays, centre: centre.name })} />
+      <PageTitle
+        title={t('heading')}
+        subtitle={t('intro', { count: withdrawalDays, centre: centre.name })}
+      />
       <ListGroup>
-        <ListRow title={t('lessons')} subtitle={t('lessonsDetail')} leading={<IconTile name="calendar-remove-outline" tone="danger" />} />
-        <ListRow title={t('family')} subtitle={t('familyDetail')} leading={<IconTile name="delete-outline" tone="danger" />} />
-        <ListRow title={t('relatives')} leading={<IconTile name="account-remove-outline" tone="danger" />} />
-        <ListRow title={t('invoices')} subtitle={t('invoicesDetail')} leading={<IconTile name="receipt-text-outline" tone="blue" />} />
+        <ListRow
+          title={t('lessons')}
+          subtitle={t('lessonsDetail')}
+          leading={<IconTile name="calendar-remove-outline" tone="danger" />}
+        />
+        <ListRow
+          title={t('family')}
+          subtitle={t('familyDetail')}
+          leading={<IconTile name="delete-outline" tone="danger" />}
+        />
+        <ListRow
+          title={t('relatives')}
+          leading={<IconTile name="account-remove-outline" tone="danger" />}
+        />
+        <ListRow
+          title={t('invoices')}
+          subtitle={t('invoicesDetail')}
+          leading={<IconTile name="receipt-text-outline" tone="blue" />}
+        />
       </ListGroup>
     </>
   );

@@ -10,7 +10,11 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
-import { useDeletionStatus, useRequestDeletion, useWithdrawDeletion } from '../../hooks/useDeletion';
+import {
+  useDeletionStatus,
+  useRequestDeletion,
+  useWithdrawDeletion,
+} from '../../hooks/useDeletion';
 import { useMembership } from '../../providers/MembershipContext';
 import { DeletionConsequences } from './DeletionConsequences';
 
@@ -23,10 +27,16 @@ export function HolderDeletion() {
   const withdrawDeletion = useWithdrawDeletion();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const keepAccount = () => withdrawDeletion.mutate(undefined, { onSuccess: () => showSuccessToast(t('kept')) });
+  const keepAccount = () =>
+    withdrawDeletion.mutate(undefined, { onSuccess: () => showSuccessToast(t('kept')) });
 
   const footer = query.data?.erasesAt ? (
-    <SubmitFooter label={t('keep')} isBusy={withdrawDeletion.isPending} error={withdrawDeletion.error} onSubmit={keepAccount} />
+    <SubmitFooter
+      label={t('keep')}
+      isBusy={withdrawDeletion.isPending}
+      error={withdrawDeletion.error}
+      onSubmit={keepAccount}
+    />
   ) : (
     <SubmitFooter variant="danger" label={t('action')} onSubmit={() => setIsConfirming(true)} />
   );
@@ -52,7 +62,9 @@ export function HolderDeletion() {
                 confirmLabel={t('confirm')}
                 isBusy={requestDeletion.isPending}
                 error={requestDeletion.error}
-                onConfirm={() => requestDeletion.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
+                onConfirm={() =>
+                  requestDeletion.mutate(undefined, { onSuccess: () => setIsConfirming(false) })
+                }
                 onCancel={() => setIsConfirming(false)}
               />
             </>

@@ -14,7 +14,10 @@ import { useServices } from '../../providers/ServicesContext';
 export function RelativeDeletion() {
   const { t } = useTranslation('deletion', { keyPrefix: 'relative' });
   const { user, membership } = useMembership();
-  const isLastMembership = useStore(useServices().sessionStore, ({ profile }) => profile?.memberships.length === 1);
+  const isLastMembership = useStore(
+    useServices().sessionStore,
+    ({ profile }) => profile?.memberships.length === 1,
+  );
   const leaveAccount = useLeaveAccount(isLastMembership);
   const [isConfirming, setIsConfirming] = useState(false);
   const context = isLastMembership ? undefined : 'leave';
@@ -23,9 +26,19 @@ export function RelativeDeletion() {
   return (
     <Screen
       header={<StackHeader title={t('title', { context })} />}
-      footer={<SubmitFooter variant="danger" label={t('action', { context })} onSubmit={() => setIsConfirming(true)} />}
+      footer={
+        <SubmitFooter
+          variant="danger"
+          label={t('action', { context })}
+          onSubmit={() => setIsConfirming(true)}
+        />
+      }
     >
-      <EmptyState illustration={<IconIllustration icon="hand-wave-outline" tone="amber" />} title={t('heading', { context, holder })} message={t('message', { context, holder })} />
+      <EmptyState
+        illustration={<IconIllustration icon="hand-wave-outline" tone="amber" />}
+        title={t('heading', { context, holder })}
+        message={t('message', { context, holder })}
+      />
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}

@@ -13,13 +13,25 @@ export interface InvitationFormProps {
   acceptInvitation: ReturnType<typeof useAcceptInvitation>;
 }
 
-export function InvitationFormLayout({ invitation, acceptInvitation, onSubmit, children }: PropsWithChildren<InvitationFormProps & { onSubmit: () => void }>) {
+export function InvitationFormLayout({
+  invitation,
+  acceptInvitation,
+  onSubmit,
+  children,
+}: PropsWithChildren<InvitationFormProps & { onSubmit: () => void }>) {
   const { t } = useTranslation('invitation');
   const method = invitation.acceptanceMethod;
   return (
     <Screen
       header={<StackHeader title={t('title')} />}
-      footer={<SubmitFooter label={t(`${method}.submit`)} isBusy={acceptInvitation.isPending} error={acceptInvitation.error} onSubmit={onSubmit} />}
+      footer={
+        <SubmitFooter
+          label={t(`${method}.submit`)}
+          isBusy={acceptInvitation.isPending}
+          error={acceptInvitation.error}
+          onSubmit={onSubmit}
+        />
+      }
     >
       <InvitationHero invitation={invitation} />
       <Text color="textMuted">{t(`${method}.intro`)}</Text>

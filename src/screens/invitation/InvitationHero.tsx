@@ -8,9 +8,15 @@ export function InvitationHero({ invitation }: { invitation: Schema<'InvitationP
   const { role, centre, holderFirstName, studentNames } = invitation;
   return (
     <HeroCard>
-      <Text variant="captionStrong" color="onHeroMuted">{centre.name}</Text>
-      <Text variant="stepTitle" color="onHero" role="heading">{t(`heading.${role}`, { holder: holderFirstName })}</Text>
-      {studentNames.length > 0 && <Text color="onHeroMuted">{t('students', { names: studentNames.join(', ') })}</Text>}
+      <Text variant="captionStrong" color="onHeroMuted">
+        {centre.name}
+      </Text>
+      <Text variant="stepTitle" color="onHero" role="heading">
+        {t(`heading.${role}`, { holder: holderFirstName })}
+      </Text>
+      {studentNames.length > 0 && (
+        <Text color="onHeroMuted">{t('students', { names: studentNames.join(', ') })}</Text>
+      )}
     </HeroCard>
   );
 }

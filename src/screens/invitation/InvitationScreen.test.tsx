@@ -34,7 +34,9 @@ it('accepts with only a password for an existing login', async () => {
   await userEvent.type(screen.getByLabelText('Password'), 'secret');
   await userEvent.press(screen.getByRole('button', { name: 'Sign in and accept' }));
 
-  expect(api.getInputs('POST /v1/invitations/accept')).toEqual([{ body: { token: 'token-1', password: 'secret' } }]);
+  expect(api.getInputs('POST /v1/invitations/accept')).toEqual([
+    { body: { token: 'token-1', password: 'secret' } },
+  ]);
 });
 
 it.each([

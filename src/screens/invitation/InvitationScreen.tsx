@@ -12,7 +12,13 @@ import { getErrorMessage } from '../../services/getErrorMessage';
 import { InvitationRegisterForm } from './InvitationRegisterForm';
 import { InvitationSignInForm } from './InvitationSignInForm';
 
-const LINK_ERROR_CODES = ['invitation_expired', 'invitation_used', 'invitation_replaced', 'invitation_revoked', 'link_invalid'] as const;
+const LINK_ERROR_CODES = [
+  'invitation_expired',
+  'invitation_used',
+  'invitation_replaced',
+  'invitation_revoked',
+  'link_invalid',
+] as const;
 
 /** Accepting opens the new membership, which replaces the navigator and this screen with it. */
 export function InvitationScreen({ navigation, route }: AuthScreenProps<'Invitation'>) {
@@ -36,8 +42,17 @@ export function InvitationScreen({ navigation, route }: AuthScreenProps<'Invitat
     );
   }
   if (!invitation) {
-    return <Screen header={header}>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton blockHeights={[120, 76, 76, 76]} />}</Screen>;
+    return (
+      <Screen header={header}>
+        {error ? (
+          <ErrorState error={error} onRetry={refetch} />
+        ) : (
+          <Skeleton blockHeights={[120, 76, 76, 76]} />
+        )}
+      </Screen>
+    );
   }
-  const Form = invitation.acceptanceMethod === 'sign_in' ? InvitationSignInForm : InvitationRegisterForm;
+  const Form =
+    invitation.acceptanceMethod === 'sign_in' ? InvitationSignInForm : InvitationRegisterForm;
   return <Form key={token} invitation={invitation} acceptInvitation={acceptInvitation} />;
 }

@@ -6,7 +6,9 @@ import { InvitationFormLayout, type InvitationFormProps } from './InvitationForm
 export function InvitationSignInForm(props: InvitationFormProps) {
   const { email } = props.invitation.invitee;
   const form = useSignInForm(email);
-  const submitForm = form.handleSubmit(({ password }) => props.acceptInvitation.mutate({ password }));
+  const submitForm = form.handleSubmit(({ password }) =>
+    props.acceptInvitation.mutate({ password }),
+  );
   return (
     <InvitationFormLayout {...props} onSubmit={submitForm}>
       <SignInFields isEmailReadOnly form={form} onSubmit={submitForm} />

@@ -27,8 +27,22 @@ export function InvitationNotice({ relative }: { relative: Schema<'Relative'> })
     <Notice
       tone="warning"
       icon="email-fast-outline"
-      message={relative.status === 'expired' ? t('detail.expiredMessage') : t('detail.invitedMessage', { date: formatLocalDate(relative.invitationExpiresAt, 'weekdayLong') })}
-      action={<Button isCompact label={t('detail.resend')} isBusy={resendInvitation.isPending} isDisabled={!isOnline} onPress={resendLink} />}
+      message={
+        relative.status === 'expired'
+          ? t('detail.expiredMessage')
+          : t('detail.invitedMessage', {
+              date: formatLocalDate(relative.invitationExpiresAt, 'weekdayLong'),
+            })
+      }
+      action={
+        <Button
+          isCompact
+          label={t('detail.resend')}
+          isBusy={resendInvitation.isPending}
+          isDisabled={!isOnline}
+          onPress={resendLink}
+        />
+      }
     />
   );
 }

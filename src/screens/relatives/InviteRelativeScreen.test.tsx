@@ -20,7 +20,9 @@ it('shares only the students that stay ticked', async () => {
   await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
   await pressSend();
 
-  expect(api.getInputs('POST /v1/relatives')).toEqual([{ body: { email: 'joan@example.com', studentIds: [mia.id] } }]);
+  expect(api.getInputs('POST /v1/relatives')).toEqual([
+    { body: { email: 'joan@example.com', studentIds: [mia.id] } },
+  ]);
 });
 
 it('sends nothing when no student is ticked', async () => {

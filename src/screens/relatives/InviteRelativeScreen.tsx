@@ -36,14 +36,26 @@ export function InviteRelativeScreen({ navigation }: MemberScreenProps<'InviteRe
 
   const submitForm = form.handleSubmit(({ email }) => {
     if (studentIds.length > 0) {
-      inviteRelative.mutate({ email, studentIds }, { onSuccess: () => showSuccessToast(t('invite.success', { email })) });
+      inviteRelative.mutate(
+        { email, studentIds },
+        { onSuccess: () => showSuccessToast(t('invite.success', { email })) },
+      );
     }
   });
 
   return (
     <Screen
       header={<StackHeader title={t('invite.title')} />}
-      footer={students.length > 0 && <SubmitFooter label={t('invite.submit')} isBusy={inviteRelative.isPending} error={inviteRelative.error} onSubmit={submitForm} />}
+      footer={
+        students.length > 0 && (
+          <SubmitFooter
+            label={t('invite.submit')}
+            isBusy={inviteRelative.isPending}
+            error={inviteRelative.error}
+            onSubmit={submitForm}
+          />
+        )
+      }
     >
       <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[76, 64, 64]} />}>
         {() =>
@@ -52,12 +64,27 @@ export function InviteRelativeScreen({ navigation }: MemberScreenProps<'InviteRe
               illustration={<IconIllustration icon="account-child-outline" />}
               title={t('invite.noStudentsTitle')}
               message={t('invite.noStudentsMessage')}
-              action={{ label: t('invite.addStudent'), onPress: () => navigation.navigate('AddStudent') }}
+              action={{
+                label: t('invite.addStudent'),
+                onPress: () => navigation.navigate('AddStudent'),
+              }}
             />
           ) : (
             <>
-              <TextField control={form.control} name="email" label={t('invite.email')} hint={t('invite.emailHint')} {...inputPresets.email} autoComplete="off" returnKeyType="done" />
-              <SharedStudentsField students={students} selectedIds={studentIds} onChange={setChosenIds} />
+              <TextField
+                control={form.control}
+                name="email"
+                label={t('invite.email')}
+                hint={t('invite.emailHint')}
+                {...inputPresets.email}
+                autoComplete="off"
+                returnKeyType="done"
+              />
+              <SharedStudentsField
+                students={students}
+                selectedIds={studentIds}
+                onChange={setChosenIds}
+              />
             </>
           )
         }

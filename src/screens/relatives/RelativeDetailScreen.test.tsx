@@ -20,7 +20,9 @@ it('saves a change of shared students', async () => {
   await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(api.getInputs('PUT /v1/relatives/{relativeId}/students')).toMatchObject([{ body: { studentIds: [mia.id, leo.id] } }]);
+  expect(api.getInputs('PUT /v1/relatives/{relativeId}/students')).toMatchObject([
+    { body: { studentIds: [mia.id, leo.id] } },
+  ]);
 });
 
 it('resends an expired invitation', async () => {
@@ -28,7 +30,9 @@ it('resends an expired invitation', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Resend' }));
 
-  expect(api.getInputs('POST /v1/relatives/{relativeId}/invitation')).toEqual([{ path: { relativeId: expiredRelative.id } }]);
+  expect(api.getInputs('POST /v1/relatives/{relativeId}/invitation')).toEqual([
+    { path: { relativeId: expiredRelative.id } },
+  ]);
 });
 
 it('names the relative before revoking their access', async () => {

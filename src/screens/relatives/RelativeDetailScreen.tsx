@@ -35,24 +35,53 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
   };
 
   const footer = relative && editedIds && editedIds.length > 0 && (
-    <SubmitFooter label={t('common:save')} isBusy={shareStudents.isPending} error={shareStudents.error} onSubmit={() => shareStudents.mutate(editedIds, { onSuccess: handleSaved })} />
+    <SubmitFooter
+      label={t('common:save')}
+      isBusy={shareStudents.isPending}
+      error={shareStudents.error}
+      onSubmit={() => shareStudents.mutate(editedIds, { onSuccess: handleSaved })}
+    />
   );
 
   return (
-    <Screen header={<><StackHeader title={t('detail.title')} /><OfflineStrip updatedAt={relativesQuery.dataUpdatedAt} /></>} footer={footer}>
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('detail.title')} />
+          <OfflineStrip updatedAt={relativesQuery.dataUpdatedAt} />
+        </>
+      }
+      footer={footer}
+    >
       <QueryContent query={relativesQuery} skeleton={<Skeleton blockHeights={[168, 64, 64]} />}>
         {() =>
           relative ? (
             <>
               <Card className="items-center gap-2">
                 <Avatar name={relative.name ?? relative.email} tone="pink" size={64} />
-                <Text variant="section" className="max-w-full text-center">{relative.name ?? relative.email}</Text>
-                {relative.name !== null && <Text variant="caption" color="textMuted" className="-mt-2 max-w-full text-center">{relative.email}</Text>}
+                <Text variant="section" className="max-w-full text-center">
+                  {relative.name ?? relative.email}
+                </Text>
+                {relative.name !== null && (
+                  <Text
+                    variant="caption"
+                    color="textMuted"
+                    className="-mt-2 max-w-full text-center"
+                  >
+                    {relative.email}
+                  </Text>
+                )}
                 <RelativeStatusPill status={relative.status} />
               </Card>
               <InvitationNotice relative={relative} />
               <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[64, 64]} />}>
-                {(students) => <SharedStudentsField students={students} selectedIds={editedIds ?? relative.studentIds} onChange={setEditedIds} />}
+                {(students) => (
+                  <SharedStudentsField
+                    students={students}
+                    selectedIds={editedIds ?? relative.studentIds}
+                    onChange={setEditedIds}
+                  />
+                )}
               </QueryContent>
               <RevokeRelativeRow relative={relative} onRevoked={() => navigation.goBack()} />
             </>

@@ -24,20 +24,39 @@ export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) 
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   const describeRelative = ({ status, studentIds }: Schema<'Relative'>) => {
-    const names = students.filter(({ id }) => studentIds.includes(id)).map(({ firstName }) => firstName);
+    const names = students
+      .filter(({ id }) => studentIds.includes(id))
+      .map(({ firstName }) => firstName);
     return [t(`status.${status}`), names.join(', ')].filter(Boolean).join(' · ');
   };
 
   return (
     <Screen
-      header={<><StackHeader title={t('list.title')} /><OfflineStrip updatedAt={query.dataUpdatedAt} /></>}
-      footer={query.data && <Button icon="plus" label={t('list.invite')} onPress={() => navigation.navigate('InviteRelative')} />}
+      header={
+        <>
+          <StackHeader title={t('list.title')} />
+          <OfflineStrip updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={
+        query.data && (
+          <Button
+            icon="plus"
+            label={t('list.invite')}
+            onPress={() => navigation.navigate('InviteRelative')}
+          />
+        )
+      }
       pullToRefresh={pullToRefresh}
     >
       <QueryContent query={query} skeleton={<Skeleton blockHeights={[42, 128]} />}>
         {(relatives) =>
           relatives.length === 0 ? (
-            <EmptyState illustration={<IconIllustration icon="account-heart-outline" tone="pink" />} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+            <EmptyState
+              illustration={<IconIllustration icon="account-heart-outline" tone="pink" />}
+              title={t('list.emptyTitle')}
+              message={t('list.emptyMessage')}
+            />
           ) : (
             <>
               <Text color="textMuted">{t('list.intro')}</Text>
@@ -47,8 +66,16 @@ export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) 
                     key={relative.id}
                     title={relative.name ?? relative.email}
                     subtitle={describeRelative(relative)}
-                    leading={<Avatar name={relative.name ?? relative.email} tone={relative.status === 'active' ? 'pink' : 'amber'} size={44} />}
-                    onPress={() => navigation.navigate('RelativeDetail', { relativeId: relative.id })}
+                    leading={
+                      <Avatar
+                        name={relative.name ?? relative.email}
+                        tone={relative.status === 'active' ? 'pink' : 'amber'}
+                        size={44}
+                      />
+                    }
+                    onPress={() =>
+                      navigation.navigate('RelativeDetail', { relativeId: relative.id })
+                    }
                   />
                 ))}
               </ListGroup>

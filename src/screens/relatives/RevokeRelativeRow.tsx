@@ -29,7 +29,12 @@ export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProp
   return (
     <>
       <ListGroup>
-        <ListRow isDestructive title={t('revoke.action', { context })} leading={<IconTile name="account-remove-outline" tone="danger" />} onPress={() => setIsConfirming(true)} />
+        <ListRow
+          isDestructive
+          title={t('revoke.action', { context })}
+          leading={<IconTile name="account-remove-outline" tone="danger" />}
+          onPress={() => setIsConfirming(true)}
+        />
       </ListGroup>
       <ConfirmSheet
         isDestructive

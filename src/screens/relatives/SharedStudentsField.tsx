@@ -19,20 +19,35 @@ export function SharedStudentsField({ students, selectedIds, onChange }: SharedS
   useAnnouncement(error);
 
   const toggleStudent = (studentId: string) =>
-    onChange(selectedIds.includes(studentId) ? selectedIds.filter((id) => id !== studentId) : [...selectedIds, studentId]);
+    onChange(
+      selectedIds.includes(studentId)
+        ? selectedIds.filter((id) => id !== studentId)
+        : [...selectedIds, studentId],
+    );
 
   return (
     <>
       <SectionHeader title={t('sharing.heading')} />
       {students.map((student) => (
-        <ChoiceCard key={student.id} role="checkbox" isSelected={selectedIds.includes(student.id)} onPress={() => toggleStudent(student.id)}>
+        <ChoiceCard
+          key={student.id}
+          role="checkbox"
+          isSelected={selectedIds.includes(student.id)}
+          onPress={() => toggleStudent(student.id)}
+        >
           <View className="flex-row items-center gap-3">
-            <Text variant="itemTitle" className="flex-1">{student.firstName}</Text>
+            <Text variant="itemTitle" className="flex-1">
+              {student.firstName}
+            </Text>
             <StudentAvatar student={student} />
           </View>
         </ChoiceCard>
       ))}
-      {error !== undefined && <Text variant="caption" color="danger">{error}</Text>}
+      {error !== undefined && (
+        <Text variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
     </>
   );
 }

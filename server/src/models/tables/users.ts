@@ -47,7 +47,11 @@ export const refreshTokens = pgTable(
   (table) => [index().on(table.authSessionId), index().on(table.expiresAt)],
 );
 
-export const emailTokenPurpose = pgEnum('email_token_purpose', ['reset_password', 'confirm_email', 'delete_account']);
+export const emailTokenPurpose = pgEnum('email_token_purpose', [
+  'reset_password',
+  'confirm_email',
+  'delete_account',
+]);
 
 /** The tokens of emailed links. */
 export const emailTokens = pgTable(

@@ -3,7 +3,11 @@ import express, { Router } from 'express';
 import { createErrorHandler } from '../../middleware/handleError.js';
 import { createTextSchema } from '../../models/schemas/common.js';
 import { parseInput } from '../../models/schemas/parseInput.js';
-import { createCentrePage, createInvitationPage, paymentReturnPage } from '../../pages/appLinkPages.js';
+import {
+  createCentrePage,
+  createInvitationPage,
+  paymentReturnPage,
+} from '../../pages/appLinkPages.js';
 import { createErrorPage } from '../../pages/errorPages.js';
 import { privacyPage } from '../../pages/privacyPage.js';
 import { getCentreByCode } from '../../services/centres/getCentreByCode.js';
@@ -37,6 +41,10 @@ export function createPageRouter(context: Context): Router {
 
   router.use(createCredentialPageRouter(context));
   router.use(createDeletionPageRouter(context));
-  router.use(createErrorHandler((response, { code }, status) => sendPage(response, createErrorPage(code), status)));
+  router.use(
+    createErrorHandler((response, { code }, status) =>
+      sendPage(response, createErrorPage(code), status),
+    ),
+  );
   return router;
 }

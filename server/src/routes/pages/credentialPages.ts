@@ -1,7 +1,12 @@
 import { Router, urlencoded } from 'express';
 import { z } from 'zod';
 import { newPasswordSchema } from '../../models/schemas/auth.js';
-import { confirmEmailPage, createEmailConfirmedPage, createResetPasswordPage, passwordChangedPage } from '../../pages/credentialPages.js';
+import {
+  confirmEmailPage,
+  createEmailConfirmedPage,
+  createResetPasswordPage,
+  passwordChangedPage,
+} from '../../pages/credentialPages.js';
 import { confirmEmail } from '../../services/auth/confirmEmail.js';
 import { assertResetTokenValid, resetPassword } from '../../services/auth/passwordReset.js';
 import type { Context } from '../../services/context.js';

@@ -19,18 +19,28 @@ export async function requestDeletionLink(context: Context, email: string): Prom
   await enqueueJob(context.db, 'send_deletion_link', { email });
 }
 
-export async function sendDeletionLink(context: Context, payload: { email: string }): Promise<void> {
+export async function sendDeletionLink(
+  context: Context,
+  payload: { email: string },
+): Promise<void> {
   const user = await findUserByEmail(context.db, payload.email);
   if (!user) {
     return;
   }
   await context.db.transaction(async (tx) => {
-    const url = await issueEmailLink(context, tx, { userId: user.id, email: user.email, purpose: 'delete_account' });
+    const url = await issueEmailLink(context, tx, {
+      userId: user.id,
+      email: user.email,
+      purpose: 'delete_account',
+    });
     await enqueueJob(tx, 'send_email', createDeletionConfirmationEmail(user.email, url));
   });
 }
 
-export async function assertDeletionTokenValid({ db, clock }: Context, token: string): Promise<void> {
+export async function assertDeletionTokenValid(
+  { db, clock }: Context,
+  token: string,
+): Promise<void> {
   await getEmailToken(db, 'delete_account', token, clock.now());
 }
 
@@ -39,7 +49,12 @@ export async function confirmDeletion({ db, clock, realtime }: Context, token: s
   const now = clock.now();
   const { userId, email } = await getEmailToken(db, 'delete_account', token, now);
   const userMemberships = await db
-    .select({ id: memberships.id, role: memberships.role, accountId: memberships.accountId, centreName: centres.name })
+    .select({
+      id: memberships.id,
+      role: memberships.role,
+      accountId: memberships.accountId,
+      centreName: centres.name,
+    })
     .from(memberships)
     .innerJoin(centres, eq(centres.id, memberships.centreId))
     .where(eq(memberships.userId, userId));
@@ -48,14 +63,20 @@ export async function confirmDeletion({ db, clock, realtime }: Context, token: s
   for (const { id, role, accountId, centreName } of userMemberships) {
     await db.transaction(async (tx) => {
       await lockAccount(tx, accountId);
-      await (role === 'holder' ? recordDeletionRequest(tx, { accountId, holderEmail: email, centreName }, now) : revokeMemberships(tx, [id]));
+      await (role === 'holder'
+        ? recordDeletionRequest(tx, { accountId, holderEmail: email, centreName }, now)
+        : revokeMemberships(tx, [id]));
     });
   }
   await db.transaction(async (tx) => {
     await deleteUserWithoutMemberships(tx, userId);
-    await tx.delete(emailTokens).where(and(eq(emailTokens.userId, userId), eq(emailTokens.purpose, 'delete_account')));
+    await tx
+      .delete(emailTokens)
+      .where(and(eq(emailTokens.userId, userId), eq(emailTokens.purpose, 'delete_account')));
   });
 
-  realtime.disconnectMemberships(userMemberships.filter(({ role }) => role === 'relative').map(({ id }) => id));
+  realtime.disconnectMemberships(
+    userMemberships.filter(({ role }) => role === 'relative').map(({ id }) => id),
+  );
   return { isHolder: userMemberships.some(({ role }) => role === 'holder') };
 }

@@ -10,7 +10,9 @@ import type { Context } from '../context.js';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 
 export async function getDeletionStatus(db: Database, accountId: string): Promise<DeletionStatus> {
-  const { deletionRequestedAt } = getOnlyRow(await db.select().from(accounts).where(eq(accounts.id, accountId)));
+  const { deletionRequestedAt } = getOnlyRow(
+    await db.select().from(accounts).where(eq(accounts.id, accountId)),
+  );
   return {
     erasesAt: deletionRequestedAt && calculateErasureTime(deletionRequestedAt).toISOString(),
     withdrawalDays: DELETION_WITHDRAWAL_DAYS,
@@ -24,7 +26,11 @@ interface DeletionRequest {
 }
 
 /** A repeated request keeps the first one's date and sends no second email. */
-export async function recordDeletionRequest(tx: Transaction, { accountId, holderEmail, centreName }: DeletionRequest, now: Date): Promise<void> {
+export async function recordDeletionRequest(
+  tx: Transaction,
+  { accountId, holderEmail, centreName }: DeletionRequest,
+  now: Date,
+): Promise<void> {
   const updatedRows = await tx
     .update(accounts)
     .set({ deletionRequestedAt: now })
@@ -35,15 +41,28 @@ export async function recordDeletionRequest(tx: Transaction, { accountId, holder
   }
 }
 
-export function requestDeletion({ db, clock }: Context, { accountId, userId, centre }: MemberActor): Promise<DeletionStatus> {
+export function requestDeletion(
+  { db, clock }: Context,
+  { accountId, userId, centre }: MemberActor,
+): Promise<DeletionStatus> {
   return db.transaction(async (tx) => {
     const { email } = await getUser(tx, userId);
-    await recordDeletionRequest(tx, { accountId, holderEmail: email, centreName: centre.name }, clock.now());
+    await recordDeletionRequest(
+      tx,
+      { accountId, holderEmail: email, centreName: centre.name },
+      clock.now(),
+    );
     return getDeletionStatus(tx, accountId);
   });
 }
 
-export async function withdrawDeletionRequest({ db }: Context, { accountId }: MemberActor): Promise<DeletionStatus> {
-  await db.update(accounts).set({ deletionRequestedAt: null }).where(and(eq(accounts.id, accountId), isNull(accounts.erasedAt)));
+export async function withdrawDeletionRequest(
+  { db }: Context,
+  { accountId }: MemberActor,
+): Promise<DeletionStatus> {
+  await db
+    .update(accounts)
+    .set({ deletionRequestedAt: null })
+    .where(and(eq(accounts.id, accountId), isNull(accounts.erasedAt)));
   return getDeletionStatus(db, accountId);
 }

@@ -25,7 +25,10 @@ export async function eraseAccountData(
   await tx.delete(students).where(eq(students.accountId, accountId));
   await tx.delete(messages).where(eq(messages.accountId, accountId));
   await deleteSavedCard(tx, accountId);
-  await tx.update(payments).set({ cardReference: null, cardBrand: null, cardLastFour: null }).where(eq(payments.accountId, accountId));
+  await tx
+    .update(payments)
+    .set({ cardReference: null, cardBrand: null, cardLastFour: null })
+    .where(eq(payments.accountId, accountId));
   await tx
     .update(accounts)
     .set({ holderUserId: null, erasedAt: now })

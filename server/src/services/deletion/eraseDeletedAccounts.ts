@@ -13,25 +13,42 @@ import { deleteUserWithoutMemberships } from './deleteUserWithoutMemberships.js'
 import { eraseAccountData } from './eraseAccountData.js';
 
 function isDueForErasure(now: Date): SQL | undefined {
-  return and(isNull(accounts.erasedAt), lte(accounts.deletionRequestedAt, subHours(now, DELETION_WITHDRAWAL_DAYS * 24)));
+  return and(
+    isNull(accounts.erasedAt),
+    lte(accounts.deletionRequestedAt, subHours(now, DELETION_WITHDRAWAL_DAYS * 24)),
+  );
 }
 
-async function cancelAccountEnrolments({ clock }: Context, tx: Transaction, accountId: string): Promise<void> {
+async function cancelAccountEnrolments(
+  { clock }: Context,
+  tx: Transaction,
+  accountId: string,
+): Promise<void> {
   const openEnrolments = await tx
     .select({ id: enrolments.id, classId: enrolments.classId })
     .from(enrolments)
     .innerJoin(students, eq(students.id, enrolments.studentId))
     .where(and(eq(students.accountId, accountId), ne(enrolments.status, 'cancelled')));
-  await lockClasses(tx, openEnrolments.map(({ classId }) => classId));
+  await lockClasses(
+    tx,
+    openEnrolments.map(({ classId }) => classId),
+  );
   for (const { id } of openEnrolments) {
     await cancelEnrolment(tx, id, clock.now());
   }
 }
 
-export async function eraseAccount(context: Context, { accountId }: { accountId: string }): Promise<void> {
+export async function eraseAccount(
+  context: Context,
+  { accountId }: { accountId: string },
+): Promise<void> {
   const membershipIds = await context.db.transaction(async (tx) => {
     // Takes the account lock, and skips an account whose request was withdrawn meanwhile.
-    const [account] = await tx.select().from(accounts).where(and(eq(accounts.id, accountId), isDueForErasure(context.clock.now()))).for('no key update');
+    const [account] = await tx
+      .select()
+      .from(accounts)
+      .where(and(eq(accounts.id, accountId), isDueForErasure(context.clock.now())))
+      .for('no key update');
     if (!account) {
       return [];
     }
@@ -47,7 +64,10 @@ export async function eraseAccount(context: Context, { accountId }: { accountId:
 
 /** One job per account, so that a failure on one does not delay the others. */
 export async function enqueueDueErasures({ db, clock }: Context): Promise<void> {
-  const dueAccounts = await db.select({ id: accounts.id }).from(accounts).where(isDueForErasure(clock.now()));
+  const dueAccounts = await db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(isDueForErasure(clock.now()));
   for (const { id } of dueAccounts) {
     await enqueueJob(db, 'erase_account', { accountId: id }, { jobKey: `erase_account:${id}` });
   }

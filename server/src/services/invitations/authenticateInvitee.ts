@@ -10,10 +10,18 @@ import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { revokeUserAccess } from '../auth/revokeAccess.js';
 import { createUser, findUserByEmail, lockUser } from '../auth/users.js';
 
-const registrationBodySchema = z.object({ password: newPasswordSchema, details: personalDetailsSchema });
+const registrationBodySchema = z.object({
+  password: newPasswordSchema,
+  details: personalDetailsSchema,
+});
 
 /** Finds or creates the user for the invited `email`, which the invitation token has just proved. */
-export async function authenticateInvitee(tx: Transaction, email: string, acceptance: InvitationAcceptance, now: Date): Promise<{ userId: string; revokedAuthSessionIds: string[] }> {
+export async function authenticateInvitee(
+  tx: Transaction,
+  email: string,
+  acceptance: InvitationAcceptance,
+  now: Date,
+): Promise<{ userId: string; revokedAuthSessionIds: string[] }> {
   const existingUser = await findUserByEmail(tx, email);
   const user = existingUser && (await lockUser(tx, existingUser.id));
   if (user?.emailConfirmedAt) {
