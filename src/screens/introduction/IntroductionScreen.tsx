@@ -14,6 +14,7 @@ import { Text } from '../../components/text/Text';
 import { useServices } from '../../providers/ServicesContext';
 
 const TOPICS: IntroductionTopic[] = ['schedule', 'makeups', 'progress'];
+const TEXT_AND_CONTROLS_HEIGHT = 410;
 
 export function IntroductionScreen() {
   const { t } = useTranslation(['help', 'common']);
@@ -23,6 +24,7 @@ export function IntroductionScreen() {
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === TOPICS.length - 1;
+  const illustrationSize = Math.max(120, Math.min(300, height - TEXT_AND_CONTROLS_HEIGHT));
 
   // The navigator drops this screen once the preference is set.
   const finishIntroduction = () => preferencesStore.setState({ hasSeenIntroduction: true });
@@ -67,7 +69,7 @@ export function IntroductionScreen() {
         {TOPICS.map((topic) => (
           <View key={topic} className="h-full" style={{ width }}>
             <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 py-2">
-              <IntroductionIllustration topic={topic} size={Math.min(300, height * 0.34)} />
+              <IntroductionIllustration topic={topic} size={illustrationSize} />
               <Text variant="screenTitle" role="heading" className="mt-4 text-center">
                 {t(`introduction.${topic}.title`)}
               </Text>
