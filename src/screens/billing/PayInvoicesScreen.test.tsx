@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import {
   buildBillingOverview,
   buildInvoice,
+  buildPayment,
   checkouts,
   overdueBalance,
 } from '../../../test/fixtures/billing';
@@ -17,6 +18,7 @@ async function renderCheckout(
   const services = createTestServices();
   services.api.respondTo('GET /v1/billing', buildBillingOverview({ ...overdueBalance, checkout }));
   services.api.respondTo('GET /v1/invoices', invoices);
+  services.api.respondTo('POST /v1/payments', buildPayment());
   await renderScreen(PayInvoicesScreen, { services });
   await screen.findByText('Total');
   return services;

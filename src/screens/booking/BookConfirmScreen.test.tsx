@@ -7,6 +7,7 @@ import { BookConfirmScreen } from './BookConfirmScreen';
 
 async function renderConfirmStep(params = buildBookingDraft()) {
   const services = createTestServices();
+  services.api.respondTo('POST /v1/bookings', buildBooking());
   return { services, ...(await renderScreen(BookConfirmScreen, { services, params })) };
 }
 
