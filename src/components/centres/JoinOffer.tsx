@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../feedback/Notice';
 import { EmptyState } from '../feedback/EmptyState';
+import { Notice } from '../feedback/Notice';
 import { IconIllustration } from '../illustrations/IconIllustration';
 
 export function JoinOffer({ centreName }: { centreName: string }) {

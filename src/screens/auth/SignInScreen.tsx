@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ForgotPasswordLink } from '../../components/auth/ForgotPasswordLink';
 import { SignInFields } from '../../components/auth/SignInFields';
@@ -9,7 +8,6 @@ import { CentreHero } from '../../components/centres/CentreHero';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { Text } from '../../components/text/Text';
 import { useSignIn } from '../../hooks/useAuth';
 import { useSignInForm } from '../../hooks/useAuthForms';
 import { useServices } from '../../providers/ServicesContext';
@@ -21,10 +19,18 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const form = useSignInForm(route.params?.email);
   const signIn = useSignIn();
   const submitForm = form.handleSubmit((values) => signIn.mutate(values));
+  const registerButton = centre && (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('signIn.register')}
+      onPress={() => navigation.navigate('Register', { centre, email: form.getValues('email') })}
+    />
+  );
 
   return (
     <Screen
-      header={<StackHeader title={t('signIn.title')} />}
+      header={<StackHeader title={t('signIn.title')} trailing={registerButton} />}
       footer={
         <SubmitFooter
           label={t('signIn.submit')}
@@ -45,20 +51,6 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
       )}
       <SignInFields form={form} onSubmit={submitForm} />
       <ForgotPasswordLink getEmail={() => form.getValues('email')} />
-      {centre && (
-        <View className="grow justify-end gap-3">
-          <Text variant="caption" color="textMuted" className="text-center">
-            {t('signIn.newHere')}
-          </Text>
-          <Button
-            variant="secondary"
-            label={t('signIn.register')}
-            onPress={() =>
-              navigation.navigate('Register', { centre, email: form.getValues('email') })
-            }
-          />
-        </View>
-      )}
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ export function ConnectScreen() {
               color="onHero"
               role="heading"
               maxFontSizeMultiplier={1.3}
-              className="max-w-56"
+              className="max-w-52"
             >
               {t('title')}
             </Text>
