@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 import { forkServer } from './forkServer';
 
-const { PORT = '4000', EXPO_PORT = '8081' } = process.env;
+const PORT = process.env.PORT ?? '4000';
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 
 async function startDevelopment(): Promise<void> {
   const server = await forkServer<'ready'>('dev/main.ts');
