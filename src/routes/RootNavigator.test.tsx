@@ -11,6 +11,9 @@ import { fillFields } from '../../test/support/fillFields';
 import { AppProviders } from '../providers/AppProviders';
 import { RootNavigator } from './RootNavigator';
 
+// With real timers a stack transition can finish outside act().
+jest.useFakeTimers();
+
 const RESET_URL = 'lapwing://reset-password?token=secret';
 const REGISTRATION = {
   'First name': 'Anna',
@@ -35,8 +38,11 @@ async function renderNavigator(services: TestServices) {
   await act(async () => {});
 }
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await act(() => jest.runOnlyPendingTimersAsync());
+}
+
 const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 async function signIn() {
@@ -128,7 +134,7 @@ describe('a reset link', () => {
     services.api.respondTo('POST /v1/auth/reset-password', buildAuthResponse());
     await renderNavigator(services);
 
-    act(() => services.links.openUrl(RESET_URL));
+    await act(async () => services.links.openUrl(RESET_URL));
     await submitNewPassword();
 
     expect(await findHeading('Hello, Anna')).toBeOnTheScreen();
