@@ -39,7 +39,6 @@ const config: ExpoConfig = {
       backgroundColor: palettes.light.hero,
     },
   },
-  extra: { hasFirebase },
   plugins: [
     '@react-native-community/datetimepicker',
     [

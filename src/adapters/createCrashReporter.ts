@@ -1,10 +1,12 @@
-import Constants from 'expo-constants';
+import { TurboModuleRegistry } from 'react-native';
 import type { CrashReporter } from '../services/deviceInterfaces';
 import { redactError } from '../services/redactError';
 
+const NATIVE_MODULE_NAME = 'NativeRNFBTurboCrashlytics';
+
 async function loadCrashlytics() {
   // A build without Firebase's files has no native module, and importing the package would throw.
-  if (!Constants.expoConfig?.extra?.hasFirebase) {
+  if (!TurboModuleRegistry.get(NATIVE_MODULE_NAME)) {
     return null;
   }
   const sdk = await import('@react-native-firebase/crashlytics');

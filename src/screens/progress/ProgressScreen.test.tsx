@@ -14,6 +14,8 @@ async function renderProgress({
   services.api.respondTo('GET /v1/progress', progress);
   services.api.respondTo('GET /v1/awards', awards);
   const { onNavigate } = await renderScreen(ProgressScreen, { services });
+  // The push prompt is the last part to load.
+  await screen.findByText(progress.length > 0 ? 'Don’t miss a thing' : 'Who’s learning?');
   return { services, onNavigate };
 }
 
