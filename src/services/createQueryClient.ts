@@ -5,7 +5,8 @@ export function createQueryClient(): QueryClient {
     // Requests are attempted and fail when offline, rather than pausing and running later unasked.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A finished mutation holds its variables, passwords included, until it is collected.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
   });
 }

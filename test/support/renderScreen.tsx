@@ -24,7 +24,7 @@ export async function renderScreen<Props>(
   const session = services.sessionStore.getState();
   const membership = selectMembership(session);
   const navigator = (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
       <Stack.Screen
         name="ScreenUnderTest"
         component={Screen as ComponentType}
