@@ -29,7 +29,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
           </View>
         </SpringIn>
         <View className="flex-1">
-          <Text variant="section" color="onHero" role="heading">
+          <Text variant="itemTitle" color="onHero" role="heading">
             {t('levelCompleted.title', { name: student.firstName, level: level.name })}
           </Text>
           <Text variant="caption" color="onHeroMuted">
