@@ -23,3 +23,9 @@ export interface Context extends Dependencies {
   db: Database;
   realtime: Realtime;
 }
+
+/** The part of `Context` that the admin CLI can build from `DATABASE_URL` alone. */
+export type DataContext = Pick<Context, 'db' | 'clock'>;
+
+/** For use cases that also write links. */
+export type LinkContext = DataContext & { config: Pick<Config, 'PUBLIC_URL'> };

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { membershipIdColumn } from './accounts.js';
 import { idColumn, instantColumn } from './columns.js';
@@ -9,7 +10,7 @@ export const invitees = pgTable('invitees', {
   firstName: text().notNull().default(''),
   lastName: text().notNull().default(''),
   phone: text().notNull().default(''),
-});
+}, (table) => [index('invitees_lower_email_index').on(sql`lower(${table.email})`)]);
 
 export const invitationStatus = pgEnum('invitation_status', [
   'pending',

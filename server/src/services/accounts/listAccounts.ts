@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { AccountQuery, StaffAccount } from '../../models/schemas/accounts.js';
@@ -81,14 +81,27 @@ async function formatAccounts(
   }));
 }
 
-function hasHolderEmail(email: string): SQL | undefined {
-  return or(eq(users.authId, toAuthId(email)), eq(sql`lower(${invitees.email})`, toAuthId(email)));
+/** A union, since an `or` across the two tables could use neither one's email index. */
+function selectAccountIdsByHolderEmail(db: Database, centre: Centre, email: string) {
+  const authId = toAuthId(email);
+  return db
+    .select({ id: accounts.id })
+    .from(users)
+    .innerJoin(accounts, eq(accounts.holderUserId, users.id))
+    .where(and(eq(users.authId, authId), eq(accounts.centreId, centre.id)))
+    .unionAll(
+      db
+        .select({ id: memberships.accountId })
+        .from(invitees)
+        .innerJoin(memberships, eq(memberships.id, invitees.membershipId))
+        .where(and(eq(sql`lower(${invitees.email})`, authId), eq(memberships.centreId, centre.id), eq(memberships.role, 'holder'))),
+    );
 }
 
 export async function listAccounts({ db, clock }: Context, centre: Centre, query: AccountQuery) {
   const condition = and(
     query.cursor ? gt(accounts.id, query.cursor) : undefined,
-    query.email ? hasHolderEmail(query.email) : undefined,
+    query.email ? inArray(accounts.id, selectAccountIdsByHolderEmail(db, centre, query.email)) : undefined,
   );
   const rows = await selectAccounts(db, centre, condition, clock.now()).limit(query.limit + 1);
   return createPage(await formatAccounts(db, rows, clock.now()), query);
@@ -98,10 +111,9 @@ export async function listAccountIdsByHolderEmail(
   db: Database,
   centre: Centre,
   email: string,
-  now: Date,
 ): Promise<string[]> {
-  const rows = await selectAccounts(db, centre, hasHolderEmail(email), now);
-  return rows.map(({ account }) => account.id);
+  const rows = await selectAccountIdsByHolderEmail(db, centre, email);
+  return rows.map(({ id }) => id);
 }
 
 export async function getAccount(

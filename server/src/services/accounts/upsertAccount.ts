@@ -48,7 +48,7 @@ async function saveInvitedHolder(
   holder: AccountInput['holder'],
   now: Date,
 ): Promise<void> {
-  const otherAccountId = (await listAccountIdsByHolderEmail(tx, centre, holder.email, now)).find(
+  const otherAccountId = (await listAccountIdsByHolderEmail(tx, centre, holder.email)).find(
     (id) => id !== account.id,
   );
   if (otherAccountId) {
@@ -82,9 +82,9 @@ async function saveStudents(
   accountId: string,
   inputs: AccountInput['students'],
   now: Date,
-): Promise<void> {
+) {
   if (inputs.length === 0) {
-    return;
+    return [];
   }
   const existingStudents = await tx
     .select()
@@ -108,7 +108,7 @@ async function saveStudents(
     );
   }
 
-  await tx
+  return tx
     .insert(students)
     .values(values)
     .onConflictDoUpdate({
@@ -119,26 +119,26 @@ async function saveStudents(
         birthDate: sql`excluded.birth_date`,
         medicalNote: sql`coalesce(excluded.medical_note, ${students.medicalNote})`,
       },
-    });
+    })
+    .returning({ id: students.id, externalId: students.externalId });
 }
 
-export function upsertAccount(
-  { db, clock }: Context,
-  centre: Centre,
-  externalId: string,
-  input: AccountInput,
-): Promise<StaffAccount> {
-  const now = clock.now();
+/** `upsertAccount` inside the caller's transaction, without a savepoint. Takes the account lock. */
+export async function saveAccount(tx: Transaction, centre: Centre, externalId: string, input: AccountInput, now: Date) {
   input.students.forEach(({ birthDate }) =>
     assertBirthDateNotInFuture(birthDate, now, centre.timezone),
   );
+  const account = await insertOrLockAccount(tx, centre.id, externalId, now);
+  if (!account.holderUserId) {
+    await saveInvitedHolder(tx, centre, account, input.holder, now);
+  }
+  return { id: account.id, students: await saveStudents(tx, account.id, input.students, now) };
+}
 
+export function upsertAccount({ db, clock }: Context, centre: Centre, externalId: string, input: AccountInput): Promise<StaffAccount> {
+  const now = clock.now();
   return db.transaction(async (tx) => {
-    const account = await insertOrLockAccount(tx, centre.id, externalId, now);
-    if (!account.holderUserId) {
-      await saveInvitedHolder(tx, centre, account, input.holder, now);
-    }
-    await saveStudents(tx, account.id, input.students, now);
-    return getAccount(tx, centre, account.id, now);
+    const { id } = await saveAccount(tx, centre, externalId, input, now);
+    return getAccount(tx, centre, id, now);
   });
 }

@@ -2,9 +2,9 @@ import { getOnlyRow } from '../../models/database.js';
 import type { Centre, NewCentre } from '../../models/schemas/centres.js';
 import { centres } from '../../models/tables/centres.js';
 import { normalizeSearchText } from '../../rules/searchText.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 
-export async function createCentre({ db }: Context, newCentre: NewCentre): Promise<Centre> {
+export async function createCentre({ db }: DataContext, newCentre: NewCentre): Promise<Centre> {
   const searchName = normalizeSearchText(newCentre.name);
   return getOnlyRow(
     await db

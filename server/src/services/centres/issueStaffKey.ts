@@ -1,10 +1,10 @@
 import { getOnlyRow } from '../../models/database.js';
 import { staffKeys } from '../../models/tables/centres.js';
 import { generateSecretToken } from '../auth/secretTokens.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 
 /** The returned `key` cannot be read again. */
-export async function issueStaffKey({ db, clock }: Context, centreId: string, label: string) {
+export async function issueStaffKey({ db, clock }: DataContext, centreId: string, label: string) {
   const { token, tokenHash } = generateSecretToken();
   const { id } = getOnlyRow(
     await db

@@ -5,7 +5,7 @@ import { memberships } from '../../models/tables/accounts.js';
 import { invitations, invitees } from '../../models/tables/invitations.js';
 import { sharedStudents } from '../../models/tables/students.js';
 import { generateSecretToken } from '../auth/secretTokens.js';
-import type { Context } from '../context.js';
+import type { LinkContext } from '../context.js';
 
 // Every function here expects the caller to hold the account lock.
 
@@ -47,7 +47,7 @@ export async function endInvitations(
 
 /** Voids the membership's earlier link and returns the URL of a new one. */
 export async function issueInvitationLink(
-  { clock, config }: Context,
+  { clock, config }: LinkContext,
   tx: Transaction,
   membershipId: string,
 ): Promise<string> {

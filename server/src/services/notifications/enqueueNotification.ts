@@ -25,7 +25,7 @@ export interface NotificationJob<Name extends NotificationName = NotificationNam
  * @example await enqueueNotification(context, tx, 'session_cancelled', { sessionId });
  */
 export async function enqueueNotification<Name extends NotificationName>(
-  { clock }: Context,
+  { clock }: Pick<Context, 'clock'>,
   tx: Transaction,
   name: Name,
   payload: NotificationPayload<Name>,

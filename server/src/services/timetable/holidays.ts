@@ -4,12 +4,12 @@ import { getOnlyRow } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { HolidayInput, StaffHoliday } from '../../models/schemas/timetable.js';
 import { holidays } from '../../models/tables/timetable.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { lockCentreClasses, lockTimetable } from './lockTimetable.js';
 import { syncSessions } from './syncSessions.js';
 
 export function upsertHoliday(
-  { db, clock }: Context,
+  { db, clock }: DataContext,
   { id: centreId }: Centre,
   externalId: string,
   input: HolidayInput,
@@ -30,7 +30,7 @@ export function upsertHoliday(
 }
 
 export function deleteHoliday(
-  { db, clock }: Context,
+  { db, clock }: DataContext,
   { id: centreId }: Centre,
   externalId: string,
 ): Promise<void> {

@@ -3,7 +3,7 @@ import type { Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { ClassInput, StaffClass } from '../../models/schemas/timetable.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import {
   assertNoOverlap,
@@ -27,7 +27,7 @@ async function preserveSessionHistory(tx: Transaction, previous: StaffClass, now
 
 /** Needs the timetable lock. */
 export async function updateClass(
-  context: Context,
+  context: DataContext,
   tx: Transaction,
   centre: Centre,
   previous: StaffClass,

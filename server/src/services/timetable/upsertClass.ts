@@ -5,7 +5,7 @@ import type { Centre } from '../../models/schemas/centres.js';
 import type { ClassInput, StaffClass } from '../../models/schemas/timetable.js';
 import { levels, programs } from '../../models/tables/pathways.js';
 import { classOfferings, terms } from '../../models/tables/timetable.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { toStaffClass } from './listPublishedItems.js';
 import { lockTimetable } from './lockTimetable.js';
 import { assertPublished } from './publishedRows.js';
@@ -28,7 +28,7 @@ async function assertReferencesExist(tx: Transaction, centre: Centre, input: Cla
 }
 
 export function upsertClass(
-  context: Context,
+  context: DataContext,
   { id: centreId }: Centre,
   externalId: string,
   input: ClassInput,

@@ -3,7 +3,7 @@ import { getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { PathwayInput, StaffPathway } from '../../models/schemas/pathways.js';
 import { levels, pathways, skills } from '../../models/tables/pathways.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { attachLevels } from './listPathways.js';
 import { deleteUnlessReferenced } from './publishedRows.js';
 
@@ -74,7 +74,7 @@ async function deleteOmittedLevels(tx: Transaction, pathwayId: string, input: Pa
  * the caller's transaction as a savepoint when `context.db` is that transaction.
  */
 export function upsertPathway(
-  { db }: Context,
+  { db }: DataContext,
   centre: Centre,
   externalId: string,
   input: PathwayInput,

@@ -5,7 +5,7 @@ import type { Centre } from '../../models/schemas/centres.js';
 import type { ProgramInput, StaffProgram } from '../../models/schemas/pathways.js';
 import { levels, pathways, programs } from '../../models/tables/pathways.js';
 import { classOfferings } from '../../models/tables/timetable.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { lockTimetable } from './lockTimetable.js';
 import { assertPublished } from './publishedRows.js';
 
@@ -25,7 +25,7 @@ async function assertClassesStayInPathway(tx: Transaction, program: StaffProgram
 }
 
 export function upsertProgram(
-  { db }: Context,
+  { db }: DataContext,
   centre: Centre,
   externalId: string,
   input: ProgramInput,

@@ -3,12 +3,12 @@ import { getOnlyRow } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { StaffTerm, TermInput } from '../../models/schemas/timetable.js';
 import { classOfferings, terms } from '../../models/tables/timetable.js';
-import type { Context } from '../context.js';
+import type { DataContext } from '../context.js';
 import { lockCentreClasses, lockTimetable } from './lockTimetable.js';
 import { syncSessions } from './syncSessions.js';
 
 export function upsertTerm(
-  { db, clock }: Context,
+  { db, clock }: DataContext,
   { id: centreId }: Centre,
   externalId: string,
   input: TermInput,
