@@ -24,10 +24,20 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(environment);
+function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: Record<string, string | undefined>): Settings {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** For a command that needs only the settings in `names`. */
+export function parseSettings<Name extends keyof Config>(environment: Record<string, string | undefined>, names: Name[]) {
+  const shape = Object.fromEntries(names.map((name) => [name, configSchema.shape[name]]));
+  return parseEnvironment(z.object(shape), environment) as Pick<Config, Name>;
 }
