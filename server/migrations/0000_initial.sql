@@ -536,6 +536,7 @@ CREATE INDEX "enrolments_reserved_until_index" ON "enrolments" USING btree ("res
 CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credits" USING btree ("source_attendance_id") WHERE "makeup_credits"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "invitations_membership_id_index" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "invitees_lower_email_index" ON "invitees" USING btree (lower("email"));--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("account_id","sender_type") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "assessment_requests_student_id_program_id_index" ON "assessment_requests" USING btree ("student_id","program_id") WHERE "assessment_requests"."status" <> 'done';--> statement-breakpoint
 CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree ("level_id");--> statement-breakpoint

@@ -19,7 +19,10 @@ export async function runWithDatabase(action: (context: DataContext) => Promise<
   }
 }
 
-export function runWithCentre(code: string, action: (context: DataContext, centre: Centre) => Promise<void>) {
+export function runWithCentre(
+  code: string,
+  action: (context: DataContext, centre: Centre) => Promise<void>,
+) {
   return runWithDatabase(async (context) => action(context, await getCentreByCode(context, code)));
 }
 

@@ -16,7 +16,12 @@ function formatChange({ rowNumber, kind, subject }: Change): string {
   return `Row ${rowNumber}: ${kind}: ${subject}`;
 }
 
-function formatSection<Item extends { rowNumber: number }>(title: string, items: Item[], formatItem: (item: Item) => string, { verbose }: ReportOptions): string[] {
+function formatSection<Item extends { rowNumber: number }>(
+  title: string,
+  items: Item[],
+  formatItem: (item: Item) => string,
+  { verbose }: ReportOptions,
+): string[] {
   if (items.length === 0) {
     return [];
   }
@@ -32,7 +37,10 @@ function formatSection<Item extends { rowNumber: number }>(title: string, items:
 
 function formatOutcome({ errors, changes }: ImportReport, options: ReportOptions): string[] {
   if (errors.length > 0) {
-    return [...formatSection('Errors', errors, formatMessage, options), 'The import failed. Nothing was changed.'];
+    return [
+      ...formatSection('Errors', errors, formatMessage, options),
+      'The import failed. Nothing was changed.',
+    ];
   }
   if (changes.length === 0) {
     return ['Nothing to change: the centre already matches this file.'];
@@ -46,5 +54,8 @@ function formatOutcome({ errors, changes }: ImportReport, options: ReportOptions
 }
 
 export function formatReport(report: ImportReport, options: ReportOptions): string {
-  return [...formatSection('Warnings', report.warnings, formatMessage, options), ...formatOutcome(report, options)].join('\n');
+  return [
+    ...formatSection('Warnings', report.warnings, formatMessage, options),
+    ...formatOutcome(report, options),
+  ].join('\n');
 }

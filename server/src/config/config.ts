@@ -24,7 +24,10 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: Record<string, string | undefined>): Settings {
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Record<string, string | undefined>,
+): Settings {
   const result = schema.safeParse(environment);
   if (!result.success) {
     throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
@@ -37,7 +40,12 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
 }
 
 /** For a command that needs only the settings in `names`. */
-export function parseSettings<Name extends keyof Config>(environment: Record<string, string | undefined>, names: Name[]) {
-  const shape = Object.fromEntries(names.map((name) => [name, configSchema.shape[name]]));
+export function parseSettings<Name extends keyof Config>(
+  environment: Record<string, string | undefined>,
+  names: Name[],
+) {
+  const shape: z.ZodRawShape = Object.fromEntries(
+    names.map((name) => [name, configSchema.shape[name]]),
+  );
   return parseEnvironment(z.object(shape), environment) as Pick<Config, Name>;
 }

@@ -6,7 +6,12 @@ import { newCentreSchema } from '../../models/schemas/centres.js';
 import { parseInput } from '../../models/schemas/parseInput.js';
 import { createCentre } from '../../services/centres/createCentre.js';
 import { listCentres } from '../../services/centres/listCentres.js';
-import { CENTRE_OPTION, resolveArgumentPath, runWithCentre, runWithDatabase } from '../commandContext.js';
+import {
+  CENTRE_OPTION,
+  resolveArgumentPath,
+  runWithCentre,
+  runWithDatabase,
+} from '../commandContext.js';
 
 function runCreateCentre(options: object) {
   const newCentre = parseInput(newCentreSchema, options, 'options');
@@ -49,7 +54,11 @@ export function addCentreCommands(program: Command): void {
   program
     .command('create-centre')
     .description('create a centre')
-    .requiredOption('--code <code>', '3 to 32 letters, digits or dashes, used in its QR code', toUpperCase)
+    .requiredOption(
+      '--code <code>',
+      '3 to 32 letters, digits or dashes, used in its QR code',
+      toUpperCase,
+    )
     .requiredOption('--name <name>', 'the name that members search for')
     .requiredOption('--town <town>', 'shown in search results')
     .requiredOption('--phone <number>', "reception's phone number")

@@ -25,21 +25,36 @@ interface CommandOptions {
 async function readImportFile(path: string): Promise<Buffer> {
   const { size } = await stat(path);
   if (size > MAX_FILE_MEGABYTES * 1_000_000) {
-    throw new AppError('invalid_input', `${path} has ${size} bytes. The limit is ${MAX_FILE_MEGABYTES} MB: split the file`);
+    throw new AppError(
+      'invalid_input',
+      `${path} has ${size} bytes. The limit is ${MAX_FILE_MEGABYTES} MB: split the file`,
+    );
   }
   return readFile(path);
 }
 
-function getInvitationOptions({ invite, reinviteExpired }: CommandOptions): MembersImportOptions['invitations'] {
-  const statuses = [...(invite ? (['not_invited'] as const) : []), ...(reinviteExpired ? (['invitation_expired'] as const) : [])];
-  return statuses.length > 0 ? { statuses, config: parseSettings(process.env, ['PUBLIC_URL']) } : undefined;
+function getInvitationOptions({
+  invite,
+  reinviteExpired,
+}: CommandOptions): MembersImportOptions['invitations'] {
+  const statuses = [
+    ...(invite ? (['not_invited'] as const) : []),
+    ...(reinviteExpired ? (['invitation_expired'] as const) : []),
+  ];
+  return statuses.length > 0
+    ? { statuses, config: parseSettings(process.env, ['PUBLIC_URL']) }
+    : undefined;
 }
 
 function createImportAction(importFile: typeof importMembers, itemName: string) {
   return async (path: string, options: CommandOptions) => {
     const invitations = getInvitationOptions(options);
     const content = await readImportFile(resolveArgumentPath(path));
-    const progressBar = new SingleBar({ format: `[{bar}] {value} of {total} ${itemName}`, noTTYOutput: true, notTTYSchedule: 5000 });
+    const progressBar = new SingleBar({
+      format: `[{bar}] {value} of {total} ${itemName}`,
+      noTTYOutput: true,
+      notTTYSchedule: 5000,
+    });
 
     await runWithCentre(options.centre, async (context, centre) => {
       const report = await importFile(context, centre, content, {
@@ -47,7 +62,10 @@ function createImportAction(importFile: typeof importMembers, itemName: string) 
         dateOrder: options.dateOrder,
         encoding: options.encoding,
         invitations,
-        onProgress: (completedCount, totalCount) => (completedCount === 1 ? progressBar.start(totalCount, 1) : progressBar.update(completedCount)),
+        onProgress: (completedCount, totalCount) =>
+          completedCount === 1
+            ? progressBar.start(totalCount, 1)
+            : progressBar.update(completedCount),
       }).finally(() => progressBar.stop());
       console.log(formatReport(report, options));
       process.exitCode = report.errors.length > 0 ? 1 : 0;
@@ -58,18 +76,30 @@ function createImportAction(importFile: typeof importMembers, itemName: string) 
 function addImportCommand(parent: Command, name: string): Command {
   return parent
     .command(name)
-    .argument('<file>', `a CSV file like samples/${name}.csv, up to ${MAX_FILE_MEGABYTES} MB and ${MAX_ROW_COUNT} rows`)
+    .argument(
+      '<file>',
+      `a CSV file like samples/${name}.csv, up to ${MAX_FILE_MEGABYTES} MB and ${MAX_ROW_COUNT} rows`,
+    )
     .requiredOption(...CENTRE_OPTION)
     .option('--dry-run', 'report what would change, and change nothing')
-    .addOption(new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(DATE_ORDERS))
+    .addOption(
+      new Option('--date-order <order>', 'how to read a date such as 01/02/2027').choices(
+        DATE_ORDERS,
+      ),
+    )
     .option('--encoding <name>', 'such as windows-1252 (default: detected)')
-    .option('--verbose', `list every change, warning and error, beyond the first ${MAX_LISTED_COUNT}`);
+    .option(
+      '--verbose',
+      `list every change, warning and error, beyond the first ${MAX_LISTED_COUNT}`,
+    );
 }
 
 export function addImportCommands(program: Command): void {
   const parent = program.command('import').description('import a timetable or members from CSV');
 
-  addImportCommand(parent, 'timetable').description('import programs, levels, terms and classes').action(createImportAction(importTimetable, 'classes'));
+  addImportCommand(parent, 'timetable')
+    .description('import programs, levels, terms and classes')
+    .action(createImportAction(importTimetable, 'classes'));
 
   addImportCommand(parent, 'members')
     .description('import holders, students, levels, current classes and opening balances')

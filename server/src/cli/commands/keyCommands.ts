@@ -43,7 +43,11 @@ export function addKeyCommands(program: Command): void {
     .requiredOption('--label <text>', 'the system or person that uses the key')
     .action(runIssueKey);
 
-  program.command('list-keys').description("list a centre's staff API keys, without their secrets").requiredOption(...CENTRE_OPTION).action(runListKeys);
+  program
+    .command('list-keys')
+    .description("list a centre's staff API keys, without their secrets")
+    .requiredOption(...CENTRE_OPTION)
+    .action(runListKeys);
 
   program
     .command('revoke-key')

@@ -4,13 +4,17 @@ import { membershipIdColumn } from './accounts.js';
 import { idColumn, instantColumn } from './columns.js';
 
 /** The person behind a membership whose status is `invited`. Only staff supply more than the email. */
-export const invitees = pgTable('invitees', {
-  membershipId: membershipIdColumn().primaryKey(),
-  email: text().notNull(),
-  firstName: text().notNull().default(''),
-  lastName: text().notNull().default(''),
-  phone: text().notNull().default(''),
-}, (table) => [index('invitees_lower_email_index').on(sql`lower(${table.email})`)]);
+export const invitees = pgTable(
+  'invitees',
+  {
+    membershipId: membershipIdColumn().primaryKey(),
+    email: text().notNull(),
+    firstName: text().notNull().default(''),
+    lastName: text().notNull().default(''),
+    phone: text().notNull().default(''),
+  },
+  (table) => [index('invitees_lower_email_index').on(sql`lower(${table.email})`)],
+);
 
 export const invitationStatus = pgEnum('invitation_status', [
   'pending',

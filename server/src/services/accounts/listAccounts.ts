@@ -94,14 +94,22 @@ function selectAccountIdsByHolderEmail(db: Database, centre: Centre, email: stri
         .select({ id: memberships.accountId })
         .from(invitees)
         .innerJoin(memberships, eq(memberships.id, invitees.membershipId))
-        .where(and(eq(sql`lower(${invitees.email})`, authId), eq(memberships.centreId, centre.id), eq(memberships.role, 'holder'))),
+        .where(
+          and(
+            eq(sql`lower(${invitees.email})`, authId),
+            eq(memberships.centreId, centre.id),
+            eq(memberships.role, 'holder'),
+          ),
+        ),
     );
 }
 
 export async function listAccounts({ db, clock }: Context, centre: Centre, query: AccountQuery) {
   const condition = and(
     query.cursor ? gt(accounts.id, query.cursor) : undefined,
-    query.email ? inArray(accounts.id, selectAccountIdsByHolderEmail(db, centre, query.email)) : undefined,
+    query.email
+      ? inArray(accounts.id, selectAccountIdsByHolderEmail(db, centre, query.email))
+      : undefined,
   );
   const rows = await selectAccounts(db, centre, condition, clock.now()).limit(query.limit + 1);
   return createPage(await formatAccounts(db, rows, clock.now()), query);

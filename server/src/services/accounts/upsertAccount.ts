@@ -124,7 +124,13 @@ async function saveStudents(
 }
 
 /** `upsertAccount` inside the caller's transaction, without a savepoint. Takes the account lock. */
-export async function saveAccount(tx: Transaction, centre: Centre, externalId: string, input: AccountInput, now: Date) {
+export async function saveAccount(
+  tx: Transaction,
+  centre: Centre,
+  externalId: string,
+  input: AccountInput,
+  now: Date,
+) {
   input.students.forEach(({ birthDate }) =>
     assertBirthDateNotInFuture(birthDate, now, centre.timezone),
   );
@@ -135,7 +141,12 @@ export async function saveAccount(tx: Transaction, centre: Centre, externalId: s
   return { id: account.id, students: await saveStudents(tx, account.id, input.students, now) };
 }
 
-export function upsertAccount({ db, clock }: Context, centre: Centre, externalId: string, input: AccountInput): Promise<StaffAccount> {
+export function upsertAccount(
+  { db, clock }: Context,
+  centre: Centre,
+  externalId: string,
+  input: AccountInput,
+): Promise<StaffAccount> {
   const now = clock.now();
   return db.transaction(async (tx) => {
     const { id } = await saveAccount(tx, centre, externalId, input, now);

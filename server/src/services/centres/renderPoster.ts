@@ -4,11 +4,20 @@ import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Centre } from '../../models/schemas/centres.js';
 
-const getAssetPath = (path: string) => fileURLToPath(new URL(`../../../assets/${path}`, import.meta.url));
+const getAssetPath = (path: string) =>
+  fileURLToPath(new URL(`../../../assets/${path}`, import.meta.url));
 
 const BOLD_FONT = getAssetPath('fonts/PlusJakartaSans-Bold.ttf');
 const MEDIUM_FONT = getAssetPath('fonts/PlusJakartaSans-Medium.ttf');
-const COLORS = { hero: '#08494F', onHeroMuted: '#B5E0DF', primary: '#076B6E', tint: '#D7EFEE', text: '#10232B', textMuted: '#4E636D', surface: '#FFFFFF' };
+const COLORS = {
+  hero: '#08494F',
+  onHeroMuted: '#B5E0DF',
+  primary: '#076B6E',
+  tint: '#D7EFEE',
+  text: '#10232B',
+  textMuted: '#4E636D',
+  surface: '#FFFFFF',
+};
 
 // Lengths are in PDF points, on an A4 page of 595 by 842.
 const MARGIN = 48;
@@ -25,10 +34,19 @@ const STEPS = [
 type Document = PDFKit.PDFDocument;
 
 /** Writes one centred line, at `maxFontSize` or as much smaller as `width` requires. */
-function writeFittedLine(document: Document, text: string, y: number, maxFontSize: number, width = CONTENT_WIDTH - 56) {
+function writeFittedLine(
+  document: Document,
+  text: string,
+  y: number,
+  maxFontSize: number,
+  width = CONTENT_WIDTH - 56,
+) {
   const scale = Math.min(1, width / document.fontSize(maxFontSize).widthOfString(text));
   document.fontSize(maxFontSize * scale);
-  document.text(text, CENTER_X - document.widthOfString(text) / 2, y, { lineBreak: false, baseline: 'middle' });
+  document.text(text, CENTER_X - document.widthOfString(text) / 2, y, {
+    lineBreak: false,
+    baseline: 'middle',
+  });
 }
 
 function drawHeader(document: Document, centre: Centre) {
@@ -44,9 +62,15 @@ function drawHeader(document: Document, centre: Centre) {
 
 /** One vector path, so that it prints sharply at any size and has no seams between modules. */
 function drawQrCard(document: Document, url: string, code: string) {
-  document.roundedRect(CENTER_X - 154, 286, 308, 336, 24).lineWidth(2).fillAndStroke(COLORS.surface, COLORS.tint);
+  document
+    .roundedRect(CENTER_X - 154, 286, 308, 336, 24)
+    .lineWidth(2)
+    .fillAndStroke(COLORS.surface, COLORS.tint);
   const { modules } = QRCode.create(url, { errorCorrectionLevel: 'Q' });
-  document.save().translate(CENTER_X - QR_SIZE / 2, 322).scale(QR_SIZE / modules.size);
+  document
+    .save()
+    .translate(CENTER_X - QR_SIZE / 2, 322)
+    .scale(QR_SIZE / modules.size);
   modules.data.forEach((isDark, index) => {
     if (isDark) {
       document.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
@@ -73,12 +97,23 @@ function drawSteps(document: Document) {
 function drawFooter(document: Document, centre: Centre) {
   document.rect(MARGIN, 772, CONTENT_WIDTH, 1).fill(COLORS.tint);
   document.font(MEDIUM_FONT).fillColor(COLORS.textMuted);
-  writeFittedLine(document, `Need a hand? Ask at reception  ·  ${centre.phone}  ·  ${centre.email}`, 796, 11, CONTENT_WIDTH);
+  writeFittedLine(
+    document,
+    `Need a hand? Ask at reception  ·  ${centre.phone}  ·  ${centre.email}`,
+    796,
+    11,
+    CONTENT_WIDTH,
+  );
 }
 
 /** A one-page A4 PDF whose QR code holds `url`. */
 export function renderPoster(centre: Centre, url: string): Promise<Buffer> {
-  const document = new PDFDocument({ size: 'A4', margin: 0, lang: 'en-GB', info: { Title: `${centre.name} on Lapwing` } });
+  const document = new PDFDocument({
+    size: 'A4',
+    margin: 0,
+    lang: 'en-GB',
+    info: { Title: `${centre.name} on Lapwing` },
+  });
   drawHeader(document, centre);
   drawQrCard(document, url, centre.code);
   drawSteps(document);

@@ -5,11 +5,19 @@ import type { DataContext } from '../context.js';
 
 export function listStaffKeys({ db }: DataContext, centreId: string) {
   const { id, label, createdAt, revokedAt } = staffKeys;
-  return db.select({ id, label, createdAt, revokedAt }).from(staffKeys).where(eq(staffKeys.centreId, centreId)).orderBy(createdAt);
+  return db
+    .select({ id, label, createdAt, revokedAt })
+    .from(staffKeys)
+    .where(eq(staffKeys.centreId, centreId))
+    .orderBy(createdAt);
 }
 
 /** Repeating it keeps the first `revokedAt`. */
-export async function revokeStaffKey({ db, clock }: DataContext, centreId: string, keyId: string): Promise<void> {
+export async function revokeStaffKey(
+  { db, clock }: DataContext,
+  centreId: string,
+  keyId: string,
+): Promise<void> {
   const rows = await db
     .update(staffKeys)
     .set({ revokedAt: sql`coalesce(${staffKeys.revokedAt}, ${clock.now()})` })

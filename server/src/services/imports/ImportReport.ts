@@ -21,14 +21,21 @@ export interface ImportReport {
 }
 
 /** The fields of `input` whose values differ in `stored`. */
-export function listChangedFields<Input extends object>(stored: Record<keyof Input, unknown>, input: Input): string[] {
+export function listChangedFields<Input extends object>(
+  stored: Record<keyof Input, unknown>,
+  input: Input,
+): string[] {
   return Object.entries(input)
     .filter(([field, value]) => stored[field as keyof Input] !== value)
     .map(([field]) => field);
 }
 
 /** Records an addition when `changedFields` is undefined, otherwise an update of those fields. */
-export function recordUpsert(report: ImportReport, { rowNumber, kind, subject }: Change, changedFields: string[] | undefined): void {
+export function recordUpsert(
+  report: ImportReport,
+  { rowNumber, kind, subject }: Change,
+  changedFields: string[] | undefined,
+): void {
   report.changes.push(
     changedFields
       ? { rowNumber, kind: `${kind} updated`, subject: `${subject} (${changedFields.join(', ')})` }

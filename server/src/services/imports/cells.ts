@@ -12,7 +12,10 @@ export function findByName<Item extends { name: string }>(items: Item[], name: s
   return items.find((item) => toNameKey(item.name) === toNameKey(name));
 }
 
-export const nameCell = z.string().overwrite((cell) => cell.replace(/\s+/g, ' ')).pipe(nameSchema);
+export const nameCell = z
+  .string()
+  .overwrite((cell) => cell.replace(/\s+/g, ' '))
+  .pipe(nameSchema);
 
 export const integerCell = z
   .string()
@@ -22,7 +25,12 @@ export const integerCell = z
 export const booleanCell = z.stringbool({ error: 'Expected yes or no' });
 
 export function createListCell(separator: RegExp) {
-  return z.string().transform((cell) => cell.split(separator).map((item) => item.trim()).filter(Boolean));
+  return z.string().transform((cell) =>
+    cell
+      .split(separator)
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
 }
 
 /** The digits before the decimal mark, and those after it, for a decimal point and a decimal comma. */
@@ -40,7 +48,8 @@ export function createAmountCell(currency: string) {
         context.addIssue('The separator could mark thousands or decimals. Write two decimals');
         return z.NEVER;
       }
-      const [, units, decimals = '0'] = AMOUNT_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
+      const [, units, decimals = '0'] =
+        AMOUNT_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
       if (!units) {
         context.addIssue('Expected an amount of zero or more, such as 15.00 or 15,00');
         return z.NEVER;

@@ -6,7 +6,16 @@ export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 // Separators are replaced by spaces before these patterns apply.
-const UNAMBIGUOUS_PATTERNS = ['yyyy M d', 'yyyyMMdd', 'do MMMM yyyy', 'MMMM do yyyy', 'EEEE do MMMM yyyy', 'EEEE MMMM do yyyy', 'do MMMM yy', 'MMMM do yy'];
+const UNAMBIGUOUS_PATTERNS = [
+  'yyyy M d',
+  'yyyyMMdd',
+  'do MMMM yyyy',
+  'MMMM do yyyy',
+  'EEEE do MMMM yyyy',
+  'EEEE MMMM do yyyy',
+  'do MMMM yy',
+  'MMMM do yy',
+];
 const PATTERNS_BY_ORDER = { dmy: ['d M yyyy', 'd M yy'], mdy: ['M d yyyy', 'M d yy'] };
 const TIME_PATTERNS = ['H:mm', 'H:mm:ss', 'h:mma', 'h:mm:ssa', 'ha'];
 const MIDNIGHT_SUFFIX = /[T ](0?0:00(:00(\.0+)?)?Z?|12:00(:00)? ?AM)$/i;
@@ -27,7 +36,10 @@ export function createDateCell(dateOrder: DateOrder | undefined, referenceDate: 
   return z
     .string()
     .transform((cell, context) => {
-      const text = cell.replace(MIDNIGHT_SUFFIX, '').replace(/[\s/.,-]+/g, ' ').trim();
+      const text = cell
+        .replace(MIDNIGHT_SUFFIX, '')
+        .replace(/[\s/.,-]+/g, ' ')
+        .trim();
       const unambiguousDate = parseDate(text, UNAMBIGUOUS_PATTERNS, referenceDate);
       if (unambiguousDate) {
         return unambiguousDate;
@@ -51,7 +63,9 @@ export function createDateCell(dateOrder: DateOrder | undefined, referenceDate: 
 
 export const timeCell = z.string().transform((cell, context) => {
   const text = cell.replace(/\s/g, '').replace(/(?<=\d)\.(?=\d)/, ':');
-  const time = TIME_PATTERNS.map((pattern) => parse(text, pattern, new Date(2000, 0, 1))).find(isValid);
+  const time = TIME_PATTERNS.map((pattern) => parse(text, pattern, new Date(2000, 0, 1))).find(
+    isValid,
+  );
   // A spreadsheet shortens 16.30 to 16.3, which `mm` would read as 16:03.
   if (!time || /:\d(?!\d)/.test(text)) {
     context.addIssue('Expected a time such as 16:30 or 4:30 pm');
@@ -60,9 +74,20 @@ export const timeCell = z.string().transform((cell, context) => {
   return format(time, 'HH:mm');
 });
 
-const WEEKDAY_NAMES = ['mondays', 'tuesdays', 'wednesdays', 'thursdays', 'fridays', 'saturdays', 'sundays'];
+const WEEKDAY_NAMES = [
+  'mondays',
+  'tuesdays',
+  'wednesdays',
+  'thursdays',
+  'fridays',
+  'saturdays',
+  'sundays',
+];
 
 export const weekdayCell = z
   .string()
-  .transform((cell) => WEEKDAY_NAMES.findIndex((name) => cell.length > 1 && name.startsWith(cell.toLowerCase())) + 1)
+  .transform(
+    (cell) =>
+      WEEKDAY_NAMES.findIndex((name) => cell.length > 1 && name.startsWith(cell.toLowerCase())) + 1,
+  )
   .refine((weekday) => weekday > 0, 'Expected one weekday, such as Tuesday or Tue');

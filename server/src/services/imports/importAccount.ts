@@ -8,12 +8,18 @@ import { type Family, getStudentKey, type StudentEntry } from './readFamilies.js
 import { catchRefusal } from './runImport.js';
 
 /** Returns the stored student that `entry` names, and the input to save when there is a change. */
-function planStudent({ report }: MembersImport, entry: StudentEntry, account: StaffAccount | undefined) {
+function planStudent(
+  { report }: MembersImport,
+  entry: StudentEntry,
+  account: StaffAccount | undefined,
+) {
   const [{ rowNumber }] = entry.rows;
   const key = getStudentKey(entry.input);
   const subject = `${entry.input.firstName} ${entry.input.lastName}, born ${entry.input.birthDate}`;
   const storedStudents = account?.students ?? [];
-  const stored = storedStudents.find(({ externalId }) => externalId === key) ?? storedStudents.find((student) => getStudentKey(student) === key);
+  const stored =
+    storedStudents.find(({ externalId }) => externalId === key) ??
+    storedStudents.find((student) => getStudentKey(student) === key);
   const medicalNote = entry.input.medicalNote ?? stored?.medicalNote ?? null;
   const changedFields = stored && listChangedFields(stored, { ...entry.input, medicalNote });
   if (changedFields?.length === 0) {
@@ -21,52 +27,89 @@ function planStudent({ report }: MembersImport, entry: StudentEntry, account: St
   }
   // A spreadsheet must not replace a medical note that the parent has since corrected.
   if (changedFields && account?.status === 'active') {
-    report.warnings.push({ rowNumber, message: `The family manages this student in the app. Not updated: ${changedFields.join(', ')}` });
+    report.warnings.push({
+      rowNumber,
+      message: `The family manages this student in the app. Not updated: ${changedFields.join(', ')}`,
+    });
     return { entry, stored };
   }
 
-  const similarStudent = storedStudents.find(({ birthDate }) => birthDate === entry.input.birthDate);
+  const similarStudent = storedStudents.find(
+    ({ birthDate }) => birthDate === entry.input.birthDate,
+  );
   if (!stored && similarStudent) {
-    report.warnings.push({ rowNumber, message: `Treated as a new student, though ${similarStudent.firstName} ${similarStudent.lastName} has the same date of birth` });
+    report.warnings.push({
+      rowNumber,
+      message: `Treated as a new student, though ${similarStudent.firstName} ${similarStudent.lastName} has the same date of birth`,
+    });
   }
   recordUpsert(report, { rowNumber, kind: 'Students', subject }, changedFields);
   return { entry, stored, input: { ...entry.input, externalId: stored?.externalId ?? key } };
 }
 
 function listHolderChanges({ status, holder }: StaffAccount, family: Family): string[] {
-  return holder && status !== 'active' ? listChangedFields({ ...holder, email: toAuthId(holder.email) }, family.holder) : [];
+  return holder && status !== 'active'
+    ? listChangedFields({ ...holder, email: toAuthId(holder.email) }, family.holder)
+    : [];
 }
 
-function reportRefusal({ reader }: MembersImport, family: Family, { code, message }: AppError): void {
+function reportRefusal(
+  { reader }: MembersImport,
+  family: Family,
+  { code, message }: AppError,
+): void {
   if (code === 'account_conflict') {
-    reader.addError(family, 'email', `${family.holder.email} already holds another account at this centre, from the app or under another member number. Correct the email or remove this family's rows`);
+    reader.addError(
+      family,
+      'email',
+      `${family.holder.email} already holds another account at this centre, from the app or under another member number. Correct the email or remove this family's rows`,
+    );
   } else {
     reader.addError(family, 'memberNumber', message);
   }
 }
 
 /** Saves the holder and the students if any differ. Returns their ids, or undefined after an error. */
-export async function importAccount(step: MembersImport, family: Family, stored: StaffAccount | undefined) {
+export async function importAccount(
+  step: MembersImport,
+  family: Family,
+  stored: StaffAccount | undefined,
+) {
   const { tx, centre, now, report } = step;
   const { rowNumber, memberNumber, holder } = family;
   const changedFields = stored && listHolderChanges(stored, family);
   const hasHolderChange = changedFields?.length !== 0;
   if (hasHolderChange) {
-    recordUpsert(report, { rowNumber, kind: 'Accounts', subject: `${memberNumber}, ${holder.firstName} ${holder.lastName}` }, changedFields);
+    recordUpsert(
+      report,
+      {
+        rowNumber,
+        kind: 'Accounts',
+        subject: `${memberNumber}, ${holder.firstName} ${holder.lastName}`,
+      },
+      changedFields,
+    );
   }
   const plans = family.students.map((entry) => planStudent(step, entry, stored));
   const students = plans.flatMap(({ input }) => input ?? []);
 
   const account =
     hasHolderChange || students.length > 0
-      ? await catchRefusal(saveAccount(tx, centre, stored?.externalId ?? memberNumber, { holder, students }, now), (error) => reportRefusal(step, family, error))
+      ? await catchRefusal(
+          saveAccount(tx, centre, stored?.externalId ?? memberNumber, { holder, students }, now),
+          (error) => reportRefusal(step, family, error),
+        )
       : stored;
   return (
     account && {
       id: account.id,
       students: plans.flatMap((plan) => {
-        const student = plan.stored ?? account.students.find(({ externalId }) => externalId === plan.input?.externalId);
-        return student ? [{ ...plan.entry, id: student.id, accountId: account.id, isNew: !plan.stored }] : [];
+        const student =
+          plan.stored ??
+          account.students.find(({ externalId }) => externalId === plan.input?.externalId);
+        return student
+          ? [{ ...plan.entry, id: student.id, accountId: account.id, isNew: !plan.stored }]
+          : [];
       }),
     }
   );

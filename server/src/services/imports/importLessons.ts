@@ -7,19 +7,23 @@ import { getCurrentLevel, type Level, setCurrentLevel } from '../progress/studen
 import { toNameKey } from './cells.js';
 import type { ImportedStudent } from './importAccount.js';
 import { type MembersImport, toLevelKey } from './memberLookups.js';
+import { MEMBERS_FORMAT } from './membersFormat.js';
 import type { Row } from './rows.js';
 import { catchRefusal } from './runImport.js';
 
 /** The use case's own messages hold database ids, which the file's author has never seen. */
 const CAUSES_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   class_full: 'is full',
-  booking_closed: 'has no session left in its term',
+  booking_closed: 'has no session left in its term, so the student was not enrolled',
   booking_type_unavailable: 'has no term, so members book it one session at a time',
   already_booked: 'has a session that the student has already booked',
   session_overlap: "overlaps another of the student's classes",
 };
 
-function resolveClasses({ classesByCode, reader }: MembersImport, { rows }: ImportedStudent): Row<ClassDetails>[] {
+function resolveClasses(
+  { classesByCode, reader }: MembersImport,
+  { rows }: ImportedStudent,
+): Row<ClassDetails>[] {
   const classesById = new Map<string, Row<ClassDetails>>();
   for (const row of rows) {
     for (const code of row.classCodes ?? []) {
@@ -27,7 +31,11 @@ function resolveClasses({ classesByCode, reader }: MembersImport, { rows }: Impo
       if (details) {
         classesById.set(details.classOffering.id, { ...details, rowNumber: row.rowNumber });
       } else {
-        reader.addError(row, 'classCodes', `No class has the code "${code}". Import the timetable first`);
+        reader.addError(
+          row,
+          'classCodes',
+          `No class has the code "${code}". Import the timetable first`,
+        );
       }
     }
   }
@@ -43,9 +51,17 @@ function resolveLevels({ levelsByKey, reader }: MembersImport, { rows }: Importe
       if (!level) {
         reader.addError(row, 'levels', `The timetable has no level "${name}"`);
       } else if (otherMatch) {
-        reader.addError(row, 'levels', `Several programs have a level "${name}". Write it as "Program: ${name}"`);
+        reader.addError(
+          row,
+          'levels',
+          `Several programs have a level "${name}". Write it as "Program: ${name}"`,
+        );
       } else if (listedLevel && listedLevel.id !== level.id) {
-        reader.addError(row, 'levels', `"${name}" and "${listedLevel.name}" are levels of the same program`);
+        reader.addError(
+          row,
+          'levels',
+          `"${name}" and "${listedLevel.name}" are levels of the same program`,
+        );
       } else {
         levelsByPathwayId.set(level.pathwayId, { ...level, rowNumber: row.rowNumber });
       }
@@ -55,9 +71,15 @@ function resolveLevels({ levelsByKey, reader }: MembersImport, { rows }: Importe
 }
 
 /** A student with no level in a class's pathway, stored or listed, takes the class's level. */
-async function importLevels(step: MembersImport, student: ImportedStudent, classes: Row<ClassDetails>[]) {
+async function importLevels(
+  step: MembersImport,
+  student: ImportedStudent,
+  classes: Row<ClassDetails>[],
+) {
   const listedLevels = resolveLevels(step, student);
-  const classLevels = classes.map(({ level, rowNumber }) => [level.pathwayId, { ...level, rowNumber }] as const);
+  const classLevels = classes.map(
+    ({ level, rowNumber }) => [level.pathwayId, { ...level, rowNumber }] as const,
+  );
   for (const [pathwayId, level] of new Map([...classLevels, ...listedLevels])) {
     const stored = student.isNew ? null : await getCurrentLevel(step.tx, student.id, pathwayId);
     if (!stored || (listedLevels.has(pathwayId) && stored.id !== level.id)) {
@@ -72,25 +94,58 @@ async function listEnrolledClassIds({ tx }: MembersImport, studentId: string): P
   const rows = await tx
     .select({ classId: enrolments.classId })
     .from(enrolments)
-    .where(and(eq(enrolments.studentId, studentId), eq(enrolments.type, 'upfront'), eq(enrolments.status, 'active')));
+    .where(
+      and(
+        eq(enrolments.studentId, studentId),
+        eq(enrolments.type, 'upfront'),
+        eq(enrolments.status, 'active'),
+      ),
+    );
   return rows.map(({ classId }) => classId);
+}
+
+async function importEnrolment(
+  { tx, centre, now, report }: MembersImport,
+  student: ImportedStudent,
+  { rowNumber, classOffering }: Row<ClassDetails>,
+): Promise<void> {
+  const { id: classId, externalId: classCode } = classOffering;
+  const request = {
+    accountId: student.accountId,
+    studentId: student.id,
+    classId,
+    isInvoiced: false,
+  };
+  const enrolmentId = await catchRefusal(
+    enrolStudent(tx, centre, request, now),
+    ({ code, message }) => {
+      // A finished class leaves no lesson to lose, so it does not fail the import.
+      const messages = code === 'booking_closed' ? report.warnings : report.errors;
+      messages.push({
+        rowNumber,
+        column: MEMBERS_FORMAT.headers.classCodes,
+        message: `${classCode} ${CAUSES_BY_ERROR_CODE[code] ?? message}`,
+      });
+    },
+  );
+  if (enrolmentId) {
+    report.changes.push({
+      rowNumber,
+      kind: 'Enrolments added',
+      subject: `${student.input.firstName} in ${classCode}`,
+    });
+  }
 }
 
 /** Sets the student's levels, and enrols them for the rest of each class's term without an invoice. */
 export async function importLessons(step: MembersImport, student: ImportedStudent): Promise<void> {
-  const { tx, centre, now, report, reader } = step;
   const classes = resolveClasses(step, student);
   await importLevels(step, student, classes);
 
   const enrolledClassIds = student.isNew ? [] : await listEnrolledClassIds(step, student.id);
-  for (const { rowNumber, classOffering } of classes) {
-    const { id: classId, externalId: classCode } = classOffering;
-    if (!enrolledClassIds.includes(classId)) {
-      const request = { accountId: student.accountId, studentId: student.id, classId, isInvoiced: false };
-      report.changes.push({ rowNumber, kind: 'Enrolments added', subject: `${student.input.firstName} in ${classCode}` });
-      await catchRefusal(enrolStudent(tx, centre, request, now), ({ code, message }) =>
-        reader.addError({ rowNumber }, 'classCodes', `${classCode} ${CAUSES_BY_ERROR_CODE[code] ?? message}`),
-      );
+  for (const details of classes) {
+    if (!enrolledClassIds.includes(details.classOffering.id)) {
+      await importEnrolment(step, student, details);
     }
   }
 }

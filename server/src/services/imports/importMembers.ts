@@ -22,7 +22,19 @@ import { readTable } from './readTable.js';
 import { createRowReader } from './rows.js';
 import { type ImportOptions, runImport, writeItems } from './runImport.js';
 
-const QUERIED_TABLES = [accounts, memberships, invitees, invitations, students, studentLevels, enrolments, attendances, invoices, classOfferings, sessions];
+const QUERIED_TABLES = [
+  accounts,
+  memberships,
+  invitees,
+  invitations,
+  students,
+  studentLevels,
+  enrolments,
+  attendances,
+  invoices,
+  classOfferings,
+  sessions,
+];
 
 export interface MembersImportOptions extends ImportOptions {
   /** Holders whose account has one of `statuses` are invited. Without it, none is. */
@@ -53,11 +65,20 @@ async function importFamily(step: MembersImport, family: Family): Promise<string
 }
 
 /** Adds and updates accounts, students, levels, enrolments and opening balances. Deletes nothing. */
-export async function importMembers(context: DataContext, centre: Centre, content: Buffer, options: MembersImportOptions): Promise<ImportReport> {
+export async function importMembers(
+  context: DataContext,
+  centre: Centre,
+  content: Buffer,
+  options: MembersImportOptions,
+): Promise<ImportReport> {
   const report: ImportReport = { changes: [], warnings: [], errors: [] };
   const reader = createRowReader(MEMBERS_FORMAT.headers, report);
   const schema = createMemberRowSchema(centre, options.dateOrder, context.clock.now());
-  const families = readFamilies(reader, schema, readTable(content, options.encoding, MEMBERS_FORMAT, report));
+  const families = readFamilies(
+    reader,
+    schema,
+    readTable(content, options.encoding, MEMBERS_FORMAT, report),
+  );
 
   await runImport(context, centre, options, report, async (tx) => {
     const lookups = await lockAndLoadLookups(tx, centre, families);
@@ -69,7 +90,11 @@ export async function importMembers(context: DataContext, centre: Centre, conten
         const { status } = await getAccount(tx, centre, accountId, step.now);
         if (statuses.includes(status)) {
           await sendHolderInvitation({ ...context, config }, tx, centre, accountId);
-          report.changes.push({ rowNumber: family.rowNumber, kind: 'Invitations queued', subject: family.holder.email });
+          report.changes.push({
+            rowNumber: family.rowNumber,
+            kind: 'Invitations queued',
+            subject: family.holder.email,
+          });
         }
       }
     });

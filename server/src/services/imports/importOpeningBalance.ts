@@ -12,15 +12,35 @@ const OPENING_INVOICE = { externalId: 'opening-balance', description: 'Opening b
 const DEFAULT_PAYMENT_DAYS = 14;
 
 /** An account has one opening invoice, so a later import never charges a paid balance again. */
-export async function importOpeningBalance({ tx, centre, now, report, reader }: MembersImport, accountId: string, balance: NonNullable<Family['balance']>): Promise<void> {
+export async function importOpeningBalance(
+  { tx, centre, now, report, reader }: MembersImport,
+  accountId: string,
+  balance: NonNullable<Family['balance']>,
+): Promise<void> {
   const { rowNumber, amount } = balance;
-  const [stored] = await tx.select().from(invoices).where(and(eq(invoices.accountId, accountId), eq(invoices.externalId, OPENING_INVOICE.externalId)));
-  const dueOn = balance.dueOn ?? stored?.dueOn ?? addCalendarDays(getLocalDate(now, centre.timezone), DEFAULT_PAYMENT_DAYS);
+  const [stored] = await tx
+    .select()
+    .from(invoices)
+    .where(
+      and(eq(invoices.accountId, accountId), eq(invoices.externalId, OPENING_INVOICE.externalId)),
+    );
+  const dueOn =
+    balance.dueOn ??
+    stored?.dueOn ??
+    addCalendarDays(getLocalDate(now, centre.timezone), DEFAULT_PAYMENT_DAYS);
   if (stored?.dueOn === dueOn && isSameAmount(stored.amount, amount)) {
     return;
   }
-  recordUpsert(report, { rowNumber, kind: 'Invoices', subject: `${amount} due ${dueOn}` }, stored && listChangedFields(stored, { dueOn }));
+  recordUpsert(
+    report,
+    { rowNumber, kind: 'Invoices', subject: `${amount} due ${dueOn}` },
+    stored && listChangedFields(stored, { dueOn }),
+  );
   await catchRefusal(upsertInvoice(tx, { ...OPENING_INVOICE, accountId, amount, dueOn }, now), () =>
-    reader.addError(balance, 'balance', `The balance was already invoiced as ${stored?.amount} and cannot change. Empty the cell, and correct the invoice through the staff API`),
+    reader.addError(
+      balance,
+      'balance',
+      `The balance was already invoiced as ${stored?.amount} and cannot change. Empty the cell, and correct the invoice through the staff API`,
+    ),
   );
 }

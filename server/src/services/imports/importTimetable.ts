@@ -14,7 +14,13 @@ import { importTerm } from './importTerm.js';
 import { readTable } from './readTable.js';
 import { createRowReader, groupRows } from './rows.js';
 import { catchRefusal, type ImportOptions, runImport, writeItems } from './runImport.js';
-import { CLASS_FIELDS, createTimetableSchemas, TIMETABLE_FORMAT, type TimetableImport, type TimetableRow } from './timetableFormat.js';
+import {
+  CLASS_FIELDS,
+  createTimetableSchemas,
+  TIMETABLE_FORMAT,
+  type TimetableImport,
+  type TimetableRow,
+} from './timetableFormat.js';
 
 interface ClassEntry {
   rowNumber: number;
@@ -22,8 +28,16 @@ interface ClassEntry {
   input: ClassInput;
 }
 
-function readRows({ context, centre, report, reader }: TimetableImport, content: Buffer, options: ImportOptions): TimetableRow[] {
-  const { levelRowSchema, classRowSchema } = createTimetableSchemas(centre, options.dateOrder, context.clock.now());
+function readRows(
+  { context, centre, report, reader }: TimetableImport,
+  content: Buffer,
+  options: ImportOptions,
+): TimetableRow[] {
+  const { levelRowSchema, classRowSchema } = createTimetableSchemas(
+    centre,
+    options.dateOrder,
+    context.clock.now(),
+  );
   const rowNumbersByCode = new Map<string, number>();
 
   return readTable(content, options.encoding, TIMETABLE_FORMAT, report).flatMap((tableRow) => {
@@ -46,7 +60,10 @@ function readRows({ context, centre, report, reader }: TimetableImport, content:
 }
 
 /** Saves terms and programs, and returns the classes whose references were all saved. */
-async function importReferences(step: TimetableImport, rows: TimetableRow[]): Promise<ClassEntry[]> {
+async function importReferences(
+  step: TimetableImport,
+  rows: TimetableRow[],
+): Promise<ClassEntry[]> {
   const termIdsByKey = new Map<string, string | undefined>();
   for (const termRows of groupRows(rows, (row) => toNameKey(row.term ?? ''))) {
     const { term } = termRows[0];
@@ -63,25 +80,35 @@ async function importReferences(step: TimetableImport, rows: TimetableRow[]): Pr
       const termId = term ? termIdsByKey.get(toNameKey(term)) : null;
       if (classValues && program && levelId && termId !== undefined) {
         const { rowNumber, classCode, ...values } = classValues;
-        entries.push({ rowNumber, classCode, input: { ...values, programId: program.id, levelId, termId } });
+        entries.push({
+          rowNumber,
+          classCode,
+          input: { ...values, programId: program.id, levelId, termId },
+        });
       }
     }
   }
   return entries;
 }
 
-async function importClass({ context, centre, report }: TimetableImport, { rowNumber, classCode, input }: ClassEntry, stored: StaffClass | undefined): Promise<void> {
+async function importClass(
+  { context, centre, report }: TimetableImport,
+  { rowNumber, classCode, input }: ClassEntry,
+  stored: StaffClass | undefined,
+): Promise<void> {
   const changedFields = stored && listChangedFields(stored, input);
   if (changedFields?.length === 0) {
     return;
   }
   recordUpsert(report, { rowNumber, kind: 'Classes', subject: classCode }, changedFields);
-  await catchRefusal(upsertClass(context, centre, stored?.externalId ?? classCode, input), ({ message }) =>
-    report.errors.push({
-      rowNumber,
-      column: TIMETABLE_FORMAT.headers.classCode,
-      message: `Cannot change ${changedFields?.join(', ') ?? 'the timetable'}: ${message}`,
-    }),
+  await catchRefusal(
+    upsertClass(context, centre, stored?.externalId ?? classCode, input),
+    ({ message }) =>
+      report.errors.push({
+        rowNumber,
+        column: TIMETABLE_FORMAT.headers.classCode,
+        message: `Cannot change ${changedFields?.join(', ') ?? 'the timetable'}: ${message}`,
+      }),
   );
 }
 
@@ -91,7 +118,12 @@ async function listClassesByCode(tx: Transaction, centre: Centre) {
 }
 
 /** Adds and updates programs, levels, terms and classes. Whatever the file omits stays as it is. */
-export async function importTimetable(context: DataContext, centre: Centre, content: Buffer, options: ImportOptions): Promise<ImportReport> {
+export async function importTimetable(
+  context: DataContext,
+  centre: Centre,
+  content: Buffer,
+  options: ImportOptions,
+): Promise<ImportReport> {
   const report: ImportReport = { changes: [], warnings: [], errors: [] };
   const reader = createRowReader(TIMETABLE_FORMAT.headers, report);
   const rows = readRows({ context, centre, report, reader }, content, options);
@@ -105,7 +137,9 @@ export async function importTimetable(context: DataContext, centre: Centre, cont
     await lockCentreClasses(tx, centre);
     const entries = await importReferences(step, rows);
     const classesByCode = await listClassesByCode(tx, centre);
-    await writeItems(tx, entries, [classOfferings, sessions], options, (entry) => importClass(step, entry, classesByCode.get(toNameKey(entry.classCode))));
+    await writeItems(tx, entries, [classOfferings, sessions], options, (entry) =>
+      importClass(step, entry, classesByCode.get(toNameKey(entry.classCode))),
+    );
   });
   return report;
 }

@@ -24,7 +24,17 @@ async function lockNamedAccounts(tx: Transaction, centre: Centre, families: Fami
     .from(accounts)
     .where(and(eq(accounts.centreId, centre.id), isNotNull(accounts.externalId)));
   const rows = centreRows.filter(({ externalId }) => memberKeys.has(toNameKey(externalId)));
-  await tx.select({ id: accounts.id }).from(accounts).where(inArray(accounts.id, rows.map(({ id }) => id))).orderBy(accounts.id).for('no key update');
+  await tx
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(
+      inArray(
+        accounts.id,
+        rows.map(({ id }) => id),
+      ),
+    )
+    .orderBy(accounts.id)
+    .for('no key update');
   return new Map(rows.map(({ id, externalId }) => [toNameKey(externalId), id]));
 }
 
@@ -32,8 +42,13 @@ async function lockNamedClasses(tx: Transaction, centre: Centre, families: Famil
   const memberRows = families.flatMap(({ students }) => students.flatMap(({ rows }) => rows));
   const codeKeys = new Set(memberRows.flatMap(({ classCodes = [] }) => classCodes.map(toNameKey)));
   const centreClasses = await findClassDetails(tx, eq(classOfferings.centreId, centre.id));
-  const classes = centreClasses.filter(({ classOffering }) => codeKeys.has(toNameKey(classOffering.externalId)));
-  await lockClasses(tx, classes.map(({ classOffering }) => classOffering.id));
+  const classes = centreClasses.filter(({ classOffering }) =>
+    codeKeys.has(toNameKey(classOffering.externalId)),
+  );
+  await lockClasses(
+    tx,
+    classes.map(({ classOffering }) => classOffering.id),
+  );
   return new Map(classes.map((details) => [toNameKey(details.classOffering.externalId), details]));
 }
 

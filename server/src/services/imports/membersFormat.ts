@@ -41,11 +41,17 @@ export function createMemberRowSchema(centre: Centre, dateOrder: DateOrder | und
       holderFirstName: nameCell,
       holderLastName: nameCell,
       email: emailSchema.transform(toAuthId),
-      phone: z.string().overwrite((cell) => cell.replace(/\s/g, ' ')).pipe(phoneSchema),
+      phone: z
+        .string()
+        .overwrite((cell) => cell.replace(/\s/g, ' '))
+        .pipe(phoneSchema),
       firstName: nameCell,
       lastName: nameCell,
       // This reference date puts every two-digit year in the past.
-      birthDate: createDateCell(dateOrder, subYears(now, 49)).refine((date) => date <= today, 'The date is in the future'),
+      birthDate: createDateCell(dateOrder, subYears(now, 49)).refine(
+        (date) => date <= today,
+        'The date is in the future',
+      ),
       medicalNote: studentInputSchema.shape.medicalNote.transform((note) => note ?? undefined),
       levels: createListCell(/[;|\n]/),
       classCodes: createListCell(/[,;|\n]/),

@@ -23,7 +23,14 @@ export interface Family {
   balance?: Row<{ amount: string; dueOn?: string }>;
 }
 
-const STUDENT_FIELDS = ['firstName', 'lastName', 'birthDate', 'medicalNote', 'levels', 'classCodes'] as const;
+const STUDENT_FIELDS = [
+  'firstName',
+  'lastName',
+  'birthDate',
+  'medicalNote',
+  'levels',
+  'classCodes',
+] as const;
 
 export function getStudentKey({ firstName = '', lastName = '' }): string {
   return toNameKey(`${firstName} ${lastName}`).slice(0, 100).trim();
@@ -36,7 +43,9 @@ function readStudents(reader: Reader, rows: MemberRow[]): StudentEntry[] {
     const lastName = reader.getRequiredValue([group[0]], 'lastName');
     const birthDate = reader.getRequiredValue(group, 'birthDate');
     const medicalNote = reader.getSharedValue(group, 'medicalNote') ?? null;
-    return firstName && lastName && birthDate ? [{ rows: group, input: { firstName, lastName, birthDate, medicalNote } }] : [];
+    return firstName && lastName && birthDate
+      ? [{ rows: group, input: { firstName, lastName, birthDate, medicalNote } }]
+      : [];
   });
 }
 
@@ -47,9 +56,17 @@ function readBalance(reader: Reader, rows: MemberRow[]): Family['balance'] {
     return undefined;
   }
   for (const otherRow of otherRows) {
-    reader.addError(otherRow, 'balance', `Row ${row.rowNumber} already has a balance. Give the family's total on one row`);
+    reader.addError(
+      otherRow,
+      'balance',
+      `Row ${row.rowNumber} already has a balance. Give the family's total on one row`,
+    );
   }
-  return { rowNumber: row.rowNumber, amount: row.balance, dueOn: reader.getSharedValue(rows, 'balanceDueOn') };
+  return {
+    rowNumber: row.rowNumber,
+    amount: row.balance,
+    dueOn: reader.getSharedValue(rows, 'balanceDueOn'),
+  };
 }
 
 function readFamily(reader: Reader, rows: RowGroup<MemberRow>): Family | undefined {
@@ -63,14 +80,28 @@ function readFamily(reader: Reader, rows: RowGroup<MemberRow>): Family | undefin
   if (!firstName || !lastName || !email || !phone) {
     return undefined;
   }
-  return { rowNumber, memberNumber, holder: { firstName, lastName, email, phone }, students, balance };
+  return {
+    rowNumber,
+    memberNumber,
+    holder: { firstName, lastName, email, phone },
+    students,
+    balance,
+  };
 }
 
 /** Groups rows by member number. A family with an invalid cell is reported and left out. */
-export function readFamilies(reader: Reader, schema: ReturnType<typeof createMemberRowSchema>, tableRows: TableRow<MembersField>[]): Family[] {
-  return groupRows(tableRows, ({ cells }) => toNameKey(cells.memberNumber ?? '')).flatMap((group) => {
-    const [firstRow, ...otherRows] = group.map((row) => reader.parseRow<z.output<typeof schema>>(schema, row));
-    const isValid = firstRow && otherRows.every((row) => row !== undefined);
-    return (isValid && readFamily(reader, [firstRow, ...otherRows])) || [];
-  });
+export function readFamilies(
+  reader: Reader,
+  schema: ReturnType<typeof createMemberRowSchema>,
+  tableRows: TableRow<MembersField>[],
+): Family[] {
+  return groupRows(tableRows, ({ cells }) => toNameKey(cells.memberNumber ?? '')).flatMap(
+    (group) => {
+      const [firstRow, ...otherRows] = group.map((row) =>
+        reader.parseRow<z.output<typeof schema>>(schema, row),
+      );
+      const isValid = firstRow && otherRows.every((row) => row !== undefined);
+      return (isValid && readFamily(reader, [firstRow, ...otherRows])) || [];
+    },
+  );
 }

@@ -19,12 +19,17 @@ export interface TableRow<Field extends string> {
 }
 
 function normalizeHeader(header: string): string {
-  return header.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '').replace('programme', 'program');
+  return header
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace('programme', 'program');
 }
 
 function matchFields<Field extends string>(record: string[], { headers }: TableFormat<Field>) {
   const fields = Object.keys(headers) as Field[];
-  return record.map((cell) => fields.find((field) => normalizeHeader(headers[field]) === normalizeHeader(cell)));
+  return record.map((cell) =>
+    fields.find((field) => normalizeHeader(headers[field]) === normalizeHeader(cell)),
+  );
 }
 
 function isHeaderRecord<Field extends string>(record: string[], format: TableFormat<Field>) {
@@ -47,15 +52,27 @@ function parseRecords<Field extends string>(text: string, format: TableFormat<Fi
     .find(({ data }) => isHeaderRecord(data[0] ?? [], format));
   if (!headerLine) {
     const headers = format.requiredFields.map((field) => format.headers[field]).join(', ');
-    throw new AppError('invalid_input', `No header in the first ${MAX_HEADER_ROW_NUMBER} rows. Expected a CSV file with the columns: ${headers}`);
+    throw new AppError(
+      'invalid_input',
+      `No header in the first ${MAX_HEADER_ROW_NUMBER} rows. Expected a CSV file with the columns: ${headers}`,
+    );
   }
   return Papa.parse<string[]>(text, { delimiter: headerLine.meta.delimiter, newline: '\n' });
 }
 
-function checkHeader<Field extends string>(record: string[], rowNumber: number, format: TableFormat<Field>, report: ImportReport) {
+function checkHeader<Field extends string>(
+  record: string[],
+  rowNumber: number,
+  format: TableFormat<Field>,
+  report: ImportReport,
+) {
   const fields = matchFields(record, format);
   for (const field of format.requiredFields.filter((field) => !fields.includes(field))) {
-    report.errors.push({ rowNumber, column: format.headers[field], message: 'The column is missing' });
+    report.errors.push({
+      rowNumber,
+      column: format.headers[field],
+      message: 'The column is missing',
+    });
   }
   fields.forEach((field, index) => {
     const column = record[index]?.trim();
@@ -69,7 +86,12 @@ function checkHeader<Field extends string>(record: string[], rowNumber: number, 
 }
 
 /** Returns the non-empty rows below the header, or none when the header or the quoting is invalid. */
-export function readTable<Field extends string>(content: Buffer, encoding: string | undefined, format: TableFormat<Field>, report: ImportReport): TableRow<Field>[] {
+export function readTable<Field extends string>(
+  content: Buffer,
+  encoding: string | undefined,
+  format: TableFormat<Field>,
+  report: ImportReport,
+): TableRow<Field>[] {
   const { data: records, errors } = parseRecords(decodeText(content, encoding), format);
   const [syntaxError] = errors;
   if (syntaxError) {
@@ -88,7 +110,10 @@ export function readTable<Field extends string>(content: Buffer, encoding: strin
     .slice(headerIndex + 1)
     .filter(({ values }) => values.some(Boolean));
   if (dataRecords.length === 0 || dataRecords.length > MAX_ROW_COUNT) {
-    throw new AppError('invalid_input', `The file has ${dataRecords.length} data rows. An import takes 1 to ${MAX_ROW_COUNT}`);
+    throw new AppError(
+      'invalid_input',
+      `The file has ${dataRecords.length} data rows. An import takes 1 to ${MAX_ROW_COUNT}`,
+    );
   }
 
   return dataRecords.flatMap(({ rowNumber, values }) => {
@@ -97,7 +122,9 @@ export function readTable<Field extends string>(content: Buffer, encoding: strin
       report.errors.push({ rowNumber, message });
       return [];
     }
-    const entries = fields.flatMap((field, index) => (field && values[index] ? [[field, values[index]]] : []));
+    const entries = fields.flatMap((field, index) =>
+      field && values[index] ? [[field, values[index]]] : [],
+    );
     return [{ rowNumber, cells: Object.fromEntries(entries) }];
   });
 }

@@ -21,12 +21,18 @@ export function groupRows<Item>(rows: Item[], getKey: (row: Item) => string): Ro
 }
 
 /** Row helpers that add their errors to `report` under the headers of one file format. */
-export function createRowReader<Field extends string>(headers: Record<Field, string>, report: ImportReport) {
+export function createRowReader<Field extends string>(
+  headers: Record<Field, string>,
+  report: ImportReport,
+) {
   function addError({ rowNumber }: { rowNumber: number }, field: Field, message: string): void {
     report.errors.push({ rowNumber, column: headers[field], message });
   }
 
-  function parseRow<Values extends object>(schema: z.ZodType<Values>, row: TableRow<Field>): Row<Values> | undefined {
+  function parseRow<Values extends object>(
+    schema: z.ZodType<Values>,
+    row: TableRow<Field>,
+  ): Row<Values> | undefined {
     const result = schema.safeParse(row.cells);
     for (const issue of result.error?.issues ?? []) {
       const field = issue.path[0] as Field;
@@ -38,7 +44,10 @@ export function createRowReader<Field extends string>(headers: Record<Field, str
   }
 
   /** The value that `rows` share. Any of them may leave it empty, but none may contradict it. */
-  function getSharedValue<Item extends Row<Partial<Record<Key, unknown>>>, Key extends Field>(rows: Item[], field: Key): Item[Key] | undefined {
+  function getSharedValue<Item extends Row<Partial<Record<Key, unknown>>>, Key extends Field>(
+    rows: Item[],
+    field: Key,
+  ): Item[Key] | undefined {
     const [firstRow, ...otherRows] = rows.filter((row) => row[field] !== undefined);
     for (const row of otherRows) {
       if (!isDeepStrictEqual(row[field], firstRow?.[field])) {
@@ -48,7 +57,10 @@ export function createRowReader<Field extends string>(headers: Record<Field, str
     return firstRow?.[field];
   }
 
-  function getRequiredValue<Item extends Row<Partial<Record<Key, unknown>>>, Key extends Field>(rows: RowGroup<Item>, field: Key): Item[Key] | undefined {
+  function getRequiredValue<Item extends Row<Partial<Record<Key, unknown>>>, Key extends Field>(
+    rows: RowGroup<Item>,
+    field: Key,
+  ): Item[Key] | undefined {
     const value = getSharedValue(rows, field);
     if (value === undefined) {
       addError(rows[0], field, 'A value is required');

@@ -22,7 +22,13 @@ export interface ImportOptions {
  * Runs `writeRows` in one transaction, and rolls it back after any error or for a dry run, which
  * therefore passes through the same checks. The timetable lock also serialises a centre's imports.
  */
-export async function runImport({ db }: DataContext, centre: Centre, { isDryRun }: ImportOptions, report: ImportReport, writeRows: (tx: Transaction) => Promise<void>): Promise<void> {
+export async function runImport(
+  { db }: DataContext,
+  centre: Centre,
+  { isDryRun }: ImportOptions,
+  report: ImportReport,
+  writeRows: (tx: Transaction) => Promise<void>,
+): Promise<void> {
   try {
     await db.transaction(async (tx) => {
       await lockTimetable(tx, centre.id);
@@ -42,7 +48,13 @@ export async function runImport({ db }: DataContext, centre: Centre, { isDryRun 
  * Autovacuum cannot see uncommitted rows, so the planner would treat `tables` as empty and scan them
  * for every item. They are analysed whenever the item count has doubled.
  */
-export async function writeItems<Item>(tx: Transaction, items: Item[], tables: PgTable[], { onProgress }: ImportOptions, writeItem: (item: Item) => Promise<void>): Promise<void> {
+export async function writeItems<Item>(
+  tx: Transaction,
+  items: Item[],
+  tables: PgTable[],
+  { onProgress }: ImportOptions,
+  writeItem: (item: Item) => Promise<void>,
+): Promise<void> {
   let nextAnalyzeIndex = FIRST_ANALYZE_INDEX;
   for (const [index, item] of items.entries()) {
     if (index === nextAnalyzeIndex) {
@@ -55,7 +67,10 @@ export async function writeItems<Item>(tx: Transaction, items: Item[], tables: P
 }
 
 /** Passes a use case's refusal to `onRefusal`, so that the import can go on to the next row. */
-export async function catchRefusal<Result>(operation: Promise<Result>, onRefusal: (error: AppError) => void): Promise<Result | undefined> {
+export async function catchRefusal<Result>(
+  operation: Promise<Result>,
+  onRefusal: (error: AppError) => void,
+): Promise<Result | undefined> {
   try {
     return await operation;
   } catch (error) {

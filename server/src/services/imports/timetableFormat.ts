@@ -4,7 +4,14 @@ import { externalIdSchema } from '../../models/schemas/common.js';
 import { activitySchema } from '../../models/schemas/pathways.js';
 import { classInputSchema } from '../../models/schemas/timetable.js';
 import type { DataContext } from '../context.js';
-import { booleanCell, createAmountCell, createListCell, integerCell, nameCell, toNameKey } from './cells.js';
+import {
+  booleanCell,
+  createAmountCell,
+  createListCell,
+  integerCell,
+  nameCell,
+  toNameKey,
+} from './cells.js';
 import { createDateCell, type DateOrder, timeCell, weekdayCell } from './dateCells.js';
 import type { ImportReport } from './ImportReport.js';
 import type { TableFormat } from './readTable.js';
@@ -35,18 +42,35 @@ const HEADERS = {
 export type TimetableField = keyof typeof HEADERS;
 
 /** A row in which all of these are empty declares a level that has no class. */
-export const CLASS_FIELDS = ['classCode', 'weekday', 'startTime', 'durationMin', 'venue', 'instructor', 'capacity', 'pricePerSession'] as const;
+export const CLASS_FIELDS = [
+  'classCode',
+  'weekday',
+  'startTime',
+  'durationMin',
+  'venue',
+  'instructor',
+  'capacity',
+  'pricePerSession',
+] as const;
 
 export const TIMETABLE_FORMAT: TableFormat<TimetableField> = {
   headers: HEADERS,
   requiredFields: ['program', 'level', 'levelOrder', ...CLASS_FIELDS],
 };
 
-export function createTimetableSchemas(centre: Centre, dateOrder: DateOrder | undefined, now: Date) {
+export function createTimetableSchemas(
+  centre: Centre,
+  dateOrder: DateOrder | undefined,
+  now: Date,
+) {
   const dateCell = createDateCell(dateOrder, now).optional();
   const levelRowSchema = z.object({
     program: nameCell,
-    activity: z.string().transform((cell) => toNameKey(cell).replace(' ', '_')).pipe(activitySchema).optional(),
+    activity: z
+      .string()
+      .transform((cell) => toNameKey(cell).replace(' ', '_'))
+      .pipe(activitySchema)
+      .optional(),
     level: nameCell,
     levelOrder: integerCell.pipe(z.int().min(1)).optional(),
     skills: createListCell(/[;|\n]/).optional(),
