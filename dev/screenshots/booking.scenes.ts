@@ -64,6 +64,11 @@ scene('whole term', async ({ app }) => {
   await app.tap(/Thursdays/);
 });
 
+scene('sibling hint', async ({ app }) => {
+  await openStep(app, 4);
+  await app.tap(/Straight after Leo’s lesson/);
+});
+
 scene('confirm', ({ app }) => openStep(app, 5));
 
 scene('booked', ({ app }) => payForBooking(app, { status: 'succeeded' }));

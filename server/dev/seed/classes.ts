@@ -26,7 +26,8 @@ function buildClass(
 
 export const classes = {
   stage1Wednesday: buildClass('swimming', 'Stage 1', WEDNESDAY, '16:00', 'Priya Nair'),
-  stage1Saturday: buildClass('swimming', 'Stage 1', SATURDAY, '09:00', 'Tom Ellis'),
+  // Ends as stage3Saturday starts, which gives that class a sibling hint.
+  stage1Saturday: buildClass('swimming', 'Stage 1', SATURDAY, '10:00', 'Tom Ellis'),
   stage2Monday: buildClass('swimming', 'Stage 2', MONDAY, '16:30', 'Tom Ellis'),
   stage2Sunday: buildClass('swimming', 'Stage 2', SUNDAY, '10:00', 'Sofia Marín'),
   stage3Monday: buildClass('swimming', 'Stage 3', MONDAY, '16:00', 'Tom Ellis'),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { Schema } from '../../services/apiTypes';
+import { SiblingHint } from '../booking/SiblingHint';
 import { Pill } from '../feedback/Pill';
 import { ChoiceCard } from '../inputs/ChoiceCard';
 import { Text } from '../text/Text';
@@ -45,6 +46,7 @@ export function MakeupOptionList({ options, selectedSessionId, onSelect }: Makeu
               <Text variant="caption" color="textMuted">
                 {t('makeup.optionDetails', option)}
               </Text>
+              <SiblingHint hint={option.siblingHint} />
             </ChoiceCard>
           ))}
         </View>

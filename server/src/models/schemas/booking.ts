@@ -3,6 +3,7 @@ import { enrolmentStatus, enrolmentType } from '../tables/enrolments.js';
 import { activity } from '../tables/pathways.js';
 import { checkoutInputSchema, checkoutSchema, invoiceSchema, paymentSchema } from './billing.js';
 import { idSchema } from './common.js';
+import { siblingHintSchema } from './siblingHints.js';
 
 export const bookingTypeSchema = z.enum(enrolmentType.enumValues).meta({ id: 'BookingType' });
 
@@ -32,6 +33,7 @@ const bookingOptionSchema = z
     sessionCount: z.int(),
     pricePerSession: z.string(),
     amount: z.string(),
+    siblingHint: siblingHintSchema.nullable(),
     availableSpotCount: z.int(),
     conflict: z
       .enum(['already_booked', 'session_overlap'])

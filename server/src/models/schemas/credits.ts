@@ -3,6 +3,7 @@ import { idSchema } from './common.js';
 import { pageQuerySchema } from './paging.js';
 import { activitySchema } from './pathways.js';
 import { scheduleEntrySchema } from './schedule.js';
+import { siblingHintSchema } from './siblingHints.js';
 
 export const creditParamsSchema = z.object({ creditId: idSchema });
 
@@ -34,6 +35,7 @@ export const makeupOptionSchema = z
     venue: z.string(),
     instructor: z.string(),
     makeupSpotCount: z.int(),
+    siblingHint: siblingHintSchema.nullable(),
   })
   .meta({ id: 'MakeupOption' });
 

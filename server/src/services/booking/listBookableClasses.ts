@@ -11,12 +11,14 @@ import {
 } from '../../rules/bookingTypes.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
+import { findSiblingHint, type SiblingSessions } from '../../rules/siblingHints.js';
 import type { MemberActor } from '../actors.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import { listBookedSessions } from '../capacity/scheduleConflicts.js';
 import { getCheckout } from '../cards/savedCards.js';
 import type { Context } from '../context.js';
 import { getCurrentLevel } from '../progress/studentLevels.js';
+import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
 import { type ClassDetails, findClassDetails, isSessionOnSale } from './classQueries.js';
 
@@ -26,6 +28,7 @@ function createOptions(
   { classOffering, term }: ClassDetails,
   coveredSessions: SessionOccupancy[],
   bookedSessions: TimedSession[],
+  siblings: SiblingSessions[],
 ): BookingOption[] {
   const first = coveredSessions.at(0)?.session;
   const last = coveredSessions.at(-1)?.session;
@@ -48,6 +51,7 @@ function createOptions(
     sessionCount: coveredSessions.length,
     pricePerSession: classOffering.pricePerSession,
     amount: multiplyAmount(classOffering.pricePerSession, coveredSessions.length),
+    siblingHint: findSiblingHint(siblings, coveredSessions),
     availableSpotCount: getMinimumSpotCount(coveredSessions),
     conflict: findScheduleConflict(bookedSessions, coveredSessions),
   };
@@ -67,13 +71,16 @@ async function listOptions(
   const classes = await findClassDetails(db, isAtLevel);
   const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
   const bookedSessions = await listBookedSessions(db, studentId, now);
+  const siblings = await listSiblingSessions(db, studentId, now);
 
   return classes.flatMap((details) => {
     const onSale = occupancy.filter(({ session }) => session.classId === details.classOffering.id);
     return getBookingTypes(details.term).flatMap((type) =>
       type === 'upfront'
-        ? createOptions(type, details, onSale, bookedSessions)
-        : onSale.flatMap((session) => createOptions(type, details, [session], bookedSessions)),
+        ? createOptions(type, details, onSale, bookedSessions, siblings)
+        : onSale.flatMap((session) =>
+            createOptions(type, details, [session], bookedSessions, siblings),
+          ),
     );
   });
 }

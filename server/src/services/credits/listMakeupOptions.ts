@@ -4,11 +4,13 @@ import type { MakeupOptions } from '../../models/schemas/credits.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { addCalendarDays, getInstant, getLocalDate } from '../../rules/calendar.js';
 import { findScheduleConflict } from '../../rules/scheduleConflicts.js';
+import { findSiblingHint } from '../../rules/siblingHints.js';
 import type { MemberActor } from '../actors.js';
 import { getAccountBalance } from '../billing/accountBalance.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import { listBookedSessions } from '../capacity/scheduleConflicts.js';
 import type { Context } from '../context.js';
+import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { type CreditRow, getAccountCreditRow, toCredit } from './creditRows.js';
 
 async function listOpenSessions(db: Database, row: CreditRow, timezone: string, now: Date) {
@@ -42,6 +44,7 @@ export async function listMakeupOptions(
   const balance = await getAccountBalance(db, holder, now);
   const openSessions =
     credit.status === 'available' ? await listOpenSessions(db, row, timezone, now) : [];
+  const siblings = await listSiblingSessions(db, row.student.id, now);
 
   return {
     credit,
@@ -53,6 +56,7 @@ export async function listMakeupOptions(
       venue: session.venueOverride ?? classOffering.venue,
       instructor: session.instructorOverride ?? classOffering.instructor,
       makeupSpotCount,
+      siblingHint: findSiblingHint(siblings, [{ session, classOffering }]),
     })),
   };
 }

@@ -1,0 +1,48 @@
+import { addMinutes, differenceInMinutes } from 'date-fns';
+import type { TimedSession } from './scheduleConflicts.js';
+
+/** In order of preference. Each describes the option relative to the sibling's session. */
+export const SIBLING_TIMINGS = ['same_time', 'straight_before', 'straight_after'] as const;
+
+type SiblingTiming = (typeof SIBLING_TIMINGS)[number];
+
+const MAX_GAP_MINUTES = 15;
+
+export interface SiblingSessions {
+  firstName: string;
+  sessions: TimedSession[];
+}
+
+function getGapMinutes(earlier: TimedSession, later: TimedSession): number {
+  const endsAt = addMinutes(earlier.session.startsAt, earlier.classOffering.durationMin);
+  return differenceInMinutes(later.session.startsAt, endsAt);
+}
+
+function getTiming(candidate: TimedSession, siblingSession: TimedSession): SiblingTiming | null {
+  const isBefore = candidate.session.startsAt < siblingSession.session.startsAt;
+  const gapMinutes = isBefore
+    ? getGapMinutes(candidate, siblingSession)
+    : getGapMinutes(siblingSession, candidate);
+  if (gapMinutes < 0) {
+    return 'same_time';
+  }
+  if (gapMinutes > MAX_GAP_MINUTES) {
+    return null;
+  }
+  return isBefore ? 'straight_before' : 'straight_after';
+}
+
+/** A hint must hold for more than half of `candidates`, so that one make-up does not mark a term. */
+export function findSiblingHint(siblings: SiblingSessions[], candidates: TimedSession[]) {
+  for (const timing of SIBLING_TIMINGS) {
+    for (const { firstName, sessions } of siblings) {
+      const matchCount = candidates.filter((candidate) =>
+        sessions.some((siblingSession) => getTiming(candidate, siblingSession) === timing),
+      ).length;
+      if (matchCount > candidates.length / 2) {
+        return { timing, firstName };
+      }
+    }
+  }
+  return null;
+}
