@@ -3,7 +3,13 @@ import type { DatePickerProps } from '../../src/services/deviceInterfaces';
 import { ColorSchemeContext, useColors } from '../../src/theme/ColorSchemeContext';
 import { fontFamilies } from '../../src/theme/typography';
 
-export function BrowserDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
+export function BrowserDatePicker({
+  label,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DatePickerProps) {
   const colorScheme = useContext(ColorSchemeContext);
   const colors = useColors();
   return (
@@ -12,6 +18,7 @@ export function BrowserDatePicker({ label, value, maximumDate, onChange }: DateP
       type="date"
       aria-label={`${label} picker`}
       defaultValue={value}
+      min={minimumDate}
       max={maximumDate}
       onChange={(event) => onChange(event.target.value)}
       style={{

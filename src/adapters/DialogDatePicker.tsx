@@ -1,16 +1,24 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from '../services/deviceInterfaces';
-import { toCalendarDate, toPickerDate, toPickerMaximum } from './pickerDates';
+import { toCalendarDate, toPickerDate, toPickerMaximum, toPickerMinimum } from './pickerDates';
 
 /** Android's picker is a dialog opened by a call. It opens once per mount, not once per render. */
-export function DialogDatePicker({ value, maximumDate, onChange, onClose }: DatePickerProps) {
+export function DialogDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toPickerDate(value),
+      minimumDate: toPickerMinimum(minimumDate),
       maximumDate: toPickerMaximum(maximumDate),
-      startOnYearSelection: true,
+      // A date with no minimum, such as a birth date, is usually years away.
+      startOnYearSelection: minimumDate === undefined,
       onValueChange: (_event, date) => {
         onChange(toCalendarDate(date));
         onClose();

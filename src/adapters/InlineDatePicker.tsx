@@ -5,10 +5,16 @@ import { View } from 'react-native';
 import { Button } from '../components/buttons/Button';
 import type { DatePickerProps } from '../services/deviceInterfaces';
 import { ColorSchemeContext } from '../theme/ColorSchemeContext';
-import { toCalendarDate, toPickerDate, toPickerMaximum } from './pickerDates';
+import { toCalendarDate, toPickerDate, toPickerMaximum, toPickerMinimum } from './pickerDates';
 
 /** The iOS spinner, shown below its field. */
-export function InlineDatePicker({ value, maximumDate, onChange, onClose }: DatePickerProps) {
+export function InlineDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DatePickerProps) {
   const { t } = useTranslation();
   const colorScheme = useContext(ColorSchemeContext);
 
@@ -26,6 +32,7 @@ export function InlineDatePicker({ value, maximumDate, onChange, onClose }: Date
         locale="en-GB"
         themeVariant={colorScheme}
         value={toPickerDate(value)}
+        minimumDate={toPickerMinimum(minimumDate)}
         maximumDate={toPickerMaximum(maximumDate)}
         onValueChange={(_event, date) => onChange(toCalendarDate(date))}
       />

@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import absences from './en/absences.json';
 import account from './en/account.json';
 import auth from './en/auth.json';
+import away from './en/away.json';
 import billing from './en/billing.json';
 import booking from './en/booking.json';
 import common from './en/common.json';
@@ -24,6 +25,7 @@ const en = {
   absences,
   account,
   auth,
+  away,
   billing,
   booking,
   common,

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { AwayScreen } from '../screens/absences/AwayScreen';
 import { BookMakeupScreen } from '../screens/absences/BookMakeupScreen';
 import { CreditsScreen } from '../screens/absences/CreditsScreen';
 import { SessionDetailScreen } from '../screens/absences/SessionDetailScreen';
@@ -54,6 +55,7 @@ export function MemberStack() {
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="BookMakeup" component={BookMakeupScreen} />
+      <Stack.Screen name="Away" component={AwayScreen} />
 
       {/* Booking */}
       <Stack.Screen name="BookClass" component={BookStudentScreen} />

@@ -45,6 +45,7 @@ export type MemberParamList = SharedParamList & {
   SessionDetail: { attendanceId: string };
   Credits: undefined;
   BookMakeup: { creditId: string };
+  Away: { from: string; studentId?: string; reason?: string };
 
   // Booking
   BookClass: undefined;

@@ -88,6 +88,7 @@ export interface Haptics {
 export interface DatePickerProps {
   label: string;
   value: string;
+  minimumDate?: string;
   maximumDate: string;
   onChange: (calendarDate: string) => void;
   onClose: () => void;

@@ -64,6 +64,7 @@ export const STATUS_BY_ERROR_CODE = {
   attendance_marked: 409,
   session_started: 409,
   spot_reassigned: 409,
+  absence_preview_changed: 409,
 
   // Progress
   assessment_done: 409,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -36,9 +37,10 @@ export function ReportAbsenceSheet({
   outcome,
   onClose,
 }: ReportAbsenceSheetProps) {
-  const { t } = useTranslation(['absences', 'common']);
+  const { t } = useTranslation(['absences', 'away', 'common']);
+  const navigation = useNavigation();
   const { haptics } = useServices();
-  const { formatLocalDate, formatTime } = useCentreFormat();
+  const { formatLocalDate, formatTime, getLocalDate } = useCentreFormat();
   const isOnline = useIsOnline();
   const reportAbsence = useReportAbsence(entry.attendanceId);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { reason: '' } });
@@ -65,6 +67,15 @@ export function ReportAbsenceSheet({
     reportAbsence.mutate(values, { onSuccess: handleSuccess, onError: handleError }),
   );
 
+  const openAwayScreen = () => {
+    onClose();
+    navigation.navigate('Away', {
+      from: getLocalDate(entry.startsAt),
+      studentId: entry.student.id,
+      reason: form.getValues('reason'),
+    });
+  };
+
   return (
     <Sheet isVisible={isVisible} title={t('report.title', { name })} onClose={onClose}>
       <Text color="textMuted" className="-mt-2">
@@ -89,6 +100,12 @@ export function ReportAbsenceSheet({
         isBusy={reportAbsence.isPending}
         isDisabled={!isOnline || (!outcome && !reportAbsence.isPending)}
         onPress={submitForm}
+      />
+      <Button
+        label={t('away:sheetLink')}
+        variant="secondary"
+        isDisabled={!isOnline}
+        onPress={openAwayScreen}
       />
       <Button label={t('common:cancel')} variant="plain" onPress={onClose} />
     </Sheet>

@@ -8,12 +8,13 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   leading?: ReactNode;
+  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, isSelected, onPress, leading }: ChipProps) {
+export function Chip({ label, isSelected, onPress, leading, role = 'radio' }: ChipProps) {
   return (
     <Pressable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       hitSlop={4}

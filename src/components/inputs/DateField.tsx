@@ -14,7 +14,9 @@ interface DateFieldProps<Values extends FieldValues> {
   placeholder: string;
   /** The date that the picker opens on while the field is empty. */
   initialDate: string;
+  minimumDate?: string;
   maximumDate: string;
+  onDateChange?: (calendarDate: string) => void;
 }
 
 /** A calendar date bound to one field of a react-hook-form form. Its empty value is ''. */
@@ -24,7 +26,9 @@ export function DateField<Values extends FieldValues>({
   label,
   placeholder,
   initialDate,
+  minimumDate,
   maximumDate,
+  onDateChange,
 }: DateFieldProps<Values>) {
   const { DatePicker } = useServices();
   const {
@@ -37,6 +41,11 @@ export function DateField<Values extends FieldValues>({
   const togglePicker = () => {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+  };
+
+  const changeDate = (calendarDate: string) => {
+    onChange(calendarDate);
+    onDateChange?.(calendarDate);
   };
 
   return (
@@ -59,8 +68,9 @@ export function DateField<Values extends FieldValues>({
         <DatePicker
           label={label}
           value={value || initialDate}
+          minimumDate={minimumDate}
           maximumDate={maximumDate}
-          onChange={onChange}
+          onChange={changeDate}
           onClose={() => setIsOpen(false)}
         />
       )}

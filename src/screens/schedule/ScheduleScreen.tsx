@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AwayLink } from '../../components/away/AwayLink';
 import { Button } from '../../components/buttons/Button';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -94,6 +95,7 @@ export function ScheduleScreen() {
               onSelect={setChosenDate}
             />
             {chipProps && <StudentChips {...chipProps} />}
+            {isHolder && <AwayLink from={selectedDate} />}
           </View>
         }
       />

@@ -1,10 +1,19 @@
+import { z } from 'zod';
 import {
   attendanceParamsSchema,
   reasonInputSchema,
   sessionDetailSchema,
 } from '../../models/schemas/absences.js';
+import {
+  awayPeriodSchema,
+  awayReportSchema,
+  awayResultSchema,
+  awaySessionSchema,
+} from '../../models/schemas/awayPeriods.js';
 import { getSessionDetail } from '../../services/absences/getSessionDetail.js';
+import { previewAwayPeriod } from '../../services/absences/previewAwayPeriod.js';
 import { reportAbsence } from '../../services/absences/reportAbsence.js';
+import { reportAwayPeriod } from '../../services/absences/reportAwayPeriod.js';
 import { withdrawAbsence } from '../../services/absences/withdrawAbsence.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -54,5 +63,31 @@ export const absenceRoutes = [
       ],
     },
     ({ context, actor, params }) => withdrawAbsence(context, actor, params.attendanceId),
+  ),
+  defineRoute(
+    {
+      operationId: 'previewAwayPeriod',
+      summary: 'List the sessions that students would miss in a period, and the credits they earn',
+      method: 'post',
+      path: '/v1/absences/preview',
+      access: 'holder',
+      body: awayPeriodSchema,
+      response: z.array(awaySessionSchema),
+      errors: ['not_found'],
+    },
+    ({ context, actor, body }) => previewAwayPeriod(context, actor, body),
+  ),
+  defineRoute(
+    {
+      operationId: 'reportAwayPeriod',
+      summary: 'Report the previewed absences, all or none. Repeating the request changes nothing',
+      method: 'post',
+      path: '/v1/absences',
+      access: 'holder',
+      body: awayReportSchema,
+      response: awayResultSchema,
+      errors: ['not_found', 'absence_preview_changed'],
+    },
+    ({ context, actor, body }) => reportAwayPeriod(context, actor, body),
   ),
 ];

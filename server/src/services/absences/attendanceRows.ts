@@ -2,17 +2,20 @@ import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
 import { attendances, enrolments, makeupCredits } from '../../models/tables/enrolments.js';
-import { levels } from '../../models/tables/pathways.js';
+import { levels, programs } from '../../models/tables/pathways.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { lockAccount, lockClasses } from '../capacity/locks.js';
 
 /** The account's attendances, without unpaid reservations. `filter` can name any joined table. */
-function listAttendanceRows(db: Database, accountId: string, filter: SQL | undefined) {
+export function listAttendanceRows(db: Database, accountId: string, filter: SQL | undefined) {
   return db
     .select({
       attendanceId: attendances.id,
       studentId: attendances.studentId,
+      firstName: students.firstName,
+      colorIndex: students.colorIndex,
+      programName: programs.name,
       state: attendances.state,
       reason: attendances.reason,
       sessionId: sessions.id,
@@ -26,6 +29,7 @@ function listAttendanceRows(db: Database, accountId: string, filter: SQL | undef
     .innerJoin(students, eq(students.id, attendances.studentId))
     .innerJoin(sessions, eq(sessions.id, attendances.sessionId))
     .innerJoin(classOfferings, eq(classOfferings.id, sessions.classId))
+    .innerJoin(programs, eq(programs.id, classOfferings.programId))
     .innerJoin(levels, eq(levels.id, classOfferings.levelId))
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
     .leftJoin(makeupCredits, eq(makeupCredits.id, attendances.makeupCreditId))
@@ -37,7 +41,7 @@ function listAttendanceRows(db: Database, accountId: string, filter: SQL | undef
         filter,
       ),
     )
-    .orderBy(sessions.startsAt);
+    .orderBy(sessions.startsAt, students.firstName, students.id);
 }
 
 export type AttendanceRow = Awaited<ReturnType<typeof listAttendanceRows>>[number];

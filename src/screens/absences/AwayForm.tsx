@@ -1,0 +1,116 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CallCentreNotice } from '../../components/absences/CallCentreNotice';
+import { AwayConfirmation } from '../../components/away/AwayConfirmation';
+import { AwaySessionList } from '../../components/away/AwaySessionList';
+import { AwayStudentsField } from '../../components/away/AwayStudentsField';
+import { Button } from '../../components/buttons/Button';
+import { DiscardGuard } from '../../components/feedback/DiscardGuard';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { DateField } from '../../components/inputs/DateField';
+import { TextField } from '../../components/inputs/TextField';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SectionHeader } from '../../components/text/SectionHeader';
+import { Text } from '../../components/text/Text';
+import { useAwayPreview, useReportAwayPeriod } from '../../hooks/useAwayPeriod';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { MemberParamList } from '../../routes/paramLists';
+import type { Schema } from '../../services/apiTypes';
+import { addCalendarDays } from '../../utils/dates';
+import { useAwayForm } from './useAwayForm';
+
+const MAX_DAYS_AHEAD = 366;
+
+interface AwayFormProps {
+  params: MemberParamList['Away'];
+  students: Schema<'Student'>[];
+}
+
+export function AwayForm({ params, students }: AwayFormProps) {
+  const { t } = useTranslation(['away', 'absences']);
+  const { today } = useCentreFormat();
+  const isOnline = useIsOnline();
+  const { form, from, adjustLastDate, period } = useAwayForm(
+    params,
+    students.map(({ id }) => id),
+  );
+  const previewQuery = useAwayPreview(period);
+  const report = useReportAwayPeriod();
+  const hasTypedReason = Boolean(form.formState.dirtyFields.reason);
+
+  if (report.isSuccess) {
+    return <AwayConfirmation sessions={report.variables.sessions} result={report.data} />;
+  }
+
+  const sessions = previewQuery.data ?? [];
+  const creditCount = sessions.filter(({ creditExpiresOn }) => creditExpiresOn).length;
+  const submitForm = form.handleSubmit(({ reason }) => report.mutate({ sessions, reason }));
+  const dateFieldProps = {
+    control: form.control,
+    placeholder: t('chooseDate'),
+    initialDate: today,
+    maximumDate: addCalendarDays(today, MAX_DAYS_AHEAD),
+  };
+
+  const footer = (
+    <>
+      <ErrorNotice error={report.error} />
+      {!isOnline && <CallCentreNotice />}
+      {isOnline && sessions.length > 0 && (
+        <Text color="textMuted" aria-live="polite" className="text-center">
+          {t('summary', { count: creditCount })}
+        </Text>
+      )}
+      <Button
+        label={t('confirm', { count: sessions.length })}
+        isBusy={report.isPending}
+        isDisabled={!isOnline || sessions.length === 0}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('title')} />} footer={footer}>
+      <Controller
+        control={form.control}
+        name="studentIds"
+        render={({ field, fieldState }) => (
+          <AwayStudentsField
+            students={students}
+            selectedIds={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <DateField
+        {...dateFieldProps}
+        name="from"
+        label={t('from')}
+        minimumDate={today}
+        onDateChange={adjustLastDate}
+      />
+      <DateField {...dateFieldProps} name="to" label={t('to')} minimumDate={from} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('absences:report.reason')}
+        returnKeyType="done"
+      />
+      {period && isOnline && (
+        <>
+          <SectionHeader title={t('preview.heading')} />
+          <QueryContent query={previewQuery} skeleton={<Skeleton blockHeights={[210]} />}>
+            {() => <AwaySessionList sessions={sessions} />}
+          </QueryContent>
+        </>
+      )}
+      <DiscardGuard hasUnsavedChanges={hasTypedReason} />
+    </Screen>
+  );
+}
