@@ -15,6 +15,9 @@ const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   ],
 ];
 
+/** Raise it for each upload to a store. */
+const BUILD_NUMBER = 1;
+
 const config: ExpoConfig = {
   name: 'Lapwing',
   slug: 'lapwing',
@@ -24,11 +27,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
-  ios: { bundleIdentifier: 'app.lapwing.members', googleServicesFile: GOOGLE_SERVICE_INFO_PLIST },
+  ios: {
+    bundleIdentifier: 'app.lapwing.members',
+    buildNumber: String(BUILD_NUMBER),
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    googleServicesFile: GOOGLE_SERVICE_INFO_PLIST,
+  },
   android: {
     package: 'app.lapwing.members',
-    // The system photo picker needs neither.
+    versionCode: BUILD_NUMBER,
+    // Expo's template declares these. The system photo picker needs no storage permission.
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

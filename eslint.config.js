@@ -36,6 +36,14 @@ module.exports = defineConfig(
         'error',
         { checksVoidReturn: { attributes: false } },
       ],
+      // Hermes lacks these, and neither Jest nor the browser preview would show it.
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['NumberFormat', 'DateTimeFormat'] },
+        { object: 'Object', property: 'groupBy' },
+        { property: 'formatToParts' },
+        { property: 'toSorted' },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

@@ -4,6 +4,9 @@ import { buildMembership, user } from '../../test/fixtures/session';
 import { createTestServices } from '../../test/support/createTestServices';
 import { App } from '../App';
 
+// The navigator sets state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const AWARD_NOTE = '“Great kicking!”';
 
 function buildAwardNotification(membershipId = buildMembership().id) {

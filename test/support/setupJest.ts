@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -27,6 +28,12 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (intervalId) => clearInterval(intervalId),
 });
+
+// The preset ends native animations from a timer, outside act(). Ending them at once stays inside it.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (_animationId: number, _nodeTag: number, _config: object, onEnd: (result: object) => void) =>
+    onEnd({ finished: true }),
+);
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

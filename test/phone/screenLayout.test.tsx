@@ -1,0 +1,52 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Screen } from '../../src/components/layout/Screen';
+
+const insets = { top: 59, bottom: 34, left: 0, right: 0 };
+const footer = <View testID="footer" />;
+
+function renderWithInsets(content: ReactNode) {
+  render(<SafeAreaInsetsContext value={insets}>{content}</SafeAreaInsetsContext>);
+}
+
+const getScrollProps = () => screen.UNSAFE_getByType(ScrollView).props;
+const getFooterContainer = () => screen.UNSAFE_getByProps({ children: footer });
+
+it('starts below the status bar', () => {
+  renderWithInsets(<Screen />);
+
+  expect(screen.root).toHaveStyle({ paddingTop: insets.top });
+});
+
+it('scrolls its last item clear of the home indicator', () => {
+  renderWithInsets(<Screen />);
+
+  expect(getScrollProps().contentContainerStyle.paddingBottom).toBeGreaterThan(insets.bottom);
+});
+
+it('keeps the footer above the home indicator', () => {
+  renderWithInsets(<Screen footer={footer} />);
+
+  expect(getFooterContainer().props.style.paddingBottom).toBeGreaterThan(insets.bottom);
+});
+
+it('leaves the bottom inset to the tab bar inside a tab', () => {
+  renderWithInsets(
+    <BottomTabBarHeightContext value={92}>
+      <Screen footer={footer} />
+    </BottomTabBarHeightContext>,
+  );
+
+  expect(getFooterContainer().props.style.paddingBottom).toBeLessThan(insets.bottom);
+});
+
+it('scrolls a focused field above the footer that rides on the keyboard', () => {
+  renderWithInsets(<Screen footer={footer} />);
+
+  fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 110 } } });
+
+  expect(getScrollProps().bottomOffset).toBeGreaterThan(110);
+});
