@@ -1,4 +1,4 @@
-import { centre } from '../../test/fixtures/session';
+import { centre, user } from '../../test/fixtures/session';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
@@ -64,3 +64,10 @@ scene('deletion scheduled', async ({ app }) => {
 });
 
 scene('delete login', ({ app }) => openAccountRow(app, 'relative', 'Delete'));
+
+scene('access ended', async ({ app, page }) => {
+  await app.signIn('relative');
+  await app.respondTo('GET /v1/profile', { user, memberships: [] });
+  await app.open('/');
+  await page.getByText('Delete my login').waitFor();
+});

@@ -34,3 +34,11 @@ export function useLeaveAccount(isLastMembership: boolean) {
       isLastMembership ? session.endSession('voluntary') : session.removeMembership(membership.id),
   });
 }
+
+export function useDeleteLogin() {
+  const { api, session } = useServices();
+  return useMutation({
+    mutationFn: () => api.request('DELETE /v1/profile'),
+    onSuccess: () => session.endSession('voluntary'),
+  });
+}

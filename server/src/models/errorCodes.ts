@@ -32,6 +32,7 @@ export const STATUS_BY_ERROR_CODE = {
   account_conflict: 409,
   account_erased: 409,
   relative_required: 403,
+  user_has_memberships: 409,
 
   // Timetable
   session_cancelled: 409,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { DeleteLoginRow } from '../../components/account/DeleteLoginRow';
 import { JoinFooter } from '../../components/centres/JoinFooter';
 import { JoinOffer } from '../../components/centres/JoinOffer';
 import { MembershipList } from '../../components/centres/MembershipList';
@@ -52,6 +53,7 @@ export function NoMembershipScreen() {
           leading={<IconTile name="logout" tone="danger" />}
           onPress={signOut}
         />
+        {profile?.memberships.length === 0 && <DeleteLoginRow email={profile.user.email} />}
       </ListGroup>
     </Screen>
   );

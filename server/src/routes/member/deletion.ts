@@ -1,4 +1,5 @@
 import { deletionStatusSchema } from '../../models/schemas/accounts.js';
+import { deleteLogin } from '../../services/deletion/deleteLogin.js';
 import {
   getDeletionStatus,
   requestDeletion,
@@ -51,5 +52,16 @@ export const deletionRoutes = [
       errors: ['relative_required'],
     },
     ({ context, actor }) => leaveAccount(context, actor),
+  ),
+  defineRoute(
+    {
+      operationId: 'deleteLogin',
+      summary: 'Delete a user who has no membership',
+      method: 'delete',
+      path: '/v1/profile',
+      access: 'user',
+      errors: ['user_has_memberships'],
+    },
+    ({ context, actor }) => deleteLogin(context, actor),
   ),
 ];
