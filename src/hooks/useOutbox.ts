@@ -15,10 +15,11 @@ export function useOutboxEntries(): OutboxEntry[] {
 
 /** Across all of the user's memberships, since signing out deletes them all. */
 export function useUnsentMessageCount(): number {
-  const { user } = useMembership();
+  const { outboxStore, sessionStore } = useServices();
+  const userId = useStore(sessionStore, ({ profile }) => profile?.user.id);
   return useStore(
-    useServices().outboxStore,
-    ({ entries }) => entries.filter((entry) => entry.userId === user.id).length,
+    outboxStore,
+    ({ entries }) => entries.filter((entry) => entry.userId === userId).length,
   );
 }
 

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../feedback/ConfirmSheet';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 
-export function SignOutRow() {
+export function SignOutRow({ subtitle }: { subtitle?: string }) {
   const { t } = useTranslation('messages', { keyPrefix: 'signOut' });
   const signOut = useSignOut();
   const unsentCount = useUnsentMessageCount();
@@ -16,6 +16,7 @@ export function SignOutRow() {
     <>
       <ListRow
         title={t('action')}
+        subtitle={subtitle}
         leading={<IconTile name="logout" />}
         onPress={() => setIsConfirming(true)}
       />

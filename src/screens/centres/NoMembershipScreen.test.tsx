@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildOutboxEntry } from '../../../test/fixtures/messages';
 import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -31,4 +32,15 @@ it('offers no deletion to a user who has another membership', async () => {
   await renderScreen(NoMembershipScreen, { services: createServices([otherMembership]) });
 
   expect(screen.queryByRole('button', { name: 'Delete my login' })).toBeNull();
+});
+
+it("keeps another membership's unsent message until signing out is confirmed", async () => {
+  const services = createServices([otherMembership]);
+  const entries = [buildOutboxEntry({ membershipId: otherMembership.id })];
+  services.outboxStore.setState({ entries });
+  await renderScreen(NoMembershipScreen, { services });
+
+  await pressButton(/Sign out/);
+
+  expect(services.outboxStore.getState().entries).toEqual(entries);
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { DeleteLoginRow } from '../../components/account/DeleteLoginRow';
+import { SignOutRow } from '../../components/account/SignOutRow';
 import { JoinFooter } from '../../components/centres/JoinFooter';
 import { JoinOffer } from '../../components/centres/JoinOffer';
 import { MembershipList } from '../../components/centres/MembershipList';
@@ -11,7 +12,6 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
-import { useSignOut } from '../../hooks/useSignOut';
 import { useServices } from '../../providers/ServicesContext';
 
 /** For a signed-in user who has no membership at the chosen centre, or whose access has ended. */
@@ -19,7 +19,6 @@ export function NoMembershipScreen() {
   const { t } = useTranslation('connect');
   const navigation = useNavigation();
   const { centre, membershipId, profile } = useStore(useServices().sessionStore);
-  const signOut = useSignOut();
   const hasAccessEnded = membershipId !== null;
   const offeredCentre = hasAccessEnded ? null : centre;
 
@@ -46,13 +45,7 @@ export function NoMembershipScreen() {
           leading={<IconTile name="magnify" tone="blue" />}
           onPress={() => navigation.navigate('FindCentre')}
         />
-        <ListRow
-          isDestructive
-          title={t('join.signOut')}
-          subtitle={profile?.user.email}
-          leading={<IconTile name="logout" tone="danger" />}
-          onPress={signOut}
-        />
+        <SignOutRow subtitle={profile?.user.email} />
         {profile?.memberships.length === 0 && <DeleteLoginRow email={profile.user.email} />}
       </ListGroup>
     </Screen>
