@@ -60,7 +60,16 @@ scene('deletion scheduled', async ({ app }) => {
     erasesAt: '2027-01-26T14:30:00Z',
     withdrawalDays: 14,
   });
-  await openAccountRow(app, 'family', 'Delete');
+  await openAccountRow(app, 'family', 'Review');
+});
+
+scene('deletion reminder', async ({ app }) => {
+  await app.respondTo('GET /v1/deletion-request', {
+    erasesAt: '2027-01-26T14:30:00Z',
+    withdrawalDays: 14,
+  });
+  await app.signIn('family');
+  await app.tap('Account');
 });
 
 scene('delete login', ({ app }) => openAccountRow(app, 'relative', 'Delete'));

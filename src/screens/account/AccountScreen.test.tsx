@@ -50,3 +50,15 @@ it('stores the crash reports switch', async () => {
 
   expect(services.preferencesStore.getState().isCrashReportingEnabled).toBe(false);
 });
+
+it('reminds a holder of a pending deletion request', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/deletion-request', {
+    erasesAt: '2027-01-26T14:30:00Z',
+    withdrawalDays: 14,
+  });
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(await screen.findByText('Your account will be deleted on 26 January')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppSettingsGroup } from '../../components/account/AppSettingsGroup';
+import { DeletionReminder } from '../../components/account/DeletionReminder';
 import { FamilyGroup } from '../../components/account/FamilyGroup';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignOutRow } from '../../components/account/SignOutRow';
@@ -18,6 +19,7 @@ export function AccountScreen() {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <ProfileCard />
+      {isHolder && <DeletionReminder />}
       {isHolder && <FamilyGroup />}
       <AppSettingsGroup />
       <ListGroup>
