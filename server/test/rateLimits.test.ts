@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { consumeRateLimit, RATE_LIMITS } from '../src/services/auth/rateLimits.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { postSignIn, requestResetToken } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
+import { emitMessage } from './fixtures/messages.js';
+import { connectSocket } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer({ TRUSTED_PROXY_COUNT: '1' });
@@ -75,6 +78,29 @@ describe('the limits on emails', () => {
     await repeatConcurrently(5, () => api.post('/v1/profile/confirmation-email').expect(204));
 
     await api.post('/v1/profile/confirmation-email').expect(429);
+  });
+});
+
+describe('the limits on messages', () => {
+  it('refuses the 61st text in a minute', async () => {
+    const socket = await connectSocket(server, await registerFamily(server, centre));
+    await repeatConcurrently(60, () => emitMessage(socket, 'Hello'));
+
+    const { error } = await emitMessage(socket, 'Hello');
+
+    expect(error?.code).toBe('rate_limited');
+  });
+
+  it('refuses the 11th image in a minute before decoding it', async () => {
+    const { api } = await registerFamily(server, centre);
+    const uploadImage = () =>
+      api
+        .post('/v1/image-messages')
+        .field('clientId', randomUUID())
+        .attach('image', Buffer.from('not an image'), 'photo.jpg');
+    await repeatConcurrently(10, () => uploadImage().expect(415));
+
+    await uploadImage().expect(429);
   });
 });
 

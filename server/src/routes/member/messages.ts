@@ -34,7 +34,7 @@ export const messageRoutes = [
       body: newImageMessageSchema,
       upload: imageUpload,
       response: messageSchema,
-      errors: ['image_unreadable', 'payload_too_large'],
+      errors: ['image_unreadable', 'payload_too_large', 'rate_limited'],
     },
     ({ context, actor, body, file }) => sendMessage(context, actor, body, file),
   ),

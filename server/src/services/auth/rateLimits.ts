@@ -14,6 +14,9 @@ export const RATE_LIMITS = {
   deletionEmail: { points: 5, duration: 60 * 60 },
   /** Per user: links sent on their behalf, to any address. */
   confirmationEmail: { points: 5, duration: 60 * 60 },
+  /** Per account. The window is short, because the app's outbox waits for it to end. */
+  message: { points: 60, duration: 60 },
+  imageMessage: { points: 10, duration: 60 },
   /** Per IP address. It is high because everyone on a centre's Wi-Fi shares one address. */
   clientAddress: { points: 1000, duration: 10 * 60 },
 };

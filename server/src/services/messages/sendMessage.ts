@@ -3,6 +3,7 @@ import { getOnlyRow } from '../../models/database.js';
 import type { Message, NewMessage } from '../../models/schemas/messages.js';
 import { users } from '../../models/tables/users.js';
 import type { MemberActor } from '../actors.js';
+import { consumeRateLimit } from '../auth/rateLimits.js';
 import type { Context } from '../context.js';
 import { appendMessage } from './appendMessage.js';
 import { normalizeImage } from './normalizeImage.js';
@@ -25,6 +26,7 @@ export async function sendMessage(
   input: NewMessage,
   upload?: Buffer,
 ): Promise<Message> {
+  await consumeRateLimit(context, upload ? 'imageMessage' : 'message', accountId);
   const image = upload && (await normalizeImage(upload));
   const senderName = await getFullName(context, userId);
   const { row, isNew } = await context.db.transaction((tx) =>
