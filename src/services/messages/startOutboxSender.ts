@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import type { OutboxEntry } from '../../stores/outboxStore';
 import { selectMembership } from '../../stores/sessionStore';
 import { ApiError, type ApiErrorCode } from '../ApiError';
@@ -5,6 +6,8 @@ import type { Schema } from '../apiTypes';
 import type { Services } from '../createServices';
 
 const RETRY_DELAY_MS = 5_000;
+/** Bounded, so that a message that always makes the server fail cannot block the rest. */
+export const MAX_SERVER_ERROR_RETRIES = 12;
 
 /** Failures that say nothing about the message itself, so it keeps its position and is resent. */
 const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
@@ -36,6 +39,7 @@ export function startOutboxSender(
 ): () => void {
   let isSending = false;
   let isStopped = false;
+  let serverErrorCount = 0;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   async function sendEntry({ clientId, body, imageSize }: OutboxEntry) {
@@ -66,6 +70,10 @@ export function startOutboxSender(
       return true;
     } catch (error) {
       const rejectionCode = getRejectionCode(error);
+      if (rejectionCode === 'internal_error' && serverErrorCount < MAX_SERVER_ERROR_RETRIES) {
+        serverErrorCount += 1;
+        return false;
+      }
       if (rejectionCode) {
         outbox.setErrorCode(entry.clientId, rejectionCode);
       }
@@ -83,6 +91,7 @@ export function startOutboxSender(
     void deliverEntry(entry).then((isSettled) => {
       isSending = false;
       if (isSettled) {
+        serverErrorCount = 0;
         flushOutbox();
       } else if (!isStopped) {
         retryTimeoutId = setTimeout(flushOutbox, RETRY_DELAY_MS);
@@ -92,7 +101,12 @@ export function startOutboxSender(
 
   const unsubscribers = [
     outboxStore.subscribe(flushOutbox),
-    connectivityStore.subscribe(flushOutbox),
+    // The store is written after every response, which must not shorten the retry delay.
+    connectivityStore.subscribe((state, previousState) => {
+      if (!shallow(state, previousState)) {
+        flushOutbox();
+      }
+    }),
     socket.subscribe('connect', flushOutbox),
   ];
   flushOutbox();
