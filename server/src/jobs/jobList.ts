@@ -9,6 +9,7 @@ import type { Context } from '../services/context.js';
 import { sendDeletionLink } from '../services/deletion/deletionByEmail.js';
 import { enqueueDueErasures, eraseAccount } from '../services/deletion/eraseDeletedAccounts.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
+import { deleteOldDeliveries } from '../services/notifications/deleteOldDeliveries.js';
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
 import { sendPush } from '../services/notifications/sendPush.js';
 import { generateSessions } from '../services/timetable/generateSessions.js';
@@ -40,6 +41,7 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   generate_sessions: { schedule: '10 * * * *', run: generateSessions },
   erase_deleted_accounts: { schedule: '25 * * * *', run: enqueueDueErasures },
   delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
+  delete_old_deliveries: { schedule: '40 3 * * *', run: deleteOldDeliveries },
   expire_reservations: { schedule: '* * * * *', run: expireReservations },
   send_overdue_notices: { schedule: '5 * * * *', run: sendOverdueNotices },
   reconcile_payments: { schedule: '* * * * *', run: reconcilePayments },

@@ -1,4 +1,13 @@
-import { boolean, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { membershipIdColumn } from './accounts.js';
 import { idColumn, instantColumn } from './columns.js';
 import { authSessions } from './users.js';
@@ -45,5 +54,6 @@ export const notificationDeliveries = pgTable(
   },
   (table) => [
     unique('notification_deliveries_event').on(table.membershipId, table.eventKey, table.channel),
+    index().on(table.createdAt),
   ],
 );
