@@ -130,3 +130,32 @@ describe('staff assessments', () => {
     await otherCentre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(404);
   });
 });
+
+describe('the notification of a scheduled assessment', () => {
+  async function listEmailsAfterScheduling(schedules: (typeof SCHEDULE)[]) {
+    const { centre, family, path } = await createScenarioWithRequest();
+    for (const schedule of schedules) {
+      await centre.staff.put(`${path}/schedule`).send(schedule).expect(200);
+      await server.runQueuedJobs();
+    }
+    return server.sentEmails.filter(
+      ({ to, subject }) => to === family.email && subject === 'Swimming assessment booked for Mia',
+    );
+  }
+
+  it('gives the time and venue', async () => {
+    expect(await listEmailsAfterScheduling([SCHEDULE])).toMatchObject([
+      { text: expect.stringContaining('Saturday 9 January at 10:00, in Teaching pool') },
+    ]);
+  });
+
+  it('is not repeated for the same time and venue', async () => {
+    expect(await listEmailsAfterScheduling([SCHEDULE, SCHEDULE])).toHaveLength(1);
+  });
+
+  it('is sent again for a new time', async () => {
+    const laterSchedule = { ...SCHEDULE, scheduledAt: '2027-01-09T11:00:00.000Z' };
+
+    expect(await listEmailsAfterScheduling([SCHEDULE, laterSchedule])).toHaveLength(2);
+  });
+});

@@ -16,6 +16,7 @@ const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resour
 
 const RESOURCES_BY_PUSH_TYPE: Record<PushData['type'], Resource[]> = {
   award: RESOURCES_BY_CHANGE.awards,
+  progress: RESOURCES_BY_CHANGE.progress,
   session: RESOURCES_BY_CHANGE.schedule,
   billing: RESOURCES_BY_CHANGE.billing,
   thread: ['home'],

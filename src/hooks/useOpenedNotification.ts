@@ -18,6 +18,13 @@ export function useOpenedNotification(): void {
       case 'award':
         void invalidate('awards');
         return navigation.navigate('AwardDetail', { awardId: data.awardId });
+      case 'progress':
+        void invalidate('progress');
+        return navigation.navigate(
+          'Tabs',
+          { screen: 'Progress', params: { studentId: data.studentId } },
+          { pop: true },
+        );
       case 'session':
         void invalidate('schedule');
         return navigation.navigate('SessionDetail', { attendanceId: data.attendanceId });

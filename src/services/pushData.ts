@@ -5,6 +5,7 @@ const recipientSchema = z.object({ membershipId: z.string() });
 
 const pushDataSchema = z.discriminatedUnion('type', [
   recipientSchema.extend({ type: z.literal('award'), awardId: z.string() }),
+  recipientSchema.extend({ type: z.literal('progress'), studentId: z.string() }),
   recipientSchema.extend({ type: z.literal('session'), attendanceId: z.string() }),
   recipientSchema.extend({ type: z.literal('thread') }),
   recipientSchema.extend({ type: z.literal('billing') }),

@@ -28,6 +28,7 @@ export const pushTokenSchema = z
 export const notificationTargetSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('award'), awardId: idSchema }),
+    z.object({ type: z.literal('progress'), studentId: idSchema }),
     z.object({ type: z.literal('session'), attendanceId: idSchema }),
     z.object({ type: z.literal('thread') }),
     z.object({ type: z.literal('billing') }),

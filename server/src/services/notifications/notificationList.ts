@@ -1,3 +1,4 @@
+import { assessmentScheduled } from './definitions/assessmentScheduled.js';
 import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
 import { bookingRefunded, paymentFailed } from './definitions/paymentUnsuccessful.js';
@@ -8,6 +9,7 @@ import type { NotificationDefinition } from './NotificationDefinition.js';
 
 /** A new notification is one file in `definitions/` and one line here. */
 const definitions = {
+  assessment_scheduled: assessmentScheduled,
   award_granted: awardGranted,
   booking_refunded: bookingRefunded,
   class_changed: classChanged,

@@ -9,6 +9,7 @@ import { students } from '../../models/tables/students.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
+import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { formatAssessment } from './formatAssessment.js';
 import { lockCentreStudent } from './lockCentreStudent.js';
 import { getCentreLevel, setCurrentLevel } from './studentLevels.js';
@@ -69,17 +70,23 @@ export async function listAssessments({ db }: Context, staff: StaffActor, query:
   return createPage(await selectAssessments(db, staff, condition, query.limit + 1), query);
 }
 
+/** Repeating the same time and venue notifies nobody. */
 export async function scheduleAssessment(
   context: Context,
   staff: StaffActor,
   { assessmentId, scheduledAt, venue }: AssessmentSchedule & { assessmentId: string },
 ) {
   const assessment = await context.db.transaction(async (tx) => {
-    assertAssessmentOpen(await lockAssessment(tx, staff, assessmentId));
+    const request = await lockAssessment(tx, staff, assessmentId);
+    assertAssessmentOpen(request);
+    if (request.scheduledAt === new Date(scheduledAt).toISOString() && request.venue === venue) {
+      return request;
+    }
     await tx
       .update(assessmentRequests)
       .set({ status: 'scheduled', scheduledAt: new Date(scheduledAt), venue })
       .where(eq(assessmentRequests.id, assessmentId));
+    await enqueueNotification(context, tx, 'assessment_scheduled', { assessmentId });
     return getAssessment(tx, staff, assessmentId);
   });
   await emitStudentDataChanged(context, [assessment.studentId], 'progress');
