@@ -1,8 +1,11 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { buildSessionDetail } from '../../test/fixtures/absences';
+import { buildMessage, serveThread } from '../../test/fixtures/messages';
 import { buildAward } from '../../test/fixtures/progress';
 import { buildMembership, user } from '../../test/fixtures/session';
 import { createTestServices } from '../../test/support/createTestServices';
 import { App } from '../App';
+import type { Schema } from '../services/apiTypes';
 
 // The navigator sets state from timers, which would otherwise fire outside act().
 jest.useFakeTimers();
@@ -15,6 +18,10 @@ function buildAwardNotification(membershipId = buildMembership().id) {
     body: '',
     data: { type: 'award', awardId: 'award-effort', membershipId },
   };
+}
+
+function buildNotification(target: Schema<'NotificationTarget'>) {
+  return { title: 'News', body: '', data: { ...target, membershipId: buildMembership().id } };
 }
 
 function createServices() {
@@ -46,6 +53,38 @@ describe('opening a notification', () => {
     render(<App services={services} />);
 
     expect(await screen.findByText(AWARD_NOTE)).toBeOnTheScreen();
+  });
+
+  it('shows the thread on a cold start', async () => {
+    const services = createServices();
+    serveThread(services, [buildMessage(1, { body: 'See you on Tuesday' })]);
+    services.push.openNotification(buildNotification({ type: 'thread' }));
+
+    render(<App services={services} />);
+
+    expect(await screen.findByText('See you on Tuesday')).toBeOnTheScreen();
+  });
+
+  it('shows the session on a cold start', async () => {
+    const services = createServices();
+    services.api.respondTo('GET /v1/attendances/{attendanceId}', buildSessionDetail());
+    services.push.openNotification(
+      buildNotification({ type: 'session', attendanceId: 'attendance-1' }),
+    );
+
+    render(<App services={services} />);
+
+    expect(await screen.findByText('Swimming · Stage 3')).toBeOnTheScreen();
+  });
+
+  it('shows Progress for a scheduled assessment', async () => {
+    const { push } = await renderHome();
+
+    act(() =>
+      push.openNotification(buildNotification({ type: 'progress', studentId: 'student-mia' })),
+    );
+
+    expect(await screen.findByRole('heading', { name: 'Progress' })).toBeOnTheScreen();
   });
 
   it('switches to the membership that the notification is for', async () => {
