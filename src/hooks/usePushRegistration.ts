@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../providers/ServicesContext';
 import type { Schema } from '../services/apiTypes';
 import { useIsOnline } from './useIsOnline';
 import { usePushPermission } from './usePushPermission';
+import { useSocketEvent } from './useSocketEvent';
 
 /** Sends the push token on each start and reconnection, which also retries a failed attempt. */
 export function usePushRegistration(): void {
@@ -14,8 +15,12 @@ export function usePushRegistration(): void {
     mutationFn: (body: Schema<'PushToken'>) => api.request('PUT /v1/push-token', { body }),
   });
 
+  // A password reset replaces the auth session, and its push token, without remounting this hook.
+  const [connectionCount, setConnectionCount] = useState(0);
+  useSocketEvent('connect', () => setConnectionCount((count) => count + 1));
+
   useEffect(
     () => (permission === 'granted' && isOnline ? push.subscribeToToken(registerToken) : undefined),
-    [permission, isOnline, push, registerToken],
+    [permission, isOnline, connectionCount, push, registerToken],
   );
 }

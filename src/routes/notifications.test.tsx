@@ -123,6 +123,17 @@ it('registers the push token when permission is granted', async () => {
   );
 });
 
+it('registers the push token again when the socket reconnects', async () => {
+  const services = createServices();
+  services.push.permission = 'granted';
+  await renderHome(services);
+  await waitFor(() => expect(services.api.getInputs('PUT /v1/push-token')).toHaveLength(1));
+
+  await act(async () => services.socket.replayEvent('connect', undefined));
+
+  await waitFor(() => expect(services.api.getInputs('PUT /v1/push-token')).toHaveLength(2));
+});
+
 it('passes a stored crash report opt-out to the reporter', async () => {
   const services = createServices();
   services.preferencesStore.setState({ isCrashReportingEnabled: false });
