@@ -538,6 +538,7 @@ CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree (
 CREATE INDEX "invitations_membership_id_index" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "invitees_lower_email_index" ON "invitees" USING btree (lower("email"));--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("account_id","sender_type") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notification_deliveries_created_at_index" ON "notification_deliveries" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "assessment_requests_student_id_program_id_index" ON "assessment_requests" USING btree ("student_id","program_id") WHERE "assessment_requests"."status" <> 'done';--> statement-breakpoint
 CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree ("level_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
