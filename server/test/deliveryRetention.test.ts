@@ -11,10 +11,10 @@ import { startTestServer } from './support/testServer.js';
 const server = await startTestServer();
 
 it.each([
-  { ageInDays: 29, expectedCount: 1 },
-  { ageInDays: 31, expectedCount: 0 },
+  { outcome: 'keeps', ageInDays: 29, expectedCount: 1 },
+  { outcome: 'deletes', ageInDays: 31, expectedCount: 0 },
 ])(
-  'leaves $expectedCount delivery records after $ageInDays days',
+  '$outcome a delivery record after $ageInDays days',
   async ({ ageInDays, expectedCount }) => {
     const centre = await createTestCentre(server);
     const family = await registerFamily(server, centre);
