@@ -13,18 +13,15 @@ const server = await startTestServer();
 it.each([
   { outcome: 'keeps', ageInDays: 29, expectedCount: 1 },
   { outcome: 'deletes', ageInDays: 31, expectedCount: 0 },
-])(
-  '$outcome a delivery record after $ageInDays days',
-  async ({ ageInDays, expectedCount }) => {
-    const centre = await createTestCentre(server);
-    const family = await registerFamily(server, centre);
-    await sendStaffReply(centre, family, 'Welcome');
-    await server.runQueuedJobs();
-    server.clock.setTime(addDays(server.clock.now(), ageInDays).toISOString());
+])('$outcome a delivery record after $ageInDays days', async ({ ageInDays, expectedCount }) => {
+  const centre = await createTestCentre(server);
+  const family = await registerFamily(server, centre);
+  await sendStaffReply(centre, family, 'Welcome');
+  await server.runQueuedJobs();
+  server.clock.setTime(addDays(server.clock.now(), ageInDays).toISOString());
 
-    await deleteOldDeliveries(server.context);
+  await deleteOldDeliveries(server.context);
 
-    const isForFamily = eq(notificationDeliveries.membershipId, family.membershipId);
-    expect(await server.context.db.$count(notificationDeliveries, isForFamily)).toBe(expectedCount);
-  },
-);
+  const isForFamily = eq(notificationDeliveries.membershipId, family.membershipId);
+  expect(await server.context.db.$count(notificationDeliveries, isForFamily)).toBe(expectedCount);
+});
