@@ -10,7 +10,7 @@ import { MAX_ROW_COUNT } from '../../services/imports/readTable.js';
 import { CENTRE_OPTION, resolveArgumentPath, runWithCentre } from '../commandContext.js';
 import { formatReport, MAX_LISTED_COUNT } from '../formatReport.js';
 
-const MAX_FILE_MEGABYTES = 20;
+const MAX_FILE_MEGABYTES = 10;
 
 interface CommandOptions {
   centre: string;
@@ -67,6 +67,7 @@ function createImportAction(importFile: typeof importMembers, itemName: string) 
             ? progressBar.start(totalCount, 1)
             : progressBar.update(completedCount),
       }).finally(() => progressBar.stop());
+      console.error(`Read the file as ${report.encoding}. Pass --encoding if accents look wrong.`);
       console.log(formatReport(report, options));
       process.exitCode = report.errors.length > 0 ? 1 : 0;
     });

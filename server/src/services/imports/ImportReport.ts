@@ -14,6 +14,8 @@ export interface Change {
 }
 
 export interface ImportReport {
+  /** The encoding in which the file was read. */
+  encoding?: string;
   changes: Change[];
   warnings: RowMessage[];
   /** The import is rolled back unless this is empty. */

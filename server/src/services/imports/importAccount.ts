@@ -4,6 +4,7 @@ import { toAuthId } from '../auth/users.js';
 import { saveAccount } from '../accounts/upsertAccount.js';
 import { listChangedFields, recordUpsert } from './ImportReport.js';
 import type { MembersImport } from './memberLookups.js';
+import { MEMBERS_FORMAT } from './membersFormat.js';
 import { type Family, getStudentKey, type StudentEntry } from './readFamilies.js';
 import { catchRefusal } from './runImport.js';
 
@@ -53,6 +54,21 @@ function listHolderChanges({ status, holder }: StaffAccount, family: Family): st
     : [];
 }
 
+/** The holder may have changed their email, or the member number may be another family's. */
+function warnOfOtherEmail(
+  { report }: MembersImport,
+  family: Family,
+  { status, holder }: StaffAccount,
+): void {
+  if (status === 'active' && holder && toAuthId(holder.email) !== family.holder.email) {
+    report.warnings.push({
+      rowNumber: family.rowNumber,
+      column: MEMBERS_FORMAT.headers.email,
+      message: `Not updated: ${family.memberNumber} signs in as ${holder.email}. Check that this is the same family`,
+    });
+  }
+}
+
 function reportRefusal(
   { reader }: MembersImport,
   family: Family,
@@ -77,6 +93,9 @@ export async function importAccount(
 ) {
   const { tx, centre, now, report } = step;
   const { rowNumber, memberNumber, holder } = family;
+  if (stored) {
+    warnOfOtherEmail(step, family, stored);
+  }
   const changedFields = stored && listHolderChanges(stored, family);
   const hasHolderChange = changedFields?.length !== 0;
   if (hasHolderChange) {

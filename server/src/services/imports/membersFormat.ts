@@ -41,10 +41,7 @@ export function createMemberRowSchema(centre: Centre, dateOrder: DateOrder | und
       holderFirstName: nameCell,
       holderLastName: nameCell,
       email: emailSchema.transform(toAuthId),
-      phone: z
-        .string()
-        .overwrite((cell) => cell.replace(/\s/g, ' '))
-        .pipe(phoneSchema),
+      phone: phoneSchema,
       firstName: nameCell,
       lastName: nameCell,
       // This reference date puts every two-digit year in the past.

@@ -36,12 +36,15 @@ function isHeaderRecord<Field extends string>(record: string[], format: TableFor
   return matchFields(record, format).filter(Boolean).length >= 3;
 }
 
-function decodeText(content: Buffer, encodingOption: string | undefined): string {
-  const encoding = encodingOption ?? detect(content) ?? 'utf-8';
+function decodeText(content: Buffer, encoding: string): string {
   if (!iconv.encodingExists(encoding)) {
-    throw new AppError('invalid_input', `Encoding "${encoding}" is not supported: pass --encoding`);
+    throw new AppError('invalid_input', 'The encoding is not supported. Pass --encoding with a name such as utf-8 or windows-1252');
   }
-  return iconv.decode(content, encoding).normalize().replace(/\r\n?/g, '\n');
+  return iconv
+    .decode(content, encoding)
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(/\p{Zs}/gu, ' ');
 }
 
 /** Takes the delimiter from the header line, since titles and decimal commas mislead the parser. */
@@ -92,7 +95,8 @@ export function readTable<Field extends string>(
   format: TableFormat<Field>,
   report: ImportReport,
 ): TableRow<Field>[] {
-  const { data: records, errors } = parseRecords(decodeText(content, encoding), format);
+  report.encoding = encoding ?? detect(content) ?? 'UTF-8';
+  const { data: records, errors } = parseRecords(decodeText(content, report.encoding), format);
   const [syntaxError] = errors;
   if (syntaxError) {
     report.errors.push({ rowNumber: (syntaxError.row ?? 0) + 1, message: syntaxError.message });
@@ -125,6 +129,6 @@ export function readTable<Field extends string>(
     const entries = fields.flatMap((field, index) =>
       field && values[index] ? [[field, values[index]]] : [],
     );
-    return [{ rowNumber, cells: Object.fromEntries(entries) }];
+    return [{ rowNumber, cells: Object.fromEntries(entries) as TableRow<Field>['cells'] }];
   });
 }

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
+import { toNameKey } from './cells.js';
 import type { ImportReport } from './ImportReport.js';
 import type { TableRow } from './readTable.js';
 
@@ -50,7 +50,7 @@ export function createRowReader<Field extends string>(
   ): Item[Key] | undefined {
     const [firstRow, ...otherRows] = rows.filter((row) => row[field] !== undefined);
     for (const row of otherRows) {
-      if (!isDeepStrictEqual(row[field], firstRow?.[field])) {
+      if (toNameKey(String(row[field])) !== toNameKey(String(firstRow?.[field]))) {
         addError(row, field, `The value differs from row ${firstRow?.rowNumber}`);
       }
     }
