@@ -38,7 +38,10 @@ function isHeaderRecord<Field extends string>(record: string[], format: TableFor
 
 function decodeText(content: Buffer, encoding: string): string {
   if (!iconv.encodingExists(encoding)) {
-    throw new AppError('invalid_input', 'The encoding is not supported. Pass --encoding with a name such as utf-8 or windows-1252');
+    throw new AppError(
+      'invalid_input',
+      'The encoding is not supported. Pass --encoding with a name such as utf-8 or windows-1252',
+    );
   }
   return iconv
     .decode(content, encoding)
