@@ -13,7 +13,7 @@ CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement
 CREATE TYPE "public"."invitation_status" AS ENUM('pending', 'accepted', 'replaced', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."notification_channel" AS ENUM('push', 'email');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'awards', 'billing');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'waiting_lists', 'awards', 'billing');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
@@ -450,6 +450,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+CREATE TABLE "waiting_list_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"student_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "waiting_list_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"offer_expires_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "waiting_list_entries_studentId_classId_unique" UNIQUE("student_id","class_id")
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_holder_user_id_users_id_fk" FOREIGN KEY ("holder_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -516,6 +526,8 @@ ALTER TABLE "terms" ADD CONSTRAINT "terms_centre_id_centres_id_fk" FOREIGN KEY (
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "award_views_user_id_index" ON "award_views" USING btree ("user_id");--> statement-breakpoint
@@ -544,4 +556,5 @@ CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree (
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "email_tokens_user_id_index" ON "email_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_auth_session_id_index" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint
-CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");
+CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "waiting_list_entries_class_id_sequence_index" ON "waiting_list_entries" USING btree ("class_id","sequence");

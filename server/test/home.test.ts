@@ -25,6 +25,7 @@ describe('GET /v1/home', () => {
 
     expect(await getHome(family)).toEqual({
       nextSessions: [],
+      bookingPrompts: { waitingListEntries: [] },
       hasStudents: false,
       unreadMessageCount: 0,
       unseenAwardCount: 0,
@@ -93,6 +94,7 @@ describe('GET /v1/home', () => {
 
     expect(await getHome(relative)).toEqual({
       nextSessions: [],
+      bookingPrompts: { waitingListEntries: [] },
       hasStudents: true,
       unreadMessageCount: 0,
       unseenAwardCount: 0,

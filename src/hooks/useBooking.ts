@@ -36,6 +36,18 @@ export function useBookableClasses(studentId: string, programId: string) {
   });
 }
 
+export function useTermOffer(studentId: string, classId: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [...queryKeys.booking, 'offer', studentId, classId],
+    queryFn: () =>
+      api.request('GET /v1/students/{studentId}/classes/{classId}/offer', {
+        path: { studentId, classId },
+      }),
+    gcTime: 0,
+  });
+}
+
 export function useCreateBooking() {
   const { api } = useServices();
   const invalidate = useInvalidate();

@@ -17,11 +17,14 @@ const WEEKDAY_KEYS = [
 export function useBookingOptionFormat() {
   const { t } = useTranslation('booking');
   const { formatLocalDate, formatTime, formatMoney } = useCentreFormat();
+  const formatWeeklyTime = ({ weekday, startTime }: Pick<BookingOption, 'weekday' | 'startTime'>) =>
+    `${t(`weekdays.${WEEKDAY_KEYS[weekday - 1] ?? 'monday'}`)}, ${startTime}`;
   return {
+    formatWeeklyTime,
     /** "Mondays, 16:00" for a term, and "Mon 18 Jan, 16:00" for one session. */
     formatSchedule: ({ type, weekday, startTime, firstStartsAt }: BookingOption) =>
       type === 'upfront'
-        ? `${t(`weekdays.${WEEKDAY_KEYS[weekday - 1] ?? 'monday'}`)}, ${startTime}`
+        ? formatWeeklyTime({ weekday, startTime })
         : `${formatLocalDate(firstStartsAt, 'weekdayShort')}, ${formatTime(firstStartsAt)}`,
     formatPriceBreakdown: ({ sessionCount, pricePerSession }: BookingOption) =>
       t('priceBreakdown', { count: sessionCount, price: formatMoney(pricePerSession) }),

@@ -18,6 +18,7 @@ const RESOURCES_BY_PUSH_TYPE: Record<PushData['type'], Resource[]> = {
   award: RESOURCES_BY_CHANGE.awards,
   progress: RESOURCES_BY_CHANGE.progress,
   session: RESOURCES_BY_CHANGE.schedule,
+  waiting_lists: ['home', 'booking'],
   billing: RESOURCES_BY_CHANGE.billing,
   thread: ['home'],
 };

@@ -28,6 +28,9 @@ export function useOpenedNotification(): void {
       case 'session':
         void invalidate('schedule');
         return navigation.navigate('SessionDetail', { attendanceId: data.attendanceId });
+      case 'waiting_lists':
+        void invalidate('home');
+        return navigation.navigate('WaitingLists');
       case 'thread':
         return navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true });
       case 'billing':

@@ -20,6 +20,7 @@ import progress from './en/progress.json';
 import relatives from './en/relatives.json';
 import schedule from './en/schedule.json';
 import students from './en/students.json';
+import waitingLists from './en/waitingLists.json';
 
 const en = {
   absences,
@@ -41,6 +42,7 @@ const en = {
   relatives,
   schedule,
   students,
+  waitingLists,
 };
 
 declare module 'i18next' {

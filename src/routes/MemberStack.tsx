@@ -18,6 +18,7 @@ import { BookPaymentScreen } from '../screens/booking/BookPaymentScreen';
 import { BookProgramScreen } from '../screens/booking/BookProgramScreen';
 import { BookResultScreen } from '../screens/booking/BookResultScreen';
 import { BookStudentScreen } from '../screens/booking/BookStudentScreen';
+import { TermOfferScreen } from '../screens/booking/TermOfferScreen';
 import { FindCentreScreen } from '../screens/centres/FindCentreScreen';
 import { JoinCentreScreen } from '../screens/centres/JoinCentreScreen';
 import { SwitchCentreScreen } from '../screens/centres/SwitchCentreScreen';
@@ -39,6 +40,8 @@ import { DeleteAccountScreen } from '../screens/deletion/DeleteAccountScreen';
 import { AddStudentScreen } from '../screens/students/AddStudentScreen';
 import { EditStudentScreen } from '../screens/students/EditStudentScreen';
 import { StudentsScreen } from '../screens/students/StudentsScreen';
+import { FullClassesScreen } from '../screens/waitingLists/FullClassesScreen';
+import { WaitingListsScreen } from '../screens/waitingLists/WaitingListsScreen';
 import { MemberTabs } from './MemberTabs';
 import type { MemberParamList } from './paramLists';
 import { stackOptions } from './stackOptions';
@@ -65,6 +68,9 @@ export function MemberStack() {
       <Stack.Screen name="BookConfirm" component={BookConfirmScreen} />
       <Stack.Screen name="BookPayment" component={BookPaymentScreen} />
       <Stack.Screen name="BookResult" component={BookResultScreen} />
+      <Stack.Screen name="TermOffer" component={TermOfferScreen} />
+      <Stack.Screen name="FullClasses" component={FullClassesScreen} />
+      <Stack.Screen name="WaitingLists" component={WaitingListsScreen} />
 
       {/* Billing */}
       <Stack.Screen name="Billing" component={BillingScreen} />

@@ -55,6 +55,9 @@ export type MemberParamList = SharedParamList & {
   BookConfirm: BookingDraft;
   BookPayment: { draft: BookingDraft; paymentId: string };
   BookResult: { draft: BookingDraft; dueOn: string | null };
+  TermOffer: { studentId: string; classId: string };
+  FullClasses: Pick<BookingDraft, 'student' | 'program'>;
+  WaitingLists: undefined;
 
   // Billing
   Billing: undefined;

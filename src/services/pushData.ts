@@ -7,6 +7,7 @@ const pushDataSchema = z.discriminatedUnion('type', [
   recipientSchema.extend({ type: z.literal('award'), awardId: z.string() }),
   recipientSchema.extend({ type: z.literal('progress'), studentId: z.string() }),
   recipientSchema.extend({ type: z.literal('session'), attendanceId: z.string() }),
+  recipientSchema.extend({ type: z.literal('waiting_lists') }),
   recipientSchema.extend({ type: z.literal('thread') }),
   recipientSchema.extend({ type: z.literal('billing') }),
 ]) satisfies z.ZodType<Schema<'NotificationTarget'>>;

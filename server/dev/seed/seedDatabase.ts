@@ -5,6 +5,7 @@ import { createSeeder } from './createSeeder.js';
 import { seedLargeFamily } from './largeFamily.js';
 import { seedClassmates, seedNewFamily, seedOverdueFamily } from './otherFamilies.js';
 import { publishTimetable } from './publishTimetable.js';
+import { seedWaitingFamily } from './waitingLists.js';
 
 /** Moves the stack's clock to make history, and leaves it frozen at the time that it had. */
 export async function seedDatabase(stack: Stack): Promise<void> {
@@ -19,6 +20,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   await seedOverdueFamily(seeder, timetable);
   await seedLargeFamily(seeder, timetable);
   await seedClassmates(seeder, timetable);
+  await seedWaitingFamily(seeder, timetable);
   await seedNewFamily(seeder);
   stack.clock.freezeAt(now);
 }

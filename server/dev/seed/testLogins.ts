@@ -5,6 +5,7 @@ const descriptionsByEmail = {
   'tom@example.com': 'Overdue payment',
   'nadia@example.com': 'New account with no students',
   'margaret@example.com': 'Relative who follows Mia and Leo',
+  'helen@example.com': 'On a waiting list, and has an offer',
   'henrietta@example.com': 'Family of six with long names',
 };
 

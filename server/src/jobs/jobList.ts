@@ -13,6 +13,7 @@ import { deleteOldDeliveries } from '../services/notifications/deleteOldDeliveri
 import { deliverNotification } from '../services/notifications/deliverNotification.js';
 import { sendPush } from '../services/notifications/sendPush.js';
 import { generateSessions } from '../services/timetable/generateSessions.js';
+import { advanceWaitingLists } from '../services/waitingLists/advanceWaitingLists.js';
 
 // A failed job is retried, so every handler must be safe to repeat.
 
@@ -43,6 +44,7 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   delete_expired_tokens: { schedule: '17 * * * *', run: deleteExpiredTokens },
   delete_old_deliveries: { schedule: '40 3 * * *', run: deleteOldDeliveries },
   expire_reservations: { schedule: '* * * * *', run: expireReservations },
+  advance_waiting_lists: { schedule: '* * * * *', run: advanceWaitingLists },
   send_overdue_notices: { schedule: '5 * * * *', run: sendOverdueNotices },
   reconcile_payments: { schedule: '* * * * *', run: reconcilePayments },
 };

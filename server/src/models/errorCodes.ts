@@ -40,6 +40,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Booking
   class_full: 409,
+  class_not_full: 409,
   already_booked: 409,
   session_overlap: 409,
   level_mismatch: 409,

@@ -9,6 +9,8 @@ import { relativeRoutes } from './member/relatives.js';
 import { staffAccountRoutes } from './staff/accounts.js';
 import { billingRoutes } from './member/billing.js';
 import { bookingRoutes } from './member/booking.js';
+import { waitingListRoutes } from './member/waitingLists.js';
+import { staffWaitingListRoutes } from './staff/waitingLists.js';
 import { paymentGatewayRoutes } from './paymentGateway.js';
 import { staffEnrolmentRoutes } from './staff/enrolments.js';
 import { staffInvoiceRoutes } from './staff/invoices.js';
@@ -48,6 +50,7 @@ export const routesByTag: Record<string, Route[]> = {
   Absences: absenceRoutes,
   'Credits and make-ups': creditRoutes,
   Booking: bookingRoutes,
+  'Waiting lists': waitingListRoutes,
   Billing: billingRoutes,
   'Payment gateway': paymentGatewayRoutes,
   Connection: connectionRoutes,
@@ -62,6 +65,7 @@ export const routesByTag: Record<string, Route[]> = {
   'Staff: attendance and credits': staffAttendanceRoutes,
   'Staff: centre settings': staffCentreRoutes,
   'Staff: enrolments': staffEnrolmentRoutes,
+  'Staff: waiting lists': staffWaitingListRoutes,
   'Staff: invoices': staffInvoiceRoutes,
   'Staff: payments and refunds': staffPaymentRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,

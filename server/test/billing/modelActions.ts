@@ -3,8 +3,10 @@ import fc from 'fast-check';
 import type { Response } from 'supertest';
 import type { ScheduleEntry } from '../../src/models/schemas/schedule.js';
 import { expireReservations } from '../../src/services/booking/expireReservations.js';
+import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import type { Booker } from '../fixtures/bookingScenario.js';
 import type { TestCentre } from '../fixtures/centres.js';
+import { findEntry, requestJoin } from '../fixtures/waitingListScenario.js';
 import type { TestServer } from '../support/testServer.js';
 
 export interface ActionContext {
@@ -42,6 +44,14 @@ async function bookOption(
   }
 }
 
+/** A held spot is never lost to another family, so only the student's own sessions can refuse it. */
+async function bookHeldSpot({ family, student, requestBooking }: Booker, classId: string) {
+  const { body } = await family.api.get(`/v1/students/${student.id}/classes/${classId}/offer`);
+  if (body.option && !body.option.conflict) {
+    await requestBooking({ classId, expectedAmount: body.option.amount }).expect(200);
+  }
+}
+
 async function submitCard({ booker, choice }: ActionContext, cardId: 'succeeds' | 'declines') {
   const payment = selectItem((await booker.getOverview()).pendingPayments, choice);
   if (payment) {
@@ -58,6 +68,25 @@ const ACTIONS = {
     server.clock.setTime(addMinutes(server.clock.now(), 10).toISOString());
     if (choice % 2 === 0) {
       await expireReservations(server.context);
+    }
+  },
+  async joinWaitingList({ booker, choice }) {
+    const option = selectItem((await booker.listClasses()).fullOptions, choice);
+    if (option) {
+      assertHandled(await requestJoin(booker, option.classId));
+    }
+  },
+  async leaveWaitingList({ booker }) {
+    const entry = await findEntry(booker);
+    if (entry) {
+      await booker.family.api.delete(`/v1/waiting-list-entries/${entry.id}`).expect(204);
+    }
+  },
+  async acceptOffer({ server, booker }) {
+    await advanceWaitingLists(server.context);
+    const entry = await findEntry(booker);
+    if (entry?.offerExpiresAt) {
+      await bookHeldSpot(booker, entry.classId);
     }
   },
   async reportAbsence({ booker, choice }) {
@@ -110,6 +139,9 @@ const WEIGHT_BY_ACTION: Record<ActionName, number> = {
   pay: 7,
   decline: 1,
   expire: 2,
+  joinWaitingList: 3,
+  leaveWaitingList: 1,
+  acceptOffer: 3,
   reportAbsence: 4,
   withdrawAbsence: 2,
   bookMakeup: 5,

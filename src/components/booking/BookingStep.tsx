@@ -8,10 +8,12 @@ import { PendingPaymentNotice } from '../billing/PendingPaymentNotice';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 import { Screen } from '../layout/Screen';
+import { StackHeader } from '../layout/StackHeader';
 import { StepHeader } from './StepHeader';
 
 interface BookingStepProps extends PropsWithChildren {
-  stepNumber: number;
+  /** Undefined for a booking that skips the earlier steps. */
+  stepNumber?: number;
   /** Shown above the button. */
   summary?: ReactNode;
   continueLabel?: string;
@@ -38,7 +40,9 @@ export function BookingStep({
   const pendingPayment = billing?.pendingPayments.find(({ purpose }) => purpose === 'booking');
   return (
     <Screen
-      header={<StepHeader stepNumber={stepNumber} />}
+      header={
+        stepNumber ? <StepHeader stepNumber={stepNumber} /> : <StackHeader title={t('title')} />
+      }
       footer={
         <>
           {summary}

@@ -11,6 +11,7 @@ import { SwitchRow } from '../lists/SwitchRow';
 const KIND_ICONS: Record<Schema<'NotificationKind'>, { name: IconName; tone: Tone }> = {
   messages: { name: 'chat-outline', tone: 'primary' },
   sessions: { name: 'calendar-alert-outline', tone: 'blue' },
+  waiting_lists: { name: 'timer-sand', tone: 'pink' },
   awards: { name: 'medal-outline', tone: 'amber' },
   billing: { name: 'credit-card-outline', tone: 'violet' },
 };

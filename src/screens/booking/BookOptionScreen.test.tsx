@@ -21,6 +21,12 @@ it('preselects the only term and shows how its price adds up', async () => {
   expect(screen.getByText('10 lessons × £15.00')).toBeOnTheScreen();
 });
 
+it('links to the waiting lists when a class is full', async () => {
+  await renderOptions(buildBookableClasses({ fullOptions: [buildBookingOption()] }));
+
+  expect(screen.getByRole('button', { name: /Join a waiting list/ })).toBeOnTheScreen();
+});
+
 it('lists dated lessons under Single lesson', async () => {
   await renderOptions();
 

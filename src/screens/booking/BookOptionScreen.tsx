@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BookingOptionList, getOptionId } from '../../components/booking/BookingOptionList';
 import { BookingStep } from '../../components/booking/BookingStep';
 import { PriceSummary } from '../../components/booking/PriceSummary';
+import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -30,7 +31,7 @@ function resolveBookingType(
 }
 
 export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookOption'>) {
-  const { t } = useTranslation('booking');
+  const { t } = useTranslation(['booking', 'waitingLists']);
   const { student, program, conflictCode } = route.params;
   const { formatPriceBreakdown } = useBookingOptionFormat();
   const classesQuery = useBookableClasses(student.id, program.id);
@@ -70,7 +71,7 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
       />
       <ErrorNotice error={conflictCode ? new ApiError(conflictCode) : null} />
       <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[48, 104, 104, 104]} />}>
-        {({ bookingTypes }) => (
+        {({ bookingTypes, fullOptions }) => (
           <>
             {hasAnyOption && bookingTypes.length > 1 && (
               <SegmentedControl
@@ -88,6 +89,14 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
               emptyMessage={t(`options.empty.${hasAnyOption ? bookingType : 'all'}`)}
               onSelect={setSelectedId}
             />
+            {fullOptions.length > 0 && (
+              <Button
+                isCompact
+                variant={hasAnyOption ? 'plain' : 'secondary'}
+                label={t(hasAnyOption ? 'waitingLists:link' : 'waitingLists:linkWhenAllFull')}
+                onPress={() => navigation.navigate('FullClasses', { student, program })}
+              />
+            )}
           </>
         )}
       </QueryContent>

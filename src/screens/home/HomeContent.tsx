@@ -9,6 +9,7 @@ import { NextSessionCard } from '../../components/home/NextSessionCard';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { CreditsNotice } from '../../components/schedule/CreditsNotice';
 import { NoUpcomingClasses } from '../../components/schedule/NoUpcomingClasses';
+import { BookingPromptsNotice } from '../../components/waitingLists/BookingPromptsNotice';
 import { useNow } from '../../hooks/useNow';
 import { useMembership } from '../../providers/MembershipContext';
 import type { Schema } from '../../services/apiTypes';
@@ -46,6 +47,7 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
         )}
         <CountCard kind="awards" count={home.unseenAwardCount} onPress={openAwards} />
       </View>
+      <BookingPromptsNotice />
       <CreditsNotice />
       {entries.length > 0 && <ComingUp entries={entries.filter((entry) => entry !== nextEntry)} />}
       {entries.length === 0 && !isNewFamily && <NoUpcomingClasses />}

@@ -4,6 +4,7 @@ export const seededEmails = {
   overdue: 'tom@example.com',
   new: 'nadia@example.com',
   relative: 'margaret@example.com',
+  waiting: 'helen@example.com',
   large: 'henrietta@example.com',
 };
 

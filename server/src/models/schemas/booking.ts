@@ -4,6 +4,7 @@ import { activity } from '../tables/pathways.js';
 import { checkoutInputSchema, checkoutSchema, invoiceSchema, paymentSchema } from './billing.js';
 import { idSchema } from './common.js';
 import { siblingHintSchema } from './siblingHints.js';
+import { studentSchema } from './students.js';
 
 export const bookingTypeSchema = z.enum(enrolmentType.enumValues).meta({ id: 'BookingType' });
 
@@ -34,7 +35,8 @@ const bookingOptionSchema = z
     pricePerSession: z.string(),
     amount: z.string(),
     siblingHint: siblingHintSchema.nullable(),
-    availableSpotCount: z.int(),
+    availableSpotCount: z.int().describe('Includes a spot that is held for this student'),
+    waitingCount: z.int().describe("The length of the class's waiting list"),
     conflict: z
       .enum(['already_booked', 'session_overlap'])
       .nullable()
@@ -55,11 +57,25 @@ export const bookableClassesSchema = z
       .describe('The types that this level offers, even when all their options are full'),
     upfrontOptions: z.array(bookingOptionSchema),
     singleOptions: z.array(bookingOptionSchema),
+    fullOptions: z.array(bookingOptionSchema).describe('Upfront options that take a waiting list'),
     checkout: checkoutSchema,
   })
   .meta({ id: 'BookableClasses' });
 
 export type BookableClasses = z.output<typeof bookableClassesSchema>;
+
+export const termOfferSchema = z
+  .object({
+    student: studentSchema,
+    program: bookableProgramSchema,
+    levelName: z.string(),
+    option: bookingOptionSchema.describe('Can be full, or have a conflict'),
+    checkout: checkoutSchema,
+    heldUntil: z.iso.datetime().nullable().describe('Set while a spot is held for the student'),
+  })
+  .meta({ id: 'TermOffer' });
+
+export type TermOffer = z.output<typeof termOfferSchema>;
 
 export const bookingTargetSchema = z.object({
   studentId: idSchema,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attendanceState } from '../tables/enrolments.js';
 import { calendarDateSchema } from './common.js';
 import { activitySchema } from './pathways.js';
+import { bookingPromptsSchema } from './waitingLists.js';
 
 export const attendanceStateSchema = z
   .enum(attendanceState.enumValues)
@@ -42,6 +43,7 @@ export const homeSchema = z
   .object({
     nextSessions: z.array(scheduleEntrySchema).describe('The next 5 that have not ended'),
     hasStudents: z.boolean(),
+    bookingPrompts: bookingPromptsSchema,
     unreadMessageCount: z.int().describe('0 for a relative'),
     unseenAwardCount: z.int(),
     unseenAwardStudentId: z.string().nullable().describe('The student of the latest unseen award'),

@@ -97,6 +97,7 @@ export const staffSessionSchema = z
     capacity: z.int(),
     availableSpotCount: z.int(),
     makeupSpotCount: z.int(),
+    heldSpotCount: z.int().describe('Vacant spots that are kept for particular students'),
     cancelledAt: z.iso.datetime().nullable(),
     cancellationReason: z.string().nullable(),
   })

@@ -15,6 +15,7 @@ import { authSessions } from './users.js';
 export const notificationKind = pgEnum('notification_kind', [
   'messages',
   'sessions',
+  'waiting_lists',
   'awards',
   'billing',
 ]);

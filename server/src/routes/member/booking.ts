@@ -4,9 +4,12 @@ import {
   bookableProgramSchema,
   bookingInputSchema,
   bookingSchema,
+  termOfferSchema,
 } from '../../models/schemas/booking.js';
 import { idSchema } from '../../models/schemas/common.js';
+import { studentClassSchema } from '../../models/schemas/waitingLists.js';
 import { createBooking } from '../../services/booking/createBooking.js';
+import { getTermOffer } from '../../services/booking/getTermOffer.js';
 import { listBookableClasses } from '../../services/booking/listBookableClasses.js';
 import { listPrograms } from '../../services/booking/listPrograms.js';
 import { defineRoute } from '../defineRoute.js';
@@ -34,6 +37,19 @@ export const bookingRoutes = [
       response: bookableClassesSchema,
     },
     ({ context, actor, params }) => listBookableClasses(context, actor, params),
+  ),
+  defineRoute(
+    {
+      operationId: 'getTermOffer',
+      summary: "Price the rest of one class's term for a student",
+      method: 'get',
+      path: '/v1/students/{studentId}/classes/{classId}/offer',
+      access: 'holder',
+      params: studentClassSchema,
+      response: termOfferSchema,
+      errors: ['level_mismatch', 'booking_closed', 'booking_type_unavailable'],
+    },
+    ({ context, actor, params }) => getTermOffer(context, actor, params),
   ),
   defineRoute(
     {

@@ -1,15 +1,21 @@
-import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
-import { levels, programs } from '../../models/tables/pathways.js';
+import { levels, pathways, programs } from '../../models/tables/pathways.js';
 import { classOfferings, sessions, terms } from '../../models/tables/timetable.js';
 
 /** `filter` is a condition on `classOfferings`. */
 export function findClassDetails(db: Database, filter: SQL | undefined) {
   return db
-    .select({ classOffering: classOfferings, term: terms, program: programs, level: levels })
+    .select({
+      classOffering: classOfferings,
+      term: terms,
+      program: { ...getTableColumns(programs), pathwayName: pathways.name },
+      level: levels,
+    })
     .from(classOfferings)
     .innerJoin(programs, eq(programs.id, classOfferings.programId))
+    .innerJoin(pathways, eq(pathways.id, programs.pathwayId))
     .innerJoin(levels, eq(levels.id, classOfferings.levelId))
     .leftJoin(terms, eq(terms.id, classOfferings.termId))
     .where(filter)

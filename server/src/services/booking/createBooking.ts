@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { AppError, createNotFoundError } from '../../models/AppError.js';
+import { createNotFoundError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
 import type { Booking, BookingInput } from '../../models/schemas/booking.js';
 import { invoices, payments } from '../../models/tables/billing.js';
@@ -16,17 +16,9 @@ import type { Context } from '../context.js';
 import { assertExpectedAmount, insertPendingPayment } from '../payments/insertPendingPayment.js';
 import { findPayments } from '../payments/paymentQueries.js';
 import { verifyPayment } from '../payments/verifyPayment.js';
-import { getCurrentLevel } from '../progress/studentLevels.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
 import { insertEnrolment, insertInvoicedEnrolment } from './enrolStudent.js';
-import { type Quote, quoteBooking } from './quoteBooking.js';
-
-async function assertAtLevel(tx: Transaction, { studentId, level }: Quote): Promise<void> {
-  const currentLevel = await getCurrentLevel(tx, studentId, level.pathwayId);
-  if (currentLevel?.id !== level.id) {
-    throw new AppError('level_mismatch', `Student ${studentId} is not at level ${level.id}`);
-  }
-}
+import { assertAtLevel, quoteBooking } from './quoteBooking.js';
 
 async function insertBooking(
   tx: Transaction,

@@ -4,6 +4,7 @@ import type { Centre } from '../../models/schemas/centres.js';
 import { invoices } from '../../models/tables/billing.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { isPositiveAmount } from '../../rules/money.js';
+import { deleteFulfilledEntry } from '../capacity/holds.js';
 import { type Quote, quoteBooking } from './quoteBooking.js';
 
 export async function insertAttendances(
@@ -48,6 +49,9 @@ export async function insertEnrolment(
       .returning({ id: enrolments.id }),
   );
   await insertAttendances(tx, id, quote, now);
+  if (!reservedUntil) {
+    await deleteFulfilledEntry(tx, { studentId, type, classId: classOffering.id });
+  }
   return id;
 }
 

@@ -4,14 +4,11 @@ import type { Database } from '../../models/database.js';
 import type { BookableClasses, BookingOption } from '../../models/schemas/booking.js';
 import { programs } from '../../models/tables/pathways.js';
 import { classOfferings } from '../../models/tables/timetable.js';
-import {
-  type BookingType,
-  getBookingTypes,
-  getMinimumSpotCount,
-} from '../../rules/bookingTypes.js';
+import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
 import { findSiblingHint, type SiblingSessions } from '../../rules/siblingHints.js';
+import { countHolds } from '../../rules/spots.js';
 import type { MemberActor } from '../actors.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import { listBookedSessions } from '../capacity/scheduleConflicts.js';
@@ -22,13 +19,30 @@ import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
 import { type ClassDetails, findClassDetails, isSessionOnSale } from './classQueries.js';
 
+interface FamilySessions {
+  studentId: string;
+  bookedSessions: TimedSession[];
+  siblings: SiblingSessions[];
+}
+
+export async function getFamilySessions(
+  db: Database,
+  studentId: string,
+  now: Date,
+): Promise<FamilySessions> {
+  return {
+    studentId,
+    bookedSessions: await listBookedSessions(db, studentId, now),
+    siblings: await listSiblingSessions(db, studentId, now),
+  };
+}
+
 /** Returns no option for an empty `coveredSessions`, which is a class that has finished. */
-function createOptions(
+export function createOptions(
   type: BookingType,
   { classOffering, term }: ClassDetails,
   coveredSessions: SessionOccupancy[],
-  bookedSessions: TimedSession[],
-  siblings: SiblingSessions[],
+  { studentId, bookedSessions, siblings }: FamilySessions,
 ): BookingOption[] {
   const first = coveredSessions.at(0)?.session;
   const last = coveredSessions.at(-1)?.session;
@@ -52,7 +66,8 @@ function createOptions(
     pricePerSession: classOffering.pricePerSession,
     amount: multiplyAmount(classOffering.pricePerSession, coveredSessions.length),
     siblingHint: findSiblingHint(siblings, coveredSessions),
-    availableSpotCount: getMinimumSpotCount(coveredSessions),
+    availableSpotCount: countBookableSpots(type, coveredSessions, studentId),
+    waitingCount: Math.max(...coveredSessions.map(({ holds }) => countHolds(holds, 'waiting'))),
     conflict: findScheduleConflict(bookedSessions, coveredSessions),
   };
   return [option];
@@ -70,17 +85,14 @@ async function listOptions(
   );
   const classes = await findClassDetails(db, isAtLevel);
   const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
-  const bookedSessions = await listBookedSessions(db, studentId, now);
-  const siblings = await listSiblingSessions(db, studentId, now);
+  const familySessions = await getFamilySessions(db, studentId, now);
 
   return classes.flatMap((details) => {
     const onSale = occupancy.filter(({ session }) => session.classId === details.classOffering.id);
     return getBookingTypes(details.term).flatMap((type) =>
       type === 'upfront'
-        ? createOptions(type, details, onSale, bookedSessions, siblings)
-        : onSale.flatMap((session) =>
-            createOptions(type, details, [session], bookedSessions, siblings),
-          ),
+        ? createOptions(type, details, onSale, familySessions)
+        : onSale.flatMap((session) => createOptions(type, details, [session], familySessions)),
     );
   });
 }
@@ -112,6 +124,10 @@ export async function listBookableClasses(
     singleOptions: available
       .filter((option) => option.type === 'single')
       .sort((first, second) => first.firstStartsAt.localeCompare(second.firstStartsAt)),
+    fullOptions: options.filter(
+      ({ type, availableSpotCount, conflict }) =>
+        type === 'upfront' && availableSpotCount === 0 && conflict !== 'already_booked',
+    ),
     checkout: await getCheckout(context, member),
   };
 }

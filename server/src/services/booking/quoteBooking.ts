@@ -1,19 +1,16 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import { and, eq } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
-import type { Transaction } from '../../models/database.js';
+import type { Database, Transaction } from '../../models/database.js';
 import type { BookingTarget } from '../../models/schemas/booking.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import { sessions } from '../../models/tables/timetable.js';
-import {
-  type BookingType,
-  getBookingTypes,
-  getMinimumSpotCount,
-} from '../../rules/bookingTypes.js';
+import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
+import { getCurrentLevel } from '../progress/studentLevels.js';
 import { type ClassDetails, getClassDetails, isSessionOnSale } from './classQueries.js';
 
 /** A booking that has passed its checks, valid for as long as the locks are held. */
@@ -46,6 +43,46 @@ async function listCoveredSessions(
   return row.session.startsAt > now ? [row] : [];
 }
 
+export function assertBookingType({ classOffering, term }: ClassDetails, type: BookingType): void {
+  if (!getBookingTypes(term).includes(type)) {
+    throw new AppError(
+      'booking_type_unavailable',
+      `Class ${classOffering.id} takes no ${type} bookings`,
+    );
+  }
+}
+
+export async function assertAtLevel(
+  db: Database,
+  { studentId, level }: Pick<Quote, 'studentId' | 'level'>,
+): Promise<void> {
+  const currentLevel = await getCurrentLevel(db, studentId, level.pathwayId);
+  if (currentLevel?.id !== level.id) {
+    throw new AppError('level_mismatch', `Student ${studentId} is not at level ${level.id}`);
+  }
+}
+
+/** Checks booking type, duplicates and overlap, and counts spots. Same locks as `quoteBooking`. */
+export async function checkBookingTarget(
+  tx: Transaction,
+  centreId: string,
+  target: BookingTarget,
+  now: Date,
+) {
+  const details = await getClassDetails(tx, centreId, target.classId);
+  const type: BookingType = target.sessionId ? 'single' : 'upfront';
+  assertBookingType(details, type);
+
+  const coveredSessions = await listCoveredSessions(tx, target, now);
+  const firstStartsAt = coveredSessions.at(0)?.session.startsAt;
+  if (!firstStartsAt) {
+    throw new AppError('booking_closed', 'Every session of the booking has already started');
+  }
+  await assertNoScheduleConflict(tx, target.studentId, coveredSessions, now);
+  const spotCount = countBookableSpots(type, coveredSessions, target.studentId);
+  return { ...details, type, coveredSessions, firstStartsAt, spotCount };
+}
+
 /** Checks booking type, duplicates, overlap and spots. Needs the account lock and the class lock. */
 export async function quoteBooking(
   tx: Transaction,
@@ -54,20 +91,10 @@ export async function quoteBooking(
   now: Date,
 ): Promise<Quote> {
   const { studentId, classId } = target;
-  const details = await getClassDetails(tx, centre.id, classId);
+  const checkedTarget = await checkBookingTarget(tx, centre.id, target, now);
+  const { type, coveredSessions, firstStartsAt, spotCount, ...details } = checkedTarget;
   const { classOffering, program, level, term } = details;
-  const type = target.sessionId ? 'single' : 'upfront';
-  if (!getBookingTypes(term).includes(type)) {
-    throw new AppError('booking_type_unavailable', `Class ${classId} takes no ${type} bookings`);
-  }
-
-  const coveredSessions = await listCoveredSessions(tx, target, now);
-  const firstStartsAt = coveredSessions.at(0)?.session.startsAt;
-  if (!firstStartsAt) {
-    throw new AppError('booking_closed', 'Every session of the booking has already started');
-  }
-  await assertNoScheduleConflict(tx, studentId, coveredSessions, now);
-  if (getMinimumSpotCount(coveredSessions) === 0) {
+  if (spotCount === 0) {
     throw new AppError('class_full', `Class ${classId} has no spot left`);
   }
 

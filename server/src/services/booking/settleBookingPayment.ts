@@ -8,6 +8,7 @@ import { invoices, paymentInvoices, type PaymentRow } from '../../models/tables/
 import { centres } from '../../models/tables/centres.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { getLocalDate } from '../../rules/calendar.js';
+import { deleteFulfilledEntry } from '../capacity/holds.js';
 import { lockClasses } from '../capacity/locks.js';
 import { releaseReservations } from '../capacity/reservations.js';
 import type { Context } from '../context.js';
@@ -68,6 +69,7 @@ async function activateEnrolment(
     }
   }
   await tx.update(enrolments).set({ status: 'active', reservedUntil: null }).where(isThisEnrolment);
+  await deleteFulfilledEntry(tx, enrolment);
   return true;
 }
 

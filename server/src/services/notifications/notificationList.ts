@@ -3,6 +3,7 @@ import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
 import { bookingRefunded, paymentFailed } from './definitions/paymentUnsuccessful.js';
 import { sessionCancelled, sessionMoved } from './definitions/sessionChanged.js';
+import { spotOffered, spotOfferExpired } from './definitions/spotOffer.js';
 import { staffReply } from './definitions/staffReply.js';
 import { classChanged, instructorChanged } from './definitions/timetableChanged.js';
 import type { NotificationDefinition } from './NotificationDefinition.js';
@@ -18,6 +19,8 @@ const definitions = {
   payment_failed: paymentFailed,
   session_cancelled: sessionCancelled,
   session_moved: sessionMoved,
+  spot_offer_expired: spotOfferExpired,
+  spot_offered: spotOffered,
   staff_reply: staffReply,
 };
 

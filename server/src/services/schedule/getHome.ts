@@ -11,6 +11,7 @@ import type { MemberActor } from '../actors.js';
 import { selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
+import { selectBookingPrompts } from '../waitingLists/bookingPrompts.js';
 import { selectScheduleEntries, VIEWER_PLACEHOLDERS } from './scheduleEntries.js';
 
 const NEXT_SESSION_COUNT = 5;
@@ -43,6 +44,7 @@ const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
       nextSessions: selectNextSessions(db),
+      bookingPrompts: selectBookingPrompts(db),
       unseenAwardStudentIds: selectUnseenAwardStudentIds(db),
       studentCount: db.$count(students, isStudentVisibleTo(VIEWER_PLACEHOLDERS)),
       unreadMessageCount: db.$count(
@@ -67,6 +69,7 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
   const isHolder = member.role === 'holder';
   return {
     nextSessions: row.nextSessions,
+    bookingPrompts: row.bookingPrompts,
     hasStudents: row.studentCount > 0,
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,

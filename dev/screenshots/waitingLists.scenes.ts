@@ -1,0 +1,50 @@
+import type { PreviewApp } from './support/PreviewApp';
+import { scene } from './support/scene';
+
+const OFFER_ENDPOINT = 'GET /v1/students/{studentId}/classes/{classId}/offer';
+
+async function openFullClasses(app: PreviewApp) {
+  await app.signIn('family');
+  await app.tap('Book a class');
+  for (const name of [
+    /^Mia/,
+    'Continue',
+    /^Swimming/,
+    'Continue',
+    'Continue',
+    'Join a waiting list',
+  ]) {
+    await app.tap(name);
+  }
+}
+
+async function tapFromHome(app: PreviewApp, ...names: string[]) {
+  await app.signIn('waiting');
+  for (const name of names) {
+    await app.tap(name);
+  }
+}
+
+scene('full classes', ({ app }) => openFullClasses(app));
+
+scene('home', ({ app }) => tapFromHome(app));
+
+scene('entries', ({ app }) => tapFromHome(app, 'in line'));
+
+scene('leave', ({ app }) => tapFromHome(app, 'in line', 'Leave the list'));
+
+scene('entries offline', async ({ app }) => {
+  await tapFromHome(app, 'in line');
+  await app.goOffline();
+});
+
+scene('offer', ({ app }) => tapFromHome(app, 'View offer'));
+
+scene('offer gone', async ({ app }) => {
+  await app.editResponse(OFFER_ENDPOINT, (offer) => ({
+    ...offer,
+    heldUntil: null,
+    option: { ...offer.option, availableSpotCount: 0 },
+  }));
+  await tapFromHome(app, 'View offer');
+});

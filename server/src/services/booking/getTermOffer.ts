@@ -1,0 +1,47 @@
+import { and, eq } from 'drizzle-orm';
+import { AppError } from '../../models/AppError.js';
+import type { TermOffer } from '../../models/schemas/booking.js';
+import type { StudentClass } from '../../models/schemas/waitingLists.js';
+import { sessions } from '../../models/tables/timetable.js';
+import type { MemberActor } from '../actors.js';
+import { listSessionOccupancy } from '../capacity/occupancy.js';
+import { getCheckout } from '../cards/savedCards.js';
+import type { Context } from '../context.js';
+import { getVisibleStudent } from '../students/studentAccess.js';
+import { getClassDetails, isSessionOnSale } from './classQueries.js';
+import { createOptions, getFamilySessions } from './listBookableClasses.js';
+import { assertAtLevel, assertBookingType } from './quoteBooking.js';
+
+/** Everything that the confirmation step shows, for an upfront booking that starts from Home. */
+export async function getTermOffer(
+  context: Context,
+  holder: MemberActor,
+  { studentId, classId }: StudentClass,
+): Promise<TermOffer> {
+  const { db, clock } = context;
+  const now = clock.now();
+  const student = await getVisibleStudent(db, holder, studentId);
+  const details = await getClassDetails(db, holder.centre.id, classId);
+  const { program, level } = details;
+  assertBookingType(details, 'upfront');
+  await assertAtLevel(db, { studentId, level });
+
+  const isInClass = eq(sessions.classId, classId);
+  const onSale = await listSessionOccupancy(db, and(isInClass, isSessionOnSale(now)), now);
+  const familySessions = await getFamilySessions(db, studentId, now);
+  const [option] = createOptions('upfront', details, onSale, familySessions);
+  if (!option) {
+    throw new AppError('booking_closed', `Class ${classId} has no session on sale`);
+  }
+  const heldUntil = onSale
+    .flatMap(({ holds }) => holds)
+    .find((hold) => hold.studentId === studentId)?.expiresAt;
+  return {
+    student,
+    program,
+    levelName: level.name,
+    option,
+    checkout: await getCheckout(context, holder),
+    heldUntil: heldUntil ? new Date(heldUntil).toISOString() : null,
+  };
+}

@@ -1,0 +1,116 @@
+import { expect, it } from 'vitest';
+import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
+import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { publishClass, republish } from '../fixtures/timetable.js';
+import {
+  createWaitingListScenario,
+  enrolUpfront,
+  requestJoin,
+} from '../fixtures/waitingListScenario.js';
+import { startGatewayServer } from '../support/startGatewayServer.js';
+import { listSchedule } from './modelActions.js';
+
+const { server } = await startGatewayServer();
+
+type Scenario = Awaited<ReturnType<typeof createWaitingListScenario>>;
+
+async function expectClassFull(request: ReturnType<Booker['requestBooking']>): Promise<void> {
+  expect((await request.expect(409)).body.code).toBe('class_full');
+}
+
+async function reportSecondAbsence(booker: Booker): Promise<void> {
+  const attendanceId = (await listSchedule(booker))[1]?.attendanceId;
+  await booker.family.api.put(`/v1/attendances/${attendanceId}/absence`).send({}).expect(200);
+}
+
+/** A student of another class asks for a make-up on 12 January. */
+async function requestMakeup({ centre, timetable, createOutsider }: Scenario) {
+  const visitor = await createOutsider();
+  const thursdays = await publishClass(centre, timetable, { weekday: 4 });
+  await enrolUpfront(centre, visitor, thursdays.classOffering.id);
+  await reportSecondAbsence(visitor);
+  const [credit] = await visitor.listCredits();
+  const sessionId = timetable.getSession('2027-01-12').id;
+  return visitor.family.api.post(`/v1/credits/${credit?.id}/makeup`).send({ sessionId });
+}
+
+const raiseCapacity = ({ centre, timetable }: Scenario, capacity: number) =>
+  republish(centre, 'classes', timetable.classOffering, { capacity }).expect(200);
+
+it.each([
+  ['a cancellation', (scenario: Scenario) => scenario.freeSpot()],
+  ['a capacity rise', (scenario: Scenario) => raiseCapacity(scenario, 2)],
+])('does not sell a spot freed by %s before it is offered', async (_cause, freeSpot) => {
+  const scenario = await createWaitingListScenario(server);
+
+  await freeSpot(scenario);
+
+  await expectClassFull((await scenario.createOutsider()).requestBooking());
+});
+
+it('does not sell the spot of an expired reservation before it is offered', async () => {
+  const payer = await createBookingScenario(server, { classOffering: { capacity: 1 } });
+  const { centre, timetable } = payer;
+  await payer.bookByCard();
+  await requestJoin(
+    await createBooker(server, centre, timetable),
+    timetable.classOffering.id,
+  ).expect(200);
+
+  server.clock.setTime('2027-01-04T09:10:00Z');
+
+  await expectClassFull((await createBooker(server, centre, timetable)).requestBooking());
+});
+
+it('does not sell one session of a held spot', async () => {
+  const { occupant, freeSpot } = await createWaitingListScenario(server);
+
+  await freeSpot();
+
+  await expectClassFull(occupant.requestBooking(occupant.selectSingle('2027-02-09')));
+});
+
+it('does not let the second in line take the offered spot', async () => {
+  const { second, offerSpot } = await createWaitingListScenario(server);
+
+  await offerSpot();
+
+  await expectClassFull(second.requestBooking());
+});
+
+it('sells the spots that exceed the waiting list', async () => {
+  const scenario = await createWaitingListScenario(server);
+
+  await raiseCapacity(scenario, 4);
+
+  expect(await scenario.occupant.getSpotCount('2027-02-09')).toBe(1);
+});
+
+it('does not give a held spot to a make-up', async () => {
+  const scenario = await createWaitingListScenario(server);
+  await scenario.offerSpot();
+
+  expect((await requestMakeup(scenario)).body.code).toBe('class_full');
+});
+
+it("honours an offer after a make-up has taken an absentee's spot", async () => {
+  const scenario = await createWaitingListScenario(server);
+  await raiseCapacity(scenario, 2);
+  await advanceWaitingLists(server.context);
+  await reportSecondAbsence(scenario.occupant);
+  expect((await requestMakeup(scenario)).status).toBe(200);
+
+  await scenario.first.requestBooking().expect(200);
+});
+
+it('gives the spot to the offered student among concurrent requests', async () => {
+  const { first, second, createOutsider, offerSpot } = await createWaitingListScenario(server);
+  const outsiders = await Promise.all([1, 2, 3].map(createOutsider));
+  await offerSpot();
+
+  const responses = await Promise.all(
+    [...outsiders, second, first].map((booker) => booker.requestBooking()),
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual([409, 409, 409, 409, 200]);
+});

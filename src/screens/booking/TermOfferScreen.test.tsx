@@ -1,0 +1,78 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildBookingOption } from '../../../test/fixtures/booking';
+import { mia } from '../../../test/fixtures/students';
+import {
+  buildPromptedHome,
+  buildTermOffer,
+  offeredEntry,
+} from '../../../test/fixtures/waitingLists';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { TermOfferScreen } from './TermOfferScreen';
+
+const OFFER_ENDPOINT = 'GET /v1/students/{studentId}/classes/{classId}/offer';
+const params = { studentId: mia.id, classId: offeredEntry.classId };
+
+async function renderOffer(
+  offer = buildTermOffer(),
+  home = buildPromptedHome({ waitingListEntries: [offeredEntry] }),
+) {
+  const services = createTestServices();
+  services.api.respondTo(OFFER_ENDPOINT, offer);
+  services.api.respondTo('GET /v1/home', home);
+  await renderScreen(TermOfferScreen, { services, params });
+  await screen.findByText('Mondays, 16:00');
+  return services;
+}
+
+const pressButton = async (name: string) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+it('says until when the spot is held', async () => {
+  await renderOffer();
+
+  expect(screen.getByText('Held until Wed 14 Jan, 09:00')).toBeOnTheScreen();
+});
+
+it('books the class at the amount shown', async () => {
+  const { api } = await renderOffer();
+
+  await pressButton('Pay £150.00');
+
+  expect(api.getInputs('POST /v1/bookings')).toMatchObject([
+    { body: { ...params, expectedAmount: '150.00' } },
+  ]);
+});
+
+it('shows the new amount when the price has changed', async () => {
+  const { api } = await renderOffer();
+  api.failWith('POST /v1/bookings', 'price_changed', 409);
+  api.respondTo(
+    OFFER_ENDPOINT,
+    buildTermOffer({ option: buildBookingOption({ amount: '135.00' }) }),
+  );
+
+  await pressButton('Pay £150.00');
+
+  expect(await screen.findByRole('button', { name: 'Pay £135.00' })).toBeOnTheScreen();
+  expect(screen.getByText(/The amount has changed/)).toBeOnTheScreen();
+});
+
+it('offers other classes once the spot has gone', async () => {
+  await renderOffer(
+    buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
+  );
+
+  expect(screen.getByRole('button', { name: 'See other classes' })).toBeOnTheScreen();
+});
+
+it('declines the offer after a confirmation', async () => {
+  const { api } = await renderOffer();
+
+  await pressButton('Decline this spot');
+  await pressButton('Yes, decline it');
+
+  expect(api.getInputs('DELETE /v1/waiting-list-entries/{entryId}')).toEqual([
+    { path: { entryId: offeredEntry.id } },
+  ]);
+});

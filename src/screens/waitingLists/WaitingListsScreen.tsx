@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Text } from '../../components/text/Text';
+import { EntryCard } from '../../components/waitingLists/EntryCard';
+import { useHome } from '../../hooks/useHome';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useWaitingListEntries } from '../../hooks/useWaitingLists';
+import type { MemberScreenProps } from '../../routes/paramLists';
+
+export function WaitingListsScreen({ navigation }: MemberScreenProps<'WaitingLists'>) {
+  const { t } = useTranslation('waitingLists');
+  const isOnline = useIsOnline();
+  const homeQuery = useHome();
+  const entries = useWaitingListEntries();
+  const pullToRefresh = usePullToRefresh(homeQuery.refetch);
+
+  return (
+    <Screen
+      pullToRefresh={pullToRefresh}
+      header={
+        <>
+          <StackHeader title={t('title')} />
+          <OfflineStrip updatedAt={homeQuery.dataUpdatedAt} />
+        </>
+      }
+    >
+      <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[40, 150, 150]} />}>
+        {() =>
+          entries.length === 0 ? (
+            <EmptyState
+              illustration={<IconIllustration icon="timer-sand" />}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('empty.action'), onPress: () => navigation.navigate('BookClass') }}
+            />
+          ) : (
+            <>
+              <Text color="textMuted">{t(isOnline ? 'explanation' : 'offline')}</Text>
+              {entries.map((entry) => (
+                <EntryCard key={entry.id} entry={entry} />
+              ))}
+            </>
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
