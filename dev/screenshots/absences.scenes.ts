@@ -93,6 +93,17 @@ scene('make-up empty', async ({ app, page }) => {
   await openMakeupBooking(app, page);
 });
 
+scene('make-up alert on', async ({ app, page }) => {
+  const credit = buildCredit({ hasSpotAlert: true });
+  await app.editResponse(GET_OPTIONS, (response) => ({ ...response, credit, options: [] }));
+  await openMakeupBooking(app, page);
+});
+
+scene('credits alert on', async ({ app }) => {
+  await app.respondTo('GET /v1/credits', [buildCredit({ hasSpotAlert: true })]);
+  await openCredits(app);
+});
+
 scene('make-up overdue', async ({ app, page }) => {
   await app.editResponse(GET_OPTIONS, (response) => ({ ...response, overdueAmount: '45.00' }));
   await openMakeupBooking(app, page);

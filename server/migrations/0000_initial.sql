@@ -13,7 +13,7 @@ CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement
 CREATE TYPE "public"."invitation_status" AS ENUM('pending', 'accepted', 'replaced', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."notification_channel" AS ENUM('push', 'email');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'waiting_lists', 'awards', 'billing');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'waiting_lists', 'makeups', 'awards', 'billing');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
@@ -196,6 +196,8 @@ CREATE TABLE "makeup_credits" (
 	"expires_on" date NOT NULL,
 	"used_on_session_id" uuid,
 	"voided_at" timestamp with time zone,
+	"spot_alert_requested_at" timestamp with time zone,
+	"expiry_reminder_sent_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -546,6 +548,7 @@ CREATE INDEX "enrolments_student_id_index" ON "enrolments" USING btree ("student
 CREATE INDEX "enrolments_class_id_index" ON "enrolments" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "enrolments_reserved_until_index" ON "enrolments" USING btree ("reserved_until") WHERE "enrolments"."status" = 'pending_payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credits" USING btree ("source_attendance_id") WHERE "makeup_credits"."voided_at" is null;--> statement-breakpoint
+CREATE INDEX "makeup_credits_expires_on_index" ON "makeup_credits" USING btree ("expires_on") WHERE "makeup_credits"."used_on_session_id" is null;--> statement-breakpoint
 CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "invitations_membership_id_index" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "invitees_lower_email_index" ON "invitees" USING btree (lower("email"));--> statement-breakpoint

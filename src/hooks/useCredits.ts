@@ -40,3 +40,17 @@ export function useBookMakeup(creditId: string) {
     onError: (error) => isConflict(error) && invalidate('booking', 'credits'),
   });
 }
+
+export function useSetSpotAlert(creditId: string) {
+  const { api } = useServices();
+  const invalidate = useInvalidate();
+  const input = { path: { creditId } };
+  return useMutation({
+    mutationFn: (isEnabled: boolean) =>
+      isEnabled
+        ? api.request('PUT /v1/credits/{creditId}/spot-alert', input)
+        : api.request('DELETE /v1/credits/{creditId}/spot-alert', input),
+    onSuccess: () => invalidate('booking', 'credits'),
+    onError: (error) => isConflict(error) && invalidate('booking', 'credits'),
+  });
+}

@@ -11,6 +11,7 @@ const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resour
   progress: ['progress', 'booking'],
   awards: ['awards', 'home'],
   schedule: ['schedule', 'credits', 'home'],
+  credits: ['credits', 'booking'],
   billing: ['billing', 'home'],
 };
 
@@ -19,6 +20,7 @@ const RESOURCES_BY_PUSH_TYPE: Record<PushData['type'], Resource[]> = {
   progress: RESOURCES_BY_CHANGE.progress,
   session: RESOURCES_BY_CHANGE.schedule,
   waiting_lists: ['home', 'booking'],
+  credit: RESOURCES_BY_CHANGE.credits,
   billing: RESOURCES_BY_CHANGE.billing,
   thread: ['home'],
 };

@@ -31,6 +31,9 @@ export function useOpenedNotification(): void {
       case 'waiting_lists':
         void invalidate('home');
         return navigation.navigate('WaitingLists');
+      case 'credit':
+        void invalidate('booking', 'credits');
+        return navigation.navigate('BookMakeup', { creditId: data.creditId });
       case 'thread':
         return navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true });
       case 'billing':

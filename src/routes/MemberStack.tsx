@@ -57,7 +57,11 @@ export function MemberStack() {
       <Stack.Screen name="ScheduleHistory" component={ScheduleHistoryScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
-      <Stack.Screen name="BookMakeup" component={BookMakeupScreen} />
+      <Stack.Screen
+        name="BookMakeup"
+        component={BookMakeupScreen}
+        getId={({ params }) => params.creditId}
+      />
       <Stack.Screen name="Away" component={AwayScreen} />
 
       {/* Booking */}

@@ -8,6 +8,7 @@ const pushDataSchema = z.discriminatedUnion('type', [
   recipientSchema.extend({ type: z.literal('progress'), studentId: z.string() }),
   recipientSchema.extend({ type: z.literal('session'), attendanceId: z.string() }),
   recipientSchema.extend({ type: z.literal('waiting_lists') }),
+  recipientSchema.extend({ type: z.literal('credit'), creditId: z.string() }),
   recipientSchema.extend({ type: z.literal('thread') }),
   recipientSchema.extend({ type: z.literal('billing') }),
 ]) satisfies z.ZodType<Schema<'NotificationTarget'>>;

@@ -43,6 +43,7 @@ export const classes = {
   },
   stage3Saturday: buildClass('swimming', 'Stage 3', SATURDAY, '10:30', 'Sofia Marín'),
   stage4Tuesday: buildClass('swimming', 'Stage 4', TUESDAY, '17:00', 'Priya Nair'),
+  stage5Monday: { ...buildClass('swimming', 'Stage 5', MONDAY, '18:00', 'Tom Ellis'), capacity: 1 },
   stage5Thursday: buildClass('swimming', 'Stage 5', THURSDAY, '18:00', 'Tom Ellis'),
   improverThursday: buildClass('adultSwim', 'Improver', THURSDAY, '19:30', 'Sofia Marín'),
   improverSunday: buildClass('adultSwim', 'Improver', SUNDAY, '08:30', 'Tom Ellis'),

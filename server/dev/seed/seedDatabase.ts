@@ -1,4 +1,5 @@
 import type { Stack } from '../startStack.js';
+import { seedAwayFamily } from './awayFamily.js';
 import { otherCentres, riverside } from './centres.js';
 import { seedClarkeFamily } from './clarkeFamily.js';
 import { createSeeder } from './createSeeder.js';
@@ -21,6 +22,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   await seedLargeFamily(seeder, timetable);
   await seedClassmates(seeder, timetable);
   await seedWaitingFamily(seeder, timetable);
+  await seedAwayFamily(seeder, timetable);
   await seedNewFamily(seeder);
   stack.clock.freezeAt(now);
 }

@@ -3,6 +3,7 @@ export const TEST_PASSWORD = 'lapwing-demo-2468';
 const descriptionsByEmail = {
   'anna@example.com': 'Mid-term family with history',
   'tom@example.com': 'Overdue payment',
+  'hana@example.com': 'Waiting for a make-up spot',
   'nadia@example.com': 'New account with no students',
   'margaret@example.com': 'Relative who follows Mia and Leo',
   'helen@example.com': 'On a waiting list, and has an offer',

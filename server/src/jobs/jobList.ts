@@ -6,6 +6,8 @@ import { expireReservations } from '../services/booking/expireReservations.js';
 import { deleteGatewayCard } from '../services/cards/savedCards.js';
 import { reconcilePayments, verifyGatewayRecord } from '../services/payments/reconcilePayments.js';
 import type { Context } from '../services/context.js';
+import { sendExpiryReminders } from '../services/credits/sendExpiryReminders.js';
+import { checkSpotAlerts } from '../services/credits/spotAlerts.js';
 import { sendDeletionLink } from '../services/deletion/deletionByEmail.js';
 import { enqueueDueErasures, eraseAccount } from '../services/deletion/eraseDeletedAccounts.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
@@ -28,6 +30,7 @@ export const queuedJobs: QueuedJobs = {
   erase_account: eraseAccount,
   verify_gateway_record: verifyGatewayRecord,
   delete_gateway_card: (context, { cardReference }) => deleteGatewayCard(context, cardReference),
+  check_spot_alerts: checkSpotAlerts,
   deliver_notification: deliverNotification,
   send_push: sendPush,
 };
@@ -45,6 +48,8 @@ export const periodicJobs: Record<string, PeriodicJob> = {
   delete_old_deliveries: { schedule: '40 3 * * *', run: deleteOldDeliveries },
   expire_reservations: { schedule: '* * * * *', run: expireReservations },
   advance_waiting_lists: { schedule: '* * * * *', run: advanceWaitingLists },
+  check_all_spot_alerts: { schedule: '* * * * *', run: checkSpotAlerts },
+  send_expiry_reminders: { schedule: '35 * * * *', run: sendExpiryReminders },
   send_overdue_notices: { schedule: '5 * * * *', run: sendOverdueNotices },
   reconcile_payments: { schedule: '* * * * *', run: reconcilePayments },
 };

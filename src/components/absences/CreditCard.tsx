@@ -49,7 +49,10 @@ export function CreditCard({ credit, isBookingDisabled, onBook }: CreditCardProp
             })}
           </Text>
           {status === 'available' && (
-            <Pill tone="success" label={t('credits.validUntil', { date: expiryDate })} />
+            <View className="flex-row flex-wrap gap-1.5">
+              <Pill tone="success" label={t('credits.validUntil', { date: expiryDate })} />
+              {credit.hasSpotAlert && <Pill tone="blue" label={t('alert.pill')} />}
+            </View>
           )}
           {makeup && (
             <Pill

@@ -3,6 +3,7 @@ import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
 import { EmptyState } from '../feedback/EmptyState';
 import { IconIllustration } from '../illustrations/IconIllustration';
+import { SpotAlertOffer } from './SpotAlertOffer';
 
 interface NoMakeupOptionsProps {
   credit: Schema<'Credit'>;
@@ -15,14 +16,7 @@ export function NoMakeupOptions({ credit, onRefresh, onOpenCredits }: NoMakeupOp
   const values = { name: credit.student.firstName, date: formatDate(credit.expiresOn, 'long') };
 
   if (credit.status === 'available') {
-    return (
-      <EmptyState
-        illustration={<IconIllustration icon="calendar-search" />}
-        title={t('makeup.emptyTitle')}
-        message={t('makeup.emptyMessage', values)}
-        action={{ label: t('makeup.emptyAction'), onPress: onRefresh }}
-      />
-    );
+    return <SpotAlertOffer credit={credit} onRefresh={onRefresh} />;
   }
   const isUsed = credit.status === 'used';
   return (

@@ -12,6 +12,7 @@ const KIND_ICONS: Record<Schema<'NotificationKind'>, { name: IconName; tone: Ton
   messages: { name: 'chat-outline', tone: 'primary' },
   sessions: { name: 'calendar-alert-outline', tone: 'blue' },
   waiting_lists: { name: 'timer-sand', tone: 'pink' },
+  makeups: { name: 'ticket-confirmation-outline', tone: 'success' },
   awards: { name: 'medal-outline', tone: 'amber' },
   billing: { name: 'credit-card-outline', tone: 'violet' },
 };

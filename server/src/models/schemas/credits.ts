@@ -20,6 +20,7 @@ export const creditSchema = z
     programName: z.string(),
     activity: activitySchema,
     levelName: z.string().describe('The level at which the credit can be used now'),
+    hasSpotAlert: z.boolean().describe('The holder will be notified when a spot opens'),
     missedSession: z.object({ startsAt: z.iso.datetime(), isCancelled: z.boolean() }),
     makeup: z.object({ attendanceId: idSchema, startsAt: z.iso.datetime() }).nullable(),
   })

@@ -31,6 +31,7 @@ export const notificationTargetSchema = z
     z.object({ type: z.literal('progress'), studentId: idSchema }),
     z.object({ type: z.literal('session'), attendanceId: idSchema }),
     z.object({ type: z.literal('waiting_lists') }),
+    z.object({ type: z.literal('credit'), creditId: idSchema }),
     z.object({ type: z.literal('thread') }),
     z.object({ type: z.literal('billing') }),
   ])

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from './common.js';
 import { messageReadEventSchema, messageSchema } from './messages.js';
 
-const changedResourceSchema = z.enum(['progress', 'awards', 'schedule', 'billing']);
+const changedResourceSchema = z.enum(['progress', 'awards', 'schedule', 'credits', 'billing']);
 
 export type ChangedResource = z.output<typeof changedResourceSchema>;
 

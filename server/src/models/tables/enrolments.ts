@@ -95,12 +95,18 @@ export const makeupCredits = pgTable(
     expiresOn: date().notNull(),
     usedOnSessionId: uuid().references(() => sessions.id),
     voidedAt: instantColumn(),
+    /** Set while the holder waits for a spot. The notification clears it. */
+    spotAlertRequestedAt: instantColumn(),
+    expiryReminderSentAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
     uniqueIndex()
       .on(table.sourceAttendanceId)
       .where(sql`${table.voidedAt} is null`),
+    index()
+      .on(table.expiresOn)
+      .where(sql`${table.usedOnSessionId} is null`),
     index().on(table.studentId),
   ],
 );

@@ -16,6 +16,7 @@ export const notificationKind = pgEnum('notification_kind', [
   'messages',
   'sessions',
   'waiting_lists',
+  'makeups',
   'awards',
   'billing',
 ]);

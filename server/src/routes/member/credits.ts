@@ -8,6 +8,7 @@ import {
 import { bookMakeup } from '../../services/credits/bookMakeup.js';
 import { listCredits } from '../../services/credits/listCredits.js';
 import { listMakeupOptions } from '../../services/credits/listMakeupOptions.js';
+import { setSpotAlert } from '../../services/credits/spotAlerts.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const creditRoutes = [
@@ -59,5 +60,29 @@ export const creditRoutes = [
       ],
     },
     ({ context, actor, params, body }) => bookMakeup(context, actor, { ...params, ...body }),
+  ),
+  defineRoute(
+    {
+      operationId: 'enableSpotAlert',
+      summary: 'Ask for one notification when a session that the credit can book has space',
+      method: 'put',
+      path: '/v1/credits/{creditId}/spot-alert',
+      access: 'holder',
+      params: creditParamsSchema,
+      errors: ['not_found', 'credit_used', 'credit_expired'],
+    },
+    ({ context, actor, params }) => setSpotAlert(context, actor, { ...params, isEnabled: true }),
+  ),
+  defineRoute(
+    {
+      operationId: 'disableSpotAlert',
+      summary: "Turn off a credit's spot alert",
+      method: 'delete',
+      path: '/v1/credits/{creditId}/spot-alert',
+      access: 'holder',
+      params: creditParamsSchema,
+      errors: ['not_found'],
+    },
+    ({ context, actor, params }) => setSpotAlert(context, actor, { ...params, isEnabled: false }),
   ),
 ];

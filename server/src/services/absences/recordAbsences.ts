@@ -7,6 +7,7 @@ import {
   canReportAbsence,
 } from '../../rules/absences.js';
 import { issueCredits } from '../credits/creditWrites.js';
+import { enqueueJob } from '../jobs/enqueueJob.js';
 import type { AttendanceRow } from './attendanceRows.js';
 
 interface AbsenceReport {
@@ -36,4 +37,7 @@ export async function recordAbsences(
     return expiresOn ? [{ ...row, expiresOn }] : [];
   });
   await issueCredits(tx, creditSources, now);
+
+  const pathwayIds = [...new Set(reportableRows.map((row) => row.pathwayId))];
+  await enqueueJob(tx, 'check_spot_alerts', { pathwayIds });
 }

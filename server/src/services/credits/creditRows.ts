@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { Credit } from '../../models/schemas/credits.js';
+import { centres } from '../../models/tables/centres.js';
 import { attendances, enrolments, makeupCredits } from '../../models/tables/enrolments.js';
 import { levels, programs } from '../../models/tables/pathways.js';
 import { studentLevels } from '../../models/tables/progress.js';
@@ -26,6 +27,8 @@ export function selectCreditRows(db: Database, filter: SQL | undefined) {
   return db
     .select({
       credit: makeupCredits,
+      accountId: students.accountId,
+      timezone: centres.timezone,
       student: { id: students.id, firstName: students.firstName, colorIndex: students.colorIndex },
       program: { name: programs.name, activity: programs.activity },
       level: { id: levels.id, name: levels.name },
@@ -39,6 +42,7 @@ export function selectCreditRows(db: Database, filter: SQL | undefined) {
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
     .innerJoin(sessions, eq(sessions.id, attendances.sessionId))
     .innerJoin(classOfferings, eq(classOfferings.id, sessions.classId))
+    .innerJoin(centres, eq(centres.id, classOfferings.centreId))
     .innerJoin(programs, eq(programs.id, classOfferings.programId))
     .leftJoin(
       studentLevels,
@@ -77,14 +81,16 @@ export async function getAccountCreditRow(db: Database, holder: MemberActor, cre
 
 export function toCredit(row: CreditRow, today: string): Credit {
   const { credit, source, makeupAttendanceId, makeupStartsAt } = row;
+  const status = getCreditStatus(credit, today);
   return {
     id: credit.id,
-    status: getCreditStatus(credit, today),
+    status,
     expiresOn: credit.expiresOn,
     student: row.student,
     programName: row.program.name,
     activity: row.program.activity,
     levelName: row.level.name,
+    hasSpotAlert: status === 'available' && credit.spotAlertRequestedAt !== null,
     missedSession: {
       startsAt: source.startsAt.toISOString(),
       isCancelled: source.cancelledAt !== null,

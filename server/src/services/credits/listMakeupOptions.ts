@@ -13,7 +13,7 @@ import type { Context } from '../context.js';
 import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { type CreditRow, getAccountCreditRow, toCredit } from './creditRows.js';
 
-async function listOpenSessions(db: Database, row: CreditRow, timezone: string, now: Date) {
+export async function listOpenSessions(db: Database, row: CreditRow, timezone: string, now: Date) {
   const windowEnd = getInstant(addCalendarDays(row.credit.expiresOn, 1), '00:00', timezone);
   const candidates = await listSessionOccupancy(
     db,

@@ -10,6 +10,7 @@ export const POLICY_BY_KIND: Record<NotificationKind, KindPolicy> = {
   messages: { channels: ['push', 'email'], isHolderOnly: true },
   sessions: { channels: ['push', 'email'], isHolderOnly: false },
   waiting_lists: { channels: ['push', 'email'], isHolderOnly: true },
+  makeups: { channels: ['push', 'email'], isHolderOnly: true },
   awards: { channels: ['push'], isHolderOnly: false },
   billing: { channels: ['push', 'email'], isHolderOnly: true },
 };

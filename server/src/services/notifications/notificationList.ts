@@ -1,6 +1,7 @@
 import { assessmentScheduled } from './definitions/assessmentScheduled.js';
 import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
+import { creditExpiring, makeupSpotOpened } from './definitions/makeupCredit.js';
 import { bookingRefunded, paymentFailed } from './definitions/paymentUnsuccessful.js';
 import { sessionCancelled, sessionMoved } from './definitions/sessionChanged.js';
 import { spotOffered, spotOfferExpired } from './definitions/spotOffer.js';
@@ -14,8 +15,10 @@ const definitions = {
   award_granted: awardGranted,
   booking_refunded: bookingRefunded,
   class_changed: classChanged,
+  credit_expiring: creditExpiring,
   instructor_changed: instructorChanged,
   invoice_overdue: invoiceOverdue,
+  makeup_spot_opened: makeupSpotOpened,
   payment_failed: paymentFailed,
   session_cancelled: sessionCancelled,
   session_moved: sessionMoved,
