@@ -4,12 +4,14 @@ import { browserImageStorage } from './browserImageStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLinkOpener } from './browserLinkOpener';
 import { browserQrScanner } from './browserQrScanner';
+import { browserShareSheet } from './browserShareSheet';
 
 /** Replaces what a browser lacks, for the preview only. */
 export const browserAdapters: Partial<DeviceAdapters> = {
   DatePicker: BrowserDatePicker,
   linkOpener: browserLinkOpener,
   qrScanner: browserQrScanner,
+  shareSheet: browserShareSheet,
   secureStorage: AsyncStorage,
   imageStorage: browserImageStorage,
 };

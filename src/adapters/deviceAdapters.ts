@@ -14,6 +14,7 @@ import { linkReceiver } from './linkReceiver';
 import { networkMonitor } from './networkMonitor';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
 
 /** Push and crash reports reach outside services, so each entry point adds its own. */
 export const deviceAdapters: Omit<DeviceAdapters, 'push' | 'crashReporter'> = {
@@ -29,6 +30,7 @@ export const deviceAdapters: Omit<DeviceAdapters, 'push' | 'crashReporter'> = {
   imageStorage,
   links: linkReceiver,
   qrScanner,
+  shareSheet,
   haptics,
   DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
 };

@@ -10,6 +10,7 @@ import booking from './en/booking.json';
 import common from './en/common.json';
 import connect from './en/connect.json';
 import deletion from './en/deletion.json';
+import documents from './en/documents.json';
 import errors from './en/errors.json';
 import help from './en/help.json';
 import home from './en/home.json';
@@ -32,6 +33,7 @@ const en = {
   common,
   connect,
   deletion,
+  documents,
   errors,
   help,
   home,

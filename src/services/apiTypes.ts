@@ -27,6 +27,10 @@ interface FormContent<Fields> {
   content: { 'multipart/form-data': Fields };
 }
 
+interface PdfOperation {
+  responses: { 200: { content: { 'application/pdf': unknown } } };
+}
+
 /** The `path`, `query`, and JSON `body` or multipart `form` that an endpoint takes. */
 export type EndpointInput<E extends Endpoint> = (Operation<E> extends {
   parameters: infer Parameters;
@@ -38,12 +42,17 @@ export type EndpointInput<E extends Endpoint> = (Operation<E> extends {
     : { body?: never }) &
   (Operation<E> extends { requestBody: FormContent<infer Fields> }
     ? { form: { [Name in keyof Fields]: Fields[Name] | UploadFile } }
-    : { form?: never });
+    : { form?: never }) &
+  (Operation<E> extends PdfOperation ? { responseType: 'arraybuffer' } : unknown);
 
 export type EndpointBody<E extends Endpoint> = EndpointInput<E>['body'];
 
 export type EndpointResponse<E extends Endpoint> =
-  Operation<E> extends { responses: { 200: JsonContent<infer Response> } } ? Response : void;
+  Operation<E> extends { responses: { 200: JsonContent<infer Response> } }
+    ? Response
+    : Operation<E> extends PdfOperation
+      ? ArrayBuffer
+      : void;
 
 export interface ApiClient {
   /** Rejects with an `ApiError`. `input` is optional when the endpoint requires none. */

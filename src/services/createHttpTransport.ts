@@ -1,4 +1,9 @@
-import { type AxiosRequestConfig, create as createAxios, isAxiosError } from 'axios';
+import {
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create as createAxios,
+  isAxiosError,
+} from 'axios';
 import type { ConnectivityStore } from '../stores/connectivityStore';
 import { ApiError } from './ApiError';
 import type { Endpoint, Schema } from './apiTypes';
@@ -11,6 +16,7 @@ export interface RequestInput {
   query?: object;
   body?: unknown;
   form?: object;
+  responseType?: 'arraybuffer';
 }
 
 export type HttpTransport = (
@@ -21,14 +27,14 @@ export type HttpTransport = (
 
 function toRequestConfig(
   endpoint: Endpoint,
-  { path = {}, query, body, form }: RequestInput,
+  { path = {}, query, body, form, responseType }: RequestInput,
   headers?: Record<string, string>,
 ): AxiosRequestConfig {
   const [method, urlTemplate = ''] = endpoint.split(' ');
   const url = urlTemplate.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(path[name] ?? ''),
   );
-  const config = { method, url, params: query, data: body, headers };
+  const config = { method, url, params: query, data: body, headers, responseType };
   if (!form) {
     return config;
   }
@@ -37,11 +43,24 @@ function toRequestConfig(
   return { ...config, data: form, headers: formHeaders, timeout: UPLOAD_TIMEOUT_MS };
 }
 
+type ErrorBody = Partial<Schema<'Error'>> | null;
+
+/** A request for a file also receives its JSON error as bytes. */
+function readErrorBody({ config, data }: AxiosResponse<unknown>): ErrorBody {
+  if (config.responseType !== 'arraybuffer') {
+    return data as ErrorBody;
+  }
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(data as ArrayBuffer))) as ErrorBody;
+  } catch {
+    return null;
+  }
+}
+
 function toApiError(error: unknown): ApiError {
-  const response = isAxiosError<Partial<Schema<'Error'>> | null>(error)
-    ? error.response
-    : undefined;
-  return new ApiError(response?.data?.code ?? 'unreachable', response?.status);
+  const response = isAxiosError(error) ? error.response : undefined;
+  const code = response && readErrorBody(response)?.code;
+  return new ApiError(code ?? 'unreachable', response?.status);
 }
 
 /** Sends one request, and records whether the server answered it. */

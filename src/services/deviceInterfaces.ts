@@ -79,6 +79,13 @@ export interface ImageStorage {
   clearDownloads(): Promise<void>;
 }
 
+export interface ShareSheet {
+  /** Also resolves when the member closes the sheet without sharing. */
+  sharePdf(fileName: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Deletes the copies that `sharePdf` wrote. */
+  deleteFiles(): Promise<void>;
+}
+
 export interface Haptics {
   playSelection(): void;
   playSuccess(): void;
@@ -132,6 +139,7 @@ export interface DeviceAdapters {
   imageStorage: ImageStorage;
   links: LinkReceiver;
   qrScanner: QrScanner;
+  shareSheet: ShareSheet;
   haptics: Haptics;
   DatePicker: ComponentType<DatePickerProps>;
   crashReporter: CrashReporter;

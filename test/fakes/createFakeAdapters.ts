@@ -30,6 +30,10 @@ export function createFakeAdapters() {
     DatePicker: FakeDatePicker,
     links: new FakeLinkReceiver(),
     qrScanner: createFakeQrScanner(),
+    shareSheet: {
+      sharePdf: jest.fn(async (_fileName: string, _content: Uint8Array) => {}),
+      deleteFiles: jest.fn(async () => {}),
+    },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn(), setEnabled: jest.fn() },
     push: new FakePushService(),

@@ -70,6 +70,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Progress
   assessment_done: 409,
+  name_not_printable: 422,
 
   // Messages
   image_unreadable: 415,

@@ -19,6 +19,7 @@ import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
 import { progressRoutes } from './member/progress.js';
 import { awardRoutes } from './member/awards.js';
+import { documentRoutes } from './member/documents.js';
 import { notificationRoutes } from './member/notifications.js';
 import { staffAssessmentRoutes } from './staff/assessments.js';
 import { staffAttendanceRoutes } from './staff/attendance.js';
@@ -39,6 +40,7 @@ export const routesByTag: Record<string, Route[]> = {
   Centres: centreRoutes,
   Progress: progressRoutes,
   Awards: awardRoutes,
+  'Certificates and receipts': documentRoutes,
   Notifications: notificationRoutes,
   Authentication: authRoutes,
   Profile: profileRoutes,

@@ -4,12 +4,18 @@ import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
+import { SharePdfButton } from '../documents/SharePdfButton';
 import { Text } from '../text/Text';
 import { LevelSkills } from './LevelSkills';
 import { PathwayTrack } from './PathwayTrack';
 
-export function PathwayCard({ pathway }: { pathway: Schema<'PathwayProgress'> }) {
-  const { t } = useTranslation('progress');
+interface PathwayCardProps {
+  student: Schema<'Student'>;
+  pathway: Schema<'PathwayProgress'>;
+}
+
+export function PathwayCard({ student, pathway }: PathwayCardProps) {
+  const { t } = useTranslation(['progress', 'documents']);
   const { haptics } = useServices();
   const { getLocalDate, formatRelativeDate } = useCentreFormat();
   const [tappedIndex, setTappedIndex] = useState<number>();
@@ -32,6 +38,23 @@ export function PathwayCard({ pathway }: { pathway: Schema<'PathwayProgress'> })
       />
       <View className="mx-4 mt-3 gap-3 border-t border-border pt-3">
         {selectedLevel && <LevelSkills level={selectedLevel} />}
+        {selectedLevel?.completedAt && (
+          <SharePdfButton
+            key={selectedLevel.id}
+            variant="secondary"
+            label={t('documents:shareCertificate')}
+            title={t('documents:certificateTitle', {
+              name: student.firstName,
+              achievement: selectedLevel.name,
+            })}
+            download={(api) =>
+              api.request('GET /v1/students/{studentId}/levels/{levelId}/certificate', {
+                path: { studentId: student.id, levelId: selectedLevel.id },
+                responseType: 'arraybuffer',
+              })
+            }
+          />
+        )}
         <Text variant="caption" color="textMuted">
           {t('lastUpdated', {
             date: formatRelativeDate(getLocalDate(pathway.updatedAt), 'shortWithYear'),

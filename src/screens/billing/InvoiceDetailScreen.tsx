@@ -3,6 +3,7 @@ import { PaymentList } from '../../components/billing/PaymentList';
 import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
 import { getInvoicePill } from '../../components/billing/statusPills';
 import { Button } from '../../components/buttons/Button';
+import { SharePdfButton } from '../../components/documents/SharePdfButton';
 import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { Pill } from '../../components/feedback/Pill';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -20,13 +21,39 @@ import type { MemberScreenProps } from '../../routes/paramLists';
 import { formatDate } from '../../utils/dates';
 
 export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'InvoiceDetail'>) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'documents']);
   const { invoiceId } = route.params;
   const { formatMoney, formatLocalDate } = useCentreFormat();
   const invoiceQuery = useInvoice(invoiceId);
   const pullToRefresh = usePullToRefresh(invoiceQuery.refetch);
   const isPaidAtReception = useBillingOverview().data?.checkout.method === 'reception';
   const isUnpaid = invoiceQuery.data?.status === 'unpaid';
+
+  function renderFooter() {
+    if (invoiceQuery.data?.status === 'paid') {
+      return (
+        <SharePdfButton
+          label={t('documents:shareReceipt')}
+          title={t('documents:receiptTitle', { number: invoiceQuery.data.number })}
+          download={(api) =>
+            api.request('GET /v1/invoices/{invoiceId}/receipt', {
+              path: { invoiceId },
+              responseType: 'arraybuffer',
+            })
+          }
+        />
+      );
+    }
+    return (
+      isUnpaid &&
+      !isPaidAtReception && (
+        <Button
+          label={t('invoice.pay')}
+          onPress={() => navigation.navigate('PayInvoices', { invoiceId })}
+        />
+      )
+    );
+  }
 
   return (
     <Screen
@@ -37,15 +64,7 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
           <OfflineStrip updatedAt={invoiceQuery.dataUpdatedAt} />
         </>
       }
-      footer={
-        isUnpaid &&
-        !isPaidAtReception && (
-          <Button
-            label={t('invoice.pay')}
-            onPress={() => navigation.navigate('PayInvoices', { invoiceId })}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 224]} />}>
         {(invoice) => (

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwardCard } from '../../components/awards/AwardCard';
 import { AwardCounts } from '../../components/awards/AwardCounts';
+import { SharePdfButton } from '../../components/documents/SharePdfButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -15,7 +16,7 @@ import { useServices } from '../../providers/ServicesContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
 
 export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'AwardDetail'>) {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'documents']);
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const awardsQuery = useAwards();
@@ -46,6 +47,24 @@ export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'Awar
           <StackHeader title={t('awardDetail.title')} />
           <OfflineStrip updatedAt={awardsQuery.dataUpdatedAt} />
         </>
+      }
+      footer={
+        award && (
+          <SharePdfButton
+            key={award.id}
+            label={t('documents:shareAward')}
+            title={t('documents:certificateTitle', {
+              name: award.student.firstName,
+              achievement: t(`awards.kinds.${award.kind}`),
+            })}
+            download={(api) =>
+              api.request('GET /v1/awards/{awardId}/certificate', {
+                path: { awardId: award.id },
+                responseType: 'arraybuffer',
+              })
+            }
+          />
+        )
       }
     >
       <QueryContent

@@ -67,7 +67,7 @@ export function ProgressScreen({
               <PathwayChoice pathways={pathways} selectedId={pathway.id} onSelect={setPathwayId} />
             )}
             <LevelCompletedCard student={student} pathway={pathway} />
-            <PathwayCard key={`${student.id}:${pathway.id}`} pathway={pathway} />
+            <PathwayCard key={`${student.id}:${pathway.id}`} student={student} pathway={pathway} />
           </>
         )}
         {!pathway && openAssessments.length === 0 && (

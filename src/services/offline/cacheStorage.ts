@@ -38,7 +38,7 @@ function isEntryObsolete(entry: OutboxEntry, session: SessionState, previous: Se
 export function clearDataOfEndedMemberships(
   sessionStore: SessionStore,
   outbox: Outbox,
-  { storage, imageStorage, crashReporter }: DeviceAdapters,
+  { storage, imageStorage, shareSheet, crashReporter }: DeviceAdapters,
 ): void {
   sessionStore.subscribe((session, previous) => {
     outbox.removeEntries((entry) => isEntryObsolete(entry, session, previous));
@@ -49,6 +49,7 @@ export function clearDataOfEndedMemberships(
       Promise.all([
         ...endedMemberships.map(({ id }) => storage.removeItem(getCacheKey(id))),
         imageStorage.clearDownloads(),
+        shareSheet.deleteFiles(),
       ]).catch((error: unknown) => crashReporter.reportError(error));
     }
   });

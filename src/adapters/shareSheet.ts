@@ -1,0 +1,23 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { ShareSheet } from '../services/deviceInterfaces';
+
+const getDirectory = () => new Directory(Paths.cache, 'shared-documents');
+
+export const shareSheet: ShareSheet = {
+  // The file outlives the call, because an Android app can read it after the sheet has closed.
+  async sharePdf(fileName, content) {
+    const directory = getDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async deleteFiles() {
+    const directory = getDirectory();
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
+};
