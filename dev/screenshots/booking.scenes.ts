@@ -81,6 +81,7 @@ scene('awaiting payer', ({ app, preview }) =>
       studentId: 'student-mia',
       status: 'pending_payment',
       reservedUntil: preview.time,
+      movedFromEnrolmentId: null,
     },
   }),
 );

@@ -5,7 +5,7 @@ CREATE TYPE "public"."invoice_status" AS ENUM('unpaid', 'paid', 'void');--> stat
 CREATE TYPE "public"."payment_failure" AS ENUM('declined', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."payment_method" AS ENUM('saved_card', 'hosted_page', 'reception');--> statement-breakpoint
 CREATE TYPE "public"."payment_purpose" AS ENUM('booking', 'invoices');--> statement-breakpoint
-CREATE TYPE "public"."refund_reason" AS ENUM('booking_unavailable', 'overpayment', 'enrolment_cancelled', 'issued_by_staff');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('booking_unavailable', 'overpayment', 'enrolment_cancelled', 'class_moved', 'issued_by_staff');--> statement-breakpoint
 CREATE TYPE "public"."transfer_status" AS ENUM('pending', 'succeeded', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."attendance_state" AS ENUM('booked', 'absent_notified', 'attended', 'no_show', 'makeup');--> statement-breakpoint
 CREATE TYPE "public"."enrolment_status" AS ENUM('pending_payment', 'active', 'cancelled');--> statement-breakpoint
@@ -185,6 +185,8 @@ CREATE TABLE "enrolments" (
 	"status" "enrolment_status" NOT NULL,
 	"price_per_session" numeric(12, 2) NOT NULL,
 	"reserved_until" timestamp with time zone,
+	"moved_from_enrolment_id" uuid,
+	"carried_amount" numeric(12, 2),
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -491,6 +493,7 @@ ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_student_id_students_id_fk" F
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_term_id_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."terms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrolments" ADD CONSTRAINT "enrolments_moved_from_enrolment_id_enrolments_id_fk" FOREIGN KEY ("moved_from_enrolment_id") REFERENCES "public"."enrolments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_pathway_id_pathways_id_fk" FOREIGN KEY ("pathway_id") REFERENCES "public"."pathways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_source_attendance_id_attendances_id_fk" FOREIGN KEY ("source_attendance_id") REFERENCES "public"."attendances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -546,6 +549,7 @@ CREATE INDEX "attendances_student_id_index" ON "attendances" USING btree ("stude
 CREATE INDEX "attendances_enrolment_id_index" ON "attendances" USING btree ("enrolment_id");--> statement-breakpoint
 CREATE INDEX "enrolments_student_id_index" ON "enrolments" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "enrolments_class_id_index" ON "enrolments" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "enrolments_moved_from_enrolment_id_index" ON "enrolments" USING btree ("moved_from_enrolment_id");--> statement-breakpoint
 CREATE INDEX "enrolments_reserved_until_index" ON "enrolments" USING btree ("reserved_until") WHERE "enrolments"."status" = 'pending_payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credits" USING btree ("source_attendance_id") WHERE "makeup_credits"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "makeup_credits_expires_on_index" ON "makeup_credits" USING btree ("expires_on") WHERE "makeup_credits"."used_on_session_id" is null;--> statement-breakpoint

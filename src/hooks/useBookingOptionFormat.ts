@@ -17,9 +17,11 @@ const WEEKDAY_KEYS = [
 export function useBookingOptionFormat() {
   const { t } = useTranslation('booking');
   const { formatLocalDate, formatTime, formatMoney } = useCentreFormat();
+  const formatWeekday = (weekday: number) => t(`weekdays.${WEEKDAY_KEYS[weekday - 1] ?? 'monday'}`);
   const formatWeeklyTime = ({ weekday, startTime }: Pick<BookingOption, 'weekday' | 'startTime'>) =>
-    `${t(`weekdays.${WEEKDAY_KEYS[weekday - 1] ?? 'monday'}`)}, ${startTime}`;
+    `${formatWeekday(weekday)}, ${startTime}`;
   return {
+    formatWeekday,
     formatWeeklyTime,
     /** "Mondays, 16:00" for a term, and "Mon 18 Jan, 16:00" for one session. */
     formatSchedule: ({ type, weekday, startTime, firstStartsAt }: BookingOption) =>

@@ -8,7 +8,7 @@ import { useInvalidate } from './useInvalidate';
 import { useSocketEvent } from './useSocketEvent';
 
 const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resource[]> = {
-  progress: ['progress', 'booking'],
+  progress: ['progress', 'booking', 'home'],
   awards: ['awards', 'home'],
   schedule: ['schedule', 'credits', 'home'],
   credits: ['credits', 'booking'],

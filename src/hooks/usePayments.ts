@@ -31,7 +31,7 @@ export function usePayment(paymentId: string) {
   const status = query.data?.status;
   useEffect(() => {
     if (status) {
-      void invalidate('billing', 'booking', 'home', 'schedule');
+      void invalidate('billing', 'booking', 'home', 'schedule', 'credits');
     }
   }, [status, invalidate]);
   return query;

@@ -16,6 +16,7 @@ import help from './en/help.json';
 import home from './en/home.json';
 import invitation from './en/invitation.json';
 import messages from './en/messages.json';
+import moves from './en/moves.json';
 import notifications from './en/notifications.json';
 import progress from './en/progress.json';
 import relatives from './en/relatives.json';
@@ -39,6 +40,7 @@ const en = {
   home,
   invitation,
   messages,
+  moves,
   notifications,
   progress,
   relatives,

@@ -25,6 +25,10 @@ import { SwitchCentreScreen } from '../screens/centres/SwitchCentreScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { LicencesScreen } from '../screens/help/LicencesScreen';
 import { MessageImageScreen } from '../screens/messages/MessageImageScreen';
+import { MoveClassScreen } from '../screens/moves/MoveClassScreen';
+import { MoveConfirmScreen } from '../screens/moves/MoveConfirmScreen';
+import { MovePaymentScreen } from '../screens/moves/MovePaymentScreen';
+import { MoveResultScreen } from '../screens/moves/MoveResultScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { ChangeEmailScreen } from '../screens/profile/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
@@ -81,6 +85,12 @@ export function MemberStack() {
       <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
       <Stack.Screen name="PayInvoices" component={PayInvoicesScreen} />
       <Stack.Screen name="Payment" component={PaymentScreen} />
+
+      {/* Class moves */}
+      <Stack.Screen name="MoveClass" component={MoveClassScreen} />
+      <Stack.Screen name="MoveConfirm" component={MoveConfirmScreen} />
+      <Stack.Screen name="MovePayment" component={MovePaymentScreen} />
+      <Stack.Screen name="MoveResult" component={MoveResultScreen} />
 
       {/* Progress */}
       <Stack.Screen name="Awards" component={AwardsScreen} />

@@ -12,6 +12,12 @@ export type BookingDraft = {
   checkout: Schema<'Checkout'>;
 };
 
+/** The class move that the member is about to confirm. */
+export type MoveDraft = Pick<
+  Schema<'MoveOptions'>,
+  'student' | 'levelName' | 'currentClass' | 'checkout'
+> & { enrolmentId: string; option: Schema<'MoveOption'> };
+
 /** Screens of both stacks. An emailed link opens the first two, signed in or not. */
 type SharedParamList = {
   ResetPassword: { token: string };
@@ -64,6 +70,12 @@ export type MemberParamList = SharedParamList & {
   InvoiceDetail: { invoiceId: string };
   PayInvoices: { invoiceId?: string } | undefined;
   Payment: { paymentId: string };
+
+  // Class moves
+  MoveClass: { enrolmentId: string; conflictCode?: ApiErrorCode };
+  MoveConfirm: MoveDraft;
+  MovePayment: { draft: MoveDraft; paymentId: string };
+  MoveResult: MoveDraft;
 
   // Progress
   Awards: { studentId: string };

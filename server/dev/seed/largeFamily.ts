@@ -2,7 +2,7 @@ import { markPastAttendance } from './attendance.js';
 import { bookTerm, raiseInvoice } from './billing.js';
 import type { Seeder } from './createSeeder.js';
 import { addStudent, registerHolder, type Student } from './members.js';
-import { grantSeenAward, setLevel } from './progress.js';
+import { completeLevel, grantSeenAward, setLevel } from './progress.js';
 import type { Timetable } from './publishTimetable.js';
 
 const LAST_NAME = 'Featherstonehaugh-Montgomery de la Roche';
@@ -48,6 +48,11 @@ export async function seedLargeFamily(seeder: Seeder, timetable: Timetable): Pro
     await bookTerm(timetable, student, classKey);
     if (firstName === 'Alexander') {
       await grantAwards(seeder, student);
+    }
+    if (firstName === 'Bartholomew') {
+      // He stays booked at his old level, so Home offers a class move.
+      seeder.setClockDaysAgo(1);
+      await completeLevel(seeder, student, timetable.getLevel(programKey, levelName));
     }
   }
   await markPastAttendance(seeder, holder);

@@ -7,7 +7,7 @@ const descriptionsByEmail = {
   'nadia@example.com': 'New account with no students',
   'margaret@example.com': 'Relative who follows Mia and Leo',
   'helen@example.com': 'On a waiting list, and has an offer',
-  'henrietta@example.com': 'Family of six with long names',
+  'henrietta@example.com': 'Family of six with long names and a level-up',
 };
 
 export function formatTestLogins(): string {

@@ -47,6 +47,7 @@ export const STATUS_BY_ERROR_CODE = {
   booking_closed: 409,
   booking_type_unavailable: 409,
   price_changed: 409,
+  enrolment_not_movable: 409,
 
   // Billing
   account_overdue: 409,

@@ -11,6 +11,8 @@ import { billingRoutes } from './member/billing.js';
 import { bookingRoutes } from './member/booking.js';
 import { waitingListRoutes } from './member/waitingLists.js';
 import { staffWaitingListRoutes } from './staff/waitingLists.js';
+import { moveRoutes } from './member/moves.js';
+import { staffMoveRoutes } from './staff/moves.js';
 import { paymentGatewayRoutes } from './paymentGateway.js';
 import { staffEnrolmentRoutes } from './staff/enrolments.js';
 import { staffInvoiceRoutes } from './staff/invoices.js';
@@ -54,6 +56,7 @@ export const routesByTag: Record<string, Route[]> = {
   Booking: bookingRoutes,
   'Waiting lists': waitingListRoutes,
   Billing: billingRoutes,
+  'Class moves': moveRoutes,
   'Payment gateway': paymentGatewayRoutes,
   Connection: connectionRoutes,
   Messages: messageRoutes,
@@ -68,6 +71,7 @@ export const routesByTag: Record<string, Route[]> = {
   'Staff: centre settings': staffCentreRoutes,
   'Staff: enrolments': staffEnrolmentRoutes,
   'Staff: waiting lists': staffWaitingListRoutes,
+  'Staff: class moves': staffMoveRoutes,
   'Staff: invoices': staffInvoiceRoutes,
   'Staff: payments and refunds': staffPaymentRoutes,
   'Staff: pathways and programs': staffPathwayRoutes,

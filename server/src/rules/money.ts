@@ -12,6 +12,10 @@ export function subtractAmount(amount: string, subtrahend: string): string {
   return Big(amount).minus(subtrahend).toFixed(2);
 }
 
+export function findLowestAmount(first: string, ...others: string[]): string {
+  return others.reduce((lowest, amount) => (Big(amount).lt(lowest) ? amount : lowest), first);
+}
+
 export function isPositiveAmount(amount: string): boolean {
   return Big(amount).gt(0);
 }

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import fc from 'fast-check';
 import type { Response } from 'supertest';
+import type { MoveOptions } from '../../src/models/schemas/moves.js';
 import type { ScheduleEntry } from '../../src/models/schemas/schedule.js';
+import { isPositiveAmount } from '../../src/rules/money.js';
 import { expireReservations } from '../../src/services/booking/expireReservations.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import type { Booker } from '../fixtures/bookingScenario.js';
@@ -56,6 +59,44 @@ async function submitCard({ booker, choice }: ActionContext, cardId: 'succeeds' 
   const payment = selectItem((await booker.getOverview()).pendingPayments, choice);
   if (payment) {
     await booker.completeCheckout(payment, cardId);
+  }
+}
+
+/** In order of creation, which unlike the order of ids is the same on every run. */
+async function selectEnrolment({ centre, booker, choice }: ActionContext, status?: 'active') {
+  const { body } = await centre.staff
+    .get('/v1/staff/enrolments')
+    .query({ studentId: booker.student.id, status })
+    .expect(200);
+  const enrolments: { id: string; createdAt: string }[] = body.items;
+  enrolments.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  return selectItem(enrolments, choice);
+}
+
+async function moveEnrolment(context: ActionContext, actor: 'holder' | 'staff') {
+  const { centre, booker, choice } = context;
+  const enrolment = await selectEnrolment(context, 'active');
+  if (!enrolment) {
+    return;
+  }
+  const response = await booker.family.api.get(`/v1/enrolments/${enrolment.id}/move-options`);
+  assertHandled(response);
+  const { options = [] }: Partial<MoveOptions> = response.body;
+  const option = selectItem(options, choice);
+  if (!option) {
+    return;
+  }
+
+  const input = { classId: option.classId, idempotencyKey: randomUUID() };
+  if (actor === 'holder') {
+    assertHandled(
+      await booker.family.api
+        .post(`/v1/enrolments/${enrolment.id}/move`)
+        .send({ ...input, expectedDifference: option.price.difference }),
+    );
+  } else if (!isPositiveAmount(option.price.amountDue)) {
+    // The model balances invoices against card charges, and staff would leave one unpaid.
+    assertHandled(await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/move`).send(input));
   }
 }
 
@@ -117,10 +158,12 @@ const ACTIONS = {
       );
     }
   },
-  async cancelEnrolment({ centre, booker, choice }) {
-    const enrolment = selectItem(await booker.listPayments(), choice)?.enrolment;
+  moveClass: (context) => moveEnrolment(context, 'holder'),
+  moveClassAsStaff: (context) => moveEnrolment(context, 'staff'),
+  async cancelEnrolment(context) {
+    const enrolment = await selectEnrolment(context);
     if (enrolment) {
-      await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/cancel`).expect(200);
+      await context.centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/cancel`).expect(200);
     }
   },
   async cancelSession({ centre, sessionIds, choice }) {
@@ -145,6 +188,8 @@ const WEIGHT_BY_ACTION: Record<ActionName, number> = {
   reportAbsence: 4,
   withdrawAbsence: 2,
   bookMakeup: 5,
+  moveClass: 5,
+  moveClassAsStaff: 1,
   cancelEnrolment: 1,
   cancelSession: 1,
 };

@@ -76,7 +76,7 @@ describe('cancelling an enrolment', () => {
 
     expect(await cancelEnrolment()).toMatchObject({
       removedSessionCount: 10,
-      refund: { amount: '150.00', reason: 'enrolment_cancelled' },
+      refunds: [{ amount: '150.00', reason: 'enrolment_cancelled' }],
     });
   });
 
@@ -92,14 +92,14 @@ describe('cancelling an enrolment', () => {
     const { cancelEnrolment } = await createPaidEnrolment();
     await cancelEnrolment();
 
-    expect(await cancelEnrolment()).toEqual({ removedSessionCount: 0, refund: null });
+    expect(await cancelEnrolment()).toEqual({ removedSessionCount: 0, refunds: [] });
   });
 
   it('voids the unused credit of a removed session, and refunds that session', async () => {
     const { cancelSession, cancelEnrolment, listCredits } = await createPaidEnrolment();
     await cancelSession('2027-02-09');
 
-    expect((await cancelEnrolment()).refund.amount).toBe('150.00');
+    expect((await cancelEnrolment()).refunds[0].amount).toBe('150.00');
     expect(await listCredits()).toEqual([]);
   });
 
@@ -124,7 +124,7 @@ describe('cancelling an enrolment', () => {
       .send({ sessionId: thursdays.getSession('2027-02-11').id })
       .expect(200);
 
-    expect((await cancelEnrolment()).refund.amount).toBe('135.00');
+    expect((await cancelEnrolment()).refunds[0].amount).toBe('135.00');
   });
 
   it('refunds no more than an earlier refund has left', async () => {
@@ -134,7 +134,7 @@ describe('cancelling an enrolment', () => {
       .send({ idempotencyKey: 'key', invoiceId: invoice?.id, amount: '100.00' })
       .expect(200);
 
-    expect((await cancelEnrolment()).refund.amount).toBe('80.00');
+    expect((await cancelEnrolment()).refunds[0].amount).toBe('80.00');
   });
 
   it.each([

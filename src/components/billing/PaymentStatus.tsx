@@ -26,7 +26,7 @@ interface PaymentStatusProps {
 }
 
 export function PaymentStatus({ payment, state }: PaymentStatusProps) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'moves']);
   const { formatMoney, formatTime } = useCentreFormat();
   const isOnline = useIsOnline();
   const title = t(`payment.states.${state}.title`);
@@ -51,6 +51,9 @@ export function PaymentStatus({ payment, state }: PaymentStatusProps) {
           message={t('payment.reservedUntil', { time: formatTime(enrolment.reservedUntil) })}
         />
       )}
+      {enrolment?.movedFromEnrolmentId ? (
+        <Notice tone="success" icon="shield-check-outline" message={t('moves:currentClassKept')} />
+      ) : null}
       <ListGroup>
         <ListRow
           title={payment.description}

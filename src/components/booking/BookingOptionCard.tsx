@@ -12,11 +12,18 @@ const LOW_SPOT_COUNT = 2;
 
 interface BookingOptionCardProps {
   option: Schema<'BookingOption'>;
+  /** Replaces the option's amount. */
+  priceLabel?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function BookingOptionCard({ option, isSelected, onSelect }: BookingOptionCardProps) {
+export function BookingOptionCard({
+  option,
+  priceLabel,
+  isSelected,
+  onSelect,
+}: BookingOptionCardProps) {
   const { t } = useTranslation('booking');
   const { formatMoney } = useCentreFormat();
   const { formatSchedule } = useBookingOptionFormat();
@@ -27,7 +34,7 @@ export function BookingOptionCard({ option, isSelected, onSelect }: BookingOptio
         <Text variant="itemTitle" color={conflict ? 'textMuted' : 'text'} className="shrink">
           {formatSchedule(option)}
         </Text>
-        {!conflict && <Text variant="itemTitle">{formatMoney(option.amount)}</Text>}
+        {!conflict && <Text variant="itemTitle">{priceLabel ?? formatMoney(option.amount)}</Text>}
       </View>
       <Text variant="caption" color="textMuted">
         {`${option.venue} · ${option.instructor}`}

@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { MoveClassRow } from '../../components/moves/MoveClassRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionDetail } from '../../hooks/useSessionDetail';
@@ -103,6 +104,9 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
         <>
           {detail && <SessionCreditNotice detail={detail} />}
           <ListGroup>
+            {detail?.movableEnrolmentId ? (
+              <MoveClassRow enrolmentId={detail.movableEnrolmentId} />
+            ) : null}
             <ListRow
               title={t('session.messageCentre')}
               leading={<IconTile name="chat-outline" />}

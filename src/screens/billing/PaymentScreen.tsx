@@ -11,8 +11,10 @@ export function PaymentScreen({ navigation, route }: MemberScreenProps<'Payment'
   const { t } = useTranslation(['billing', 'common']);
   const { formatMoney } = useCentreFormat();
 
-  const retryPayment = ({ purpose, invoiceIds }: Schema<'Payment'>) => {
-    if (purpose === 'booking') {
+  const retryPayment = ({ purpose, invoiceIds, enrolment }: Schema<'Payment'>) => {
+    if (enrolment?.movedFromEnrolmentId) {
+      navigation.popTo('MoveClass', { enrolmentId: enrolment.movedFromEnrolmentId });
+    } else if (purpose === 'booking') {
       navigation.replace('BookClass');
     } else {
       navigation.replace('PayInvoices', {

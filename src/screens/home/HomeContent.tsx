@@ -7,6 +7,7 @@ import { ComingUp } from '../../components/home/ComingUp';
 import { CountCard } from '../../components/home/CountCard';
 import { NextSessionCard } from '../../components/home/NextSessionCard';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
+import { MoveOffers } from '../../components/moves/MoveOffers';
 import { CreditsNotice } from '../../components/schedule/CreditsNotice';
 import { NoUpcomingClasses } from '../../components/schedule/NoUpcomingClasses';
 import { BookingPromptsNotice } from '../../components/waitingLists/BookingPromptsNotice';
@@ -48,6 +49,7 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
         <CountCard kind="awards" count={home.unseenAwardCount} onPress={openAwards} />
       </View>
       <BookingPromptsNotice />
+      <MoveOffers offers={home.moveOffers} />
       <CreditsNotice />
       {entries.length > 0 && <ComingUp entries={entries.filter((entry) => entry !== nextEntry)} />}
       {entries.length === 0 && !isNewFamily && <NoUpcomingClasses />}

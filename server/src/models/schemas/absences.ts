@@ -25,6 +25,7 @@ export const sessionDetailSchema = scheduleEntrySchema
       .nullable()
       .describe('What a report now would do. Null when the member cannot report an absence'),
     canWithdrawAbsence: z.boolean(),
+    movableEnrolmentId: idSchema.nullable().describe('Set when the member can move class'),
     absenceReason: z.string().nullable().describe('Null for a relative'),
     credit: creditSchema.nullable().describe('Issued for this session. Null for a relative'),
   })

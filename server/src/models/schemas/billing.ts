@@ -94,6 +94,7 @@ export const paymentSchema = z
         studentId: idSchema,
         status: z.enum(enrolmentStatus.enumValues),
         reservedUntil: z.iso.datetime().nullable(),
+        movedFromEnrolmentId: idSchema.nullable(),
       })
       .nullable()
       .describe('A booking is confirmed only once `status` here is `active`'),

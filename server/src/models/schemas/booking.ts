@@ -18,7 +18,7 @@ export const bookableProgramSchema = z
   })
   .meta({ id: 'BookableProgram' });
 
-const bookingOptionSchema = z
+export const bookingOptionSchema = z
   .object({
     type: bookingTypeSchema,
     classId: idSchema,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { attendanceState } from '../tables/enrolments.js';
 import { calendarDateSchema } from './common.js';
+import { moveOfferSchema } from './moveOffers.js';
 import { activitySchema } from './pathways.js';
 import { bookingPromptsSchema } from './waitingLists.js';
 
@@ -44,6 +45,7 @@ export const homeSchema = z
     nextSessions: z.array(scheduleEntrySchema).describe('The next 5 that have not ended'),
     hasStudents: z.boolean(),
     bookingPrompts: bookingPromptsSchema,
+    moveOffers: z.array(moveOfferSchema).describe('Made after a level-up. Empty for a relative'),
     unreadMessageCount: z.int().describe('0 for a relative'),
     unseenAwardCount: z.int(),
     unseenAwardStudentId: z.string().nullable().describe('The student of the latest unseen award'),

@@ -86,6 +86,7 @@ export const enrolmentSchema = z
     status: z.enum(enrolmentStatus.enumValues),
     pricePerSession: z.string(),
     invoiceId: idSchema.nullable(),
+    movedFromEnrolmentId: idSchema.nullable(),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'StaffEnrolment' });
@@ -93,7 +94,9 @@ export const enrolmentSchema = z
 export const enrolmentCancellationSchema = z
   .object({
     removedSessionCount: z.int(),
-    refund: refundSchema.nullable().describe('Null when nothing was paid, or nothing is unused'),
+    refunds: z
+      .array(refundSchema)
+      .describe('One per paid invoice. A moved enrolment can have several'),
   })
   .meta({ id: 'EnrolmentCancellation' });
 

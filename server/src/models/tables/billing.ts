@@ -116,6 +116,7 @@ export const refundReason = pgEnum('refund_reason', [
   'booking_unavailable',
   'overpayment',
   'enrolment_cancelled',
+  'class_moved',
   'issued_by_staff',
 ]);
 

@@ -36,11 +36,17 @@ export const enrolments = pgTable(
     pricePerSession: moneyColumn().notNull(),
     /** End of the reservation. It stays set on one that expired, which a late payment can revive. */
     reservedUntil: instantColumn(),
+    /** Set by a class move, with the part of the price that the old enrolment's value paid. */
+    movedFromEnrolmentId: uuid().references((): AnyPgColumn => enrolments.id, {
+      onDelete: 'cascade',
+    }),
+    carriedAmount: moneyColumn(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
     index().on(table.studentId),
     index().on(table.classId),
+    index().on(table.movedFromEnrolmentId),
     index()
       .on(table.reservedUntil)
       .where(sql`${table.status} = 'pending_payment'`),

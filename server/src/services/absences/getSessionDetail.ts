@@ -9,6 +9,7 @@ import { getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { toCredit } from '../credits/creditRows.js';
+import { findMovableEnrolmentId } from '../moves/moveSource.js';
 import { getScheduleEntry } from '../schedule/scheduleEntries.js';
 import { type AttendanceRow, getAttendanceRow } from './attendanceRows.js';
 import { checkWithdrawal, findIssuedCredit } from './checkWithdrawal.js';
@@ -16,6 +17,7 @@ import { checkWithdrawal, findIssuedCredit } from './checkWithdrawal.js';
 const RELATIVE_FIELDS = {
   absenceOutcome: null,
   canWithdrawAbsence: false,
+  movableEnrolmentId: null,
   absenceReason: null,
   credit: null,
 };
@@ -49,6 +51,7 @@ export async function getSessionDetail(
     canWithdrawAbsence:
       attendance.state === 'absent_notified' &&
       (await checkWithdrawal(db, attendance, issuedCredit, now)) === null,
+    movableEnrolmentId: await findMovableEnrolmentId(db, attendanceId, now),
     absenceReason: attendance.reason,
     credit: issuedCredit ? toCredit(issuedCredit, getLocalDate(now, member.centre.timezone)) : null,
   };

@@ -49,7 +49,7 @@ async function insertBooking(
   return forEnrolmentId;
 }
 
-async function getBooking(
+export async function getBooking(
   { db, clock }: Context,
   { centre }: MemberActor,
   enrolmentId: string,

@@ -29,10 +29,11 @@ export async function getFamilySessions(
   db: Database,
   studentId: string,
   now: Date,
+  movedFromEnrolmentId?: string,
 ): Promise<FamilySessions> {
   return {
     studentId,
-    bookedSessions: await listBookedSessions(db, studentId, now),
+    bookedSessions: await listBookedSessions(db, studentId, now, movedFromEnrolmentId),
     siblings: await listSiblingSessions(db, studentId, now),
   };
 }
@@ -73,19 +74,25 @@ export function createOptions(
   return [option];
 }
 
+interface OptionQuery extends Record<'studentId' | 'programId' | 'levelId', string> {
+  /** For a class move, which stays in the term of the enrolment that it ends. */
+  movedFrom?: { id: string; termId: string | null };
+}
+
 /** Includes the options that are full. */
-async function listOptions(
+export async function listOptions(
   db: Database,
-  { studentId, programId, levelId }: Record<'studentId' | 'programId' | 'levelId', string>,
+  { studentId, programId, levelId, movedFrom }: OptionQuery,
   now: Date,
 ): Promise<BookingOption[]> {
   const isAtLevel = and(
     eq(classOfferings.programId, programId),
     eq(classOfferings.levelId, levelId),
+    movedFrom?.termId ? eq(classOfferings.termId, movedFrom.termId) : undefined,
   );
   const classes = await findClassDetails(db, isAtLevel);
   const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
-  const familySessions = await getFamilySessions(db, studentId, now);
+  const familySessions = await getFamilySessions(db, studentId, now, movedFrom?.id);
 
   return classes.flatMap((details) => {
     const onSale = occupancy.filter(({ session }) => session.classId === details.classOffering.id);

@@ -24,6 +24,11 @@ export interface Quote extends ClassDetails {
   firstDate: string;
 }
 
+interface QuoteTarget extends BookingTarget {
+  /** The enrolment that a class move ends, whose sessions are therefore no conflict. */
+  movedFromEnrolmentId?: string | null;
+}
+
 async function listCoveredSessions(
   tx: Transaction,
   { classId, sessionId }: BookingTarget,
@@ -66,7 +71,7 @@ export async function assertAtLevel(
 export async function checkBookingTarget(
   tx: Transaction,
   centreId: string,
-  target: BookingTarget,
+  target: QuoteTarget,
   now: Date,
 ) {
   const details = await getClassDetails(tx, centreId, target.classId);
@@ -78,7 +83,13 @@ export async function checkBookingTarget(
   if (!firstStartsAt) {
     throw new AppError('booking_closed', 'Every session of the booking has already started');
   }
-  await assertNoScheduleConflict(tx, target.studentId, coveredSessions, now);
+  await assertNoScheduleConflict(
+    tx,
+    target.studentId,
+    coveredSessions,
+    now,
+    target.movedFromEnrolmentId,
+  );
   const spotCount = countBookableSpots(type, coveredSessions, target.studentId);
   return { ...details, type, coveredSessions, firstStartsAt, spotCount };
 }
@@ -87,7 +98,7 @@ export async function checkBookingTarget(
 export async function quoteBooking(
   tx: Transaction,
   centre: Pick<Centre, 'id' | 'timezone'>,
-  target: BookingTarget,
+  target: QuoteTarget,
   now: Date,
 ): Promise<Quote> {
   const { studentId, classId } = target;

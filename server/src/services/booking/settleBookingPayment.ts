@@ -9,12 +9,15 @@ import { centres } from '../../models/tables/centres.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import { deleteFulfilledEntry } from '../capacity/holds.js';
+import { subtractAmount } from '../../rules/money.js';
 import { lockClasses } from '../capacity/locks.js';
 import { releaseReservations } from '../capacity/reservations.js';
 import type { Context } from '../context.js';
+import { isStaleMove, listReplacedClassIds } from '../moves/moveSettlement.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { assertExpectedAmount } from '../payments/insertPendingPayment.js';
 import { insertRefund } from '../payments/refunds.js';
+import { endEnrolment } from './cancelEnrolment.js';
 import { insertAttendances } from './enrolStudent.js';
 import { quoteBooking } from './quoteBooking.js';
 
@@ -30,7 +33,10 @@ async function rebookSessions(
 ): Promise<boolean> {
   try {
     const quote = await quoteBooking(tx, centre, enrolment, now);
-    assertExpectedAmount(quote.amount, paidAmount);
+    assertExpectedAmount(
+      subtractAmount(quote.amount, enrolment.carriedAmount ?? '0.00'),
+      paidAmount,
+    );
     await insertAttendances(tx, enrolment.id, quote, now);
     return true;
   } catch (error) {
@@ -59,8 +65,12 @@ async function activateEnrolment(
     return false;
   }
 
-  await lockClasses(tx, [enrolment.classId]);
+  await lockClasses(tx, [enrolment.classId, ...(await listReplacedClassIds(tx, enrolment))]);
   const now = clock.now();
+  if (await isStaleMove(tx, enrolment, now)) {
+    await releaseReservations(tx, isThisEnrolment, now);
+    return false;
+  }
   const isStillReserved = enrolment.status === 'pending_payment' && enrolment.reservedUntil > now;
   if (!isStillReserved) {
     await releaseReservations(tx, isThisEnrolment, now);
@@ -70,6 +80,9 @@ async function activateEnrolment(
   }
   await tx.update(enrolments).set({ status: 'active', reservedUntil: null }).where(isThisEnrolment);
   await deleteFulfilledEntry(tx, enrolment);
+  if (enrolment.movedFromEnrolmentId) {
+    await endEnrolment(tx, enrolment.movedFromEnrolmentId, now);
+  }
   return true;
 }
 

@@ -30,7 +30,7 @@ async function findEnrolments(db: Database, staff: StaffActor, filter: SQL | und
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-async function getCentreEnrolment(db: Database, staff: StaffActor, enrolmentId: string) {
+export async function getCentreEnrolment(db: Database, staff: StaffActor, enrolmentId: string) {
   const [enrolment] = await findEnrolments(db, staff, eq(enrolments.id, enrolmentId));
   if (!enrolment) {
     throw createNotFoundError('Enrolment', enrolmentId);

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
@@ -10,12 +10,13 @@ import { releaseExpiredReservations } from './reservations.js';
 
 /**
  * The student's sessions that a future one could conflict with, for `findScheduleConflict`. A reported
- * absence still counts, since it can be withdrawn.
+ * absence still counts, since it can be withdrawn. The enrolment that a class move ends does not.
  */
 export function listBookedSessions(
   db: Database,
   studentId: string,
   now: Date,
+  movedFromEnrolmentId?: string | null,
 ): Promise<TimedSession[]> {
   return db
     .select({
@@ -32,6 +33,9 @@ export function listBookedSessions(
         isOccupyingSpot(now),
         isNull(sessions.cancelledAt),
         gt(sessions.startsAt, subDays(now, 1)),
+        movedFromEnrolmentId
+          ? sql`${enrolments.id} is distinct from ${movedFromEnrolmentId}`
+          : undefined,
       ),
     );
 }
@@ -45,9 +49,11 @@ export async function assertNoScheduleConflict(
   studentId: string,
   candidates: TimedSession[],
   now: Date,
+  movedFromEnrolmentId?: string | null,
 ): Promise<void> {
   await releaseExpiredReservations(tx, studentId, now);
-  const conflict = findScheduleConflict(await listBookedSessions(tx, studentId, now), candidates);
+  const bookedSessions = await listBookedSessions(tx, studentId, now, movedFromEnrolmentId);
+  const conflict = findScheduleConflict(bookedSessions, candidates);
   if (conflict) {
     throw new AppError(conflict, `Student ${studentId} already has a session at that time`);
   }

@@ -10,6 +10,7 @@ import { getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import { selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
+import { selectMoveOffers } from '../moves/selectMoveOffers.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
 import { selectBookingPrompts } from '../waitingLists/bookingPrompts.js';
 import { selectScheduleEntries, VIEWER_PLACEHOLDERS } from './scheduleEntries.js';
@@ -46,6 +47,7 @@ const getHomeQuery = definePreparedQuery((db) =>
       nextSessions: selectNextSessions(db),
       bookingPrompts: selectBookingPrompts(db),
       unseenAwardStudentIds: selectUnseenAwardStudentIds(db),
+      moveOffers: selectMoveOffers(db, accountId, sql.placeholder('now')),
       studentCount: db.$count(students, isStudentVisibleTo(VIEWER_PLACEHOLDERS)),
       unreadMessageCount: db.$count(
         messages,
@@ -71,6 +73,7 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
     nextSessions: row.nextSessions,
     bookingPrompts: row.bookingPrompts,
     hasStudents: row.studentCount > 0,
+    moveOffers: isHolder ? row.moveOffers : [],
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
     unreadMessageCount: isHolder ? row.unreadMessageCount : 0,

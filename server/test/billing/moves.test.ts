@@ -1,0 +1,188 @@
+import { describe, expect, it } from 'vitest';
+import { fillClass, raiseInvoice } from '../fixtures/bookings.js';
+import { createTestCentre } from '../fixtures/centres.js';
+import { createMoveScenario, MOVED_COUNTS, UNMOVED_COUNTS } from '../fixtures/moveScenario.js';
+import { publishTimetable } from '../fixtures/timetable.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+describe('POST /v1/enrolments/{enrolmentId}/move', () => {
+  it('swaps the remaining sessions, with no invoice at the same price', async () => {
+    const { move, getSessionCounts } = await createMoveScenario(server);
+
+    expect(await move()).toMatchObject({ status: 'active', payment: null, invoice: null });
+    expect(await getSessionCounts()).toEqual(MOVED_COUNTS);
+  });
+
+  it('frees the old spot', async () => {
+    const { move, getSpotCount } = await createMoveScenario(server);
+
+    await move();
+
+    expect(await getSpotCount('2027-02-09')).toBe(8);
+  });
+
+  it('moves to a class at the same time as the old one', async () => {
+    const { move, getSessionCounts } = await createMoveScenario(server, { weekday: 2 });
+
+    await move();
+
+    expect(await getSessionCounts()).toEqual(MOVED_COUNTS);
+  });
+
+  it('makes one move of simultaneous requests with one key', async () => {
+    const { move } = await createMoveScenario(server);
+
+    const moves = await Promise.all([1, 2, 3].map(() => move({ idempotencyKey: 'key' })));
+
+    expect(new Set(moves.map(({ enrolmentId }) => enrolmentId)).size).toBe(1);
+  });
+
+  it('accepts one of two simultaneous moves to different classes', async () => {
+    const { requestMove, publishTarget } = await createMoveScenario(server);
+    const { classOffering } = await publishTarget({ startTime: '18:00' });
+
+    const responses = await Promise.all([
+      requestMove(),
+      requestMove({ classId: classOffering.id }),
+    ]);
+
+    expect(responses.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+      'active',
+      'enrolment_not_movable',
+    ]);
+  });
+
+  it('answers class_full and keeps the old class', async () => {
+    const { centre, target, requestMove, getSessionCounts } = await createMoveScenario(server, {
+      capacity: 1,
+    });
+    await fillClass(server, centre, target.classOffering, { count: 1 });
+
+    expect((await requestMove()).body.code).toBe('class_full');
+    expect(await getSessionCounts()).toEqual(UNMOVED_COUNTS);
+  });
+
+  it('answers price_changed for a refund that the member was not shown', async () => {
+    const { requestMove } = await createMoveScenario(server, { pricePerSession: '12.00' });
+
+    expect((await requestMove({ expectedDifference: '-45.00' })).body.code).toBe('price_changed');
+  });
+
+  it('answers already_booked for the current class', async () => {
+    const { timetable, requestMove } = await createMoveScenario(server);
+
+    const { body } = await requestMove({ classId: timetable.classOffering.id });
+
+    expect(body.code).toBe('already_booked');
+  });
+
+  it("answers session_overlap for a clash with the student's other booking", async () => {
+    const { book, publishTarget, requestMove } = await createMoveScenario(server);
+    const { classOffering } = await publishTarget({ startTime: '16:15' });
+    await book({ classId: classOffering.id, expectedAmount: '150.00' });
+
+    expect((await requestMove()).body.code).toBe('session_overlap');
+  });
+
+  it('answers level_mismatch for another level', async () => {
+    const { timetable, publishTarget, requestMove } = await createMoveScenario(server);
+    const { classOffering } = await publishTarget({ levelId: timetable.getLevel(3).id });
+
+    expect((await requestMove({ classId: classOffering.id })).body.code).toBe('level_mismatch');
+  });
+
+  it('answers booking_type_unavailable for another term', async () => {
+    const { centre, publishTarget, requestMove } = await createMoveScenario(server);
+    const { classOffering } = await publishTarget({
+      termId: (await publishTimetable(centre)).term.id,
+    });
+
+    const { body } = await requestMove({ classId: classOffering.id });
+
+    expect(body.code).toBe('booking_type_unavailable');
+  });
+
+  it('answers account_overdue while a payment is overdue', async () => {
+    const { centre, family, requestMove } = await createMoveScenario(server);
+    await raiseInvoice(centre, family.accountId);
+
+    expect((await requestMove()).body.code).toBe('account_overdue');
+  });
+});
+
+describe('credits in a move', () => {
+  it('voids the unused credit of a removed session, and carries that session over', async () => {
+    const { cancelSession, move, listCredits } = await createMoveScenario(server);
+    await cancelSession('2027-02-09');
+
+    await move({ expectedDifference: '0.00' });
+
+    expect(await listCredits()).toEqual([]);
+  });
+
+  it('keeps the credit of a past session', async () => {
+    const { cancelSession, move, listCredits } = await createMoveScenario(server);
+    await cancelSession('2027-01-19');
+    server.clock.setTime('2027-01-20T12:00:00Z');
+
+    await move();
+
+    expect(await listCredits()).toMatchObject([{ status: 'available' }]);
+  });
+
+  it('does not carry over a session whose credit was used', async () => {
+    const { family, cancelSession, publishTarget, listMoveOptions, listCredits } =
+      await createMoveScenario(server);
+    const thursdays = await publishTarget({ weekday: 4 });
+    await cancelSession('2027-02-09');
+    const [credit] = await listCredits();
+    await family.api
+      .post(`/v1/credits/${credit?.id}/makeup`)
+      .send({ sessionId: thursdays.getSession('2027-02-11').id })
+      .expect(200);
+
+    expect((await listMoveOptions()).currentClass.unusedAmount).toBe('135.00');
+  });
+});
+
+describe('POST /v1/staff/enrolments/{enrolmentId}/move', () => {
+  it('moves to another level on an overdue account, and invoices the difference', async () => {
+    const { centre, family, timetable, enrolmentId, publishTarget, listInvoices } =
+      await createMoveScenario(server);
+    const levelId = timetable.getLevel(4).id;
+    const { classOffering } = await publishTarget({ levelId, pricePerSession: '18.00' });
+    await raiseInvoice(centre, family.accountId);
+
+    const { body } = await centre.staff
+      .post(`/v1/staff/enrolments/${enrolmentId}/move`)
+      .send({ classId: classOffering.id, idempotencyKey: 'key' });
+
+    expect(body).toMatchObject({ status: 'active', movedFromEnrolmentId: enrolmentId });
+    expect((await listInvoices())[0]).toMatchObject({ id: body.invoiceId, amount: '30.00' });
+  });
+
+  it('returns the first result when repeated', async () => {
+    const { centre, target, enrolmentId } = await createMoveScenario(server);
+    const requestMove = () =>
+      centre.staff
+        .post(`/v1/staff/enrolments/${enrolmentId}/move`)
+        .send({ classId: target.classOffering.id, idempotencyKey: 'key' })
+        .expect(200);
+    const first = await requestMove();
+
+    expect((await requestMove()).body).toEqual(first.body);
+  });
+
+  it("answers 404 for another centre's class", async () => {
+    const { centre, enrolmentId } = await createMoveScenario(server);
+    const { classOffering } = await publishTimetable(await createTestCentre(server));
+
+    const { status } = await centre.staff
+      .post(`/v1/staff/enrolments/${enrolmentId}/move`)
+      .send({ classId: classOffering.id, idempotencyKey: 'key' });
+
+    expect(status).toBe(404);
+  });
+});

@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
+import type { Schema } from '../../services/apiTypes';
+import { Text } from '../text/Text';
+
+interface ComparedClassProps {
+  heading: string;
+  levelName: string;
+  details: Pick<Schema<'BookingOption'>, 'weekday' | 'startTime' | 'venue' | 'instructor'>;
+  dateLabel: string;
+  date: string;
+  isHighlighted?: boolean;
+}
+
+export function ComparedClass({
+  heading,
+  levelName,
+  details,
+  dateLabel,
+  date,
+  isHighlighted = false,
+}: ComparedClassProps) {
+  const { formatWeekday } = useBookingOptionFormat();
+  const color = isHighlighted ? 'onHero' : 'text';
+  const mutedColor = isHighlighted ? 'onHeroMuted' : 'textMuted';
+  return (
+    <View
+      accessible
+      className={clsx('flex-1 rounded-card p-3.5', isHighlighted ? 'bg-hero' : 'bg-surface')}
+    >
+      <Text variant="label" color={mutedColor} className="mb-1.5">
+        {heading}
+      </Text>
+      <Text variant="itemTitle" color={color}>
+        {formatWeekday(details.weekday)}
+      </Text>
+      <Text variant="stepTitle" color={color}>
+        {details.startTime}
+      </Text>
+      <Text variant="captionStrong" color={color} className="mt-1.5">
+        {levelName}
+      </Text>
+      <Text variant="caption" color={mutedColor} className="grow">
+        {`${details.venue}\n${details.instructor}`}
+      </Text>
+      <Text variant="caption" color={mutedColor} className="mt-3">
+        {dateLabel}
+      </Text>
+      <Text variant="bodyStrong" color={color}>
+        {date}
+      </Text>
+    </View>
+  );
+}

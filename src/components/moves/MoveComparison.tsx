@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { MoveDraft } from '../../routes/paramLists';
+import { ComparedClass } from './ComparedClass';
+
+export function MoveComparison({ draft }: { draft: MoveDraft }) {
+  const { t } = useTranslation('moves');
+  const { formatLocalDate } = useCentreFormat();
+  const { currentClass, levelName, option } = draft;
+  return (
+    <View className="flex-row gap-2">
+      <ComparedClass
+        heading={t('comparison.from')}
+        levelName={currentClass.levelName}
+        details={currentClass}
+        dateLabel={t('comparison.lastLesson')}
+        date={
+          currentClass.lastStartsAt
+            ? formatLocalDate(currentClass.lastStartsAt, 'weekdayShort')
+            : t('comparison.notStarted')
+        }
+      />
+      <ComparedClass
+        isHighlighted
+        heading={t('comparison.to')}
+        levelName={levelName}
+        details={option}
+        dateLabel={t('comparison.firstLesson')}
+        date={formatLocalDate(option.firstStartsAt, 'weekdayShort')}
+      />
+    </View>
+  );
+}

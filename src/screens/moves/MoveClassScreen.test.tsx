@@ -1,0 +1,86 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildMoveOption, buildMoveOptions, movePrices } from '../../../test/fixtures/moves';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { renderScreen } from '../../../test/support/renderScreen';
+import type { ApiErrorCode } from '../../services/ApiError';
+import type { Schema } from '../../services/apiTypes';
+import { MoveClassScreen } from './MoveClassScreen';
+
+// The navigator sets state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
+const GET_OPTIONS = 'GET /v1/enrolments/{enrolmentId}/move-options';
+const enrolmentId = 'enrolment-old';
+
+async function renderOptions(
+  overrides: Partial<Schema<'MoveOptions'>> = {},
+  conflictCode?: ApiErrorCode,
+) {
+  const services = createTestServices();
+  services.api.respondTo(GET_OPTIONS, buildMoveOptions(overrides));
+  const params = { enrolmentId, conflictCode };
+  return { ...services, ...(await renderScreen(MoveClassScreen, { services, params })) };
+}
+
+const findContinueButton = () => screen.findByRole('button', { name: 'Continue' });
+
+it.each([
+  ['due', /£15.00 more/],
+  ['refund', /£15.00 less/],
+  ['same', /No extra cost/],
+] as const)('labels an option whose price is %s', async (priceName, name) => {
+  await renderOptions({ options: [buildMoveOption({ price: movePrices[priceName] })] });
+
+  expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
+});
+
+it('continues with the chosen class', async () => {
+  const option = buildMoveOption({ classId: 'class-thursday', weekday: 4 });
+  const { onNavigate } = await renderOptions({ options: [buildMoveOption(), option] });
+
+  await userEvent.press(await screen.findByRole('radio', { name: /Thursdays/ }));
+  await userEvent.press(await findContinueButton());
+
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'MoveConfirm', params: { enrolmentId, option } },
+  ]);
+});
+
+it('says that the current spot is kept when no class has space', async () => {
+  await renderOptions({ options: [] });
+
+  expect(await screen.findByText(/Mia keeps their current spot/)).toBeOnTheScreen();
+});
+
+it.each([{ overdueAmount: '45.00' }, { pendingPaymentId: 'payment-1' }])(
+  'disables Continue with %o',
+  async (overrides) => {
+    await renderOptions(overrides);
+
+    expect(await findContinueButton()).toBeDisabled();
+  },
+);
+
+it('disables Continue while offline', async () => {
+  const { network } = await renderOptions();
+  await findContinueButton();
+
+  await act(async () => network.setConnected(false));
+
+  expect(await findContinueButton()).toBeDisabled();
+});
+
+it('shows why the last attempt was refused', async () => {
+  await renderOptions({}, 'class_full');
+
+  expect(await screen.findByText(/last spot has just gone/)).toBeOnTheScreen();
+});
+
+it('explains an enrolment that can no longer be moved', async () => {
+  const services = createTestServices();
+  services.api.failWith(GET_OPTIONS, 'enrolment_not_movable', 409);
+
+  await renderScreen(MoveClassScreen, { services, params: { enrolmentId } });
+
+  expect(await screen.findByText(/can’t be moved/)).toBeOnTheScreen();
+});

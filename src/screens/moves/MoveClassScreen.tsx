@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OverdueBanner } from '../../components/billing/OverdueBanner';
+import { PendingPaymentNotice } from '../../components/billing/PendingPaymentNotice';
+import { Button } from '../../components/buttons/Button';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { MoveOptionList } from '../../components/moves/MoveOptionList';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMoveOptions } from '../../hooks/useMoves';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { MemberScreenProps } from '../../routes/paramLists';
+import { ApiError, isConflict } from '../../services/ApiError';
+
+export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveClass'>) {
+  const { t } = useTranslation(['moves', 'common']);
+  const { enrolmentId, conflictCode } = route.params;
+  const isOnline = useIsOnline();
+  const { data, error, refetch } = useMoveOptions(enrolmentId);
+  const pullToRefresh = usePullToRefresh(refetch);
+  const [chosenClassId, setChosenClassId] = useState<string>();
+
+  // A conflict means that the enrolment has ended, so its earlier options no longer apply.
+  const move = isConflict(error) ? undefined : data;
+  const openOptions = move?.options.filter(({ conflict }) => conflict === null) ?? [];
+  // A sole option is preselected, but never in place of a chosen one that has filled up.
+  const classId = chosenClassId ?? (openOptions.length === 1 ? openOptions[0]?.classId : undefined);
+  const option = openOptions.find((candidate) => candidate.classId === classId);
+  const { overdueAmount, pendingPaymentId } = move ?? {};
+
+  function openConfirmation() {
+    if (move && option) {
+      const { student, levelName, currentClass, checkout } = move;
+      navigation.setParams({ conflictCode: undefined });
+      navigation.navigate('MoveConfirm', {
+        enrolmentId,
+        student,
+        levelName,
+        currentClass,
+        option,
+        checkout,
+      });
+    }
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('title')} />}
+      footer={
+        openOptions.length > 0 && (
+          <Button
+            label={t('common:continue')}
+            isDisabled={!option || !isOnline || Boolean(overdueAmount || pendingPaymentId)}
+            onPress={openConfirmation}
+          />
+        )
+      }
+      pullToRefresh={pullToRefresh}
+    >
+      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
+      {pendingPaymentId ? (
+        <PendingPaymentNotice
+          message={t('options.pendingPayment')}
+          onView={() => navigation.navigate('Payment', { paymentId: pendingPaymentId })}
+        />
+      ) : null}
+      <ErrorNotice error={move && conflictCode ? new ApiError(conflictCode) : null} />
+      <QueryContent
+        query={{ data: move, error, refetch }}
+        skeleton={<Skeleton blockHeights={[56, 104, 104, 104]} />}
+      >
+        {(loadedMove) => (
+          <MoveOptionList
+            move={loadedMove}
+            selectedClassId={option?.classId}
+            onSelect={setChosenClassId}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { PaymentTracker } from '../../components/billing/PaymentTracker';
+import { MoveConfirmation } from '../../components/moves/MoveConfirmation';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { MemberScreenProps } from '../../routes/paramLists';
+
+export function MovePaymentScreen({ navigation, route }: MemberScreenProps<'MovePayment'>) {
+  const { t } = useTranslation('moves');
+  const { formatMoney } = useCentreFormat();
+  const { draft, paymentId } = route.params;
+  return (
+    <PaymentTracker
+      paymentId={paymentId}
+      onRetry={({ status }) =>
+        status === 'failed'
+          ? navigation.replace('MoveConfirm', draft)
+          : navigation.popTo('MoveClass', { enrolmentId: draft.enrolmentId })
+      }
+      renderSuccess={({ amount }) => (
+        <MoveConfirmation
+          draft={draft}
+          paymentMessage={t('outcome.paid', { amount: formatMoney(amount) })}
+        />
+      )}
+    />
+  );
+}
