@@ -21,6 +21,7 @@ export function createApiClient(
     post: createSender('POST'),
     put: createSender('PUT'),
     patch: createSender('PATCH'),
+    delete: createSender('DELETE'),
   };
 }
 

@@ -13,7 +13,7 @@ CREATE TYPE "public"."enrolment_type" AS ENUM('single', 'upfront');--> statement
 CREATE TYPE "public"."invitation_status" AS ENUM('pending', 'accepted', 'replaced', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."sender_type" AS ENUM('member', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."notification_channel" AS ENUM('push', 'email');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'sessions', 'waiting_lists', 'makeups', 'awards', 'billing');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('messages', 'announcements', 'sessions', 'waiting_lists', 'makeups', 'awards', 'billing');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."activity" AS ENUM('swimming', 'gymnastics', 'dance', 'football', 'tennis', 'martial_arts', 'fitness', 'other');--> statement-breakpoint
 CREATE TYPE "public"."assessment_status" AS ENUM('requested', 'scheduled', 'done');--> statement-breakpoint
@@ -38,6 +38,25 @@ CREATE TABLE "memberships" (
 	"role" "membership_role" NOT NULL,
 	"status" "membership_status" NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announcement_reads" (
+	"announcement_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "announcement_reads_announcement_id_user_id_pk" PRIMARY KEY("announcement_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"program_id" uuid,
+	"class_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"withdrawn_at" timestamp with time zone,
+	CONSTRAINT "announcements_centreId_externalId_unique" UNIQUE("centre_id","external_id")
 );
 --> statement-breakpoint
 CREATE TABLE "award_views" (
@@ -469,6 +488,11 @@ ALTER TABLE "accounts" ADD CONSTRAINT "accounts_holder_user_id_users_id_fk" FORE
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_announcement_id_announcements_id_fk" FOREIGN KEY ("announcement_id") REFERENCES "public"."announcements"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcement_reads" ADD CONSTRAINT "announcement_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "award_views" ADD CONSTRAINT "award_views_award_id_awards_id_fk" FOREIGN KEY ("award_id") REFERENCES "public"."awards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "award_views" ADD CONSTRAINT "award_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "awards" ADD CONSTRAINT "awards_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -535,6 +559,8 @@ ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_student_
 ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "announcement_reads_user_id_index" ON "announcement_reads" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "announcements_centre_id_published_at_index" ON "announcements" USING btree ("centre_id","published_at");--> statement-breakpoint
 CREATE INDEX "award_views_user_id_index" ON "award_views" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invoices_due_on_index" ON "invoices" USING btree ("due_on") WHERE "invoices"."status" = 'unpaid' and "invoices"."overdue_notice_sent_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_invoices_invoice_id_index" ON "payment_invoices" USING btree ("invoice_id") WHERE "payment_invoices"."is_pending";--> statement-breakpoint

@@ -148,6 +148,8 @@ it('offers a relative no message or billing settings', async () => {
   const { body } = await relative.api.get('/v1/notification-settings').expect(200);
 
   expect(body).toEqual([
+    { kind: 'announcements', channel: 'push', isEnabled: true },
+    { kind: 'announcements', channel: 'email', isEnabled: true },
     { kind: 'sessions', channel: 'push', isEnabled: true },
     { kind: 'sessions', channel: 'email', isEnabled: true },
     { kind: 'awards', channel: 'push', isEnabled: true },

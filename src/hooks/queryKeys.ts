@@ -17,6 +17,7 @@ export const queryKeys = {
   awards: ['awards'],
   connection: ['connection'],
   messages: ['messages'],
+  announcements: ['announcements'],
   notificationSettings: ['notificationSettings'],
   pushPermission: ['pushPermission'],
 } as const;

@@ -9,6 +9,7 @@ import { useSocketEvent } from './useSocketEvent';
 
 const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resource[]> = {
   progress: ['progress', 'booking', 'home'],
+  announcements: ['announcements', 'home'],
   awards: ['awards', 'home'],
   schedule: ['schedule', 'credits', 'home'],
   credits: ['credits', 'booking'],
@@ -16,6 +17,7 @@ const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resour
 };
 
 const RESOURCES_BY_PUSH_TYPE: Record<PushData['type'], Resource[]> = {
+  announcement: RESOURCES_BY_CHANGE.announcements,
   award: RESOURCES_BY_CHANGE.awards,
   progress: RESOURCES_BY_CHANGE.progress,
   session: RESOURCES_BY_CHANGE.schedule,

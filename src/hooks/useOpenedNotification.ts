@@ -15,6 +15,9 @@ export function useOpenedNotification(): void {
   // The target may be on screen already, with data from before the notification.
   function openTarget(data: PushData) {
     switch (data.type) {
+      case 'announcement':
+        void invalidate('announcements');
+        return navigation.navigate('AnnouncementDetail', { announcementId: data.announcementId });
       case 'award':
         void invalidate('awards');
         return navigation.navigate('AwardDetail', { awardId: data.awardId });

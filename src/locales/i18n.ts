@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import absences from './en/absences.json';
 import account from './en/account.json';
+import announcements from './en/announcements.json';
 import auth from './en/auth.json';
 import away from './en/away.json';
 import billing from './en/billing.json';
@@ -27,6 +28,7 @@ import waitingLists from './en/waitingLists.json';
 const en = {
   absences,
   account,
+  announcements,
   auth,
   away,
   billing,

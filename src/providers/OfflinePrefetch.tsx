@@ -1,4 +1,5 @@
 import { useAwards } from '../hooks/useAwards';
+import { useCentreAnnouncements } from '../hooks/useCentreAnnouncements';
 import { useCredits } from '../hooks/useCredits';
 import { useProgress } from '../hooks/useProgress';
 import { useSchedule } from '../hooks/useSchedule';
@@ -13,5 +14,6 @@ export function OfflinePrefetch() {
   useStudents();
   useCredits();
   useThread();
+  useCentreAnnouncements();
   return null;
 }

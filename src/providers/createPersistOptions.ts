@@ -10,6 +10,8 @@ import { createCacheStorage, getCacheKey } from '../services/offline/cacheStorag
 /** In characters. Android cannot read back an AsyncStorage value above 2 MB. */
 export const MAX_CACHE_LENGTH = 1_000_000;
 
+const STORED_ANNOUNCEMENT_COUNT = 50;
+
 interface PersistedQuery {
   queryKey: QueryKey;
   selectData?: (data: never) => unknown;
@@ -30,6 +32,10 @@ const PERSISTED_QUERIES: PersistedQuery[] = [
     selectData: (thread: Schema<'Message'>[]) => thread.slice(-MESSAGE_PAGE_SIZE),
   },
   { queryKey: queryKeys.credits },
+  {
+    queryKey: queryKeys.announcements,
+    selectData: (items: Schema<'Announcement'>[]) => items.slice(0, STORED_ANNOUNCEMENT_COUNT),
+  },
   { queryKey: [...queryKeys.schedule, 'history'] },
 ];
 

@@ -5,6 +5,8 @@ import { CreditsScreen } from '../screens/absences/CreditsScreen';
 import { SessionDetailScreen } from '../screens/absences/SessionDetailScreen';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AppearanceScreen } from '../screens/account/AppearanceScreen';
+import { AnnouncementDetailScreen } from '../screens/announcements/AnnouncementDetailScreen';
+import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { BillingScreen } from '../screens/billing/BillingScreen';
@@ -98,6 +100,12 @@ export function MemberStack() {
 
       {/* Messages */}
       <Stack.Screen name="MessageImage" component={MessageImageScreen} />
+      <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+      <Stack.Screen
+        name="AnnouncementDetail"
+        component={AnnouncementDetailScreen}
+        getId={({ params }) => params.announcementId}
+      />
 
       {/* Students and relatives */}
       <Stack.Screen name="Students" component={StudentsScreen} />

@@ -1,6 +1,7 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { buildSessionDetail } from '../../test/fixtures/absences';
 import { buildMessage, serveThread } from '../../test/fixtures/messages';
+import { buildAnnouncement } from '../../test/fixtures/announcements';
 import { buildAward } from '../../test/fixtures/progress';
 import { buildMembership, user } from '../../test/fixtures/session';
 import { createTestServices } from '../../test/support/createTestServices';
@@ -85,6 +86,22 @@ describe('opening a notification', () => {
     );
 
     expect(await screen.findByRole('heading', { name: 'Progress' })).toBeOnTheScreen();
+  });
+
+  it('shows the announcement', async () => {
+    const services = createServices();
+    const announcement = buildAnnouncement({ isRead: true });
+    services.api.respondTo('GET /v1/announcements', [announcement]);
+    const { push } = await renderHome(services);
+    const data = {
+      type: 'announcement',
+      announcementId: announcement.id,
+      membershipId: buildMembership().id,
+    };
+
+    act(() => push.openNotification({ title: announcement.title, body: '', data }));
+
+    expect(await screen.findByText(announcement.body)).toBeOnTheScreen();
   });
 
   it('switches to the membership that the notification is for', async () => {

@@ -83,6 +83,8 @@ export type MemberParamList = SharedParamList & {
 
   // Messages
   MessageImage: { messageId: string };
+  Announcements: undefined;
+  AnnouncementDetail: { announcementId: string };
 
   // Students and relatives
   Students: undefined;

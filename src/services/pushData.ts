@@ -4,6 +4,7 @@ import type { Schema } from './apiTypes';
 const recipientSchema = z.object({ membershipId: z.string() });
 
 const pushDataSchema = z.discriminatedUnion('type', [
+  recipientSchema.extend({ type: z.literal('announcement'), announcementId: z.string() }),
   recipientSchema.extend({ type: z.literal('award'), awardId: z.string() }),
   recipientSchema.extend({ type: z.literal('progress'), studentId: z.string() }),
   recipientSchema.extend({ type: z.literal('session'), attendanceId: z.string() }),

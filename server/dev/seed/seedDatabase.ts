@@ -1,4 +1,5 @@
 import type { Stack } from '../startStack.js';
+import { seedAnnouncements } from './announcements.js';
 import { seedAwayFamily } from './awayFamily.js';
 import { otherCentres, riverside } from './centres.js';
 import { seedClarkeFamily } from './clarkeFamily.js';
@@ -23,6 +24,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   await seedClassmates(seeder, timetable);
   await seedWaitingFamily(seeder, timetable);
   await seedAwayFamily(seeder, timetable);
+  await seedAnnouncements(seeder, timetable);
   await seedNewFamily(seeder);
   stack.clock.freezeAt(now);
 }

@@ -9,6 +9,7 @@ import {
   sendReply,
   tickSkill,
 } from './actions.js';
+import { listAnnouncements, publishAnnouncement, withdrawAnnouncement } from './announcements.js';
 
 const apiUrl = `http://127.0.0.1:${process.env.PORT ?? 4000}`;
 
@@ -48,6 +49,23 @@ program
   .command('reply <holder> <message>')
   .description('send a message to an account holder, and mark theirs as read')
   .action(createAction(sendReply));
+
+program
+  .command('announce <title> <body>')
+  .description('publish an announcement, by default to the whole centre')
+  .option('--program <name>', 'only to this program')
+  .option('--class <externalId>', 'only to this class, such as stage3Tuesday')
+  .action(createAction(publishAnnouncement));
+
+program
+  .command('announcements')
+  .description('list announcements')
+  .action(createAction(listAnnouncements));
+
+program
+  .command('withdraw-announcement <title>')
+  .description('withdraw an announcement')
+  .action(createAction(withdrawAnnouncement));
 
 program
   .command('cancel <student>')

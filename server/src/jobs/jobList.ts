@@ -1,4 +1,5 @@
 import { renderEmail } from '../emails/renderEmail.js';
+import { fanOutAnnouncement } from '../services/announcements/fanOutAnnouncement.js';
 import { deleteExpiredTokens } from '../services/auth/deleteExpiredTokens.js';
 import { sendPasswordReset } from '../services/auth/passwordReset.js';
 import { sendOverdueNotices } from '../services/billing/sendOverdueNotices.js';
@@ -30,6 +31,7 @@ export const queuedJobs: QueuedJobs = {
   erase_account: eraseAccount,
   verify_gateway_record: verifyGatewayRecord,
   delete_gateway_card: (context, { cardReference }) => deleteGatewayCard(context, cardReference),
+  fan_out_announcement: fanOutAnnouncement,
   check_spot_alerts: checkSpotAlerts,
   deliver_notification: deliverNotification,
   send_push: sendPush,

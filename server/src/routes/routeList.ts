@@ -1,5 +1,7 @@
 import type { Route } from './defineRoute.js';
 import { absenceRoutes } from './member/absences.js';
+import { announcementRoutes } from './member/announcements.js';
+import { staffAnnouncementRoutes } from './staff/announcements.js';
 import { authRoutes } from './member/auth.js';
 import { creditRoutes } from './member/credits.js';
 import { profileRoutes } from './member/profile.js';
@@ -60,10 +62,12 @@ export const routesByTag: Record<string, Route[]> = {
   'Payment gateway': paymentGatewayRoutes,
   Connection: connectionRoutes,
   Messages: messageRoutes,
+  Announcements: announcementRoutes,
 
   // Staff
   'Staff: accounts': staffAccountRoutes,
   'Staff messages': staffMessageRoutes,
+  'Staff: announcements': staffAnnouncementRoutes,
   'Staff: progress': staffProgressRoutes,
   'Staff: assessments': staffAssessmentRoutes,
   'Staff: awards': staffAwardRoutes,

@@ -10,6 +10,7 @@ import { SwitchRow } from '../lists/SwitchRow';
 
 const KIND_ICONS: Record<Schema<'NotificationKind'>, { name: IconName; tone: Tone }> = {
   messages: { name: 'chat-outline', tone: 'primary' },
+  announcements: { name: 'bullhorn-outline', tone: 'blue' },
   sessions: { name: 'calendar-alert-outline', tone: 'blue' },
   waiting_lists: { name: 'timer-sand', tone: 'pink' },
   makeups: { name: 'ticket-confirmation-outline', tone: 'success' },

@@ -5,6 +5,7 @@ import { DeletionReminder } from '../../components/account/DeletionReminder';
 import { FamilyGroup } from '../../components/account/FamilyGroup';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { SignOutRow } from '../../components/account/SignOutRow';
+import { AnnouncementsLink } from '../../components/announcements/AnnouncementsLink';
 import { IconTile } from '../../components/icons/IconTile';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -20,7 +21,7 @@ export function AccountScreen() {
     <Screen header={<StackHeader title={t('title')} />}>
       <ProfileCard />
       {isHolder && <DeletionReminder />}
-      {isHolder && <FamilyGroup />}
+      {isHolder ? <FamilyGroup /> : <AnnouncementsLink />}
       <AppSettingsGroup />
       <ListGroup>
         <SignOutRow />

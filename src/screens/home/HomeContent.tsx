@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UnreadAnnouncementCard } from '../../components/announcements/UnreadAnnouncementCard';
 import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ComingUp } from '../../components/home/ComingUp';
@@ -38,6 +39,7 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
     <>
       {home.overdueAmount && <OverdueBanner amount={home.overdueAmount} />}
       {nextEntry && <NextSessionCard entry={nextEntry} now={now} />}
+      {home.unreadAnnouncements && <UnreadAnnouncementCard {...home.unreadAnnouncements} />}
       <View className="flex-row flex-wrap gap-3">
         {isHolder && (
           <CountCard

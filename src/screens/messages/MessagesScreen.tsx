@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { PinnedAnnouncementsLink } from '../../components/announcements/PinnedAnnouncementsLink';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -39,6 +40,7 @@ export function MessagesScreen() {
         hasOwnScroll
         header={<TabHeader caption={centre.name} title={t('title')} updatedAt={dataUpdatedAt} />}
       >
+        <PinnedAnnouncementsLink />
         {items.length > 0 ? (
           <MessageList items={items} />
         ) : (

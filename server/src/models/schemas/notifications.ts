@@ -27,6 +27,7 @@ export const pushTokenSchema = z
 /** What the app opens when the notification is tapped. */
 export const notificationTargetSchema = z
   .discriminatedUnion('type', [
+    z.object({ type: z.literal('announcement'), announcementId: idSchema }),
     z.object({ type: z.literal('award'), awardId: idSchema }),
     z.object({ type: z.literal('progress'), studentId: idSchema }),
     z.object({ type: z.literal('session'), attendanceId: idSchema }),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attendanceState } from '../tables/enrolments.js';
+import { unreadAnnouncementsSchema } from './announcements.js';
 import { calendarDateSchema } from './common.js';
 import { moveOfferSchema } from './moveOffers.js';
 import { activitySchema } from './pathways.js';
@@ -44,6 +45,7 @@ export const homeSchema = z
   .object({
     nextSessions: z.array(scheduleEntrySchema).describe('The next 5 that have not ended'),
     hasStudents: z.boolean(),
+    unreadAnnouncements: unreadAnnouncementsSchema.nullable(),
     bookingPrompts: bookingPromptsSchema,
     moveOffers: z.array(moveOfferSchema).describe('Made after a level-up. Empty for a relative'),
     unreadMessageCount: z.int().describe('0 for a relative'),

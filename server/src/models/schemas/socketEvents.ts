@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { idSchema } from './common.js';
 import { messageReadEventSchema, messageSchema } from './messages.js';
 
-const changedResourceSchema = z.enum(['progress', 'awards', 'schedule', 'credits', 'billing']);
+const changedResourceSchema = z.enum([
+  'progress',
+  'awards',
+  'schedule',
+  'credits',
+  'announcements',
+  'billing',
+]);
 
 export type ChangedResource = z.output<typeof changedResourceSchema>;
 

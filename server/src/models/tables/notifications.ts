@@ -14,6 +14,7 @@ import { authSessions } from './users.js';
 
 export const notificationKind = pgEnum('notification_kind', [
   'messages',
+  'announcements',
   'sessions',
   'waiting_lists',
   'makeups',

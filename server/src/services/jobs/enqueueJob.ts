@@ -13,6 +13,7 @@ export interface JobPayloads {
   erase_account: { accountId: string };
   verify_gateway_record: GatewayEvent;
   delete_gateway_card: { cardReference: string };
+  fan_out_announcement: { announcementId: string; shouldNotify: boolean };
   check_spot_alerts: { pathwayIds: string[] };
   deliver_notification: NotificationJob;
   send_push: PushJob;

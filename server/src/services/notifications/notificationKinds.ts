@@ -8,6 +8,7 @@ interface KindPolicy {
 
 export const POLICY_BY_KIND: Record<NotificationKind, KindPolicy> = {
   messages: { channels: ['push', 'email'], isHolderOnly: true },
+  announcements: { channels: ['push', 'email'], isHolderOnly: false },
   sessions: { channels: ['push', 'email'], isHolderOnly: false },
   waiting_lists: { channels: ['push', 'email'], isHolderOnly: true },
   makeups: { channels: ['push', 'email'], isHolderOnly: true },

@@ -1,4 +1,5 @@
 import { assessmentScheduled } from './definitions/assessmentScheduled.js';
+import { announcementPublished } from './definitions/announcementPublished.js';
 import { awardGranted } from './definitions/awardGranted.js';
 import { invoiceOverdue } from './definitions/invoiceOverdue.js';
 import { creditExpiring, makeupSpotOpened } from './definitions/makeupCredit.js';
@@ -12,6 +13,7 @@ import type { NotificationDefinition } from './NotificationDefinition.js';
 /** A new notification is one file in `definitions/` and one line here. */
 const definitions = {
   assessment_scheduled: assessmentScheduled,
+  announcement_published: announcementPublished,
   award_granted: awardGranted,
   booking_refunded: bookingRefunded,
   class_changed: classChanged,

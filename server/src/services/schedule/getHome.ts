@@ -8,6 +8,7 @@ import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
+import { selectUnreadAnnouncements } from '../announcements/memberAnnouncements.js';
 import { selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
 import { selectMoveOffers } from '../moves/selectMoveOffers.js';
@@ -45,6 +46,7 @@ const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
       nextSessions: selectNextSessions(db),
+      unreadAnnouncements: selectUnreadAnnouncements(db),
       bookingPrompts: selectBookingPrompts(db),
       unseenAwardStudentIds: selectUnseenAwardStudentIds(db),
       moveOffers: selectMoveOffers(db, accountId, sql.placeholder('now')),
@@ -71,6 +73,7 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
   const isHolder = member.role === 'holder';
   return {
     nextSessions: row.nextSessions,
+    unreadAnnouncements: row.unreadAnnouncements,
     bookingPrompts: row.bookingPrompts,
     hasStudents: row.studentCount > 0,
     moveOffers: isHolder ? row.moveOffers : [],

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useCentreFormat } from '../../hooks/useCentreFormat';
+import type { Schema } from '../../services/apiTypes';
+
+export function useAnnouncementText({
+  programName,
+  levelName,
+  publishedAt,
+}: Schema<'Announcement'>) {
+  const { t } = useTranslation('announcements');
+  const { formatRelativeDate, formatTime, getLocalDate } = useCentreFormat();
+  return {
+    audience: levelName
+      ? t('className', { program: programName, level: levelName })
+      : (programName ?? t('everyone')),
+    date: formatRelativeDate(getLocalDate(publishedAt), 'long'),
+    time: formatTime(publishedAt),
+  };
+}
