@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import palettes from './src/theme/palettes.json';
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST);
 
 // These plugins fail a prebuild without Firebase's files. react-native.config.js links the packages.
