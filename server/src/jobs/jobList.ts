@@ -1,7 +1,7 @@
 import { renderEmail } from '../emails/renderEmail.js';
 import { fanOutAnnouncement } from '../services/announcements/fanOutAnnouncement.js';
 import { deleteExpiredTokens } from '../services/auth/deleteExpiredTokens.js';
-import { sendPasswordReset } from '../services/auth/passwordReset.js';
+import { sendRequestedLink } from '../services/auth/requestedLinks.js';
 import { sendOverdueNotices } from '../services/billing/sendOverdueNotices.js';
 import { expireReservations } from '../services/booking/expireReservations.js';
 import { deleteGatewayCard } from '../services/cards/savedCards.js';
@@ -9,7 +9,6 @@ import { reconcilePayments, verifyGatewayRecord } from '../services/payments/rec
 import type { Context } from '../services/context.js';
 import { sendExpiryReminders } from '../services/credits/sendExpiryReminders.js';
 import { checkSpotAlerts } from '../services/credits/spotAlerts.js';
-import { sendDeletionLink } from '../services/deletion/deletionByEmail.js';
 import { enqueueDueErasures, eraseAccount } from '../services/deletion/eraseDeletedAccounts.js';
 import type { JobPayloads } from '../services/jobs/enqueueJob.js';
 import { deleteOldDeliveries } from '../services/notifications/deleteOldDeliveries.js';
@@ -26,8 +25,7 @@ type QueuedJobs = {
 
 export const queuedJobs: QueuedJobs = {
   send_email: ({ mailer }, email) => mailer.sendEmail(renderEmail(email)),
-  send_password_reset: sendPasswordReset,
-  send_deletion_link: sendDeletionLink,
+  send_requested_link: sendRequestedLink,
   erase_account: eraseAccount,
   verify_gateway_record: verifyGatewayRecord,
   delete_gateway_card: (context, { cardReference }) => deleteGatewayCard(context, cardReference),

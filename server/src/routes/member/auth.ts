@@ -8,10 +8,11 @@ import {
   tokenPairSchema,
 } from '../../models/schemas/auth.js';
 import { emailSchema } from '../../models/schemas/common.js';
-import { requestPasswordReset, resetPasswordAndSignIn } from '../../services/auth/passwordReset.js';
+import { resetPasswordAndSignIn } from '../../services/auth/passwordReset.js';
 import { consumeRateLimit } from '../../services/auth/rateLimits.js';
 import { refreshAuthSession } from '../../services/auth/refreshAuthSession.js';
 import { registerUser } from '../../services/auth/registerUser.js';
+import { requestLink } from '../../services/auth/requestedLinks.js';
 import { signIn } from '../../services/auth/signIn.js';
 import { signOut } from '../../services/auth/signOut.js';
 import { defineRoute } from '../defineRoute.js';
@@ -87,7 +88,7 @@ export const authRoutes = [
     },
     async ({ context, clientAddress, body }) => {
       await consumeRateLimit(context, 'clientAddress', clientAddress);
-      return requestPasswordReset(context, body.email);
+      return requestLink(context, { purpose: 'reset_password', email: body.email });
     },
   ),
   defineRoute(

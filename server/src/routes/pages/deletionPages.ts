@@ -10,11 +10,11 @@ import {
   loginDeletedPage,
 } from '../../pages/deletionPages.js';
 import { consumeRateLimit } from '../../services/auth/rateLimits.js';
+import { requestLink } from '../../services/auth/requestedLinks.js';
 import type { Context } from '../../services/context.js';
 import {
   assertDeletionTokenValid,
   confirmDeletion,
-  requestDeletionLink,
 } from '../../services/deletion/deletionByEmail.js';
 import { getLinkToken, sendPage } from './pageRequests.js';
 
@@ -42,7 +42,7 @@ export function createDeletionPageRouter(context: Context): Router {
       return;
     }
     await consumeRateLimit(context, 'clientAddress', request.ip ?? '');
-    await requestDeletionLink(context, email.data);
+    await requestLink(context, { purpose: 'delete_account', email: email.data });
     sendPage(response, deletionLinkSentPage);
   });
 

@@ -1,39 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { createPasswordResetEmail } from '../../emails/authEmails.js';
 import type { AuthResponse, PasswordReset } from '../../models/schemas/auth.js';
 import { users } from '../../models/tables/users.js';
 import type { Context } from '../context.js';
-import { enqueueJob } from '../jobs/enqueueJob.js';
-import { getEmailToken, issueEmailLink, lockEmailToken } from './emailTokens.js';
+import { getEmailToken, lockEmailToken } from './emailTokens.js';
 import { hashPassword } from './passwords.js';
-import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
+import { resetRateLimit } from './rateLimits.js';
 import { revokeUserAccess } from './revokeAccess.js';
 import { signIn } from './signIn.js';
-import { findUserByEmail, toAuthId } from './users.js';
-
-/** A job looks the email up, so neither the response nor its timing shows whether a user has it. */
-export async function requestPasswordReset(context: Context, email: string): Promise<void> {
-  await consumeRateLimit(context, 'resetEmail', toAuthId(email));
-  await enqueueJob(context.db, 'send_password_reset', { email });
-}
-
-export async function sendPasswordReset(
-  context: Context,
-  payload: { email: string },
-): Promise<void> {
-  const user = await findUserByEmail(context.db, payload.email);
-  if (!user) {
-    return;
-  }
-  await context.db.transaction(async (tx) => {
-    const url = await issueEmailLink(context, tx, {
-      userId: user.id,
-      email: user.email,
-      purpose: 'reset_password',
-    });
-    await enqueueJob(tx, 'send_email', createPasswordResetEmail(user.email, url));
-  });
-}
 
 /** Throws `link_invalid` unless `token` can still reset a password. */
 export async function assertResetTokenValid({ db, clock }: Context, token: string): Promise<void> {

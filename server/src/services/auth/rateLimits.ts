@@ -9,9 +9,8 @@ import { hashSecretToken } from './secretTokens.js';
 export const RATE_LIMITS = {
   /** Per email: wrong passwords. A correct one resets the count. */
   password: { points: 10, duration: 15 * 60 },
-  /** Per email: links sent to it. */
-  resetEmail: { points: 5, duration: 60 * 60 },
-  deletionEmail: { points: 5, duration: 60 * 60 },
+  /** Per email and purpose: links sent to it. */
+  requestedLink: { points: 5, duration: 60 * 60 },
   /** Per user: links sent on their behalf, to any address. */
   confirmationEmail: { points: 5, duration: 60 * 60 },
   /** Per account. The window is short, because the app's outbox waits for it to end. */

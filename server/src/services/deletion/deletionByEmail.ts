@@ -1,41 +1,13 @@
 import { and, eq } from 'drizzle-orm';
-import { createDeletionConfirmationEmail } from '../../emails/deletionEmails.js';
 import { memberships } from '../../models/tables/accounts.js';
 import { centres } from '../../models/tables/centres.js';
 import { emailTokens } from '../../models/tables/users.js';
-import { getEmailToken, issueEmailLink } from '../auth/emailTokens.js';
-import { consumeRateLimit } from '../auth/rateLimits.js';
-import { findUserByEmail, toAuthId } from '../auth/users.js';
+import { getEmailToken } from '../auth/emailTokens.js';
 import { lockAccount } from '../capacity/locks.js';
 import type { Context } from '../context.js';
 import { revokeMemberships } from '../invitations/invitationLifecycle.js';
-import { enqueueJob } from '../jobs/enqueueJob.js';
 import { deleteUserWithoutMemberships } from './deleteUserWithoutMemberships.js';
 import { recordDeletionRequest } from './deletionRequests.js';
-
-/** A job looks the email up, so neither the response nor its timing shows whether a user has it. */
-export async function requestDeletionLink(context: Context, email: string): Promise<void> {
-  await consumeRateLimit(context, 'deletionEmail', toAuthId(email));
-  await enqueueJob(context.db, 'send_deletion_link', { email });
-}
-
-export async function sendDeletionLink(
-  context: Context,
-  payload: { email: string },
-): Promise<void> {
-  const user = await findUserByEmail(context.db, payload.email);
-  if (!user) {
-    return;
-  }
-  await context.db.transaction(async (tx) => {
-    const url = await issueEmailLink(context, tx, {
-      userId: user.id,
-      email: user.email,
-      purpose: 'delete_account',
-    });
-    await enqueueJob(tx, 'send_email', createDeletionConfirmationEmail(user.email, url));
-  });
-}
 
 export async function assertDeletionTokenValid(
   { db, clock }: Context,

@@ -8,8 +8,7 @@ import type { PushJob } from '../notifications/sendPush.js';
 /** The jobs that services enqueue, with their payloads. `jobs/jobList.ts` has their handlers. */
 export interface JobPayloads {
   send_email: Email;
-  send_password_reset: { email: string };
-  send_deletion_link: { email: string };
+  send_requested_link: { purpose: 'reset_password' | 'delete_account'; email: string };
   erase_account: { accountId: string };
   verify_gateway_record: GatewayEvent;
   delete_gateway_card: { cardReference: string };
