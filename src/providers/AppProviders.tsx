@@ -12,6 +12,7 @@ import { useCrashReportingPreference } from '../hooks/useCrashReportingPreferenc
 import { i18n } from '../locales/i18n';
 import { createQueryClient } from '../services/createQueryClient';
 import type { Services } from '../services/createServices';
+import { discardActiveCache } from '../services/offline/cacheStorage';
 import { ServicesContext } from './ServicesContext';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -28,6 +29,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
                 <ErrorBoundary
                   FallbackComponent={CrashFallback}
                   onError={(error) => services.crashReporter.reportError(error)}
+                  onReset={() => discardActiveCache(services)}
                 >
                   <QueryClientProvider client={signedOutQueryClient}>
                     {children}

@@ -26,6 +26,20 @@ export function createCacheStorage(
   };
 }
 
+/** For recovery from a crash: stored data that a screen cannot render would crash it again. */
+export function discardActiveCache({
+  sessionStore,
+  storage,
+  crashReporter,
+}: DeviceAdapters & { sessionStore: SessionStore }): void {
+  const { membershipId } = sessionStore.getState();
+  if (membershipId) {
+    storage
+      .removeItem(getCacheKey(membershipId))
+      .catch((error: unknown) => crashReporter.reportError(error));
+  }
+}
+
 /** After a forced sign-out no entry is obsolete: they wait for their user's next sign-in. */
 function isEntryObsolete(entry: OutboxEntry, session: SessionState, previous: SessionState) {
   if (session.profile) {
