@@ -14,6 +14,8 @@ export function logRequests(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
+    // pino-http binds the request to a logger even in quiet mode, which would serialize all of it.
+    serializers: { req: () => undefined },
     customSuccessObject: (request, response, { responseTime }: { responseTime: number }) => ({
       ...describeRequest(request, response),
       responseTime,
