@@ -20,8 +20,8 @@ export async function createMember(seeder: Seeder, { tokens, profile }: AuthResp
   const { context } = seeder.stack;
   const membershipId = getRequired(profile.memberships[0], 'membership').id;
   const actor = await authenticateMember(context, tokens.accessToken, membershipId);
-  const api = createApiClient(`${seeder.apiUrl}/v1`, async () => ({
-    Authorization: `Bearer ${await signAccessToken(context, actor)}`,
+  const api = createApiClient(`${seeder.apiUrl}/v1`, () => ({
+    Authorization: `Bearer ${signAccessToken(context, actor)}`,
     [MEMBERSHIP_HEADER]: membershipId,
   }));
   return { ...profile.user, actor, api };

@@ -1,40 +1,48 @@
-import { addMinutes } from 'date-fns';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey, type KeyObject } from 'node:crypto';
+import { addMinutes, getUnixTime } from 'date-fns';
+import jwt from 'jsonwebtoken';
 import { AppError } from '../../models/AppError.js';
 import type { UserActor } from '../actors.js';
 import type { Context } from '../context.js';
 
+// jsonwebtoken signs synchronously. A library on WebCrypto would queue each request's check on the
+// thread pool, behind password hashes and image resizing.
+
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const ALGORITHM = 'HS256';
 
-function getSigningKey({ config }: Context): Uint8Array {
-  return Buffer.from(config.ACCESS_TOKEN_SECRET);
+type TokenContext = Pick<Context, 'config' | 'clock'>;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
+
+/** Given a string, jsonwebtoken would first try to parse it as an asymmetric key, which is slow. */
+function getSigningKey({ config }: TokenContext): KeyObject {
+  return createSecretKey(config.ACCESS_TOKEN_SECRET, 'utf8');
 }
 
 /** The token carries identity only. Revocation and membership are read on every request. */
-export function signAccessToken(context: Context, actor: UserActor): Promise<string> {
-  return new SignJWT({ sid: actor.authSessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(actor.userId)
-    .setExpirationTime(addMinutes(context.clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(getSigningKey(context));
+export function signAccessToken(context: TokenContext, actor: UserActor): string {
+  const claims: Claims = {
+    sub: actor.userId,
+    sid: actor.authSessionId,
+    exp: getUnixTime(addMinutes(context.clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES)),
+  };
+  return jwt.sign(claims, getSigningKey(context), { algorithm: ALGORITHM, noTimestamp: true });
 }
 
-export async function verifyAccessToken(context: Context, accessToken: string): Promise<UserActor> {
+export function verifyAccessToken(context: TokenContext, accessToken: string): UserActor {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      accessToken,
-      getSigningKey(context),
-      {
-        algorithms: [ALGORITHM],
-        currentDate: context.clock.now(),
-      },
-    );
-    return { userId: payload.sub, authSessionId: payload.sid };
-  } catch (error) {
-    if (error instanceof errors.JOSEError) {
-      throw new AppError('unauthenticated', 'Access token is missing, invalid or expired');
-    }
-    throw error;
+    const { sub, sid } = jwt.verify(accessToken, getSigningKey(context), {
+      algorithms: [ALGORITHM],
+      clockTimestamp: getUnixTime(context.clock.now()),
+    }) as Claims;
+    return { userId: sub, authSessionId: sid };
+  } catch {
+    // Not only JsonWebTokenError: a payload that is not JSON throws SyntaxError.
+    throw new AppError('unauthenticated', 'Access token is missing, invalid or expired');
   }
 }

@@ -24,7 +24,7 @@ export async function issueTokenPair(
     tokenHash,
     expiresAt: addDays(context.clock.now(), REFRESH_TOKEN_LIFETIME_DAYS),
   });
-  return { accessToken: await signAccessToken(context, actor), refreshToken: token };
+  return { accessToken: signAccessToken(context, actor), refreshToken: token };
 }
 
 /** Call it last in the transaction, so that the profile includes any new membership. */

@@ -49,7 +49,7 @@ async function getAuthSession(
 }
 
 export async function authenticateUser(context: Context, accessToken: string): Promise<UserActor> {
-  const user = await verifyAccessToken(context, accessToken);
+  const user = verifyAccessToken(context, accessToken);
   await getAuthSession(context, user.authSessionId, null);
   return user;
 }
@@ -59,7 +59,7 @@ export async function authenticateMember(
   accessToken: string,
   unparsedMembershipId: unknown,
 ): Promise<MemberActor> {
-  const user = await verifyAccessToken(context, accessToken);
+  const user = verifyAccessToken(context, accessToken);
   const membershipId = parseInput(idSchema, unparsedMembershipId, 'membership id');
   const { membership, centre } = await getAuthSession(context, user.authSessionId, membershipId);
   if (!membership || !centre) {
@@ -77,12 +77,17 @@ export function assertHolder(member: MemberActor): void {
   }
 }
 
-export async function authenticateStaff({ db }: Context, staffKey: string): Promise<StaffActor> {
-  const [staff] = await db
+const getStaffQuery = definePreparedQuery((db) =>
+  db
     .select({ staffKeyId: staffKeys.id, centre: centres })
     .from(staffKeys)
     .innerJoin(centres, eq(centres.id, staffKeys.centreId))
-    .where(and(eq(staffKeys.keyHash, hashSecretToken(staffKey)), isNull(staffKeys.revokedAt)));
+    .where(and(eq(staffKeys.keyHash, sql.placeholder('keyHash')), isNull(staffKeys.revokedAt)))
+    .prepare('staff_key'),
+);
+
+export async function authenticateStaff({ db }: Context, staffKey: string): Promise<StaffActor> {
+  const [staff] = await getStaffQuery(db).execute({ keyHash: hashSecretToken(staffKey) });
   if (!staff) {
     throw new AppError('unauthenticated', 'Staff key is missing, unknown or revoked');
   }
