@@ -42,7 +42,7 @@ function selectUnseenAwardStudentIds(db: Database) {
   return sql<string[]>`to_json(array${studentIds})`;
 }
 
-const getHomeQuery = definePreparedQuery((db) =>
+export const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
       nextSessions: selectNextSessions(db),

@@ -9,7 +9,7 @@ import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { selectScheduleEntries, VIEWER_PLACEHOLDERS } from './scheduleEntries.js';
 
-const getScheduleQuery = definePreparedQuery((db) =>
+export const getScheduleQuery = definePreparedQuery((db) =>
   selectScheduleEntries(
     db,
     VIEWER_PLACEHOLDERS,
