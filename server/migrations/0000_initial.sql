@@ -557,7 +557,9 @@ ALTER TABLE "email_tokens" ADD CONSTRAINT "email_tokens_user_id_users_id_fk" FOR
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_list_entries" ADD CONSTRAINT "waiting_list_entries_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_centre_id_id_index" ON "accounts" USING btree ("centre_id","id");--> statement-breakpoint
 CREATE INDEX "memberships_account_id_index" ON "memberships" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_account_id_index" ON "memberships" USING btree ("user_id","account_id") WHERE "memberships"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "announcement_reads_user_id_index" ON "announcement_reads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "announcements_centre_id_published_at_index" ON "announcements" USING btree ("centre_id","published_at");--> statement-breakpoint
@@ -573,19 +575,26 @@ CREATE INDEX "card_setups_created_at_index" ON "card_setups" USING btree ("creat
 CREATE UNIQUE INDEX "attendances_session_id_student_id_index" ON "attendances" USING btree ("session_id","student_id") WHERE "attendances"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "attendances_student_id_index" ON "attendances" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "attendances_enrolment_id_index" ON "attendances" USING btree ("enrolment_id");--> statement-breakpoint
+CREATE INDEX "attendances_session_id_index" ON "attendances" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "enrolments_student_id_index" ON "enrolments" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "enrolments_class_id_index" ON "enrolments" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "enrolments_moved_from_enrolment_id_index" ON "enrolments" USING btree ("moved_from_enrolment_id");--> statement-breakpoint
+CREATE INDEX "enrolments_session_id_index" ON "enrolments" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "enrolments_reserved_until_index" ON "enrolments" USING btree ("reserved_until") WHERE "enrolments"."status" = 'pending_payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "makeup_credits_source_attendance_id_index" ON "makeup_credits" USING btree ("source_attendance_id") WHERE "makeup_credits"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "makeup_credits_expires_on_index" ON "makeup_credits" USING btree ("expires_on") WHERE "makeup_credits"."used_on_session_id" is null;--> statement-breakpoint
+CREATE INDEX "makeup_credits_source_index" ON "makeup_credits" USING btree ("source_attendance_id");--> statement-breakpoint
+CREATE INDEX "makeup_credits_used_on_session_id_index" ON "makeup_credits" USING btree ("used_on_session_id");--> statement-breakpoint
 CREATE INDEX "makeup_credits_student_id_index" ON "makeup_credits" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "invitations_membership_id_index" ON "invitations" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "invitees_lower_email_index" ON "invitees" USING btree (lower("email"));--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("account_id","sender_type") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notification_deliveries_created_at_index" ON "notification_deliveries" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "assessment_requests_student_id_index" ON "assessment_requests" USING btree ("student_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "assessment_requests_student_id_program_id_index" ON "assessment_requests" USING btree ("student_id","program_id") WHERE "assessment_requests"."status" <> 'done';--> statement-breakpoint
+CREATE INDEX "shared_students_student_id_index" ON "shared_students" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "class_offerings_level_id_index" ON "class_offerings" USING btree ("level_id");--> statement-breakpoint
+CREATE INDEX "class_offerings_centre_id_id_index" ON "class_offerings" USING btree ("centre_id","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "email_tokens_user_id_index" ON "email_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_auth_session_id_index" ON "refresh_tokens" USING btree ("auth_session_id");--> statement-breakpoint

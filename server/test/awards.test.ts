@@ -93,6 +93,22 @@ it("pages the centre's awards for staff", async () => {
   expect([firstPage.body.items.length, secondPage.body.items.length]).toEqual([1, 1]);
 });
 
+it('lists each award once when pages cross from one family to the next', async () => {
+  const { centre, mia, leo } = await createScenario();
+  const kofi = await addStudent(await registerFamily(server, centre), { firstName: 'Kofi' });
+  const awards = await Promise.all([mia, leo, kofi, kofi].map(({ id }) => grantAward(centre, id)));
+
+  const listedIds: string[] = [];
+  let cursor: string | undefined;
+  do {
+    const { body } = await centre.staff.get('/v1/staff/awards').query({ limit: 1, cursor });
+    listedIds.push(body.items[0].id);
+    cursor = body.nextCursor;
+  } while (cursor);
+
+  expect(listedIds.sort()).toEqual(awards.map(({ id }) => id).sort());
+});
+
 it("answers not_found when granting to another centre's student", async () => {
   const { mia } = await createScenario();
   const otherCentre = await createTestCentre(server);

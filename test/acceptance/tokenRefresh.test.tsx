@@ -9,7 +9,9 @@ it('stays signed in when the server rotated the tokens but its response was lost
   const { refreshToken } = holder.tokens;
   await holder.api.request('POST /v1/auth/refresh', { body: { refreshToken } });
 
-  await renderApp(centre, { user: { ...holder, tokens: { accessToken: 'expired', refreshToken } } });
+  await renderApp(centre, {
+    user: { ...holder, tokens: { accessToken: 'expired', refreshToken } },
+  });
 
   expect(await screen.findByRole('button', { name: /new award/ })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   instantSchema,
   nameSchema,
 } from './common.js';
-import { pageQuerySchema } from './paging.js';
+import { nestedPageQuerySchema } from './nestedPaging.js';
 import { studentSchema } from './students.js';
 
 const awardKindSchema = z.enum(awardKind.enumValues).meta({ id: 'AwardKind' });
@@ -40,7 +40,7 @@ export const newAwardSchema = z.object({
   awardedAt: instantSchema.optional().describe('The current time when omitted or in the future'),
 });
 
-export const awardQuerySchema = pageQuerySchema.extend({ studentId: idSchema.optional() });
+export const awardQuerySchema = nestedPageQuerySchema.extend({ studentId: idSchema.optional() });
 
 export type NewAward = z.output<typeof newAwardSchema>;
 export type AwardQuery = z.output<typeof awardQuerySchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from './common.js';
-import { pageQuerySchema } from './paging.js';
+import { nestedPageQuerySchema } from './nestedPaging.js';
 import { activitySchema } from './pathways.js';
 import { scheduleEntrySchema } from './schedule.js';
 import { siblingHintSchema } from './siblingHints.js';
@@ -50,7 +50,9 @@ export const makeupOptionsSchema = z
 
 export type MakeupOptions = z.output<typeof makeupOptionsSchema>;
 
-export const staffCreditQuerySchema = pageQuerySchema.extend({ studentId: idSchema.optional() });
+export const staffCreditQuerySchema = nestedPageQuerySchema.extend({
+  studentId: idSchema.optional(),
+});
 
 export type StaffCreditQuery = z.output<typeof staffCreditQuerySchema>;
 

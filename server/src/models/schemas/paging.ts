@@ -9,11 +9,15 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
-  return z.object({ items: z.array(itemSchema), nextCursor: idSchema.nullable() });
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
 /** `rows` must be ordered by id, after `cursor`, and fetched with `limit + 1`. */
-export function createPage<Row extends { id: string }>(rows: Row[], { limit }: PageQuery) {
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+export function createPage<Row extends { id: string }>(
+  rows: Row[],
+  { limit }: Pick<PageQuery, 'limit'>,
+  getCursor = (row: Row) => row.id,
+) {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: lastRow ? getCursor(lastRow) : null };
 }

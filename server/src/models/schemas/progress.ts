@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, idSchema, instantSchema, nameSchema } from './common.js';
 import { assessmentSchema, assessmentStatusSchema } from './levels.js';
-import { pageQuerySchema } from './paging.js';
+import { nestedPageQuerySchema } from './nestedPaging.js';
 import { studentSchema } from './students.js';
 
 const levelProgressSchema = z
@@ -47,7 +47,7 @@ export const staffAssessmentSchema = assessmentSchema
   })
   .meta({ id: 'StaffAssessment' });
 
-export const assessmentQuerySchema = pageQuerySchema.extend({
+export const assessmentQuerySchema = nestedPageQuerySchema.extend({
   status: assessmentStatusSchema.optional(),
   studentId: idSchema.optional(),
 });

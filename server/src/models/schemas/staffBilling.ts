@@ -11,7 +11,7 @@ import {
   idSchema,
   moneySchema,
 } from './common.js';
-import { pageQuerySchema } from './paging.js';
+import { nestedPageQuerySchema } from './nestedPaging.js';
 
 const positiveMoneySchema = moneySchema.pipe(
   z.string().refine(isPositiveAmount, 'Amount must be above 0.00'),
@@ -29,14 +29,14 @@ export const newInvoiceSchema = z.object({
 
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 
-export const invoiceQuerySchema = pageQuerySchema.extend({
+export const invoiceQuerySchema = nestedPageQuerySchema.extend({
   accountId: idSchema.optional(),
   status: z.enum(invoiceStatus.enumValues).optional(),
 });
 
 export type InvoiceQuery = z.output<typeof invoiceQuerySchema>;
 
-export const transferQuerySchema = pageQuerySchema.extend({
+export const transferQuerySchema = nestedPageQuerySchema.extend({
   accountId: idSchema.optional(),
   status: transferStatusSchema.optional(),
 });
@@ -66,7 +66,7 @@ export const enrolmentInputSchema = bookingTargetSchema.extend({
 
 export type EnrolmentInput = z.output<typeof enrolmentInputSchema>;
 
-export const enrolmentQuerySchema = pageQuerySchema.extend({
+export const enrolmentQuerySchema = nestedPageQuerySchema.extend({
   studentId: idSchema.optional(),
   classId: idSchema.optional(),
   status: z.enum(enrolmentStatus.enumValues).optional(),

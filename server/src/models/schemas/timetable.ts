@@ -8,7 +8,7 @@ import {
   moneySchema,
   nameSchema,
 } from './common.js';
-import { pageQuerySchema } from './paging.js';
+import { nestedPageQuerySchema } from './nestedPaging.js';
 
 export const MAX_DATE_RANGE_DAYS = 366;
 
@@ -77,7 +77,7 @@ export const staffClassSchema = classInputSchema
 
 export type StaffClass = z.output<typeof staffClassSchema>;
 
-export const staffSessionQuerySchema = pageQuerySchema.extend({
+export const staffSessionQuerySchema = nestedPageQuerySchema.extend({
   classId: idSchema.optional(),
   from: calendarDateSchema.optional().describe('First local date, inclusive'),
   to: calendarDateSchema.optional().describe('Last local date, inclusive'),

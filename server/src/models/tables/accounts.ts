@@ -19,6 +19,7 @@ export const accounts = pgTable(
   (table) => [
     unique().on(table.holderUserId, table.centreId),
     unique().on(table.centreId, table.externalId),
+    index().on(table.centreId, table.id),
   ],
 );
 
@@ -44,6 +45,7 @@ export const memberships = pgTable(
   },
   (table) => [
     index().on(table.accountId),
+    index().on(table.userId),
     uniqueIndex()
       .on(table.userId, table.accountId)
       .where(sql`${table.status} = 'active'`),

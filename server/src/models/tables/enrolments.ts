@@ -47,6 +47,7 @@ export const enrolments = pgTable(
     index().on(table.studentId),
     index().on(table.classId),
     index().on(table.movedFromEnrolmentId),
+    index().on(table.sessionId),
     index()
       .on(table.reservedUntil)
       .where(sql`${table.status} = 'pending_payment'`),
@@ -86,6 +87,8 @@ export const attendances = pgTable(
       .where(sql`${table.removedAt} is null`),
     index().on(table.studentId),
     index().on(table.enrolmentId),
+    // The foreign key check for a deleted session cannot use the partial index.
+    index().on(table.sessionId),
   ],
 );
 
@@ -113,6 +116,8 @@ export const makeupCredits = pgTable(
     index()
       .on(table.expiresOn)
       .where(sql`${table.usedOnSessionId} is null`),
+    index('makeup_credits_source_index').on(table.sourceAttendanceId),
+    index().on(table.usedOnSessionId),
     index().on(table.studentId),
   ],
 );

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   date,
+  index,
   pgEnum,
   pgTable,
   primaryKey,
@@ -55,6 +56,7 @@ export const assessmentRequests = pgTable(
     createdAt: instantColumn().notNull(),
   },
   (table) => [
+    index().on(table.studentId),
     uniqueIndex()
       .on(table.studentId, table.programId)
       .where(sql`${table.status} <> 'done'`),

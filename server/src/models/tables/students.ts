@@ -1,6 +1,7 @@
 import {
   boolean,
   date,
+  index,
   integer,
   pgTable,
   primaryKey,
@@ -38,5 +39,8 @@ export const studentIdColumn = () =>
 export const sharedStudents = pgTable(
   'shared_students',
   { membershipId: membershipIdColumn(), studentId: studentIdColumn() },
-  (table) => [primaryKey({ columns: [table.membershipId, table.studentId] })],
+  (table) => [
+    primaryKey({ columns: [table.membershipId, table.studentId] }),
+    index().on(table.studentId),
+  ],
 );

@@ -62,7 +62,11 @@ export const classOfferings = pgTable(
     capacity: integer().notNull(),
     pricePerSession: moneyColumn().notNull(),
   },
-  (table) => [unique().on(table.centreId, table.externalId), index().on(table.levelId)],
+  (table) => [
+    unique().on(table.centreId, table.externalId),
+    index().on(table.levelId),
+    index().on(table.centreId, table.id),
+  ],
 );
 
 export const classIdColumn = () =>

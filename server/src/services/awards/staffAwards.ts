@@ -1,8 +1,8 @@
 import { min } from 'date-fns';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../models/database.js';
 import type { AwardQuery, NewAward } from '../../models/schemas/awards.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { awards } from '../../models/tables/awards.js';
 import { students } from '../../models/tables/students.js';
@@ -56,7 +56,7 @@ export async function grantAward(
 
 export async function listCentreAwards({ db }: Context, staff: StaffActor, query: AwardQuery) {
   const rows = await db
-    .select({ award: awards })
+    .select({ award: awards, accountId: accounts.id })
     .from(awards)
     .innerJoin(students, eq(students.id, awards.studentId))
     .innerJoin(accounts, eq(accounts.id, students.accountId))
@@ -64,13 +64,14 @@ export async function listCentreAwards({ db }: Context, staff: StaffActor, query
       and(
         eq(accounts.centreId, staff.centre.id),
         query.studentId ? eq(awards.studentId, query.studentId) : undefined,
-        query.cursor ? gt(awards.id, query.cursor) : undefined,
+        isAfterCursor(accounts.id, awards.id, query.cursor),
       ),
     )
-    .orderBy(awards.id)
+    .orderBy(accounts.id, awards.id)
     .limit(query.limit + 1);
-  return createPage(
-    rows.map(({ award }) => formatAward(award)),
+  return createNestedPage(
+    rows.map(({ award, accountId }) => ({ ...formatAward(award), accountId })),
     query,
+    (row) => row.accountId,
   );
 }

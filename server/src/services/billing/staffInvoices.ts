@@ -1,8 +1,8 @@
-import { and, asc, eq, gt } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import { type Database, getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Invoice } from '../../models/schemas/billing.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { InvoiceQuery, NewInvoice } from '../../models/schemas/staffBilling.js';
 import { invoices } from '../../models/tables/billing.js';
 import { getLocalDate } from '../../rules/calendar.js';
@@ -93,9 +93,13 @@ export async function listCentreInvoices(
   const filter = and(
     isCentreAccount(invoices.accountId, staff, query.accountId),
     query.status && eq(invoices.status, query.status),
-    query.cursor ? gt(invoices.id, query.cursor) : undefined,
+    isAfterCursor(invoices.accountId, invoices.id, query.cursor),
   );
   const today = getLocalDate(clock.now(), staff.centre.timezone);
-  const order = { orderBy: [asc(invoices.id)], limit: query.limit + 1 };
-  return createPage(await findInvoices(db, filter, today, order), query);
+  const order = { orderBy: [asc(invoices.accountId), asc(invoices.id)], limit: query.limit + 1 };
+  return createNestedPage(
+    await findInvoices(db, filter, today, order),
+    query,
+    (row) => row.accountId,
+  );
 }

@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, gt, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { EnrolmentInput, EnrolmentQuery } from '../../models/schemas/staffBilling.js';
 import { invoices } from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
@@ -25,7 +25,7 @@ async function findEnrolments(db: Database, staff: StaffActor, filter: SQL | und
     .innerJoin(students, eq(students.id, enrolments.studentId))
     .leftJoin(invoices, eq(invoices.enrolmentId, enrolments.id))
     .where(and(isCentreAccount(students.accountId, staff), filter))
-    .orderBy(enrolments.id)
+    .orderBy(students.accountId, enrolments.id)
     .limit(limit);
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
@@ -43,9 +43,10 @@ export async function listEnrolments({ db }: Context, staff: StaffActor, query: 
     query.studentId ? eq(enrolments.studentId, query.studentId) : undefined,
     query.classId ? eq(enrolments.classId, query.classId) : undefined,
     query.status && eq(enrolments.status, query.status),
-    query.cursor ? gt(enrolments.id, query.cursor) : undefined,
+    isAfterCursor(students.accountId, enrolments.id, query.cursor),
   );
-  return createPage(await findEnrolments(db, staff, filter, query.limit + 1), query);
+  const rows = await findEnrolments(db, staff, filter, query.limit + 1);
+  return createNestedPage(rows, query, (row) => row.accountId);
 }
 
 export function createEnrolment({ db, clock }: Context, staff: StaffActor, input: EnrolmentInput) {

@@ -32,7 +32,12 @@ export function selectCreditRows(db: Database, filter: SQL | undefined) {
       student: { id: students.id, firstName: students.firstName, colorIndex: students.colorIndex },
       program: { name: programs.name, activity: programs.activity },
       level: { id: levels.id, name: levels.name },
-      source: { id: sessions.id, startsAt: sessions.startsAt, cancelledAt: sessions.cancelledAt },
+      source: {
+        id: sessions.id,
+        classId: sessions.classId,
+        startsAt: sessions.startsAt,
+        cancelledAt: sessions.cancelledAt,
+      },
       makeupAttendanceId: makeupAttendances.id,
       makeupStartsAt: makeupSessions.startsAt,
     })

@@ -1,6 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { StaffCreditQuery } from '../../models/schemas/credits.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import { makeupCredits } from '../../models/tables/enrolments.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import { getCreditStatus } from '../../rules/absences.js';
@@ -20,16 +20,17 @@ export async function listStaffCredits(
     and(
       eq(classOfferings.centreId, centre.id),
       query.studentId ? eq(makeupCredits.studentId, query.studentId) : undefined,
-      query.cursor ? gt(makeupCredits.id, query.cursor) : undefined,
+      isAfterCursor(classOfferings.id, makeupCredits.id, query.cursor),
     ),
   )
-    .orderBy(makeupCredits.id)
+    .orderBy(classOfferings.id, makeupCredits.id)
     .limit(query.limit + 1);
 
   const credits = rows.map(({ credit, source }) => ({
     ...credit,
     status: getCreditStatus(credit, today),
     sourceSessionId: source.id,
+    sourceClassId: source.classId,
   }));
-  return createPage(credits, query);
+  return createNestedPage(credits, query, (credit) => credit.sourceClassId);
 }

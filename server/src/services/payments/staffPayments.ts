@@ -1,6 +1,6 @@
-import { and, asc, eq, gt, inArray } from 'drizzle-orm';
+import { and, asc, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../models/database.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { ReceptionPaymentInput, TransferQuery } from '../../models/schemas/staffBilling.js';
 import { invoices, paymentInvoices, payments } from '../../models/tables/billing.js';
 import { getLocalDate } from '../../rules/calendar.js';
@@ -68,8 +68,8 @@ export async function listCentrePayments({ db }: Context, staff: StaffActor, que
   const filter = and(
     isCentreAccount(payments.accountId, staff, query.accountId),
     query.status && eq(payments.status, query.status),
-    query.cursor ? gt(payments.id, query.cursor) : undefined,
+    isAfterCursor(payments.accountId, payments.id, query.cursor),
   );
-  const order = { orderBy: [asc(payments.id)], limit: query.limit + 1 };
-  return createPage(await findPayments(db, filter, order), query);
+  const order = { orderBy: [asc(payments.accountId), asc(payments.id)], limit: query.limit + 1 };
+  return createNestedPage(await findPayments(db, filter, order), query, (row) => row.accountId);
 }

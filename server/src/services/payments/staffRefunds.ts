@@ -1,8 +1,8 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import { type Database, getOnlyRow } from '../../models/database.js';
 import type { Refund } from '../../models/schemas/billing.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { RefundInput, TransferQuery } from '../../models/schemas/staffBilling.js';
 import { payments, refunds } from '../../models/tables/billing.js';
 import { isPositiveAmount, subtractAmount } from '../../rules/money.js';
@@ -16,7 +16,7 @@ import { insertRefund } from './refunds.js';
 
 function selectRefunds(db: Database, filter: SQL | undefined) {
   return db
-    .select({ refund: refunds, method: payments.method })
+    .select({ refund: refunds, method: payments.method, accountId: payments.accountId })
     .from(refunds)
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
     .where(filter);
@@ -70,13 +70,14 @@ export async function listCentreRefunds({ db }: Context, staff: StaffActor, quer
   const filter = and(
     isCentreAccount(payments.accountId, staff, query.accountId),
     query.status && eq(refunds.status, query.status),
-    query.cursor ? gt(refunds.id, query.cursor) : undefined,
+    isAfterCursor(payments.accountId, refunds.id, query.cursor),
   );
   const rows = await selectRefunds(db, filter)
-    .orderBy(refunds.id)
+    .orderBy(payments.accountId, refunds.id)
     .limit(query.limit + 1);
-  return createPage(
-    rows.map(({ refund }) => toRefund(refund)),
+  return createNestedPage(
+    rows.map(({ refund, accountId }) => ({ ...toRefund(refund), accountId })),
     query,
+    (row) => row.accountId,
   );
 }

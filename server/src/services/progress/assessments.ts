@@ -1,12 +1,13 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { AssessmentQuery, AssessmentSchedule } from '../../models/schemas/progress.js';
 import { programs } from '../../models/tables/pathways.js';
 import { assessmentRequests } from '../../models/tables/progress.js';
 import { students } from '../../models/tables/students.js';
 import type { StaffActor } from '../actors.js';
+import { isCentreAccount } from '../billing/centreAccounts.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
@@ -25,8 +26,8 @@ async function selectAssessments(
     .from(assessmentRequests)
     .innerJoin(students, eq(students.id, assessmentRequests.studentId))
     .innerJoin(programs, eq(programs.id, assessmentRequests.programId))
-    .where(and(eq(programs.centreId, staff.centre.id), condition))
-    .orderBy(assessmentRequests.id)
+    .where(and(isCentreAccount(students.accountId, staff), condition))
+    .orderBy(students.accountId, assessmentRequests.id)
     .limit(limit);
   return rows.map(({ request, student, program }) => ({
     ...formatAssessment(request),
@@ -65,9 +66,10 @@ export async function listAssessments({ db }: Context, staff: StaffActor, query:
   const condition = and(
     query.status && eq(assessmentRequests.status, query.status),
     query.studentId ? eq(assessmentRequests.studentId, query.studentId) : undefined,
-    query.cursor ? gt(assessmentRequests.id, query.cursor) : undefined,
+    isAfterCursor(students.accountId, assessmentRequests.id, query.cursor),
   );
-  return createPage(await selectAssessments(db, staff, condition, query.limit + 1), query);
+  const rows = await selectAssessments(db, staff, condition, query.limit + 1);
+  return createNestedPage(rows, query, (row) => row.student.accountId);
 }
 
 /** Repeating the same time and venue notifies nobody. */

@@ -1,5 +1,5 @@
-import { and, eq, gt, gte, inArray, lt } from 'drizzle-orm';
-import { createPage } from '../../models/schemas/paging.js';
+import { and, eq, gte, inArray, lt } from 'drizzle-orm';
+import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
 import type { StaffSession, StaffSessionQuery } from '../../models/schemas/timetable.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { addCalendarDays, getInstant } from '../../rules/calendar.js';
@@ -32,7 +32,7 @@ export async function listSessions(
   const { classId, from, to, cursor } = query;
   const getMidnight = (date: string) => getInstant(date, '00:00', centre.timezone);
   const idRows = await db
-    .select({ id: sessions.id })
+    .select({ id: sessions.id, classId: sessions.classId })
     .from(sessions)
     .innerJoin(classOfferings, eq(classOfferings.id, sessions.classId))
     .where(
@@ -41,13 +41,13 @@ export async function listSessions(
         classId ? eq(sessions.classId, classId) : undefined,
         from ? gte(sessions.startsAt, getMidnight(from)) : undefined,
         to ? lt(sessions.startsAt, getMidnight(addCalendarDays(to, 1))) : undefined,
-        cursor ? gt(sessions.id, cursor) : undefined,
+        isAfterCursor(classOfferings.id, sessions.id, cursor),
       ),
     )
-    .orderBy(sessions.id)
+    .orderBy(classOfferings.id, sessions.id)
     .limit(query.limit + 1);
 
-  const page = createPage(idRows, query);
+  const page = createNestedPage(idRows, query, (row) => row.classId);
   const sessionIds = page.items.map((row) => row.id);
   const occupancies = await listSessionOccupancy(db, inArray(sessions.id, sessionIds), clock.now());
   return { ...page, items: occupancies.map(toStaffSession) };
