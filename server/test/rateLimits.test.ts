@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { consumeRateLimit, RATE_LIMITS } from '../src/services/auth/rateLimits.js';
 import { createTestCentre } from './fixtures/centres.js';
-import { postSignIn, requestResetToken } from './fixtures/credentials.js';
+import { postRefresh, postSignIn, requestResetToken } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
 import { emitMessage } from './fixtures/messages.js';
 import { connectSocket } from './support/connectSocket.js';
@@ -113,5 +113,21 @@ describe('the limit on a client address', () => {
 
     await postSignIn(server, family).set('X-Forwarded-For', '203.0.113.1').expect(429);
     await postSignIn(server, family).set('X-Forwarded-For', '203.0.113.2').expect(200);
+  });
+
+  it('lets 50 families register and sign in together from one address', async () => {
+    const families = await repeatConcurrently(50, () => registerFamily(server, centre));
+
+    await Promise.all(families.map((family) => postSignIn(server, family).expect(200)));
+  });
+
+  it('does not affect members who are signed in at an address that reached it', async () => {
+    const family = await registerFamily(server, centre);
+    await repeatConcurrently(RATE_LIMITS.clientAddress.points, () =>
+      consumeRateLimit(server.context, 'clientAddress', '203.0.113.3'),
+    );
+
+    await family.api.get('/v1/home').set('X-Forwarded-For', '203.0.113.3').expect(200);
+    await postRefresh(server, family.tokens).set('X-Forwarded-For', '203.0.113.3').expect(200);
   });
 });

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { membershipRole } from '../tables/accounts.js';
 import { centreSchema } from './centres.js';
-import { createTextSchema, emailSchema, idSchema, nameSchema, phoneSchema } from './common.js';
+import { createTextSchema, emailSchema, idSchema, nameSchema, phoneSchema, storableTextSchema } from './common.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
-export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const passwordSchema = storableTextSchema.max(MAX_PASSWORD_LENGTH);
+
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+export const currentPasswordSchema = passwordSchema.min(1);
 export const secretTokenSchema = createTextSchema(200);
 
 export const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });

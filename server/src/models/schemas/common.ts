@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from '../errorCodes.js';
 
-const MIN_YEAR = '1900';
-const MAX_YEAR = '2200';
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2200;
 
-function isInSupportedYears(isoDate: string): boolean {
-  return isoDate >= MIN_YEAR && isoDate < MAX_YEAR;
+/** In UTC, because an instant is stored and returned without its offset. */
+function isInSupportedYears(isoText: string): boolean {
+  const year = new Date(isoText).getUTCFullYear();
+  return year >= MIN_YEAR && year < MAX_YEAR;
 }
 
 const YEAR_RANGE_MESSAGE = `Year must be at least ${MIN_YEAR} and below ${MAX_YEAR}`;
@@ -15,13 +17,12 @@ function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 
+export const storableTextSchema = z
+  .string()
+  .refine(isStorableText, 'Text must not contain NUL or unpaired surrogates');
+
 export function createTextSchema(maxLength: number, minLength = 1) {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine(isStorableText, 'Text must not contain NUL or unpaired surrogates');
+  return storableTextSchema.trim().min(minLength).max(maxLength);
 }
 
 export const idSchema = z.uuid();
