@@ -6,6 +6,10 @@ const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST);
 
+// Emailed links point at the server. Neither platform verifies a link that is not https.
+const appLinkHost = process.env.EXPO_PUBLIC_API_URL?.match(/^https:\/\/([^/:]+)/)?.[1];
+const appLinkPaths = ['/invitation', '/reset-password'];
+
 // These plugins fail a prebuild without Firebase's files. react-native.config.js links the packages.
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
@@ -35,6 +39,7 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
     googleServicesFile: GOOGLE_SERVICE_INFO_PLIST,
+    associatedDomains: appLinkHost ? [`applinks:${appLinkHost}`] : undefined,
   },
   android: {
     package: 'app.lapwing.members',
@@ -46,6 +51,14 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     googleServicesFile: GOOGLE_SERVICES_JSON,
+    intentFilters: appLinkHost
+      ? appLinkPaths.map((path) => ({
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: { scheme: 'https', host: appLinkHost, path },
+        }))
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestCentre, type TestCentre } from './fixtures/centres.js';
 import { getEmailedToken } from './fixtures/credentials.js';
 import { createMemberClient, registerFamily } from './fixtures/families.js';
-import { acceptInvitation } from './fixtures/relatives.js';
+import { acceptInvitation, inviteRelative } from './fixtures/relatives.js';
 import { addStudent, buildNewStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -143,5 +143,18 @@ describe('GET /v1/staff/accounts', () => {
 
     const ids = [...firstPage.body.items, ...secondPage.body.items].map(({ id }) => id);
     expect(ids).toEqual(families.map(({ accountId }) => accountId).sort());
+  });
+});
+
+describe('GET /v1/staff/accounts/{accountId}/relatives', () => {
+  it('lists an invited relative with the shared students', async () => {
+    const centre = await createTestCentre(server);
+    const family = await registerFamily(server, centre);
+    const studentIds = [(await addStudent(family)).id];
+    const { email } = await inviteRelative(server, family, studentIds);
+
+    const { body } = await centre.staff.get(`/v1/staff/accounts/${family.accountId}/relatives`);
+
+    expect(body).toMatchObject([{ email, status: 'invited', studentIds }]);
   });
 });

@@ -21,7 +21,7 @@ export interface ActorByAccess {
 
 export type Access = keyof ActorByAccess;
 
-function getBearerToken(request: Request): string {
+export function getBearerToken(request: Request): string {
   return request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? '';
 }
 

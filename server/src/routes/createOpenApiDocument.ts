@@ -88,7 +88,12 @@ export function createOpenApiDocument() {
 
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Lapwing API', version: '1' },
+    info: {
+      title: 'Lapwing API',
+      version: '1',
+      description:
+        "A centre's management system calls the operations under `/v1/staff` with its `staffKey`. The others serve the app.",
+    },
     paths,
     components: {
       schemas: Object.fromEntries(

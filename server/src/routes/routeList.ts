@@ -66,7 +66,7 @@ export const routesByTag: Record<string, Route[]> = {
 
   // Staff
   'Staff: accounts': staffAccountRoutes,
-  'Staff messages': staffMessageRoutes,
+  'Staff: messages': staffMessageRoutes,
   'Staff: announcements': staffAnnouncementRoutes,
   'Staff: progress': staffProgressRoutes,
   'Staff: assessments': staffAssessmentRoutes,

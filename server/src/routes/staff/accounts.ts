@@ -7,11 +7,13 @@ import {
 } from '../../models/schemas/accounts.js';
 import { idSchema } from '../../models/schemas/common.js';
 import { createPageSchema, pageQuerySchema } from '../../models/schemas/paging.js';
+import { relativeSchema } from '../../models/schemas/relatives.js';
 import { externalIdParamsSchema } from '../../models/schemas/timetable.js';
 import { inviteHolder } from '../../services/accounts/inviteHolder.js';
 import { getAccount, listAccounts } from '../../services/accounts/listAccounts.js';
 import { upsertAccount } from '../../services/accounts/upsertAccount.js';
 import { listDeletionRequests } from '../../services/deletion/listDeletionRequests.js';
+import { listRelatives } from '../../services/relatives/listRelatives.js';
 import { defineRoute } from '../defineRoute.js';
 
 const accountParamsSchema = z.object({ accountId: idSchema });
@@ -57,6 +59,22 @@ export const staffAccountRoutes = [
     },
     ({ context, actor, params }) =>
       getAccount(context.db, actor.centre, params.accountId, context.clock.now()),
+  ),
+  defineRoute(
+    {
+      operationId: 'listAccountRelatives',
+      summary: "List the relatives whom an account's holder has invited",
+      method: 'get',
+      path: '/v1/staff/accounts/{accountId}/relatives',
+      access: 'staff',
+      params: accountParamsSchema,
+      response: z.array(relativeSchema),
+      errors: ['not_found'],
+    },
+    async ({ context: { db, clock }, actor, params }) => {
+      const account = await getAccount(db, actor.centre, params.accountId, clock.now());
+      return listRelatives(db, account.id, clock.now());
+    },
   ),
   defineRoute(
     {

@@ -1,0 +1,45 @@
+import { expect, it } from 'vitest';
+import { periodicJobs } from '../src/jobs/jobList.js';
+import { createBookingScenario } from './fixtures/bookingScenario.js';
+import { raiseInvoice } from './fixtures/bookings.js';
+import { requestResetToken } from './fixtures/credentials.js';
+import { registerFamily } from './fixtures/families.js';
+import { publishClass } from './fixtures/timetable.js';
+import { startGatewayServer } from './support/startGatewayServer.js';
+
+const { server } = await startGatewayServer();
+
+/** Gives every periodic job something to do, then moves the clock past all their deadlines. */
+async function createDueWork(): Promise<void> {
+  const { centre, timetable, family, bookByCard } = await createBookingScenario(server);
+  await bookByCard();
+  await publishClass(centre, timetable, { termId: null });
+  await raiseInvoice(centre, family.accountId);
+  await (await registerFamily(server, centre)).api.post('/v1/deletion-request').expect(200);
+  await requestResetToken(server, family.email);
+  server.clock.setTime('2027-01-25T12:00:00Z');
+}
+
+async function getState() {
+  const { rows } = await server.context.pool.query(
+    "select table_name, query_to_xml(format('select * from %I t order by t', table_name), false, false, '') " +
+      "from information_schema.tables where table_schema = 'public' order by table_name",
+  );
+  return { rows, emailCount: server.sentEmails.length };
+}
+
+it.each(Object.entries(periodicJobs))('%s changes nothing when repeated', async (_name, job) => {
+  async function runJob() {
+    await job.run(server.context);
+    await server.runQueuedJobs();
+    return getState();
+  }
+  await createDueWork();
+  const initialState = await getState();
+
+  const firstState = await runJob();
+  const secondState = await runJob();
+
+  expect(firstState).not.toEqual(initialState);
+  expect(secondState).toEqual(firstState);
+});
