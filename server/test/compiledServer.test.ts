@@ -44,8 +44,12 @@ describe('the compiled server', { timeout: 180_000 }, () => {
     // Theo's level has a class with no term, which has sessions ahead on any date.
     const { body: students } = await holder.get('/v1/students').expect(200);
     const { body: programs } = await holder.get('/v1/programs').expect(200);
-    const studentId = students.find((student: { firstName: string }) => student.firstName === 'Theo').id;
-    const programId = programs.find((program: { name: string }) => program.name === 'Swim School').id;
+    const studentId = students.find(
+      (student: { firstName: string }) => student.firstName === 'Theo',
+    ).id;
+    const programId = programs.find(
+      (program: { name: string }) => program.name === 'Swim School',
+    ).id;
     const { singleOptions } = await listBookableClasses({ api: holder }, studentId, programId);
     // The first option could start while the test runs.
     const { classId, sessionId, amount } = singleOptions[1] ?? {};

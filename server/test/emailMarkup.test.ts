@@ -24,7 +24,9 @@ it('escapes markup in every field of the email layout', () => {
 });
 
 it("shows markup in the holder's name as text in an invitation", async () => {
-  const family = await registerFamily(server, await createTestCentre(server), { firstName: MARKUP });
+  const family = await registerFamily(server, await createTestCentre(server), {
+    firstName: MARKUP,
+  });
   const { email } = await inviteRelative(server, family, [(await addStudent(family)).id]);
 
   const invitation = server.sentEmails.find(({ to }) => to === email);

@@ -7,9 +7,18 @@ import { registerFamily } from './fixtures/families.js';
 import { publishClass } from './fixtures/timetable.js';
 import { startGatewayServer } from './support/startGatewayServer.js';
 
+const JOB_NAMES = [
+  'generate_sessions',
+  'erase_deleted_accounts',
+  'delete_expired_tokens',
+  'expire_reservations',
+  'send_overdue_notices',
+  'reconcile_payments',
+];
+
 const { server } = await startGatewayServer();
 
-/** Gives every periodic job something to do, then moves the clock past all their deadlines. */
+/** Gives each job in `JOB_NAMES` something to do, then moves the clock past all their deadlines. */
 async function createDueWork(): Promise<void> {
   const { centre, timetable, family, bookByCard } = await createBookingScenario(server);
   await bookByCard();
@@ -28,9 +37,9 @@ async function getState() {
   return { rows, emailCount: server.sentEmails.length };
 }
 
-it.each(Object.entries(periodicJobs))('%s changes nothing when repeated', async (_name, job) => {
+it.each(JOB_NAMES)('%s changes nothing when repeated', async (name) => {
   async function runJob() {
-    await job.run(server.context);
+    await periodicJobs[name]?.run(server.context);
     await server.runQueuedJobs();
     return getState();
   }

@@ -10,7 +10,8 @@ function createSecretSchema(minLength: number) {
   return z
     .string()
     .refine(
-      (secret) => secret.length >= minLength && new Set(secret).size >= MIN_DISTINCT_CHARACTER_COUNT,
+      (secret) =>
+        secret.length >= minLength && new Set(secret).size >= MIN_DISTINCT_CHARACTER_COUNT,
       `Must be at least ${minLength} random characters, such as the output of \`openssl rand -hex 32\``,
     );
 }
@@ -68,14 +69,19 @@ export type Config = z.output<typeof configSchema>;
 
 type Environment = Record<string, string | undefined>;
 
-function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Environment,
+): Settings {
   // Container tools pass an unset variable as an empty string.
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(settings, {
     error: ({ input }) => (input === undefined ? 'Is required' : undefined),
   });
   if (!result.success) {
-    const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+    const lines = result.error.issues.map(
+      ({ path, message }) => `  ${String(path[0])}: ${message}`,
+    );
     throw new StartupError(['Invalid settings:', ...lines].join('\n'));
   }
   return result.data;
@@ -90,10 +96,7 @@ export function parseProductionConfig(environment: Environment): Config {
 }
 
 /** For a command that needs only the settings in `names`. */
-export function parseSettings<Name extends keyof Config>(
-  environment: Environment,
-  names: Name[],
-) {
+export function parseSettings<Name extends keyof Config>(environment: Environment, names: Name[]) {
   const shape: z.ZodRawShape = Object.fromEntries(
     names.map((name) => [name, configSchema.shape[name]]),
   );

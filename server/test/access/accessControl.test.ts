@@ -33,7 +33,9 @@ const relative = await addRelative(server, family, [familyIds.studentId]);
 const siblingRelative = await addRelative(server, family, [sibling.id]);
 const revokedRelative = await addRelative(server, family, [familyIds.studentId]);
 const { body: relatives } = await family.api.get('/v1/relatives').expect(200);
-const revokedId = relatives.find(({ email }: { email: string }) => email === revokedRelative.email).id;
+const revokedId = relatives.find(
+  ({ email }: { email: string }) => email === revokedRelative.email,
+).id;
 await family.api.delete(`/v1/relatives/${revokedId}`).expect(204);
 
 const protectedOperations = filterOperations('user', 'member', 'holder', 'staff');
@@ -86,7 +88,12 @@ describe('as a relative', () => {
   it.each(filterOperations('member').filter(({ operationId }) => operationId !== 'leaveAccount'))(
     '$operationId does not reach a student who is not shared',
     (operation) =>
-      expectIsolation(siblingRelative.api, operation, { studentId, attendanceId, awardId, creditId }),
+      expectIsolation(siblingRelative.api, operation, {
+        studentId,
+        attendanceId,
+        awardId,
+        creditId,
+      }),
   );
 });
 

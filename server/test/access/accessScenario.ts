@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { Test } from 'supertest';
+import { publishAnnouncement } from '../fixtures/announcements.js';
 import { grantAward } from '../fixtures/awards.js';
 import { payAtReception, raiseInvoice } from '../fixtures/bookings.js';
 import { createTestCentre } from '../fixtures/centres.js';
@@ -8,7 +9,7 @@ import { registerFamily, TEST_PASSWORD } from '../fixtures/families.js';
 import { setLevel } from '../fixtures/levels.js';
 import { inviteRelative } from '../fixtures/relatives.js';
 import { addStudent } from '../fixtures/students.js';
-import { publishHalfTerm, publishTimetable } from '../fixtures/timetable.js';
+import { publishClass, publishHalfTerm, publishTimetable } from '../fixtures/timetable.js';
 import type { TestServer } from '../support/testServer.js';
 
 async function getBody(request: Test) {
@@ -18,8 +19,10 @@ async function getBody(request: Test) {
 /** A centre and a family that own one row of every kind. `server` needs a payment gateway. */
 export async function createAccessScenario(server: TestServer) {
   const centre = await createTestCentre(server);
-  const { pathway, program, level, term, classOffering, getSession } =
-    await publishTimetable(centre);
+  const timetable = await publishTimetable(centre);
+  const { pathway, program, level, term, classOffering, getSession } = timetable;
+  const fullClass = await publishClass(centre, timetable, { weekday: 4, capacity: 1 });
+  const announcement = await publishAnnouncement(centre);
   await publishHalfTerm(centre).expect(200);
   const family = await registerFamily(server, centre);
   const [{ staff }, { api, accountId }] = [centre, family];
@@ -29,13 +32,24 @@ export async function createAccessScenario(server: TestServer) {
     .png()
     .toBuffer();
 
-  await getBody(api.post('/v1/level-checks').send({ studentId: sibling.id, programId: program.id }));
-  await setLevel(centre, studentId, level.id);
+  await getBody(
+    api.post('/v1/level-checks').send({ studentId: sibling.id, programId: program.id }),
+  );
+  const completedLevelId = timetable.getLevel(1).id;
+  await setLevel(centre, studentId, completedLevelId);
+  await getBody(staff.put(`/v1/staff/students/${studentId}/levels/${completedLevelId}/completion`));
   const enrolment = await getBody(
     staff.post('/v1/staff/enrolments').send({ studentId, classId: classOffering.id }),
   );
   const { attendanceId } = (await getBody(api.get('/v1/schedule')))[1];
   const { credit } = await getBody(api.put(`/v1/attendances/${attendanceId}/absence`).send({}));
+  const fullClassId = fullClass.classOffering.id;
+  await getBody(
+    staff.post('/v1/staff/enrolments').send({ studentId: sibling.id, classId: fullClassId }),
+  );
+  const entry = await getBody(
+    api.post('/v1/waiting-list-entries').send({ studentId, classId: fullClassId }),
+  );
   const invoice = await raiseInvoice(centre, accountId);
   const payment = await payAtReception(centre, invoice);
   const refund = await getBody(
@@ -58,6 +72,7 @@ export async function createAccessScenario(server: TestServer) {
     paymentId: payment.id,
     refundId: refund.id,
     messageId: message.id,
+    entryId: entry.id,
     setupId: (await getBody(api.post('/v1/card-setups'))).id,
     awardId: (await grantAward(centre, studentId)).id,
     relativeId: (await inviteRelative(server, family, [studentId])).id,
@@ -71,6 +86,7 @@ export async function createAccessScenario(server: TestServer) {
     levelId: level.id,
     skillId: level.skills[0]?.id,
     termId: term.id,
+    announcementId: announcement.id,
     classId: classOffering.id,
     sessionId: getSession('2027-02-09').id,
   };
@@ -95,6 +111,9 @@ export async function createAccessScenario(server: TestServer) {
   /** By operation id: values that differ for one operation. */
   const valuesByOperation: Record<string, object> = {
     deleteClass: { externalId: classOffering.externalId },
+    getLevelCertificate: { levelId: completedLevelId },
+    publishAnnouncement: { programId: null },
+    withdrawAnnouncement: { externalId: announcement.externalId },
     deleteHoliday: { externalId: 'half-term' },
   };
 

@@ -21,7 +21,12 @@ const INVALID_VALUES_BY_FORMAT: Record<string, unknown[]> = {
 const EXTREME_VALUES_BY_FORMAT: Record<string, unknown[]> = {
   uuid: ['00000000-0000-0000-0000-000000000000', 'FFFFFFFF-FFFF-4FFF-BFFF-FFFFFFFFFFFF'],
   date: ['1900-01-01', '2199-12-31'],
-  'date-time': ['1900-01-01T00:00:00Z', '2199-12-31T23:59:59Z', '1900-01-01T00:00:00+23:59', '2199-12-31T23:59:59.999999999-23:59'],
+  'date-time': [
+    '1900-01-01T00:00:00Z',
+    '2199-12-31T23:59:59Z',
+    '1900-01-01T00:00:00+23:59',
+    '2199-12-31T23:59:59.999999999-23:59',
+  ],
 };
 
 export const listInvalidValues: ListValues = ({ type, format = '', minimum, maximum }, isJson) => {
@@ -63,7 +68,9 @@ export const listExtremeValues: ListValues = (schema, isJson) => {
   if (format) {
     return EXTREME_VALUES_BY_FORMAT[format] ?? [];
   }
-  const texts = pattern ? ['0.00', '99999999.99', '23:59'] : ['%_\\\'"', 'é'.repeat(maxLength ?? 1)];
+  const texts = pattern
+    ? ['0.00', '99999999.99', '23:59']
+    : ['%_\\\'"', 'é'.repeat(maxLength ?? 1)];
   return isJson ? [...texts, null] : texts;
 };
 

@@ -70,10 +70,9 @@ function toOperation(pathTemplate: string, method: string, operation: OperationO
   };
 }
 
-export const operations = Object.entries(document.paths)
-  .flatMap(([pathTemplate, pathItem]) =>
-    Object.entries(pathItem).map(([method, item]) => toOperation(pathTemplate, method, item)),
-  );
+export const operations = Object.entries(document.paths).flatMap(([pathTemplate, pathItem]) =>
+  Object.entries(pathItem).map(([method, item]) => toOperation(pathTemplate, method, item)),
+);
 
 export function filterOperations(...accessLevels: Access[]): Operation[] {
   return operations.filter(({ access }) => accessLevels.includes(access));

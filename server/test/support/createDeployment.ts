@@ -43,7 +43,9 @@ async function startCompiledServer(settings: Settings) {
   function waitForLog(message: string): Promise<void> {
     return new Promise((resolve, reject) => {
       logLines.on('line', (line) => line.includes(`"msg":"${message}"`) && resolve());
-      logLines.on('close', () => reject(new Error(`The server exited before logging "${message}"`)));
+      logLines.on('close', () =>
+        reject(new Error(`The server exited before logging "${message}"`)),
+      );
     });
   }
 

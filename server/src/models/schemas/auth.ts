@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { membershipRole } from '../tables/accounts.js';
 import { centreSchema } from './centres.js';
-import { createTextSchema, emailSchema, idSchema, nameSchema, phoneSchema, storableTextSchema } from './common.js';
+import {
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  phoneSchema,
+  storableTextSchema,
+} from './common.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
