@@ -30,6 +30,7 @@ const services = createServices(apiUrl, {
   push,
 });
 relayAwardNotifications(services, push);
+setInterval(() => push.showDueNotifications(new Date()), 10_000);
 
 registerRootComponent(() => (
   <>

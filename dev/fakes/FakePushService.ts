@@ -1,6 +1,10 @@
 import { createStore } from 'zustand';
 import type { Schema } from '../../src/services/apiTypes';
-import type { PushPermission, PushService } from '../../src/services/deviceInterfaces';
+import type {
+  PushPermission,
+  PushService,
+  ScheduledNotification,
+} from '../../src/services/deviceInterfaces';
 
 export interface FakeNotification {
   title: string;
@@ -16,6 +20,7 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
 /** Stands in for the phone's notification system, in development and in tests. */
 export class FakePushService implements PushService {
   permission: PushPermission = 'undetermined';
+  scheduledNotifications: ScheduledNotification[] = [];
   /** The notifications that are showing, oldest first. */
   readonly trayStore = createStore<{ notifications: FakeNotification[] }>(() => ({
     notifications: [],
@@ -59,6 +64,16 @@ export class FakePushService implements PushService {
 
   clearOpenedData() {
     this.openedData = undefined;
+  }
+
+  async replaceScheduled(notifications: ScheduledNotification[]) {
+    this.scheduledNotifications = notifications;
+  }
+
+  showDueNotifications(now: Date): void {
+    const dueNotifications = this.scheduledNotifications.filter(({ showAt }) => showAt <= now);
+    this.scheduledNotifications = this.scheduledNotifications.filter(({ showAt }) => showAt > now);
+    dueNotifications.forEach((notification) => this.showNotification(notification));
   }
 
   /** Only a denial blocks it, so that a developer sees notifications without opting in first. */

@@ -1,6 +1,6 @@
 import type { ShareSheet } from '../../src/services/deviceInterfaces';
 
-/** A desktop browser has no share sheet, so a PDF is downloaded instead. */
+/** A desktop browser has no share sheet, so a PDF is downloaded and text is shown to copy. */
 export const browserShareSheet: ShareSheet = {
   async sharePdf(fileName, content) {
     const link = document.createElement('a');
@@ -9,5 +9,6 @@ export const browserShareSheet: ShareSheet = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  shareText: async (text) => void window.prompt('Copy this', text),
   async deleteFiles() {},
 };

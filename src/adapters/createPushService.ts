@@ -4,6 +4,7 @@ import { i18n } from '../locales/i18n';
 import type { PushPermission, PushService } from '../services/deviceInterfaces';
 
 const ANDROID_CHANNEL_ID = 'default';
+const ANDROID_REMINDER_CHANNEL_ID = 'reminders';
 
 function toPushPermission({
   granted,
@@ -48,6 +49,24 @@ const subscribeToToken: PushService['subscribeToToken'] = (listener) => {
   };
 };
 
+const replaceScheduled: PushService['replaceScheduled'] = async (notifications) => {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.setNotificationChannelAsync(ANDROID_REMINDER_CHANNEL_ID, {
+    name: i18n.t('calendar:reminders.androidChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+  for (const { showAt, ...content } of notifications) {
+    await Notifications.scheduleNotificationAsync({
+      content: { ...content, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: showAt,
+        channelId: ANDROID_REMINDER_CHANNEL_ID,
+      },
+    });
+  }
+};
+
 export function createPushService(): PushService {
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -67,6 +86,7 @@ export function createPushService(): PushService {
     },
     openSettings: () => Linking.openSettings(),
     subscribeToToken,
+    replaceScheduled,
     subscribeToReceived(listener) {
       const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
         listener(request.content.data),

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { ShareSheet } from '../services/deviceInterfaces';
 
 const getDirectory = () => new Directory(Paths.cache, 'shared-documents');
@@ -14,6 +15,7 @@ export const shareSheet: ShareSheet = {
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
+  shareText: async (message) => void (await Share.share({ message })),
   async deleteFiles() {
     const directory = getDirectory();
     if (directory.exists) {

@@ -4,6 +4,7 @@ export const queryKeys = {
   profile: ['profile'],
   home: ['home'],
   schedule: ['schedule'],
+  calendarSubscription: ['calendarSubscription'],
   credits: ['credits'],
   students: ['students'],
   studentDetail: ['studentDetail'],

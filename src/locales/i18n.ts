@@ -8,6 +8,7 @@ import auth from './en/auth.json';
 import away from './en/away.json';
 import billing from './en/billing.json';
 import booking from './en/booking.json';
+import calendar from './en/calendar.json';
 import common from './en/common.json';
 import connect from './en/connect.json';
 import deletion from './en/deletion.json';
@@ -33,6 +34,7 @@ const en = {
   away,
   billing,
   booking,
+  calendar,
   common,
   connect,
   deletion,

@@ -21,6 +21,7 @@ import { BookProgramScreen } from '../screens/booking/BookProgramScreen';
 import { BookResultScreen } from '../screens/booking/BookResultScreen';
 import { BookStudentScreen } from '../screens/booking/BookStudentScreen';
 import { TermOfferScreen } from '../screens/booking/TermOfferScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { FindCentreScreen } from '../screens/centres/FindCentreScreen';
 import { JoinCentreScreen } from '../screens/centres/JoinCentreScreen';
 import { SwitchCentreScreen } from '../screens/centres/SwitchCentreScreen';
@@ -129,6 +130,7 @@ export function MemberStack() {
 
       {/* Notifications */}
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Calendar" component={CalendarScreen} />
 
       {/* Account and help */}
       <Stack.Screen name="Account" component={AccountScreen} />

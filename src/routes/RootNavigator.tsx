@@ -4,6 +4,7 @@ import { useProfileRefresh } from '../hooks/useProfile';
 import { useTokenRevocation } from '../hooks/useTokenRevocation';
 import { MembershipProvider } from '../providers/MembershipProvider';
 import { OfflinePrefetch } from '../providers/OfflinePrefetch';
+import { ReminderSync } from '../providers/ReminderSync';
 import { useServices } from '../providers/ServicesContext';
 import { selectMembership } from '../stores/sessionStore';
 import { useNavigationTheme } from '../theme/useNavigationTheme';
@@ -32,6 +33,7 @@ export function RootNavigator() {
       {session.profile && membership ? (
         <MembershipProvider user={session.profile.user} membership={membership}>
           <OfflinePrefetch />
+          <ReminderSync />
           <MemberStack />
         </MembershipProvider>
       ) : (

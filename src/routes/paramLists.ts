@@ -103,6 +103,7 @@ export type MemberParamList = SharedParamList & {
 
   // Notifications
   NotificationSettings: undefined;
+  Calendar: undefined;
 
   // Account and help
   Account: undefined;

@@ -10,6 +10,7 @@ import { createSocketClient } from './createSocketClient';
 import type { DeviceAdapters } from './deviceInterfaces';
 import { createOutbox } from './messages/createOutbox';
 import { clearDataOfEndedMemberships } from './offline/cacheStorage';
+import { createReminderScheduler } from './reminders/createReminderScheduler';
 
 /** Builds the stores and clients of one running app. No module holds state of its own. */
 export function createServices(apiUrl: string, adapters: DeviceAdapters) {
@@ -25,9 +26,10 @@ export function createServices(apiUrl: string, adapters: DeviceAdapters) {
   const api = createApiClient({ sendRequest, session, ...stores });
   const socket = createSocketClient({ apiUrl, api, ...stores });
   const outbox = createOutbox(stores.outboxStore, adapters);
+  const reminderScheduler = createReminderScheduler(stores.sessionStore, adapters);
   clearDataOfEndedMemberships(stores.sessionStore, outbox, adapters);
 
-  return { ...adapters, ...stores, apiUrl, session, api, socket, outbox };
+  return { ...adapters, ...stores, apiUrl, session, api, socket, outbox, reminderScheduler };
 }
 
 export type Services = ReturnType<typeof createServices>;

@@ -82,6 +82,7 @@ export interface ImageStorage {
 export interface ShareSheet {
   /** Also resolves when the member closes the sheet without sharing. */
   sharePdf(fileName: string, content: Uint8Array<ArrayBuffer>): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Deletes the copies that `sharePdf` wrote. */
   deleteFiles(): Promise<void>;
 }
@@ -110,6 +111,13 @@ export interface CrashReporter {
 /** `undetermined` while the system will still show its dialog; after that only Settings can allow. */
 export type PushPermission = 'undetermined' | 'granted' | 'denied';
 
+export interface ScheduledNotification {
+  showAt: Date;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+}
+
 /** Each `subscribeTo…` method returns the function that unsubscribes. */
 export interface PushService {
   getPermission(): Promise<PushPermission>;
@@ -123,6 +131,8 @@ export interface PushService {
   /** The data of the last tapped notification, which may have launched the app, until cleared. */
   getOpenedData(): unknown;
   clearOpenedData(): void;
+  /** Cancels every local notification that has yet to show, and schedules these. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
 }
 
 /** Whatever touches the device. An entry point chooses the implementations. */

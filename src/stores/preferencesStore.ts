@@ -8,6 +8,8 @@ interface PreferencesState {
   hasSeenIntroduction: boolean;
   isCrashReportingEnabled: boolean;
   hasAnsweredPushPrompt: boolean;
+  areRemindersEnabled: boolean;
+  reminderLeadMinutes: number;
   /** `studentId:levelId` of each level-completed card that the user has closed. */
   dismissedCompletionKeys: string[];
 }
@@ -18,6 +20,8 @@ export function createPreferencesStore(storage: KeyValueStorage) {
     hasSeenIntroduction: false,
     isCrashReportingEnabled: true,
     hasAnsweredPushPrompt: false,
+    areRemindersEnabled: false,
+    reminderLeadMinutes: 60,
     dismissedCompletionKeys: [],
   });
 }

@@ -32,6 +32,7 @@ export function createFakeAdapters() {
     qrScanner: createFakeQrScanner(),
     shareSheet: {
       sharePdf: jest.fn(async (_fileName: string, _content: Uint8Array) => {}),
+      shareText: jest.fn(async (_text: string) => {}),
       deleteFiles: jest.fn(async () => {}),
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },

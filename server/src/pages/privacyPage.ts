@@ -28,6 +28,10 @@ export const privacyPage: Page = {
       text: 'The app keeps a copy of your schedule, progress, awards and recent messages so that it works offline, and removes it when you sign out. The camera is used only to scan your centre’s code. A photo is sent only when you choose it, with its location removed.',
     },
     {
+      heading: 'Calendar link and reminders',
+      text: 'If you create a calendar link, anyone who has it can see your students’ first names, their lessons’ times, places, levels and instructors, and which lessons they will miss. The calendar service that you add it to keeps its own copy. You can replace the link or turn it off in Account, and it ends when you change your password or lose access. Lesson reminders are made on your phone and sent nowhere.',
+    },
+    {
       heading: 'Crash reports',
       text: 'When the app fails it can send a technical report to Google’s Firebase Crashlytics. Reports hold no names, messages or account details. You can turn them off in Account.',
     },

@@ -21,6 +21,7 @@ import { staffInvoiceRoutes } from './staff/invoices.js';
 import { staffPaymentRoutes } from './staff/payments.js';
 import { centreRoutes } from './member/centres.js';
 import { scheduleRoutes } from './member/schedule.js';
+import { calendarRoutes } from './member/calendar.js';
 import { progressRoutes } from './member/progress.js';
 import { awardRoutes } from './member/awards.js';
 import { documentRoutes } from './member/documents.js';
@@ -53,6 +54,7 @@ export const routesByTag: Record<string, Route[]> = {
   Invitations: invitationRoutes,
   Deletion: deletionRoutes,
   Schedule: scheduleRoutes,
+  Calendar: calendarRoutes,
   Absences: absenceRoutes,
   'Credits and make-ups': creditRoutes,
   Booking: bookingRoutes,

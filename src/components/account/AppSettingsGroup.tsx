@@ -20,6 +20,11 @@ export function AppSettingsGroup() {
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <ListRow
+        title={t('rows.calendar')}
+        leading={<IconTile name="calendar-clock-outline" tone="blue" />}
+        onPress={() => navigation.navigate('Calendar')}
+      />
+      <ListRow
         title={t('appearance.title')}
         value={t(`appearance.${appearance}.name`)}
         leading={<IconTile name="theme-light-dark" />}

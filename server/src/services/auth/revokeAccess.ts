@@ -1,5 +1,7 @@
 import { and, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Database, Transaction } from '../../models/database.js';
+import { memberships } from '../../models/tables/accounts.js';
+import { calendarSubscriptions } from '../../models/tables/calendarSubscriptions.js';
 import { pushTokens } from '../../models/tables/notifications.js';
 import { authSessions, emailTokens, users } from '../../models/tables/users.js';
 
@@ -33,5 +35,18 @@ export async function revokeUserAccess(
     .delete(emailTokens)
     .where(and(eq(emailTokens.userId, userId), eq(emailTokens.purpose, 'reset_password')));
   const isOtherSession = keptAuthSessionId ? ne(authSessions.id, keptAuthSessionId) : undefined;
-  return revokeAuthSessions(tx, and(eq(authSessions.userId, userId), isOtherSession), now);
+  const revokedIds = await revokeAuthSessions(
+    tx,
+    and(eq(authSessions.userId, userId), isOtherSession),
+    now,
+  );
+  // After the sessions, whose row locks wait for a calendar link that is being issued.
+  const membershipIds = tx
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  await tx
+    .delete(calendarSubscriptions)
+    .where(inArray(calendarSubscriptions.membershipId, membershipIds));
+  return revokedIds;
 }

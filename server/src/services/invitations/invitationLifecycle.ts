@@ -2,6 +2,7 @@ import { addHours } from 'date-fns';
 import { and, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../models/database.js';
 import { memberships } from '../../models/tables/accounts.js';
+import { calendarSubscriptions } from '../../models/tables/calendarSubscriptions.js';
 import { invitations, invitees } from '../../models/tables/invitations.js';
 import { sharedStudents } from '../../models/tables/students.js';
 import { generateSecretToken } from '../auth/secretTokens.js';
@@ -74,4 +75,7 @@ export async function revokeMemberships(tx: Transaction, membershipIds: string[]
     .update(memberships)
     .set({ status: 'revoked', userId: null })
     .where(inArray(memberships.id, membershipIds));
+  await tx
+    .delete(calendarSubscriptions)
+    .where(inArray(calendarSubscriptions.membershipId, membershipIds));
 }

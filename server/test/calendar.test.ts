@@ -1,0 +1,166 @@
+import ICAL from 'ical.js';
+import { describe, expect, it } from 'vitest';
+import { enqueueDueErasures } from '../src/services/deletion/eraseDeletedAccounts.js';
+import { cancelSession, createAbsenceScenario } from './fixtures/absenceScenario.js';
+import { bookUpfront } from './fixtures/bookings.js';
+import { requestResetToken } from './fixtures/credentials.js';
+import type { MemberClient } from './fixtures/families.js';
+import { addRelative } from './fixtures/relatives.js';
+import { addStudent } from './fixtures/students.js';
+import { startTestServer } from './support/testServer.js';
+
+const server = await startTestServer();
+
+const SUBSCRIPTION_PATH = '/v1/calendar-subscription';
+
+async function enableFeed(member: MemberClient): Promise<string> {
+  return new URL((await member.api.put(SUBSCRIPTION_PATH).expect(200)).body.url).pathname;
+}
+
+async function listEvents(feedPath: string) {
+  const { text } = await server.api
+    .get(feedPath)
+    .expect(200)
+    .expect('Content-Type', /calendar/);
+  return ICAL.Component.fromString(text)
+    .getAllSubcomponents('vevent')
+    .map((component) => {
+      const { uid, summary, location, startDate, endDate } = new ICAL.Event(component);
+      const status = component.getFirstPropertyValue('status');
+      return { uid, summary, location, status, start: String(startDate), end: String(endDate) };
+    });
+}
+
+async function createSubscribedFamily() {
+  const scenario = await createAbsenceScenario(server);
+  const feedPath = await enableFeed(scenario.family);
+  const findEvent = async (date = '2027-02-09') =>
+    (await listEvents(feedPath)).find(({ start }) => start.startsWith(date));
+  return { ...scenario, feedPath, findEvent };
+}
+
+describe('the calendar feed', () => {
+  it('has an event for a booked session', async () => {
+    const { findEvent } = await createSubscribedFamily();
+
+    expect(await findEvent()).toMatchObject({
+      summary: 'Mia – Swimming',
+      status: 'CONFIRMED',
+      start: '2027-02-09T16:00:00Z',
+      end: '2027-02-09T16:30:00Z',
+    });
+  });
+
+  it('keeps the UID of a session that moves', async () => {
+    const { centre, session, findEvent } = await createSubscribedFamily();
+    const original = await findEvent();
+
+    await centre.staff
+      .patch(`/v1/staff/sessions/${session.id}`)
+      .send({ startsAt: '2027-02-10T17:00:00Z', venue: 'Main Pool; lane 2' })
+      .expect(200);
+
+    expect(await findEvent('2027-02-10')).toMatchObject({
+      uid: original?.uid,
+      location: expect.stringContaining('Main Pool; lane 2, '),
+    });
+  });
+
+  it('marks a cancelled session', async () => {
+    const { centre, session, findEvent } = await createSubscribedFamily();
+
+    await cancelSession(centre, session).expect(200);
+
+    expect(await findEvent()).toMatchObject({
+      summary: 'Cancelled: Mia – Swimming',
+      status: 'CANCELLED',
+    });
+  });
+
+  it('marks an absence without giving its reason', async () => {
+    const { session, reportAbsence, feedPath } = await createSubscribedFamily();
+
+    await reportAbsence(session, 'Chickenpox');
+
+    const { text } = await server.api.get(feedPath).expect(200);
+    expect(text).toContain('Absent: Mia');
+    expect(text).not.toContain('Chickenpox');
+  });
+
+  it('shows a relative only the shared students', async () => {
+    const { centre, family, timetable } = await createSubscribedFamily();
+    const leo = await addStudent(family, { firstName: 'Leo' });
+    await bookUpfront(centre, family, leo.id, timetable.classOffering);
+
+    const events = await listEvents(await enableFeed(await addRelative(server, family, [leo.id])));
+
+    expect(new Set(events.map(({ summary }) => summary))).toEqual(new Set(['Leo – Swimming']));
+  });
+});
+
+describe('a calendar link', () => {
+  it('stays the same when it is enabled again', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+
+    expect(await enableFeed(family)).toBe(feedPath);
+  });
+
+  it('is not stored in the database', async () => {
+    const { feedPath } = await createSubscribedFamily();
+
+    const { rows } = await server.context.pool.query('select * from calendar_subscriptions');
+
+    expect(JSON.stringify(rows)).not.toContain(feedPath.split('/')[3]);
+  });
+
+  it('gives way to its replacement', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+
+    const { body } = await family.api.post(`${SUBSCRIPTION_PATH}/replace`).expect(200);
+
+    await server.api.get(feedPath).expect(404);
+    await server.api.get(new URL(body.url).pathname).expect(200);
+  });
+
+  it('ends when it is turned off', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+
+    await family.api.delete(SUBSCRIPTION_PATH).expect(204);
+
+    await server.api.get(feedPath).expect(404);
+    await family.api.get(SUBSCRIPTION_PATH).expect(200, { isEnabled: false, url: null });
+  });
+
+  it('ends when its relative is revoked', async () => {
+    const { family, student } = await createSubscribedFamily();
+    const relative = await addRelative(server, family, [student.id]);
+    const feedPath = await enableFeed(relative);
+
+    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+
+    await server.api.get(feedPath).expect(404);
+  });
+
+  it('ends when the password is reset', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+    const token = await requestResetToken(server, family.email);
+
+    await server.api
+      .post('/v1/auth/reset-password')
+      .send({ token, password: 'a new password' })
+      .expect(200);
+
+    await server.api.get(feedPath).expect(404);
+  });
+
+  it('ends when the account is erased', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+    const { body } = await family.api.post('/v1/deletion-request').expect(200);
+
+    server.clock.setTime(body.erasesAt);
+    await enqueueDueErasures(server.context);
+    await server.runQueuedJobs();
+
+    await server.api.get(feedPath).expect(404);
+  });
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useChangeCalendarSubscription } from '../../hooks/useCalendarSubscription';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Schema } from '../../services/apiTypes';
+import { Button } from '../buttons/Button';
+import { ErrorNotice } from '../feedback/ErrorNotice';
+import { HeroCard } from '../layout/HeroCard';
+import { Text } from '../text/Text';
+import { CalendarLinkActions } from './CalendarLinkActions';
+
+export function CalendarSubscriptionSection({ isEnabled, url }: Schema<'CalendarSubscription'>) {
+  const { t } = useTranslation('calendar');
+  const isOnline = useIsOnline();
+  const change = useChangeCalendarSubscription();
+  const state = isEnabled ? 'enabled' : 'disabled';
+
+  return (
+    <>
+      <HeroCard>
+        <Text variant="section" color="onHero" role="heading">
+          {t(`${state}.title`)}
+        </Text>
+        <Text color="onHeroMuted">{t(`${state}.message`)}</Text>
+      </HeroCard>
+      {isEnabled ? (
+        <CalendarLinkActions url={url} />
+      ) : (
+        <>
+          <ErrorNotice error={change.error} />
+          <Button
+            label={t('enable')}
+            icon="link-variant"
+            isBusy={change.isPending}
+            isDisabled={!isOnline}
+            onPress={() => change.mutate('enable')}
+          />
+        </>
+      )}
+      <Text variant="caption" color="textMuted" className="px-1">
+        {t(isEnabled || isOnline ? 'privacyNote' : 'offline')}
+      </Text>
+    </>
+  );
+}
