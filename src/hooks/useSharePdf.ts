@@ -16,24 +16,26 @@ function toFileName(title: string): string {
   return `${[...safeTitle].slice(0, MAX_TITLE_LENGTH).join('')}.pdf`;
 }
 
-export function useSharePdf({ title, download }: PdfSource) {
+interface SharePdfHandlers {
+  onDownloadError: (error: Error) => void;
+  onShareError: () => void;
+}
+
+export function useSharePdf(
+  { title, download }: PdfSource,
+  { onDownloadError, onShareError }: SharePdfHandlers,
+) {
   const { api, shareSheet } = useServices();
-  const downloadMutation = useMutation({ mutationFn: () => download(api) });
-  const shareMutation = useMutation({
-    mutationFn: (content: ArrayBuffer) =>
-      shareSheet.sharePdf(toFileName(title), new Uint8Array(content)),
-  });
+  const { mutate, isPending } = useMutation({ mutationFn: () => download(api) });
 
   function sharePdf() {
-    shareMutation.reset();
-    // A callback of `mutate` is skipped after unmounting, so no sheet opens over another screen.
-    downloadMutation.mutate(undefined, { onSuccess: (content) => shareMutation.mutate(content) });
+    // Callbacks of `mutate` are skipped after unmounting, so no sheet opens over another screen.
+    mutate(undefined, {
+      onSuccess: (content) =>
+        void shareSheet.sharePdf(toFileName(title), new Uint8Array(content)).catch(onShareError),
+      onError: onDownloadError,
+    });
   }
 
-  return {
-    sharePdf,
-    isDownloading: downloadMutation.isPending,
-    downloadError: downloadMutation.error,
-    hasShareFailed: shareMutation.isError,
-  };
+  return { sharePdf, isDownloading: isPending };
 }

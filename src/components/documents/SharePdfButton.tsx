@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Toast } from 'toastify-react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type PdfSource, useSharePdf } from '../../hooks/useSharePdf';
 import { Button } from '../buttons/Button';
-import { ErrorNotice } from '../feedback/ErrorNotice';
-import { Notice } from '../feedback/Notice';
+import { showErrorToast } from '../feedback/toasts';
 import { Text } from '../text/Text';
 
 interface SharePdfButtonProps extends PdfSource {
@@ -16,19 +15,16 @@ interface SharePdfButtonProps extends PdfSource {
 export function SharePdfButton({ label, variant, ...source }: SharePdfButtonProps) {
   const { t } = useTranslation('documents');
   const isOnline = useIsOnline();
-  const { sharePdf, isDownloading, downloadError, hasShareFailed } = useSharePdf(source);
-  useAnnouncement(hasShareFailed ? t('shareFailed') : undefined);
+  const { sharePdf, isDownloading } = useSharePdf(source, {
+    onDownloadError: showErrorToast,
+    onShareError: () => Toast.error(t('shareFailed')),
+  });
   return (
     <View className="gap-2">
-      {isOnline ? (
-        <ErrorNotice error={downloadError} />
-      ) : (
+      {!isOnline && (
         <Text variant="caption" color="textMuted" className="text-center">
           {t('offline')}
         </Text>
-      )}
-      {hasShareFailed && (
-        <Notice tone="danger" icon="alert-circle-outline" message={t('shareFailed')} />
       )}
       <Button
         label={label}
