@@ -10,6 +10,7 @@ import { buildInput, type Client, findIdNames, getOwnerClient, sendRequest } fro
 
 const PUBLIC_OPERATION_IDS = [
   'acceptInvitation',
+  'getCalendarFeed',
   'getCentreByCode',
   'previewInvitation',
   'receiveGatewayEvent',
