@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createBooker } from '../fixtures/bookingScenario.js';
 import { fillClass, raiseInvoice } from '../fixtures/bookings.js';
 import { createTestCentre } from '../fixtures/centres.js';
 import { createMoveScenario, MOVED_COUNTS, UNMOVED_COUNTS } from '../fixtures/moveScenario.js';
@@ -62,6 +63,41 @@ describe('POST /v1/enrolments/{enrolmentId}/move', () => {
 
     expect((await requestMove()).body.code).toBe('class_full');
     expect(await getSessionCounts()).toEqual(UNMOVED_COUNTS);
+  });
+
+  it('gives the last spot to one of a move and a simultaneous booking', async () => {
+    const { centre, timetable, target, requestMove } = await createMoveScenario(server, {
+      capacity: 1,
+    });
+    const { requestBooking } = await createBooker(server, centre, timetable);
+
+    const responses = await Promise.all([
+      requestMove(),
+      requestBooking({ classId: target.classOffering.id, expectedAmount: '150.00' }),
+    ]);
+
+    expect(responses.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+      'active',
+      'class_full',
+    ]);
+  });
+
+  it("answers class_full for a spot that is held for another student's waiting list entry", async () => {
+    const { centre, timetable, target, requestMove, cancelEnrolment } = await createMoveScenario(
+      server,
+      { capacity: 1 },
+    );
+    const classId = target.classOffering.id;
+    const { book } = await createBooker(server, centre, timetable);
+    const { enrolmentId } = await book({ classId, expectedAmount: '150.00' });
+    const { student } = await createBooker(server, centre, timetable);
+    await centre.staff
+      .post('/v1/staff/waiting-list-entries')
+      .send({ studentId: student.id, classId })
+      .expect(200);
+    await cancelEnrolment(enrolmentId);
+
+    expect((await requestMove()).body.code).toBe('class_full');
   });
 
   it('answers price_changed for a refund that the member was not shown', async () => {

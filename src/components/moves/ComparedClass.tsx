@@ -10,6 +10,7 @@ interface ComparedClassProps {
   details: Pick<Schema<'BookingOption'>, 'weekday' | 'startTime' | 'venue' | 'instructor'>;
   dateLabel: string;
   date: string;
+  isStacked: boolean;
   isHighlighted?: boolean;
 }
 
@@ -19,6 +20,7 @@ export function ComparedClass({
   details,
   dateLabel,
   date,
+  isStacked,
   isHighlighted = false,
 }: ComparedClassProps) {
   const { formatWeekday } = useBookingOptionFormat();
@@ -27,7 +29,11 @@ export function ComparedClass({
   return (
     <View
       accessible
-      className={clsx('flex-1 rounded-card p-3.5', isHighlighted ? 'bg-hero' : 'bg-surface')}
+      className={clsx(
+        'rounded-card p-3.5',
+        !isStacked && 'flex-1',
+        isHighlighted ? 'bg-hero' : 'bg-surface',
+      )}
     >
       <Text variant="label" color={mutedColor} className="mb-1.5">
         {heading}

@@ -105,6 +105,12 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
           {formatOutcome(option)}
         </Text>
       )}
+      <Button
+        variant="plain"
+        label={t('confirm.chooseAnother')}
+        isDisabled={moveMutation.isPending}
+        onPress={() => navigation.goBack()}
+      />
     </Screen>
   );
 }
