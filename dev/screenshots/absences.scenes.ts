@@ -100,7 +100,10 @@ scene('make-up alert on', async ({ app, page }) => {
 });
 
 scene('credits alert on', async ({ app }) => {
-  await app.respondTo('GET /v1/credits', [buildCredit({ hasSpotAlert: true })]);
+  await app.respondTo('GET /v1/credits', [
+    buildCredit({ hasSpotAlert: true }),
+    buildCredit({ id: 'credit-2' }),
+  ]);
   await openCredits(app);
 });
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCentreAnnouncements } from '../../hooks/useCentreAnnouncements';
-import { Pill } from '../feedback/Pill';
 import { IconTile } from '../icons/IconTile';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
@@ -16,9 +15,7 @@ export function AnnouncementsLink() {
       <ListRow
         title={t('title')}
         leading={<IconTile name="bullhorn-outline" tone="blue" />}
-        trailing={
-          unreadCount > 0 && <Pill tone="blue" label={t('unreadCount', { count: unreadCount })} />
-        }
+        subtitle={unreadCount > 0 ? t('unreadCount', { count: unreadCount }) : undefined}
         onPress={() => navigation.navigate('Announcements')}
       />
     </ListGroup>
