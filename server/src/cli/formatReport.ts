@@ -43,7 +43,7 @@ function formatOutcome({ errors, changes }: ImportReport, options: ReportOptions
     ];
   }
   if (changes.length === 0) {
-    return ['Nothing to change: the centre already matches this file.'];
+    return ['Nothing to change.'];
   }
   const isListed = options.dryRun ?? options.verbose;
   return [

@@ -100,6 +100,16 @@ describe('importing a family that uses the app', () => {
     });
   });
 
+  it('does not restore a student whom the holder deleted', async () => {
+    const { centre, content, holder } = await createActiveScenario();
+    const [student] = (await centre.getAccount('F1')).students;
+    await holder.api.delete(`/v1/students/${student?.id}`).expect(204);
+
+    await centre.importMembers(content);
+
+    expect((await centre.getAccount('F1')).students).toEqual([]);
+  });
+
   it('skips and reports an erased account', async () => {
     const { centre, content, holder } = await createActiveScenario();
     await holder.api.post('/v1/deletion-request').expect(200);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import type { StaffSession } from '../../src/models/schemas/timetable.js';
 import { registerFamily } from '../fixtures/families.js';
 import {
   buildRowMessage,
@@ -172,6 +173,31 @@ describe('members import', () => {
     const { errors } = await centre.importMembers(buildFamilies(9));
 
     expect(errors).toEqual([buildRowMessage(10, 'Classes', /is full/)]);
+  });
+
+  it('refuses two classes of one student that overlap', async () => {
+    const centre = await createImportCentre(server);
+    await centre.importTimetable(TIMETABLE_SAMPLE.replace('Wednesday,16:15', 'Tuesday,16:15'));
+
+    const { errors } = await centre.importMembers(MEMBERS_SAMPLE);
+
+    expect(errors).toEqual([buildRowMessage(2, 'Classes', /GY1-WED overlaps/)]);
+  });
+
+  it('books each enrolled student into the sessions that have not started', async () => {
+    const centre = await createCentreWithTimetable(server);
+    server.clock.setTime('2027-12-01T09:00:00Z');
+
+    await centre.importMembers(buildFamilies(2));
+
+    const query = { from: '2027-11-30', to: '2027-12-18' };
+    const { body } = await centre.staff.get('/v1/staff/sessions').query(query).expect(200);
+    expect(
+      body.items.filter((session: StaffSession) => session.availableSpotCount < session.capacity),
+    ).toMatchObject([
+      { startsAt: '2027-12-07T16:00:00.000Z', availableSpotCount: 6 },
+      { startsAt: '2027-12-14T16:00:00.000Z', availableSpotCount: 6 },
+    ]);
   });
 
   it('lets one of two concurrent imports take the last spots', async () => {

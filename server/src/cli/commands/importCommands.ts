@@ -18,6 +18,7 @@ interface CommandOptions {
   dateOrder?: DateOrder;
   encoding?: string;
   verbose?: boolean;
+  overwrite?: boolean;
   invite?: boolean;
   reinviteExpired?: boolean;
 }
@@ -46,12 +47,12 @@ function getInvitationOptions({
     : undefined;
 }
 
-function createImportAction(importFile: typeof importMembers, itemName: string) {
+function createImportAction(importFile: typeof importMembers) {
   return async (path: string, options: CommandOptions) => {
     const invitations = getInvitationOptions(options);
     const content = await readImportFile(resolveArgumentPath(path));
     const progressBar = new SingleBar({
-      format: `[{bar}] {value} of {total} ${itemName}`,
+      format: '[{bar}] {value} of {total} {itemName}',
       noTTYOutput: true,
       notTTYSchedule: 5000,
     });
@@ -62,9 +63,10 @@ function createImportAction(importFile: typeof importMembers, itemName: string) 
         dateOrder: options.dateOrder,
         encoding: options.encoding,
         invitations,
-        onProgress: (completedCount, totalCount) =>
+        isOverwrite: options.overwrite,
+        onProgress: (completedCount, totalCount, itemName) =>
           completedCount === 1
-            ? progressBar.start(totalCount, 1)
+            ? progressBar.start(totalCount, 1, { itemName })
             : progressBar.update(completedCount),
       }).finally(() => progressBar.stop());
       console.error(`Read the file as ${report.encoding}. Pass --encoding if accents look wrong.`);
@@ -100,11 +102,12 @@ export function addImportCommands(program: Command): void {
 
   addImportCommand(parent, 'timetable')
     .description('import programs, levels, terms and classes')
-    .action(createImportAction(importTimetable, 'classes'));
+    .action(createImportAction(importTimetable));
 
   addImportCommand(parent, 'members')
     .description('import holders, students, levels, current classes and opening balances')
+    .option('--overwrite', 'follow the file even where that undoes a later change')
     .option('--invite', 'email an invitation to holders who have had none (needs PUBLIC_URL)')
     .option('--reinvite-expired', 'email a new invitation to holders whose last one expired')
-    .action(createImportAction(importMembers, 'families'));
+    .action(createImportAction(importMembers));
 }

@@ -71,12 +71,19 @@ async function formatAccounts(
     )
     .orderBy(students.createdAt, students.colorIndex);
 
+  const studentsByAccountId = new Map(
+    rows.map(({ account }) => [account.id, [] as typeof studentRows]),
+  );
+  for (const student of studentRows) {
+    studentsByAccountId.get(student.accountId)?.push(student);
+  }
+
   return rows.map((row) => ({
     id: row.account.id,
     externalId: row.account.externalId,
     status: getAccountStatus(row, now),
     holder: row.user ?? row.invitee,
-    students: studentRows.filter((student) => student.accountId === row.account.id),
+    students: studentsByAccountId.get(row.account.id) ?? [],
     ...row.balance,
   }));
 }
@@ -124,17 +131,23 @@ export async function listAccountIdsByHolderEmail(
   return rows.map(({ id }) => id);
 }
 
+export async function findAccounts(
+  db: Database,
+  centre: Centre,
+  accountIds: string[],
+  now: Date,
+): Promise<StaffAccount[]> {
+  const rows = await selectAccounts(db, centre, inArray(accounts.id, accountIds), now);
+  return formatAccounts(db, rows, now);
+}
+
 export async function getAccount(
   db: Database,
   centre: Centre,
   accountId: string,
   now: Date,
 ): Promise<StaffAccount> {
-  const [account] = await formatAccounts(
-    db,
-    await selectAccounts(db, centre, eq(accounts.id, accountId), now),
-    now,
-  );
+  const [account] = await findAccounts(db, centre, [accountId], now);
   if (!account) {
     throw createNotFoundError('Account', accountId);
   }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { accounts, memberships } from '../../models/tables/accounts.js';
 import { payments } from '../../models/tables/billing.js';
+import { importedValues } from '../../models/tables/imports.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
 import { deleteSavedCard } from '../cards/savedCards.js';
@@ -24,6 +25,7 @@ export async function eraseAccountData(
   await revokeMemberships(tx, membershipIds);
   await tx.delete(students).where(eq(students.accountId, accountId));
   await tx.delete(messages).where(eq(messages.accountId, accountId));
+  await tx.delete(importedValues).where(eq(importedValues.accountId, accountId));
   await deleteSavedCard(tx, accountId);
   await tx
     .update(payments)

@@ -2,32 +2,48 @@ import type { AppError } from '../../models/AppError.js';
 import type { StaffAccount } from '../../models/schemas/accounts.js';
 import { toAuthId } from '../auth/users.js';
 import { saveAccount } from '../accounts/upsertAccount.js';
+import { mergeFields, recordValue, warnOfKeptChange } from './importHistory.js';
 import { listChangedFields, recordUpsert } from './ImportReport.js';
-import type { MembersImport } from './memberLookups.js';
+import type { FamilyImport, MembersImport } from './memberLookups.js';
 import { MEMBERS_FORMAT } from './membersFormat.js';
 import { type Family, getStudentKey, type StudentEntry } from './readFamilies.js';
 import { catchRefusal } from './runImport.js';
 
 /** Returns the stored student that `entry` names, and the input to save when there is a change. */
 function planStudent(
-  { report }: MembersImport,
+  { report, history }: FamilyImport,
   entry: StudentEntry,
   account: StaffAccount | undefined,
 ) {
   const [{ rowNumber }] = entry.rows;
   const key = getStudentKey(entry.input);
-  const subject = `${entry.input.firstName} ${entry.input.lastName}, born ${entry.input.birthDate}`;
+  const name = `${entry.input.firstName} ${entry.input.lastName}`;
+  const subject = `${name}, born ${entry.input.birthDate}`;
   const storedStudents = account?.students ?? [];
   const stored =
     storedStudents.find(({ externalId }) => externalId === key) ??
     storedStudents.find((student) => getStudentKey(student) === key);
+  if (!recordValue(history, 'student', key) && !stored) {
+    warnOfKeptChange(report, rowNumber, `${name} was deleted or renamed after an earlier import`);
+    return { entry };
+  }
   const medicalNote = entry.input.medicalNote ?? stored?.medicalNote ?? null;
-  const changedFields = stored && listChangedFields(stored, { ...entry.input, medicalNote });
+  const listed = { ...entry.input, medicalNote };
+  const { merged, staleFields } = mergeFields(history, key, listed, stored);
+  const isActive = account?.status === 'active';
+  if (staleFields.length > 0 && !isActive) {
+    warnOfKeptChange(
+      report,
+      rowNumber,
+      `${name}'s ${staleFields.join(', ')} changed after an earlier import`,
+    );
+  }
+  const changedFields = stored && listChangedFields(stored, isActive ? listed : merged);
   if (changedFields?.length === 0) {
     return { entry, stored };
   }
   // A spreadsheet must not replace a medical note that the parent has since corrected.
-  if (changedFields && account?.status === 'active') {
+  if (changedFields && isActive) {
     report.warnings.push({
       rowNumber,
       message: `The family manages this student in the app. Not updated: ${changedFields.join(', ')}`,
@@ -45,13 +61,30 @@ function planStudent(
     });
   }
   recordUpsert(report, { rowNumber, kind: 'Students', subject }, changedFields);
-  return { entry, stored, input: { ...entry.input, externalId: stored?.externalId ?? key } };
+  return { entry, stored, input: { ...merged, externalId: stored?.externalId ?? key } };
 }
 
-function listHolderChanges({ status, holder }: StaffAccount, family: Family): string[] {
-  return holder && status !== 'active'
-    ? listChangedFields({ ...holder, email: toAuthId(holder.email) }, family.holder)
-    : [];
+/** `changedFields` is undefined for a new account. */
+function planHolder(
+  { report, history }: FamilyImport,
+  family: Family,
+  account: StaffAccount | undefined,
+) {
+  if (account?.status === 'active') {
+    return { holder: family.holder, changedFields: [] };
+  }
+  const stored = account?.holder
+    ? { ...account.holder, email: toAuthId(account.holder.email) }
+    : undefined;
+  const { merged, staleFields } = mergeFields(history, 'holder', family.holder, stored);
+  if (staleFields.length > 0) {
+    warnOfKeptChange(
+      report,
+      family.rowNumber,
+      `the holder's ${staleFields.join(', ')} changed after an earlier import`,
+    );
+  }
+  return { holder: merged, changedFields: stored && listChangedFields(stored, merged) };
 }
 
 /** The holder may have changed their email, or the member number may be another family's. */
@@ -87,16 +120,16 @@ function reportRefusal(
 
 /** Saves the holder and the students if any differ. Returns their ids, or undefined after an error. */
 export async function importAccount(
-  step: MembersImport,
+  step: FamilyImport,
   family: Family,
   stored: StaffAccount | undefined,
 ) {
   const { tx, centre, now, report } = step;
-  const { rowNumber, memberNumber, holder } = family;
+  const { rowNumber, memberNumber } = family;
   if (stored) {
     warnOfOtherEmail(step, family, stored);
   }
-  const changedFields = stored && listHolderChanges(stored, family);
+  const { holder, changedFields } = planHolder(step, family, stored);
   const hasHolderChange = changedFields?.length !== 0;
   if (hasHolderChange) {
     recordUpsert(

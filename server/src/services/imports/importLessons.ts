@@ -1,24 +1,13 @@
-import { and, eq } from 'drizzle-orm';
-import type { ErrorCode } from '../../models/errorCodes.js';
-import { enrolments } from '../../models/tables/enrolments.js';
 import type { ClassDetails } from '../booking/classQueries.js';
 import { enrolStudent } from '../booking/enrolStudent.js';
-import { getCurrentLevel, type Level, setCurrentLevel } from '../progress/studentLevels.js';
+import { type Level, setCurrentLevel } from '../progress/studentLevels.js';
 import { toNameKey } from './cells.js';
 import type { ImportedStudent } from './importAccount.js';
-import { type MembersImport, toLevelKey } from './memberLookups.js';
-import { MEMBERS_FORMAT } from './membersFormat.js';
+import { recordValue, warnOfKeptChange } from './importHistory.js';
+import { type FamilyImport, type MembersImport, toLevelKey } from './memberLookups.js';
+import { type ListedEnrolment, reportEnrolment } from './reportEnrolment.js';
 import type { Row } from './rows.js';
 import { catchRefusal } from './runImport.js';
-
-/** The use case's own messages hold database ids, which the file's author has never seen. */
-const CAUSES_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
-  class_full: 'is full',
-  booking_closed: 'has no session left in its term, so the student was not enrolled',
-  booking_type_unavailable: 'has no term, so members book it one session at a time',
-  already_booked: 'has a session that the student has already booked',
-  session_overlap: "overlaps another of the student's classes",
-};
 
 function resolveClasses(
   { classesByCode, reader }: MembersImport,
@@ -72,80 +61,78 @@ function resolveLevels({ levelsByKey, reader }: MembersImport, { rows }: Importe
 
 /** A student with no level in a class's pathway, stored or listed, takes the class's level. */
 async function importLevels(
-  step: MembersImport,
+  step: FamilyImport,
   student: ImportedStudent,
   classes: Row<ClassDetails>[],
 ) {
+  const { tx, now, report, history, isOverwrite, newLessons } = step;
+  const { id: studentId, input } = student;
+  const storedLevels = step.stored.levelsByStudentId.get(studentId);
   const listedLevels = resolveLevels(step, student);
   const classLevels = classes.map(
     ({ level, rowNumber }) => [level.pathwayId, { ...level, rowNumber }] as const,
   );
   for (const [pathwayId, level] of new Map([...classLevels, ...listedLevels])) {
-    const stored = student.isNew ? null : await getCurrentLevel(step.tx, student.id, pathwayId);
-    if (!stored || (listedLevels.has(pathwayId) && stored.id !== level.id)) {
-      await setCurrentLevel(step.tx, student.id, level, step.now);
-      const subject = `${student.input.firstName} at ${level.name}${stored ? `, from ${stored.name}` : ''}`;
-      step.report.changes.push({ rowNumber: level.rowNumber, kind: 'Levels set', subject });
+    const isListed = listedLevels.has(pathwayId);
+    const isNewValue = isListed && recordValue(history, 'level', studentId, level.id);
+    const stored = storedLevels?.find((row) => row.pathwayId === pathwayId);
+    if (stored && (!isListed || stored.id === level.id)) {
+      continue;
     }
+    // A lower level can come from a file that is older than a promotion, yet was never imported.
+    if (stored && !isOverwrite && (!isNewValue || level.order < stored.order)) {
+      warnOfKeptChange(report, level.rowNumber, `${input.firstName} is now at ${stored.name}`);
+      continue;
+    }
+    if (student.isNew) {
+      newLessons.levels.push({ studentId, pathwayId, currentLevelId: level.id, updatedAt: now });
+    } else {
+      await setCurrentLevel(tx, studentId, level, now);
+    }
+    const subject = `${input.firstName} at ${level.name}${stored ? `, from ${stored.name}` : ''}`;
+    report.changes.push({ rowNumber: level.rowNumber, kind: 'Levels set', subject });
   }
 }
 
-async function listEnrolledClassIds({ tx }: MembersImport, studentId: string): Promise<string[]> {
-  const rows = await tx
-    .select({ classId: enrolments.classId })
-    .from(enrolments)
-    .where(
-      and(
-        eq(enrolments.studentId, studentId),
-        eq(enrolments.type, 'upfront'),
-        eq(enrolments.status, 'active'),
-      ),
-    );
-  return rows.map(({ classId }) => classId);
-}
-
-async function importEnrolment(
+async function enrolStoredStudent(
   { tx, centre, now, report }: MembersImport,
-  student: ImportedStudent,
-  { rowNumber, classOffering }: Row<ClassDetails>,
+  entry: ListedEnrolment,
 ): Promise<void> {
-  const { id: classId, externalId: classCode } = classOffering;
-  const request = {
-    accountId: student.accountId,
-    studentId: student.id,
-    classId,
-    isInvoiced: false,
-  };
-  const enrolmentId = await catchRefusal(
-    enrolStudent(tx, centre, request, now),
-    ({ code, message }) => {
-      // A finished class leaves no lesson to lose, so it does not fail the import.
-      const messages = code === 'booking_closed' ? report.warnings : report.errors;
-      messages.push({
-        rowNumber,
-        column: MEMBERS_FORMAT.headers.classCodes,
-        message: `${classCode} ${CAUSES_BY_ERROR_CODE[code] ?? message}`,
-      });
-    },
+  const { accountId, id: studentId } = entry.student;
+  const request = { accountId, studentId, classId: entry.classOffering.id, isInvoiced: false };
+  const enrolmentId = await catchRefusal(enrolStudent(tx, centre, request, now), ({ code }) =>
+    reportEnrolment(report, entry, code),
   );
   if (enrolmentId) {
-    report.changes.push({
-      rowNumber,
-      kind: 'Enrolments added',
-      subject: `${student.input.firstName} in ${classCode}`,
-    });
+    reportEnrolment(report, entry);
   }
 }
 
-/** Sets the student's levels, and enrols them for the rest of each class's term without an invoice. */
-export async function importLessons(step: MembersImport, student: ImportedStudent): Promise<void> {
+/**
+ * Sets the student's levels, and enrols them for the rest of each class's term without an invoice.
+ * For a new student, both are only added to `step.newLessons`.
+ */
+export async function importLessons(step: FamilyImport, student: ImportedStudent): Promise<void> {
   const classes = resolveClasses(step, student);
   await importLevels(step, student, classes);
 
-  const enrolledClassIds = student.isNew ? [] : await listEnrolledClassIds(step, student.id);
-  for (const details of classes) {
-    if (!enrolledClassIds.includes(details.classOffering.id)) {
-      await importEnrolment(step, student, details);
+  const entries = classes.map((details) => ({ ...details, student }));
+  if (student.isNew) {
+    step.newLessons.enrolments.push(...entries);
+    return;
+  }
+  const storedEnrolments = step.stored.enrolmentsByStudentId.get(student.id) ?? [];
+  for (const entry of entries) {
+    const { id, externalId } = entry.classOffering;
+    const inClass = storedEnrolments.filter(({ classId }) => classId === id);
+    if (inClass.some(({ status }) => status === 'active')) {
+      continue;
+    }
+    if (inClass.length > 0 && !step.isOverwrite) {
+      const change = `${student.input.firstName} has left ${externalId}`;
+      warnOfKeptChange(step.report, entry.rowNumber, change);
+    } else {
+      await enrolStoredStudent(step, entry);
     }
   }
 }

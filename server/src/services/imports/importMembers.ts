@@ -4,7 +4,6 @@ import { accounts, memberships } from '../../models/tables/accounts.js';
 import { invoices } from '../../models/tables/billing.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { invitations, invitees } from '../../models/tables/invitations.js';
-import { studentLevels } from '../../models/tables/progress.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { sendHolderInvitation } from '../accounts/inviteHolder.js';
@@ -12,39 +11,40 @@ import { getAccount } from '../accounts/listAccounts.js';
 import type { DataContext, LinkContext } from '../context.js';
 import { toNameKey } from './cells.js';
 import { importAccount } from './importAccount.js';
+import { type ImportHistory, saveHistories } from './importHistory.js';
 import { importLessons } from './importLessons.js';
 import { importOpeningBalance } from './importOpeningBalance.js';
 import type { ImportReport } from './ImportReport.js';
-import { lockAndLoadLookups, type MembersImport } from './memberLookups.js';
+import { type FamilyImport, lockAndLoadLookups, type MembersImport } from './memberLookups.js';
 import { createMemberRowSchema, MEMBERS_FORMAT } from './membersFormat.js';
+import { enrolNewStudents, insertNewStudentLevels } from './newStudentLessons.js';
 import { type Family, readFamilies } from './readFamilies.js';
 import { readTable } from './readTable.js';
-import { createRowReader } from './rows.js';
+import { createRowReader, groupRows } from './rows.js';
 import { type ImportOptions, runImport, writeItems } from './runImport.js';
+import { loadStoredFamilies } from './storedFamilies.js';
 
-const QUERIED_TABLES = [
+const CLASS_TABLES = [enrolments, attendances, classOfferings, sessions];
+const FAMILY_TABLES = [
   accounts,
   memberships,
   invitees,
   invitations,
   students,
-  studentLevels,
-  enrolments,
-  attendances,
   invoices,
-  classOfferings,
-  sessions,
+  ...CLASS_TABLES,
 ];
 
 export interface MembersImportOptions extends ImportOptions {
   /** Holders whose account has one of `statuses` are invited. Without it, none is. */
   invitations?: { config: LinkContext['config']; statuses: StaffAccount['status'][] };
+  /** Also applies values that an earlier import applied, and so undoes later changes to them. */
+  isOverwrite?: boolean;
 }
 
-/** Returns the account's id, or undefined when the family was skipped or refused. */
-async function importFamily(step: MembersImport, family: Family): Promise<string | undefined> {
-  const storedId = step.accountIdsByKey.get(toNameKey(family.memberNumber));
-  const stored = storedId ? await getAccount(step.tx, step.centre, storedId, step.now) : undefined;
+/** Returns undefined when the family was skipped or refused. */
+async function importFamily(step: MembersImport, family: Family) {
+  const stored = step.stored.accountsByKey.get(toNameKey(family.memberNumber));
   if (stored?.status === 'erased') {
     step.report.warnings.push({
       rowNumber: family.rowNumber,
@@ -54,14 +54,35 @@ async function importFamily(step: MembersImport, family: Family): Promise<string
     return undefined;
   }
 
-  const account = await importAccount(step, family, stored);
+  const earlierValues =
+    stored && !step.isOverwrite ? step.stored.valuesByAccountId.get(stored.id) : undefined;
+  const history = {
+    earlierHashes: new Set(earlierValues?.map(({ valueHash }) => valueHash)),
+    newHashes: new Set<string>(),
+  };
+  const familyStep: FamilyImport = { ...step, history };
+  const account = await importAccount(familyStep, family, stored);
   for (const student of account?.students ?? []) {
-    await importLessons(step, student);
+    await importLessons(familyStep, student);
   }
   if (account && family.balance) {
-    await importOpeningBalance(step, account.id, family.balance);
+    await importOpeningBalance(familyStep, account.id, family.balance);
   }
-  return account?.id;
+  return account && { accountId: account.id, history };
+}
+
+async function inviteFamily(
+  context: DataContext,
+  { tx, centre, now, report }: MembersImport,
+  { rowNumber, holder, accountId }: Family & { accountId: string },
+  { config, statuses }: NonNullable<MembersImportOptions['invitations']>,
+): Promise<void> {
+  const account = await getAccount(tx, centre, accountId, now);
+  if (statuses.includes(account.status)) {
+    await sendHolderInvitation({ ...context, config }, tx, centre, accountId);
+    const subject = (account.holder ?? holder).email;
+    report.changes.push({ rowNumber, kind: 'Invitations queued', subject });
+  }
 }
 
 /** Adds and updates accounts, students, levels, enrolments and opening balances. Deletes nothing. */
@@ -82,22 +103,34 @@ export async function importMembers(
 
   await runImport(context, centre, options, report, async (tx) => {
     const lookups = await lockAndLoadLookups(tx, centre, families);
-    const step = { ...lookups, tx, centre, now: context.clock.now(), report, reader };
-    await writeItems(tx, families, QUERIED_TABLES, options, async (family) => {
-      const accountId = await importFamily(step, family);
-      if (accountId && options.invitations) {
-        const { config, statuses } = options.invitations;
-        const { status } = await getAccount(tx, centre, accountId, step.now);
-        if (statuses.includes(status)) {
-          await sendHolderInvitation({ ...context, config }, tx, centre, accountId);
-          report.changes.push({
-            rowNumber: family.rowNumber,
-            kind: 'Invitations queued',
-            subject: family.holder.email,
-          });
-        }
+    const now = context.clock.now();
+    const step: MembersImport = {
+      ...lookups,
+      tx,
+      centre,
+      now,
+      stored: await loadStoredFamilies(tx, centre, lookups.accountIds, now),
+      report,
+      reader,
+      isOverwrite: options.isOverwrite ?? false,
+      newLessons: { levels: [], enrolments: [], bookedSessionsByStudentId: new Map() },
+    };
+    const historiesByAccountId = new Map<string, ImportHistory>();
+    await writeItems(tx, families, FAMILY_TABLES, options, 'families', async (family) => {
+      const imported = await importFamily(step, family);
+      if (imported) {
+        historiesByAccountId.set(imported.accountId, imported.history);
+      }
+      if (imported && options.invitations) {
+        await inviteFamily(context, step, { ...family, ...imported }, options.invitations);
       }
     });
+    await saveHistories(tx, historiesByAccountId);
+    await insertNewStudentLevels(step);
+    const classGroups = groupRows(step.newLessons.enrolments, (entry) => entry.classOffering.id);
+    await writeItems(tx, classGroups, CLASS_TABLES, options, 'classes', (group) =>
+      enrolNewStudents(step, group),
+    );
   });
   return report;
 }

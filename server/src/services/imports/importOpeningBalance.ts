@@ -3,8 +3,9 @@ import { invoices } from '../../models/tables/billing.js';
 import { addCalendarDays, getLocalDate } from '../../rules/calendar.js';
 import { isSameAmount } from '../../rules/money.js';
 import { upsertInvoice } from '../billing/staffInvoices.js';
+import { recordValue, warnOfKeptChange } from './importHistory.js';
 import { listChangedFields, recordUpsert } from './ImportReport.js';
-import type { MembersImport } from './memberLookups.js';
+import type { FamilyImport } from './memberLookups.js';
 import type { Family } from './readFamilies.js';
 import { catchRefusal } from './runImport.js';
 
@@ -13,7 +14,7 @@ const DEFAULT_PAYMENT_DAYS = 14;
 
 /** An account has one opening invoice, so a later import never charges a paid balance again. */
 export async function importOpeningBalance(
-  { tx, centre, now, report, reader }: MembersImport,
+  { tx, centre, now, report, reader, history }: FamilyImport,
   accountId: string,
   balance: NonNullable<Family['balance']>,
 ): Promise<void> {
@@ -28,8 +29,15 @@ export async function importOpeningBalance(
     balance.dueOn ??
     stored?.dueOn ??
     addCalendarDays(getLocalDate(now, centre.timezone), DEFAULT_PAYMENT_DAYS);
-  if (stored?.dueOn === dueOn && isSameAmount(stored.amount, amount)) {
-    return;
+  const isNewDueDate = recordValue(history, 'balanceDueOn', dueOn);
+  if (stored && isSameAmount(stored.amount, amount)) {
+    if (stored.dueOn === dueOn) {
+      return;
+    }
+    if (!isNewDueDate) {
+      warnOfKeptChange(report, rowNumber, `the balance is now due on ${stored.dueOn}`);
+      return;
+    }
   }
   recordUpsert(
     report,

@@ -137,7 +137,7 @@ export async function importTimetable(
     await lockCentreClasses(tx, centre);
     const entries = await importReferences(step, rows);
     const classesByCode = await listClassesByCode(tx, centre);
-    await writeItems(tx, entries, [classOfferings, sessions], options, (entry) =>
+    await writeItems(tx, entries, [classOfferings, sessions], options, 'classes', (entry) =>
       importClass(step, entry, classesByCode.get(toNameKey(entry.classCode))),
     );
   });

@@ -8,10 +8,13 @@ import { findClassDetails } from '../booking/classQueries.js';
 import { lockClasses } from '../capacity/locks.js';
 import type { Level } from '../progress/studentLevels.js';
 import { toNameKey } from './cells.js';
+import type { ImportHistory } from './importHistory.js';
 import type { ImportReport } from './ImportReport.js';
 import type { MembersField } from './membersFormat.js';
+import type { NewStudentLessons } from './newStudentLessons.js';
 import type { Family } from './readFamilies.js';
 import type { RowReader } from './rows.js';
+import type { StoredFamilies } from './storedFamilies.js';
 
 export function toLevelKey(text: string): string {
   return toNameKey(text).replace(/ ?: ?/g, ':');
@@ -35,7 +38,7 @@ async function lockNamedAccounts(tx: Transaction, centre: Centre, families: Fami
     )
     .orderBy(accounts.id)
     .for('no key update');
-  return new Map(rows.map(({ id, externalId }) => [toNameKey(externalId), id]));
+  return rows.map(({ id }) => id);
 }
 
 async function lockNamedClasses(tx: Transaction, centre: Centre, families: Family[]) {
@@ -74,9 +77,9 @@ async function indexLevels(tx: Transaction, centre: Centre) {
  * that the import inserts later are invisible to other transactions, so none can wait for them.
  */
 export async function lockAndLoadLookups(tx: Transaction, centre: Centre, families: Family[]) {
-  const accountIdsByKey = await lockNamedAccounts(tx, centre, families);
+  const accountIds = await lockNamedAccounts(tx, centre, families);
   const classesByCode = await lockNamedClasses(tx, centre, families);
-  return { accountIdsByKey, classesByCode, levelsByKey: await indexLevels(tx, centre) };
+  return { accountIds, classesByCode, levelsByKey: await indexLevels(tx, centre) };
 }
 
 /** What each step of a members import receives. */
@@ -87,4 +90,10 @@ export interface MembersImport extends Awaited<ReturnType<typeof lockAndLoadLook
   now: Date;
   report: ImportReport;
   reader: RowReader<MembersField>;
+  stored: StoredFamilies;
+  /** Whether the file replaces changes that were made since an earlier import. */
+  isOverwrite: boolean;
+  newLessons: NewStudentLessons;
 }
+
+export type FamilyImport = MembersImport & { history: ImportHistory };

@@ -15,7 +15,7 @@ export interface ImportOptions {
   dateOrder?: DateOrder;
   /** Detected when absent. */
   encoding?: string;
-  onProgress?: (completedCount: number, totalCount: number) => void;
+  onProgress?: (completedCount: number, totalCount: number, itemName: string) => void;
 }
 
 /**
@@ -53,6 +53,7 @@ export async function writeItems<Item>(
   items: Item[],
   tables: PgTable[],
   { onProgress }: ImportOptions,
+  itemName: string,
   writeItem: (item: Item) => Promise<void>,
 ): Promise<void> {
   let nextAnalyzeIndex = FIRST_ANALYZE_INDEX;
@@ -62,7 +63,7 @@ export async function writeItems<Item>(
       nextAnalyzeIndex *= 2;
     }
     await writeItem(item);
-    onProgress?.(index + 1, items.length);
+    onProgress?.(index + 1, items.length, itemName);
   }
 }
 
