@@ -229,6 +229,12 @@ CREATE TABLE "makeup_credits" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_values" (
+	"account_id" uuid NOT NULL,
+	"value_hash" text NOT NULL,
+	CONSTRAINT "imported_values_account_id_value_hash_pk" PRIMARY KEY("account_id","value_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"membership_id" uuid NOT NULL,
@@ -530,6 +536,7 @@ ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_student_id_students_
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_pathway_id_pathways_id_fk" FOREIGN KEY ("pathway_id") REFERENCES "public"."pathways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_source_attendance_id_attendances_id_fk" FOREIGN KEY ("source_attendance_id") REFERENCES "public"."attendances"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "makeup_credits" ADD CONSTRAINT "makeup_credits_used_on_session_id_sessions_id_fk" FOREIGN KEY ("used_on_session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_values" ADD CONSTRAINT "imported_values_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitees" ADD CONSTRAINT "invitees_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_images" ADD CONSTRAINT "message_images_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -107,8 +107,11 @@ describe('POST /v1/staff/sessions/{sessionId}/cancel', () => {
 });
 
 describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
+  const SESSION_DAY_START = '2027-02-09T00:00:00Z';
+
   it.each(['attended', 'no_show'] as const)('sets the state to %s', async (state) => {
     const mia = await createAbsenceScenario(server);
+    server.clock.setTime(SESSION_DAY_START);
 
     await markAttendance(mia.centre, mia.session, mia.student, state).expect(200);
 
@@ -118,6 +121,7 @@ describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
   it('keeps a reported absence and its credit on no_show', async () => {
     const mia = await createAbsenceScenario(server);
     const absentDetail = await mia.reportAbsence(mia.session, 'Earache');
+    server.clock.setTime(SESSION_DAY_START);
 
     await markAttendance(mia.centre, mia.session, mia.student, 'no_show').expect(200);
 
@@ -127,6 +131,7 @@ describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
   it('voids the unused credit of an absentee who attended', async () => {
     const mia = await createAbsenceScenario(server);
     await mia.reportAbsence(mia.session);
+    server.clock.setTime(SESSION_DAY_START);
 
     await markAttendance(mia.centre, mia.session, mia.student, 'attended').expect(200);
 
@@ -135,6 +140,7 @@ describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
 
   it('still counts a make-up that is marked attended', async () => {
     const { mia, makeupSession } = await createScenarioWithMakeup();
+    server.clock.setTime('2027-02-11T15:55:00Z');
 
     await markAttendance(mia.centre, makeupSession, mia.student, 'attended').expect(200);
 
@@ -149,6 +155,15 @@ describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
     const { body } = await markAttendance(centre, session, await addStudent(family), 'attended');
 
     expect(body.code).toBe('not_found');
+  });
+
+  it('answers attendance_not_open before the day of the session', async () => {
+    const { centre, session, student } = await createAbsenceScenario(server);
+    server.clock.setTime('2027-02-08T23:59:59Z');
+
+    const { body } = await markAttendance(centre, session, student, 'attended');
+
+    expect(body.code).toBe('attendance_not_open');
   });
 
   it('answers session_cancelled for a cancelled session', async () => {

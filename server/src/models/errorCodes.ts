@@ -65,6 +65,7 @@ export const STATUS_BY_ERROR_CODE = {
   credit_used: 409,
   credit_expired: 409,
   attendance_marked: 409,
+  attendance_not_open: 409,
   session_started: 409,
   spot_reassigned: 409,
   absence_preview_changed: 409,

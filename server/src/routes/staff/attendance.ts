@@ -38,7 +38,7 @@ export const staffAttendanceRoutes = [
       params: sessionParamsSchema,
       body: attendanceMarksSchema,
       response: z.array(markedAttendanceSchema),
-      errors: ['not_found', 'session_cancelled'],
+      errors: ['not_found', 'session_cancelled', 'attendance_not_open'],
     },
     ({ context, actor, params, body }) => markAttendance(context, actor, { ...params, ...body }),
   ),

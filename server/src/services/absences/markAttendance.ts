@@ -3,6 +3,7 @@ import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
 import type { AttendanceMark } from '../../models/schemas/absences.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
+import { getLocalDate } from '../../rules/calendar.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { voidUnusedCredits } from '../credits/creditWrites.js';
@@ -45,6 +46,14 @@ export async function markAttendance(
     }
     const now = context.clock.now();
     const rows = await resolveMarks(tx, sessionId, marks);
+    // A mark cannot be removed, so one on a later week's session would block its absence report.
+    const sessionDate = getLocalDate(session.startsAt, centre.timezone);
+    if (sessionDate > getLocalDate(now, centre.timezone)) {
+      throw new AppError(
+        'attendance_not_open',
+        `Session ${sessionId} can be marked from ${sessionDate}`,
+      );
+    }
     const listIds = (state: AttendanceMark['state']) =>
       rows.filter((row) => row.state === state).map((row) => row.id);
 
