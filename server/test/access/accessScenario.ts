@@ -105,6 +105,7 @@ export async function createAccessScenario(server: TestServer) {
     startTime: '10:00',
     amount: '15.00',
     expectedAmount: '15.00',
+    expectedDifference: '0.00',
     pricePerSession: '15.00',
   };
 
