@@ -10,11 +10,15 @@ import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 import { FakeNotificationBanner } from './fakes/FakeNotificationBanner';
 import { FakePushService } from './fakes/FakePushService';
 import { relayAwardNotifications } from './fakes/relayAwardNotifications';
+import { reportBrowserFontScale } from './fakes/reportBrowserFontScale';
 
 const isBrowser = Platform.OS === 'web';
 
 // The default on a phone. Without it a browser leaves the controls of inactive tabs focusable.
 enableScreens();
+if (isBrowser) {
+  reportBrowserFontScale();
+}
 
 // The API runs on the machine that served this bundle, so a phone needs no setting to reach it.
 const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];

@@ -14,7 +14,7 @@ async function openSession(app: PreviewApp, name: RegExp, login: 'family' | 'rel
 
 async function openCredits(app: PreviewApp) {
   await app.signIn('family');
-  await app.tap(/make-up credits/);
+  await app.tap(/make-up credits?/);
 }
 
 async function openMakeupBooking(app: PreviewApp, page: Page) {
@@ -78,7 +78,7 @@ scene('credits used and expired', async ({ app, page }) => {
 scene('credits empty', async ({ app }) => {
   await app.signIn('family');
   await app.respondTo('GET /v1/credits', []);
-  await app.tap(/make-up credits/);
+  await app.tap(/make-up credits?/);
 });
 
 scene('make-up options', ({ app, page }) => chooseFirstOption(app, page));
@@ -122,4 +122,26 @@ scene('make-up booked', async ({ app, page }) => {
   await app.respondTo(POST_MAKEUP, buildCredit({ status: 'used' }));
   await chooseFirstOption(app, page);
   await app.tap('Confirm make-up');
+});
+
+scene('session loading', async ({ app }) => {
+  await app.stall(GET_DETAIL);
+  await openSession(app, /Stage 1/);
+});
+
+scene('make-up error', async ({ app, page }) => {
+  await app.failWith(GET_OPTIONS);
+  await openMakeupBooking(app, page);
+});
+
+scene('report busy', async ({ app }) => {
+  await app.stall('PUT /v1/attendances/{attendanceId}/absence');
+  await openSession(app, /Stage 1/);
+  await app.tap('Report absence');
+  await app.tap('Confirm absence');
+});
+
+scene('session long names', async ({ app }) => {
+  await app.signIn('large');
+  await app.tap(/Next up/);
 });

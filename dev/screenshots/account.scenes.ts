@@ -6,6 +6,10 @@ async function openAccount(app: PreviewApp, login: Parameters<PreviewApp['signIn
   await app.tap('Account');
 }
 
+scene('family', ({ app }) => openAccount(app, 'family'));
+
+scene('long names', ({ app }) => openAccount(app, 'large'));
+
 scene('overdue', ({ app }) => openAccount(app, 'overdue'));
 
 scene('unconfirmed email', ({ app }) => openAccount(app, 'new'));

@@ -130,3 +130,16 @@ scene('find another centre', async ({ app }) => {
   await openAccountRow(app, 'Switch centre');
   await app.tap('Join another centre');
 });
+
+scene('sign in busy', async ({ app, page }) => {
+  await openSignIn(app);
+  await app.stall('POST /v1/auth/sign-in');
+  await fillFields(page, { Email: seededEmails.family, Password: SEEDED_PASSWORD });
+  await app.tap('Sign in');
+});
+
+scene('connect error', async ({ app, page }) => {
+  await app.failWith('GET /v1/centres');
+  await openConnect(app);
+  await fillFields(page, { 'Centre name': 'river' });
+});

@@ -7,7 +7,7 @@ import {
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
-async function openBilling(app: PreviewApp, login: 'family' | 'overdue' | 'new') {
+async function openBilling(app: PreviewApp, login: 'family' | 'overdue' | 'new' | 'large') {
   await app.signIn(login);
   await app.tap('Account');
   await app.tap('Billing');
@@ -65,3 +65,22 @@ scene('error', async ({ app }) => {
   await app.failWith('GET /v1/billing');
   await openBilling(app, 'family');
 });
+
+scene('loading', async ({ app }) => {
+  await app.stall('GET /v1/billing');
+  await openBilling(app, 'family');
+});
+
+scene('invoice loading', async ({ app }) => {
+  await app.stall('GET /v1/invoices/{invoiceId}');
+  await openBilling(app, 'family');
+  await app.tap(/Mia.*Paid/);
+});
+
+scene('invoice error', async ({ app }) => {
+  await app.failWith('GET /v1/invoices/{invoiceId}');
+  await openBilling(app, 'family');
+  await app.tap(/Mia.*Paid/);
+});
+
+scene('long names', ({ app }) => openBilling(app, 'large'));

@@ -166,3 +166,14 @@ scene('booked at reception', async ({ app, preview }) => {
   await openReceptionStep(app);
   await app.tap('Confirm booking');
 });
+
+scene('similar names', async ({ app }) => {
+  await app.signIn('large');
+  await app.tap('Book a class');
+});
+
+scene('confirm busy', async ({ app }) => {
+  await app.stall('POST /v1/bookings');
+  await openStep(app, 5);
+  await app.tap(/^Pay £/);
+});

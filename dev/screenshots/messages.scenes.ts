@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { buildMessages } from '../../test/fixtures/messages';
+import { createCentre } from '../../test/stack/centres';
+import { registerHolder } from '../../test/stack/families';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
@@ -58,16 +60,16 @@ scene('rejected photo', async ({ app, page }) => {
   await app.tap('Send');
 });
 
-scene('sent photo', async ({ app, page }) => {
-  await openMessages(app, 'large');
+scene('sent photo', async ({ app, page, preview }) => {
+  await openMessages(app, await registerHolder(await createCentre(preview.stackUrls)));
   await attachPhoto(app, page);
   await page.getByPlaceholder('Write a message').fill('Is this the badge?');
   await app.tap('Send');
   await page.getByRole('button', { name: 'Your photo' }).last().waitFor();
 });
 
-scene('photo full screen', async ({ app, page }) => {
-  await openMessages(app, 'overdue');
+scene('photo full screen', async ({ app, page, preview }) => {
+  await openMessages(app, await registerHolder(await createCentre(preview.stackUrls)));
   await attachPhoto(app, page);
   await app.tap('Send');
   await app.tap('Your photo');

@@ -95,3 +95,34 @@ scene('notification settings', async ({ app }) => {
   await app.tap('Account');
   await app.tap('Notifications');
 });
+
+scene('progress loading', async ({ app }) => {
+  await app.stall('GET /v1/progress');
+  await openProgress(app);
+});
+
+scene('progress error', async ({ app }) => {
+  await app.failWith('GET /v1/progress');
+  await openProgress(app);
+});
+
+scene('notification settings loading', async ({ app }) => {
+  await app.stall('GET /v1/notification-settings');
+  await app.signIn();
+  await app.tap('Account');
+  await app.tap('Notifications');
+});
+
+scene('notification settings error', async ({ app }) => {
+  await app.failWith('GET /v1/notification-settings');
+  await app.signIn();
+  await app.tap('Account');
+  await app.tap('Notifications');
+});
+
+scene('progress relative', ({ app }) => openProgress(app, 'relative'));
+
+scene('many awards', async ({ app }) => {
+  await openProgress(app, 'large');
+  await app.tap(/^See all \d/);
+});

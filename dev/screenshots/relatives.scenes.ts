@@ -80,3 +80,13 @@ scene('access ended', async ({ app, page }) => {
   await app.open('/');
   await page.getByText('Delete my login').waitFor();
 });
+
+scene('list loading', async ({ app }) => {
+  await app.stall('GET /v1/relatives');
+  await openAccountRow(app, 'family', 'Relatives');
+});
+
+scene('list error', async ({ app }) => {
+  await app.failWith('GET /v1/relatives');
+  await openAccountRow(app, 'family', 'Relatives');
+});

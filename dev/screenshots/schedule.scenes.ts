@@ -37,3 +37,17 @@ scene('empty history', async ({ app }) => {
   await app.tap('Schedule');
   await app.tap('Past classes');
 });
+
+scene('error', async ({ app }) => {
+  await app.failWith('GET /v1/schedule');
+  await app.signIn();
+  await app.tap('Schedule');
+});
+
+scene('last row', async ({ app, page }) => {
+  await app.editResponse('GET /v1/schedule', (entries) => entries.slice(0, 8));
+  await app.signIn();
+  await app.tap('Schedule');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 5000);
+});

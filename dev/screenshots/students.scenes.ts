@@ -42,3 +42,13 @@ scene('delete student refused', async ({ app }) => {
   await app.tap('Delete Mia');
   await app.tap('Delete student');
 });
+
+scene('students loading', async ({ app }) => {
+  await app.stall('GET /v1/students');
+  await openStudents(app);
+});
+
+scene('students error', async ({ app }) => {
+  await app.failWith('GET /v1/students');
+  await openStudents(app);
+});

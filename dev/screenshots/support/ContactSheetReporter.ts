@@ -3,7 +3,7 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import type { FullConfig, Reporter, Suite, TestCase } from '@playwright/test/reporter';
 import { getLaunchOptions } from '../../../test/browser/support/chromium';
-import { colorSchemes, getAreaName, getVariantName, OUTPUT_DIRECTORY, phones } from './variants';
+import { getAreaName, OUTPUT_DIRECTORY, variants } from './variants';
 
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'sheets');
 const COLUMN_COUNT = 5;
@@ -29,7 +29,7 @@ async function saveSheet(page: Page, figures: string[], fileName: string): Promi
   console.log(path.relative(process.cwd(), filePath));
 }
 
-/** Puts the run's screenshots side by side, per area, size and colour scheme. */
+/** Puts the run's screenshots side by side, per area and variant. */
 export default class ContactSheetReporter implements Reporter {
   private scenes: TestCase[] = [];
 
@@ -49,14 +49,11 @@ export default class ContactSheetReporter implements Reporter {
   }
 
   private async saveAreaSheets(page: Page, areaName: string, scenes: TestCase[]): Promise<void> {
-    for (const phone of phones) {
-      for (const colorScheme of colorSchemes) {
-        const variantName = getVariantName(phone, colorScheme);
-        const figures = renderFigures(scenes, variantName, phone.viewport.width);
-        for (let sheetNumber = 1; figures.length > 0; sheetNumber++) {
-          const fileName = `${areaName}.${variantName}.${sheetNumber}.png`;
-          await saveSheet(page, figures.splice(0, phone.screensPerSheet), fileName);
-        }
+    for (const { name, phone } of variants) {
+      const figures = renderFigures(scenes, name, phone.viewport.width);
+      for (let sheetNumber = 1; figures.length > 0; sheetNumber++) {
+        const fileName = `${areaName}.${name}.${sheetNumber}.png`;
+        await saveSheet(page, figures.splice(0, phone.screensPerSheet), fileName);
       }
     }
   }

@@ -32,6 +32,7 @@ export class PreviewApp {
     await this.page.addInitScript(() => {
       Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} });
     });
+    await this.dropReadMarks();
     await this.page.goto(path);
     await this.page.locator('#root [role]').first().waitFor({ state: 'attached' });
     // The browser loads a font on first use, which is too late for a scene that goes offline.
@@ -118,6 +119,18 @@ export class PreviewApp {
       await this.page.waitForTimeout(IDLE_DURATION_MS);
       await this.page.evaluate(() => new Promise(requestAnimationFrame));
     } while (this.activeRequests.size > 0);
+  }
+
+  /** Opening Messages would otherwise clear the seeded unread count for every later scene. */
+  private async dropReadMarks(): Promise<void> {
+    await this.page.routeWebSocket(/socket\.io/, (socket) => {
+      const server = socket.connectToServer();
+      socket.onMessage((frame) => {
+        if (!frame.includes('"message:read"')) {
+          server.send(frame);
+        }
+      });
+    });
   }
 
   private async intercept(endpoint: Endpoint, handleRoute: (route: Route) => Promise<void>) {

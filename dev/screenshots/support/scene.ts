@@ -2,11 +2,14 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, type TestInfo } from '@playwright/test';
 import { test } from '../../../test/browser/support/fixtures';
+import { emulateFontScale } from './emulateFontScale';
 import { PreviewApp } from './PreviewApp';
 import {
   colorSchemes,
   getAreaName,
   getVariantName,
+  LARGE_FONT_SCALE,
+  LARGE_TEXT_VARIANT_NAME,
   largePhone,
   OUTPUT_DIRECTORY,
   type Phone,
@@ -41,7 +44,7 @@ async function saveScreenshot(page: Page, testInfo: TestInfo, variantName: strin
 
 /**
  * Playwright's `test`, with an `app` fixture. The body brings the app to one state, which is then
- * captured at each size in each colour scheme and checked with axe.
+ * captured at each size in each colour scheme, and with large text, and checked with axe.
  */
 export const scene = test.extend<{ app: PreviewApp }>({
   app: [
@@ -71,6 +74,15 @@ export const scene = test.extend<{ app: PreviewApp }>({
         await app.waitUntilIdle();
         (await findAccessibilityViolations(page)).forEach((line) => violations.add(line));
       }
+
+      // Scaled text is not restored, so this capture is the last.
+      await page.emulateMedia({ colorScheme: 'light' });
+      await emulateFontScale(page, LARGE_FONT_SCALE);
+      await app.waitUntilIdle();
+      await saveScreenshot(page, testInfo, LARGE_TEXT_VARIANT_NAME);
+
+      // Removing the routes from a live page would release its stalled writes to the server.
+      await page.goto('about:blank');
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       expect([...violations], 'Serious or critical axe violations').toEqual([]);
     },

@@ -23,4 +23,15 @@ export const phones = [largePhone, smallPhone];
 export const getVariantName = (phone: Phone, colorScheme: string) =>
   `${phone.viewport.width}-${colorScheme}`;
 
+export const LARGE_FONT_SCALE = 2;
+
+export const LARGE_TEXT_VARIANT_NAME = getVariantName(largePhone, 'large-text');
+
+export const variants = [
+  ...phones.flatMap((phone) =>
+    colorSchemes.map((colorScheme) => ({ name: getVariantName(phone, colorScheme), phone })),
+  ),
+  { name: LARGE_TEXT_VARIANT_NAME, phone: largePhone },
+];
+
 export const getAreaName = (sceneFile: string) => path.basename(sceneFile, '.scenes.ts');
