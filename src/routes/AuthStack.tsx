@@ -13,7 +13,7 @@ import { InvitationScreen } from '../screens/invitation/InvitationScreen';
 import { IntroductionScreen } from '../screens/introduction/IntroductionScreen';
 import type { SessionState } from '../stores/sessionStore';
 import type { AuthParamList } from './paramLists';
-import { stackOptions } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AuthParamList>();
 
@@ -29,6 +29,7 @@ function getInitialRouteName({ profile, centre }: SessionState, hasSeenIntroduct
 
 /** Every screen outside a membership: signed out, or signed in with none open. */
 export function AuthStack() {
+  const stackOptions = useStackOptions();
   const { sessionStore, preferencesStore } = useServices();
   const hasSeenIntroduction = useStore(preferencesStore, (state) => state.hasSeenIntroduction);
   const initialRouteName = useStore(sessionStore, (state) =>

@@ -51,11 +51,12 @@ import { FullClassesScreen } from '../screens/waitingLists/FullClassesScreen';
 import { WaitingListsScreen } from '../screens/waitingLists/WaitingListsScreen';
 import { MemberTabs } from './MemberTabs';
 import type { MemberParamList } from './paramLists';
-import { stackOptions } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<MemberParamList>();
 
 export function MemberStack() {
+  const stackOptions = useStackOptions();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={MemberTabs} />

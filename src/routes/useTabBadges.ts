@@ -33,8 +33,8 @@ export function useTabBadges(): Partial<Record<keyof TabParamList, BottomTabNavi
       { backgroundColor: colors.danger, color: colors.surface },
     ),
     Progress: createBadgeOptions(unseenAwardCount, t('awards.tab', { count: unseenAwardCount }), {
-      backgroundColor: colors.primary,
-      color: colors.onPrimary,
+      backgroundColor: colors.violet,
+      color: colors.surface,
     }),
   };
 }

@@ -38,6 +38,21 @@ it('7. Absence before cutoff: three taps from Home report it and earn one credit
   expect(await holder.api.request('GET /v1/credits')).toMatchObject([{ status: 'available' }]);
 });
 
+it('books the make-up in three more taps after reporting an absence', async () => {
+  const { centre, holder } = await createBookedFamily();
+  await renderApp(centre, { user: holder });
+  await pressButton(/Swimming · Stage 2/);
+  await pressButton('Report absence');
+  await pressButton('Confirm absence');
+
+  await pressButton('Book make-up');
+  await userEvent.press(await screen.findByRole('radio', { name: /Main Pool/ }));
+  await pressButton('Confirm make-up');
+
+  await screen.findByRole('button', { name: 'Done' });
+  expect(await holder.api.request('GET /v1/credits')).toMatchObject([{ status: 'used' }]);
+});
+
 it('8. Make-up booking: the credit shows as used and the session appears in Schedule', async () => {
   const { centre, holder } = await createBookedFamily();
   for (const { attendanceId } of await holder.api.request('GET /v1/schedule')) {

@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecentCompletion } from '../../hooks/useRecentCompletion';
+import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../icons/Icon';
@@ -16,6 +19,17 @@ interface LevelCompletedCardProps {
 export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps) {
   const { t } = useTranslation('progress');
   const completion = useRecentCompletion(student.id, pathway);
+  const { haptics } = useServices();
+  const title = completion
+    ? t('levelCompleted.title', { name: student.firstName, level: completion.level.name })
+    : undefined;
+  useAnnouncement(title);
+  useEffect(() => {
+    if (title) {
+      haptics.playSuccess();
+    }
+  }, [title, haptics]);
+
   if (!completion) {
     return null;
   }
@@ -30,7 +44,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
         </SpringIn>
         <View className="flex-1">
           <Text variant="itemTitle" color="onHero" role="heading">
-            {t('levelCompleted.title', { name: student.firstName, level: level.name })}
+            {title}
           </Text>
           <Text variant="caption" color="onHeroMuted">
             {nextLevel

@@ -104,6 +104,16 @@ it('celebrates a level completed this week until it is dismissed', async () => {
   expect(screen.queryByText('Mia completed Stage 1!')).toBeNull();
 });
 
+it('plays one haptic for a level completed this week', async () => {
+  const { services } = await renderProgress({
+    progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-05')] })],
+  });
+
+  await screen.findByText('Mia completed Stage 1!');
+
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
 it('does not celebrate a level completed more than a week ago', async () => {
   await renderProgress({
     progress: [buildProgress({ pathways: [buildPathway({}, '2027-01-04')] })],
