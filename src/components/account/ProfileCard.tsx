@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../providers/MembershipContext';
 import { Pill } from '../feedback/Pill';
 import { Icon } from '../icons/Icon';
@@ -11,6 +12,7 @@ export function ProfileCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { user, membership, isHolder } = useMembership();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -18,9 +20,9 @@ export function ProfileCard() {
       onPress={() => navigation.navigate('PersonalDetails')}
       className="flex-row items-center gap-3 rounded-card bg-surface p-4 active:bg-surfaceMuted"
     >
-      <Avatar name={user.firstName} tone="pink" size={56} />
+      {!isLargeText && <Avatar name={user.firstName} tone="pink" size={48} />}
       <View className="flex-1">
-        <Text variant="section">{`${user.firstName} ${user.lastName}`}</Text>
+        <Text variant="itemTitle">{`${user.firstName} ${user.lastName}`}</Text>
         <Text variant="caption" color="textMuted">
           {user.email}
         </Text>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../text/Text';
+
+const MIN_TEXT_WIDTH = 192;
 
 interface NoticeProps {
   tone: Tone;
@@ -16,12 +18,13 @@ interface NoticeProps {
 
 export function Notice({ tone, icon, title, message, action }: NoticeProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
       style={{ backgroundColor: colors[`${tone}Tint`] }}
     >
-      <View accessible className="shrink grow basis-48 flex-row gap-3">
+      <View accessible className="shrink grow flex-row gap-3" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         <Icon name={icon} color={tone} size={24} />
         <View className="flex-1 justify-center gap-0.5">
           {title !== undefined && (

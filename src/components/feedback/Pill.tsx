@@ -14,7 +14,7 @@ export function Pill({ label, tone }: PillProps) {
   return (
     <View className="shrink flex-row">
       <View
-        className="shrink rounded-full px-2.5 py-1"
+        className="shrink rounded-xl px-2.5 py-1"
         style={{ backgroundColor: tone ? colors[`${tone}Tint`] : colors.surfaceMuted }}
       >
         <Text variant="label" color={tone ?? 'textMuted'}>

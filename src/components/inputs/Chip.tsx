@@ -20,13 +20,13 @@ export function Chip({ label, isSelected, onPress, leading, role = 'radio' }: Ch
       hitSlop={4}
       onPress={onPress}
       className={clsx(
-        'min-h-10 flex-row items-center gap-2 rounded-full py-1 pr-4 active:opacity-70',
+        'min-h-10 max-w-full flex-row items-center gap-2 rounded-full py-1 pr-4 active:opacity-70',
         leading ? 'pl-1.5' : 'pl-4',
         isSelected ? 'bg-primary' : 'bg-surface',
       )}
     >
       {leading}
-      <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
+      <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'} className="shrink">
         {label}
       </Text>
     </Pressable>

@@ -9,6 +9,8 @@ const ICONS_BY_ROLE = {
 } as const;
 
 interface ChoiceCardProps extends PropsWithChildren {
+  /** The accessible name, where it is not the card's text. */
+  label?: string;
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -16,6 +18,7 @@ interface ChoiceCardProps extends PropsWithChildren {
 }
 
 export function ChoiceCard({
+  label,
   isSelected,
   isDisabled = false,
   onPress,
@@ -26,6 +29,7 @@ export function ChoiceCard({
   return (
     <Pressable
       role={role}
+      aria-label={label}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

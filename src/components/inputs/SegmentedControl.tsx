@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant="bodyStrong"
               color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
               className="text-center"
             >
               {option.label}

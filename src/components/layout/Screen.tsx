@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PullToRefresh } from '../../hooks/usePullToRefresh';
 import { useColors } from '../../theme/ColorSchemeContext';
+import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
 
 export const PAGE_MARGIN = 16;
 const CARD_GAP = 12;
@@ -34,7 +35,7 @@ export function Screen({
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      {header}
+      <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>{header}</MaxFontScaleContext>
       {hasOwnScroll ? (
         <View className="flex-1">{children}</View>
       ) : (
@@ -61,7 +62,7 @@ export function Screen({
             style={{ paddingBottom: CARD_GAP + bottomInset }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}

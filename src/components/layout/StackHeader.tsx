@@ -30,7 +30,7 @@ export function StackHeader({ title, trailing }: StackHeaderProps) {
       <Text variant="section" role="heading" className="flex-1">
         {title}
       </Text>
-      {trailing}
+      {trailing && <View className="py-2">{trailing}</View>}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -7,7 +8,7 @@ interface ListRowProps {
   /** A string, or nested Text. */
   title: ReactNode;
   subtitle?: string;
-  /** Short text at the end of the row, such as a count. */
+  /** Short text at the end of the row, such as a count. Large text moves it below the title. */
   value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,6 +27,7 @@ export function ListRow({
   isDestructive = false,
   onPress,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -38,8 +40,13 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isLargeText && (
+          <Text variant="caption" color="textMuted">
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text variant="caption" color="textMuted" className="max-w-[45%] text-right">
           {value}
         </Text>

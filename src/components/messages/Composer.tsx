@@ -76,6 +76,7 @@ export function Composer() {
         <View className="mr-2 min-h-12 flex-1 justify-center rounded-3xl bg-background">
           <TextInput
             multiline
+            maxFontSizeMultiplier={1.5}
             numberOfLines={body === '' ? 1 : undefined}
             aria-label={t('placeholder')}
             placeholder={t('placeholder')}

@@ -49,14 +49,16 @@ export function BookStudentScreen() {
                 {students.map((student) => (
                   <ChoiceCard
                     key={student.id}
+ label={`${student.firstName} ${student.lastName}`}
                     isSelected={student === selectedStudent}
                     onPress={() => setSelectedId(student.id)}
                   >
                     <View className="flex-row items-center gap-3">
                       <StudentAvatar student={student} size={44} />
-                      <Text variant="itemTitle" className="flex-1">
-                        {`${student.firstName} ${student.lastName}`}
-                      </Text>
+                      <View className="flex-1">
+                        <Text variant="itemTitle">{student.firstName}</Text>
+                        <Text variant="caption" color="textMuted">{student.lastName}</Text>
+                      </View>
                     </View>
                   </ChoiceCard>
                 ))}
