@@ -17,7 +17,7 @@ function createBadgeOptions(
   }
   return {
     tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
-    tabBarBadgeStyle: { ...colors, fontFamily: fontFamilies.bold, fontSize: 11 },
+    tabBarBadgeStyle: { ...colors, fontFamily: fontFamilies.bold, fontSize: 11, end: -9 },
     tabBarAccessibilityLabel: accessibilityLabel,
   };
 }

@@ -4,7 +4,6 @@ import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { MembershipProvider } from '../../src/providers/MembershipProvider';
-import { stackOptions } from '../../src/routes/stackOptions';
 import type { Services } from '../../src/services/createServices';
 import { selectMembership } from '../../src/stores/sessionStore';
 
@@ -24,7 +23,7 @@ export async function renderScreen<Props>(
   const session = services.sessionStore.getState();
   const membership = selectMembership(session);
   const navigator = (
-    <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Screen
         name="ScreenUnderTest"
         component={Screen as ComponentType}

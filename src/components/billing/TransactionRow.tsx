@@ -24,7 +24,9 @@ export function TransactionRow({ title, subtitle, amount, status, onPress }: Tra
         <Text variant="bodyStrong" className="shrink">
           {title}
         </Text>
-        <Text variant="itemTitle" className="shrink-0">{formatMoney(amount)}</Text>
+        <Text variant="itemTitle" className="shrink-0">
+          {formatMoney(amount)}
+        </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" color="textMuted" className="shrink">

@@ -24,7 +24,11 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps) {
       className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
       style={{ backgroundColor: colors[`${tone}Tint`] }}
     >
-      <View accessible className="shrink grow flex-row gap-3" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+      <View
+        accessible
+        className="shrink grow flex-row gap-3"
+        style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+      >
         <Icon name={icon} color={tone} size={24} />
         <View className="flex-1 justify-center gap-0.5">
           {title !== undefined && (

@@ -29,14 +29,17 @@ export function MessageList({ items }: { items: ThreadItem[] }) {
     }
   }
 
-  // Sending returns to the end of the thread from any scroll position.
+  // Sending returns to the end of the thread from any scroll position. A rejection does too, as
+  // it adds the reason and the actions below the message.
   const lastItem = items.at(-1);
-  const queuedClientId = lastItem && !isDelivered(lastItem) ? lastItem.clientId : undefined;
+  const queuedItem = lastItem && !isDelivered(lastItem) ? lastItem : undefined;
+  const queuedClientId = queuedItem?.clientId;
+  const errorCode = queuedItem?.errorCode;
   useEffect(() => {
     if (queuedClientId) {
       listRef.current?.scrollToEnd();
     }
-  }, [queuedClientId]);
+  }, [queuedClientId, errorCode]);
 
   // The keyboard and a growing composer shorten the list, which would hide its newest message.
   const isAtEndRef = useRef(true);

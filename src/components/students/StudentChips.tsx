@@ -15,7 +15,11 @@ interface StudentChipsProps {
 export function StudentChips({ students, selectedId, onSelect, onSelectAll }: StudentChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -my-1 shrink-0 grow-0">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 -my-1 shrink-0 grow-0"
+    >
       {/* A ScrollView clips hit slop, so the padding holds the chips' own. */}
       <View role="radiogroup" className="flex-row gap-2 px-4 py-1">
         {onSelectAll && (

@@ -49,7 +49,7 @@ export function BookStudentScreen() {
                 {students.map((student) => (
                   <ChoiceCard
                     key={student.id}
- label={`${student.firstName} ${student.lastName}`}
+                    label={`${student.firstName} ${student.lastName}`}
                     isSelected={student === selectedStudent}
                     onPress={() => setSelectedId(student.id)}
                   >
@@ -57,7 +57,9 @@ export function BookStudentScreen() {
                       <StudentAvatar student={student} size={44} />
                       <View className="flex-1">
                         <Text variant="itemTitle">{student.firstName}</Text>
-                        <Text variant="caption" color="textMuted">{student.lastName}</Text>
+                        <Text variant="caption" color="textMuted">
+                          {student.lastName}
+                        </Text>
                       </View>
                     </View>
                   </ChoiceCard>
