@@ -370,6 +370,12 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "declined_renewals" (
+	"student_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	CONSTRAINT "declined_renewals_student_id_class_id_pk" PRIMARY KEY("student_id","class_id")
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
@@ -444,6 +450,7 @@ CREATE TABLE "terms" (
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
 	"upfront_only" boolean NOT NULL,
+	"priority_ends_at" timestamp with time zone,
 	CONSTRAINT "terms_centreId_externalId_unique" UNIQUE("centre_id","external_id")
 );
 --> statement-breakpoint
@@ -557,6 +564,8 @@ ALTER TABLE "progress" ADD CONSTRAINT "progress_level_id_levels_id_fk" FOREIGN K
 ALTER TABLE "student_levels" ADD CONSTRAINT "student_levels_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "student_levels" ADD CONSTRAINT "student_levels_pathway_id_pathways_id_fk" FOREIGN KEY ("pathway_id") REFERENCES "public"."pathways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "student_levels" ADD CONSTRAINT "student_levels_current_level_id_levels_id_fk" FOREIGN KEY ("current_level_id") REFERENCES "public"."levels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "declined_renewals" ADD CONSTRAINT "declined_renewals_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "declined_renewals" ADD CONSTRAINT "declined_renewals_class_id_class_offerings_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."class_offerings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_students" ADD CONSTRAINT "shared_students_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_students" ADD CONSTRAINT "shared_students_student_id_students_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."students"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "students" ADD CONSTRAINT "students_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

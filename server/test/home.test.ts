@@ -25,7 +25,7 @@ describe('GET /v1/home', () => {
 
     expect(await getHome(family)).toEqual({
       nextSessions: [],
-      bookingPrompts: { waitingListEntries: [] },
+      bookingPrompts: { waitingListEntries: [], renewals: [] },
       hasStudents: false,
       moveOffers: [],
       unreadAnnouncements: null,
@@ -96,7 +96,7 @@ describe('GET /v1/home', () => {
 
     expect(await getHome(relative)).toEqual({
       nextSessions: [],
-      bookingPrompts: { waitingListEntries: [] },
+      bookingPrompts: { waitingListEntries: [], renewals: [] },
       hasStudents: true,
       moveOffers: [],
       unreadAnnouncements: null,

@@ -9,7 +9,7 @@ import { type ProgramKey, programs } from './pathways.js';
 export const ENROLMENT_DAYS_AGO = 60;
 
 const PAST_WEEK_COUNT = 7;
-const REMAINING_WEEK_COUNT = 10;
+export const REMAINING_WEEK_COUNT = 10;
 
 export function getRequired<Value>(value: Value | null | undefined, description: string): Value {
   if (value === undefined || value === null) {

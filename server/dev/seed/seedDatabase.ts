@@ -5,6 +5,7 @@ import { otherCentres, riverside } from './centres.js';
 import { seedClarkeFamily } from './clarkeFamily.js';
 import { createSeeder } from './createSeeder.js';
 import { seedLargeFamily } from './largeFamily.js';
+import { seedNextTerm } from './nextTerm.js';
 import { seedClassmates, seedNewFamily, seedOverdueFamily } from './otherFamilies.js';
 import { publishTimetable } from './publishTimetable.js';
 import { seedWaitingFamily } from './waitingLists.js';
@@ -25,6 +26,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   await seedWaitingFamily(seeder, timetable);
   await seedAwayFamily(seeder, timetable);
   await seedAnnouncements(seeder, timetable);
+  await seedNextTerm(seeder, timetable);
   await seedNewFamily(seeder);
   stack.clock.freezeAt(now);
 }

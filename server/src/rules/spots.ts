@@ -1,7 +1,7 @@
 /** A student's claim on a spot in a session that they do not occupy yet. One per student. */
 export interface Hold {
   studentId: string;
-  kind: 'offer' | 'waiting';
+  kind: 'offer' | 'priority' | 'waiting';
   /** ISO instant. Null for `waiting`. */
   expiresAt: string | null;
 }
@@ -52,5 +52,10 @@ export interface HeldSession {
 export function countSpotsForStudent(session: HeldSession, studentId: string): number {
   const { holds, vacancyCount, availableSpotCount } = session;
   const kind = holds.find((hold) => hold.studentId === studentId)?.kind;
-  return kind === 'offer' ? Math.min(availableSpotCount + 1, vacancyCount) : availableSpotCount;
+  if (!kind || kind === 'waiting') {
+    return availableSpotCount;
+  }
+  // Holds can outnumber vacancies. Offers then come first, and equals are served as they book.
+  const precedingCount = kind === 'priority' ? countHolds(holds, 'offer') : 0;
+  return Math.max(0, Math.min(availableSpotCount + 1, vacancyCount - precedingCount));
 }

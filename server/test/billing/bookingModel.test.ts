@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { subtractAmount, sumAmounts } from '../../src/rules/money.js';
 import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { publishClass } from '../fixtures/timetable.js';
+import { publishNextTerm } from '../fixtures/waitingListScenario.js';
 import { DEFAULT_TIME } from '../support/FakeClock.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 import { actionNameArbitrary, listSchedule, runAction } from './modelActions.js';
@@ -11,7 +12,7 @@ const { server, gateway } = await startGatewayServer();
 
 const CAPACITY = 2;
 
-/** Three families compete for two classes of three sessions each. */
+/** Three families compete for two classes of three sessions each, and for next term's two. */
 async function createModel() {
   server.clock.setTime(DEFAULT_TIME);
   const scenario = await createBookingScenario(server, {
@@ -20,8 +21,16 @@ async function createModel() {
   });
   const { centre, timetable } = scenario;
   const thursdays = await publishClass(centre, timetable, { weekday: 4, capacity: CAPACITY });
+  const term = await publishNextTerm(centre, {
+    startDate: '2027-02-08',
+    endDate: '2027-02-21',
+    priorityEndsAt: '2027-02-01T00:00:00Z',
+  });
+  const successor = await publishClass(centre, { ...timetable, term }, { capacity: CAPACITY });
   const others = await Promise.all([1, 2].map(() => createBooker(server, centre, timetable)));
-  const sessionIds = [...timetable.sessions, ...thursdays.sessions].map(({ id }) => id);
+  const sessionIds = [...timetable.sessions, ...thursdays.sessions, ...successor.sessions].map(
+    ({ id }) => id,
+  );
   return { centre, sessionIds, bookers: [scenario, ...others] };
 }
 

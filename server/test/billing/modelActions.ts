@@ -9,7 +9,7 @@ import { expireReservations } from '../../src/services/booking/expireReservation
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import type { Booker } from '../fixtures/bookingScenario.js';
 import type { TestCentre } from '../fixtures/centres.js';
-import { findEntry, requestJoin } from '../fixtures/waitingListScenario.js';
+import { findEntry, getBookingPrompts, requestJoin } from '../fixtures/waitingListScenario.js';
 import type { TestServer } from '../support/testServer.js';
 
 export interface ActionContext {
@@ -130,6 +130,25 @@ const ACTIONS = {
       await bookHeldSpot(booker, entry.classId);
     }
   },
+  async renew({ booker, choice }) {
+    const { renewals } = await getBookingPrompts(booker);
+    const renewal = selectItem(renewals, choice);
+    if (renewal) {
+      // Current students can outnumber the spots that remain, so a refusal is possible.
+      assertHandled(
+        await booker.requestBooking({ classId: renewal.classId, expectedAmount: '30.00' }),
+      );
+    }
+  },
+  async declineRenewal({ booker, choice }) {
+    const renewal = selectItem((await getBookingPrompts(booker)).renewals, choice);
+    if (renewal) {
+      await booker.family.api
+        .post('/v1/declined-renewals')
+        .send({ studentId: booker.student.id, classId: renewal.classId })
+        .expect(204);
+    }
+  },
   async reportAbsence({ booker, choice }) {
     const entry = selectItem(await listSchedule(booker), choice);
     if (entry) {
@@ -185,6 +204,8 @@ const WEIGHT_BY_ACTION: Record<ActionName, number> = {
   joinWaitingList: 3,
   leaveWaitingList: 1,
   acceptOffer: 3,
+  renew: 2,
+  declineRenewal: 1,
   reportAbsence: 4,
   withdrawAbsence: 2,
   bookMakeup: 5,

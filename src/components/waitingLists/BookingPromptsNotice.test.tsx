@@ -1,6 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { mia } from '../../../test/fixtures/students';
-import { buildPromptedHome, offeredEntry, waitingEntry } from '../../../test/fixtures/waitingLists';
+import {
+  buildPromptedHome,
+  offeredEntry,
+  renewal,
+  waitingEntry,
+} from '../../../test/fixtures/waitingLists';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
@@ -31,5 +36,15 @@ it('opens an offer', async () => {
 
   expect(onNavigate.mock.lastCall).toMatchObject([
     { name: 'TermOffer', params: { studentId: mia.id, classId: offeredEntry.classId } },
+  ]);
+});
+
+it("opens next term's confirmation in one tap", async () => {
+  const { onNavigate } = await renderNotice({ renewals: [renewal] });
+
+  await userEvent.press(await screen.findByRole('button', { name: /Book next term for Mia/ }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'TermOffer', params: { studentId: mia.id, classId: renewal.classId } },
   ]);
 });

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useWaitingListFormat } from '../../hooks/useWaitingListFormat';
 import { useWaitingListEntries } from '../../hooks/useWaitingLists';
 import { Notice } from '../feedback/Notice';
+import { RenewalList } from './RenewalList';
 import { ViewOfferButton } from './ViewOfferButton';
 import { WaitingSummaryRow } from './WaitingSummaryRow';
 
-/** Home's offers and waiting list positions. Renders nothing when there are none. */
+/** Home's offers, renewals and waiting list positions. Renders nothing when there are none. */
 export function BookingPromptsNotice() {
   const { t } = useTranslation('waitingLists');
   const { formatWeeklyTime } = useBookingOptionFormat();
@@ -23,10 +25,15 @@ export function BookingPromptsNotice() {
               icon="party-popper"
               title={t('offer.title', { name: entry.student.firstName })}
               message={`${entry.programName} · ${formatWeeklyTime(entry)}\n${formatHeldUntil(entry.offerExpiresAt)}`}
-              action={<ViewOfferButton entry={entry} />}
+              action={
+                <View className="w-full">
+                  <ViewOfferButton entry={entry} />
+                </View>
+              }
             />
           ),
       )}
+      <RenewalList />
       <WaitingSummaryRow entries={entries.filter(({ offerExpiresAt }) => !offerExpiresAt)} />
     </>
   );

@@ -1,4 +1,6 @@
+import { useRenewals } from '../../hooks/useRenewals';
 import { useWaitingListEntry } from '../../hooks/useWaitingLists';
+import { DeclineRenewalButton } from './DeclineRenewalButton';
 import { LeaveListButton } from './LeaveListButton';
 
 interface DeclineSpotButtonProps {
@@ -10,5 +12,11 @@ interface DeclineSpotButtonProps {
 /** Renders nothing when Home has no prompt for this student and class. */
 export function DeclineSpotButton({ studentId, classId, onDeclined }: DeclineSpotButtonProps) {
   const entry = useWaitingListEntry(studentId, classId);
-  return entry ? <LeaveListButton entry={entry} onLeft={onDeclined} /> : null;
+  const renewal = useRenewals().find(
+    (candidate) => candidate.student.id === studentId && candidate.classId === classId,
+  );
+  if (entry) {
+    return <LeaveListButton entry={entry} onLeft={onDeclined} />;
+  }
+  return renewal ? <DeclineRenewalButton renewal={renewal} onDeclined={onDeclined} /> : null;
 }

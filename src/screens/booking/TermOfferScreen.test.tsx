@@ -5,6 +5,7 @@ import {
   buildPromptedHome,
   buildTermOffer,
   offeredEntry,
+  renewal,
 } from '../../../test/fixtures/waitingLists';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -75,4 +76,13 @@ it('declines the offer after a confirmation', async () => {
   expect(api.getInputs('DELETE /v1/waiting-list-entries/{entryId}')).toEqual([
     { path: { entryId: offeredEntry.id } },
   ]);
+});
+
+it("releases next term's spot after a confirmation", async () => {
+  const { api } = await renderOffer(buildTermOffer(), buildPromptedHome({ renewals: [renewal] }));
+
+  await pressButton('Not continuing in this class');
+  await pressButton('Yes, not continuing');
+
+  expect(api.getInputs('POST /v1/declined-renewals')).toEqual([{ body: params }]);
 });

@@ -46,12 +46,17 @@ export type StaffHoliday = z.output<typeof staffHolidaySchema>;
 
 export const termInputSchema = holidayInputSchema.safeExtend({
   upfrontOnly: z.boolean().default(false),
+  priorityEndsAt: instantSchema
+    .nullish()
+    .describe(
+      "Until then, spots are held for the previous term's students. Without it, a repeat keeps the stored value; null clears it",
+    ),
 });
 
 export type TermInput = z.output<typeof termInputSchema>;
 
 export const staffTermSchema = staffHolidaySchema
-  .extend({ upfrontOnly: z.boolean() })
+  .extend({ upfrontOnly: z.boolean(), priorityEndsAt: z.iso.datetime().nullable() })
   .meta({ id: 'StaffTerm' });
 
 export type StaffTerm = z.output<typeof staffTermSchema>;

@@ -26,9 +26,22 @@ export const waitingListEntrySchema = classSummarySchema
 
 export type WaitingListEntry = z.output<typeof waitingListEntrySchema>;
 
+export const renewalSchema = classSummarySchema
+  .extend({ heldUntil: z.iso.datetime().nullable().describe('Set during the priority period') })
+  .meta({ id: 'Renewal' });
+
+export type Renewal = z.output<typeof renewalSchema>;
+
+export const renewalQuerySchema = pageQuerySchema.extend({
+  classId: idSchema.describe('The class in the later term'),
+});
+
+export type RenewalQuery = z.output<typeof renewalQuerySchema>;
+
 export const bookingPromptsSchema = z
   .object({
     waitingListEntries: z.array(waitingListEntrySchema).describe('Offers first'),
+    renewals: z.array(renewalSchema).describe("Next term's classes that continue current ones"),
   })
   .meta({ id: 'BookingPrompts' });
 

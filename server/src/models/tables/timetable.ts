@@ -23,6 +23,8 @@ export const terms = pgTable(
     startDate: date().notNull(),
     endDate: date().notNull(),
     upfrontOnly: boolean().notNull(),
+    /** Until then, spots are held for the students of the previous term. */
+    priorityEndsAt: instantColumn(),
   },
   (table) => [unique().on(table.centreId, table.externalId)],
 );

@@ -3,6 +3,7 @@ import {
   studentClassSchema,
   waitingListEntrySchema,
 } from '../../models/schemas/waitingLists.js';
+import { declineRenewal } from '../../services/renewals/declineRenewal.js';
 import { joinWaitingList, leaveWaitingList } from '../../services/waitingLists/memberEntries.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -37,5 +38,16 @@ export const waitingListRoutes = [
       params: entryParamsSchema,
     },
     ({ context, actor, params }) => leaveWaitingList(context, actor, params.entryId),
+  ),
+  defineRoute(
+    {
+      operationId: 'declineRenewal',
+      summary: "Give up a student's spot in next term's class",
+      method: 'post',
+      path: '/v1/declined-renewals',
+      access: 'holder',
+      body: studentClassSchema,
+    },
+    ({ context, actor, body }) => declineRenewal(context, actor, body),
   ),
 ];

@@ -2,9 +2,12 @@ import { createPageSchema } from '../../models/schemas/paging.js';
 import {
   entryParamsSchema,
   entryQuerySchema,
+  renewalQuerySchema,
+  renewalSchema,
   studentClassSchema,
   waitingListEntrySchema,
 } from '../../models/schemas/waitingLists.js';
+import { listClassRenewals } from '../../services/renewals/listClassRenewals.js';
 import {
   createCentreEntry,
   deleteCentreEntry,
@@ -55,5 +58,17 @@ export const staffWaitingListRoutes = [
       params: entryParamsSchema,
     },
     ({ context, actor, params }) => deleteCentreEntry(context, actor, params.entryId),
+  ),
+  defineRoute(
+    {
+      operationId: 'listRenewals',
+      summary: "List the current students who have neither booked nor declined next term's class",
+      method: 'get',
+      path: '/v1/staff/renewals',
+      access: 'staff',
+      query: renewalQuerySchema,
+      response: createPageSchema(renewalSchema),
+    },
+    ({ context, actor, query }) => listClassRenewals(context, actor, query),
   ),
 ];

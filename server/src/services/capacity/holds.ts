@@ -1,7 +1,8 @@
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
-import { sessions } from '../../models/tables/timetable.js';
+import { classOfferings, terms } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
+import { selectRenewals } from './renewals.js';
 
 const { studentId, classId, offerExpiresAt } = waitingListEntries;
 
@@ -10,18 +11,36 @@ export function isOpenEntry(now: Date | Placeholder): SQL {
   return sql`(${offerExpiresAt} is null or ${offerExpiresAt} > ${now})`;
 }
 
-/**
- * Rows of `Hold` for the class of the outer query's `sessions` row. A waiting student counts
- * before any offer is made, so the code that frees a spot needs no knowledge of waiting lists.
- */
-export function selectClassHolds(now: Date): SQL {
+/** A waiting student counts before any offer, so the code that frees a spot need not know of lists. */
+function selectWaitingListHolds(now: Date): SQL {
   return sql`
     select
       ${studentId} as "studentId",
       case when ${offerExpiresAt} is null then 'waiting' else 'offer' end as kind,
       ${offerExpiresAt} as "expiresAt"
     from ${waitingListEntries}
-    where ${classId} = ${sessions.classId} and ${isOpenEntry(now)}`;
+    where ${classId} = ${classOfferings.id} and ${isOpenEntry(now)}`;
+}
+
+function selectPriorityHolds(now: Date): SQL {
+  const priorityEndsAt = sql`(
+    select ${terms.priorityEndsAt} from ${terms} where ${terms.id} = ${classOfferings.termId}
+  )`;
+  const isSameSlot = sql`current_class.level_id = ${classOfferings.levelId}
+    and current_class.weekday = ${classOfferings.weekday}
+    and current_class.start_time = ${classOfferings.startTime}`;
+  return sql`
+    select renewal.student_id, 'priority', ${priorityEndsAt}
+    from (${selectRenewals(isSameSlot)}) renewal
+    where ${priorityEndsAt} > ${now} and renewal.class_id = ${classOfferings.id}`;
+}
+
+/** Rows of `Hold` for the outer query's `classOfferings` row: the strongest one of each student. */
+export function selectClassHolds(now: Date): SQL {
+  return sql`
+    select distinct on ("studentId") *
+    from (${selectWaitingListHolds(now)} union all ${selectPriorityHolds(now)}) claim
+    order by "studentId", array_position(array['offer', 'priority', 'waiting'], kind)`;
 }
 
 /** Call it when an enrolment becomes active. Needs the class lock. */

@@ -1,5 +1,5 @@
 import type { PageQuery } from '../../models/schemas/paging.js';
-import type { StaffClass } from '../../models/schemas/timetable.js';
+import type { StaffClass, StaffTerm } from '../../models/schemas/timetable.js';
 import { programs } from '../../models/tables/pathways.js';
 import { classOfferings, holidays, terms } from '../../models/tables/timetable.js';
 import type { StaffActor } from '../actors.js';
@@ -11,12 +11,17 @@ export function toStaffClass(row: typeof classOfferings.$inferSelect): StaffClas
   return { ...row, startTime: row.startTime.slice(0, 5) };
 }
 
+export function toStaffTerm(row: typeof terms.$inferSelect): StaffTerm {
+  return { ...row, priorityEndsAt: row.priorityEndsAt?.toISOString() ?? null };
+}
+
 export function listPrograms({ db }: Context, { centre }: StaffActor, query: PageQuery) {
   return listPublished(db, centre, programs, query);
 }
 
-export function listTerms({ db }: Context, { centre }: StaffActor, query: PageQuery) {
-  return listPublished(db, centre, terms, query);
+export async function listTerms({ db }: Context, { centre }: StaffActor, query: PageQuery) {
+  const page = await listPublished(db, centre, terms, query);
+  return { ...page, items: page.items.map(toStaffTerm) };
 }
 
 export function listHolidays({ db }: Context, { centre }: StaffActor, query: PageQuery) {

@@ -1,0 +1,34 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { createPage } from '../../models/schemas/paging.js';
+import type { RenewalQuery } from '../../models/schemas/waitingLists.js';
+import { students } from '../../models/tables/students.js';
+import { classOfferings } from '../../models/tables/timetable.js';
+import type { StaffActor } from '../actors.js';
+import { getClassDetails } from '../booking/classQueries.js';
+import type { Context } from '../context.js';
+import { selectRenewalSummaries } from './renewalQueries.js';
+
+/** Paged by student id. */
+export async function listClassRenewals(
+  { db, clock }: Context,
+  staff: StaffActor,
+  query: RenewalQuery,
+) {
+  const { level } = await getClassDetails(db, staff.centre.id, query.classId);
+  const filter = and(
+    eq(classOfferings.id, query.classId),
+    query.cursor ? gt(students.id, query.cursor) : undefined,
+  );
+  const rows = await selectRenewalSummaries(
+    db,
+    sql`current_class.level_id = ${level.id}`,
+    filter,
+    clock.now(),
+  )
+    .orderBy(students.id)
+    .limit(query.limit + 1);
+  return createPage(
+    rows.map(({ renewal }) => ({ ...renewal, id: renewal.student.id })),
+    query,
+  );
+}

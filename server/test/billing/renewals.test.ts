@@ -1,0 +1,201 @@
+import { expect, it } from 'vitest';
+import type { ClassInput } from '../../src/models/schemas/timetable.js';
+import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
+import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { setLevel } from '../fixtures/levels.js';
+import { addRelative } from '../fixtures/relatives.js';
+import { publishClass, republish } from '../fixtures/timetable.js';
+import {
+  enrolUpfront,
+  findEntry,
+  getBookingPrompts,
+  publishNextTerm,
+  requestJoin,
+} from '../fixtures/waitingListScenario.js';
+import { startGatewayServer } from '../support/startGatewayServer.js';
+
+const { server } = await startGatewayServer();
+
+const PRIORITY_END = '2027-03-01T20:00:00.000Z';
+
+/** `current` is in the fixture class, whose successor has one spot and four sessions from 13 April. */
+async function createScenario(overrides: Partial<ClassInput> = {}) {
+  const current = await createBookingScenario(server);
+  const { centre, timetable } = current;
+  await enrolUpfront(centre, current, timetable.classOffering.id);
+  const term = await publishNextTerm(centre, {
+    startDate: '2027-04-12',
+    endDate: '2027-05-09',
+    priorityEndsAt: PRIORITY_END,
+  });
+  const { classOffering } = await publishClass(
+    centre,
+    { ...timetable, term },
+    { capacity: 1, ...overrides },
+  );
+  const classId = classOffering.id;
+  return {
+    centre,
+    timetable,
+    term,
+    classId,
+    current,
+    outsider: await createBooker(server, centre, timetable),
+    nextTerm: { classId, expectedAmount: '60.00' },
+    declineRenewal: () =>
+      current.family.api
+        .post('/v1/declined-renewals')
+        .send({ studentId: current.student.id, classId })
+        .expect(204),
+  };
+}
+
+const listRenewals = async (booker: Pick<Booker, 'family'>) =>
+  (await getBookingPrompts(booker)).renewals;
+
+it("proposes next term's class on Home, with the end of the priority period", async () => {
+  const { current, classId } = await createScenario();
+
+  expect(await listRenewals(current)).toMatchObject([
+    { classId, termName: 'Summer term', heldUntil: PRIORITY_END },
+  ]);
+});
+
+it('shows a relative no renewal', async () => {
+  const { current } = await createScenario();
+  const relative = await addRelative(server, current.family, [current.student.id]);
+
+  expect((await getBookingPrompts({ family: relative })).renewals).toEqual([]);
+});
+
+it("keeps a current student's spot from others", async () => {
+  const { outsider, nextTerm } = await createScenario();
+
+  const { body } = await outsider.requestBooking(nextTerm).expect(409);
+
+  expect(body.code).toBe('class_full');
+});
+
+it('sells the spots that no current student needs', async () => {
+  const { outsider, nextTerm } = await createScenario({ capacity: 2 });
+
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('ends the renewal when it is paid for', async () => {
+  const { current, nextTerm } = await createScenario();
+
+  await current.completeCheckout((await current.bookByCard(nextTerm)).payment);
+
+  expect(await listRenewals(current)).toEqual([]);
+});
+
+it('does not count a hold beside its own reservation', async () => {
+  const { current, outsider, nextTerm } = await createScenario({ capacity: 2 });
+
+  await current.bookByCard(nextTerm);
+
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('keeps the hold after a declined card', async () => {
+  const { current, outsider, nextTerm } = await createScenario();
+
+  await current.completeCheckout((await current.bookByCard(nextTerm)).payment, 'declines');
+
+  await outsider.requestBooking(nextTerm).expect(409);
+});
+
+it('sells the spot from the end of the priority period', async () => {
+  const { outsider, nextTerm } = await createScenario();
+
+  server.clock.setTime(PRIORITY_END);
+
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('offers a waiting student nothing while the spot is held', async () => {
+  const { outsider, classId } = await createScenario();
+  await requestJoin(outsider, classId).expect(200);
+
+  await advanceWaitingLists(server.context);
+
+  expect(await findEntry(outsider)).toMatchObject({ position: 1 });
+});
+
+it('offers a declined spot to the waiting list', async () => {
+  const { outsider, classId, declineRenewal } = await createScenario();
+  await requestJoin(outsider, classId).expect(200);
+
+  await declineRenewal();
+
+  expect(await findEntry(outsider)).toMatchObject({ offerExpiresAt: '2027-01-05T09:00:00.000Z' });
+});
+
+it('honours an offer that was made before the priority period was extended', async () => {
+  const { centre, term, current, outsider, classId, nextTerm } = await createScenario();
+  await requestJoin(outsider, classId).expect(200);
+  server.clock.setTime(PRIORITY_END);
+  await advanceWaitingLists(server.context);
+
+  await republish(centre, 'terms', term, { priorityEndsAt: '2027-03-08T20:00:00Z' }).expect(200);
+
+  await current.requestBooking(nextTerm).expect(409);
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('serves current students in order of booking when they outnumber the spots', async () => {
+  const { centre, timetable, current, outsider, nextTerm } = await createScenario();
+  await enrolUpfront(centre, outsider, timetable.classOffering.id);
+
+  const responses = await Promise.all(
+    [current, outsider].map((booker) => booker.requestBooking(nextTerm)),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+it('holds nothing for a student who has changed level', async () => {
+  const { centre, timetable, current, outsider, nextTerm } = await createScenario();
+
+  await setLevel(centre, current.student.id, timetable.getLevel(3).id);
+
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('holds nothing in a class at another time', async () => {
+  const { outsider, nextTerm } = await createScenario({ startTime: '17:00' });
+
+  await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it('chooses the same instructor among parallel classes', async () => {
+  const { centre, timetable, term, current } = await createScenario({ instructor: 'Jo Adeyemi' });
+
+  const { classOffering } = await publishClass(centre, { ...timetable, term });
+
+  expect(await listRenewals(current)).toMatchObject([{ classId: classOffering.id }]);
+});
+
+it.each([
+  ['2027-02-28T12:00:00Z', []],
+  ['2027-03-01T12:00:00Z', [{ heldUntil: null }]],
+  ['2027-04-13T12:00:00Z', []],
+])('without a priority period, at %s proposes %j', async (time, expectedRenewals) => {
+  const { centre, term, current } = await createScenario();
+  await republish(centre, 'terms', term, { priorityEndsAt: null }).expect(200);
+
+  server.clock.setTime(time);
+
+  expect(await listRenewals(current)).toMatchObject(expectedRenewals);
+});
+
+it('lists for staff the students who have not answered', async () => {
+  const { centre, current, classId } = await createScenario();
+
+  const { body } = await centre.staff.get('/v1/staff/renewals').query({ classId }).expect(200);
+
+  expect(body.items).toMatchObject([
+    { student: { id: current.student.id }, heldUntil: PRIORITY_END },
+  ]);
+});
