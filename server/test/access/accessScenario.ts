@@ -37,7 +37,9 @@ export async function createAccessScenario(server: TestServer) {
   );
   const completedLevelId = timetable.getLevel(1).id;
   await setLevel(centre, studentId, completedLevelId);
-  await getBody(staff.put(`/v1/staff/students/${studentId}/levels/${completedLevelId}/completion`));
+  await staff
+    .put(`/v1/staff/students/${studentId}/levels/${completedLevelId}/completion`)
+    .expect(204);
   const enrolment = await getBody(
     staff.post('/v1/staff/enrolments').send({ studentId, classId: classOffering.id }),
   );
