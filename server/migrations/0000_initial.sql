@@ -396,6 +396,7 @@ CREATE TABLE "students" (
 	"last_name" text NOT NULL,
 	"birth_date" date NOT NULL,
 	"medical_note" text,
+	"staff_input_hash" text,
 	"is_account_holder" boolean DEFAULT false NOT NULL,
 	"color_index" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,

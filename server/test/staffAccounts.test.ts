@@ -77,6 +77,47 @@ describe('PUT /v1/staff/accounts/external/{externalId}', () => {
   });
 });
 
+describe('a repeated account upsert after the holder has accepted', () => {
+  async function createActiveAccount() {
+    const { centre, account, email, token } = await createInvitedAccount();
+    const { body } = await acceptInvitation(server, token).expect(200);
+    const holder = await createMemberClient(server, body);
+    return { centre, email, holder, studentPath: `/v1/students/${account.students[0].id}` };
+  }
+
+  it("keeps the holder's edit of a student", async () => {
+    const { centre, email, holder, studentPath } = await createActiveAccount();
+    await upsertAccount(centre, buildAccount(email, 'Asthma')).expect(200);
+    await holder.api
+      .put(studentPath)
+      .send(buildNewStudent({ medicalNote: 'Nut allergy' }))
+      .expect(200);
+
+    const { body } = await upsertAccount(centre, buildAccount(email, 'Asthma'));
+
+    expect(body.students).toMatchObject([{ medicalNote: 'Nut allergy' }]);
+  });
+
+  it('applies a detail that staff change back', async () => {
+    const { centre, email } = await createActiveAccount();
+    await upsertAccount(centre, buildAccount(email, 'Asthma')).expect(200);
+    await upsertAccount(centre, buildAccount(email, 'Eczema')).expect(200);
+
+    const { body } = await upsertAccount(centre, buildAccount(email, 'Asthma'));
+
+    expect(body.students).toMatchObject([{ medicalNote: 'Asthma' }]);
+  });
+
+  it('does not restore a student whom the holder deleted', async () => {
+    const { centre, email, holder, studentPath } = await createActiveAccount();
+    await holder.api.delete(studentPath).expect(204);
+
+    const { body } = await upsertAccount(centre, buildAccount(email));
+
+    expect(body.students).toEqual([]);
+  });
+});
+
 describe('an invited holder', () => {
   it("gets the account's students by accepting", async () => {
     const { account, token } = await createInvitedAccount();

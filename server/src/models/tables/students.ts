@@ -22,6 +22,8 @@ export const students = pgTable(
     lastName: text().notNull(),
     birthDate: date().notNull(),
     medicalNote: text(),
+    /** Of the details that staff last sent, which the family may have edited since. */
+    staffInputHash: text(),
     isAccountHolder: boolean().notNull().default(false),
     /** Stored, so that a student keeps their colour when a sibling is deleted or not shared. */
     colorIndex: integer().notNull(),

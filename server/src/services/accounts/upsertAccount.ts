@@ -12,6 +12,7 @@ import type { Context } from '../context.js';
 import { createInvitedMembership, endInvitations } from '../invitations/invitationLifecycle.js';
 import { assertBirthDateNotInFuture } from '../students/assertBirthDateNotInFuture.js';
 import { getAccount, listAccountIdsByHolderEmail } from './listAccounts.js';
+import { hashStudentInput, selectChangedStudents } from './selectChangedStudents.js';
 
 type Account = typeof accounts.$inferSelect;
 
@@ -99,7 +100,8 @@ async function saveStudents(
     if (!existingStudent) {
       colorIndexes.push(colorIndex);
     }
-    return { ...input, accountId, colorIndex, createdAt: now };
+    const staffInputHash = hashStudentInput(input);
+    return { ...input, accountId, colorIndex, staffInputHash, createdAt: now };
   });
   if (colorIndexes.length > MAX_STUDENTS_PER_ACCOUNT) {
     throw new AppError(
@@ -118,12 +120,13 @@ async function saveStudents(
         lastName: sql`excluded.last_name`,
         birthDate: sql`excluded.birth_date`,
         medicalNote: sql`coalesce(excluded.medical_note, ${students.medicalNote})`,
+        staffInputHash: sql`excluded.staff_input_hash`,
       },
     })
     .returning({ id: students.id, externalId: students.externalId });
 }
 
-/** `upsertAccount` inside the caller's transaction, without a savepoint. Takes the account lock. */
+/** Saves the holder and every student of `input`, without a savepoint. Takes the account lock. */
 export async function saveAccount(
   tx: Transaction,
   centre: Centre,
@@ -131,9 +134,6 @@ export async function saveAccount(
   input: AccountInput,
   now: Date,
 ) {
-  input.students.forEach(({ birthDate }) =>
-    assertBirthDateNotInFuture(birthDate, now, centre.timezone),
-  );
   const account = await insertOrLockAccount(tx, centre.id, externalId, now);
   if (!account.holderUserId) {
     await saveInvitedHolder(tx, centre, account, input.holder, now);
@@ -141,15 +141,19 @@ export async function saveAccount(
   return { id: account.id, students: await saveStudents(tx, account.id, input.students, now) };
 }
 
-export function upsertAccount(
+export async function upsertAccount(
   { db, clock }: Context,
   centre: Centre,
   externalId: string,
   input: AccountInput,
 ): Promise<StaffAccount> {
   const now = clock.now();
+  input.students.forEach(({ birthDate }) =>
+    assertBirthDateNotInFuture(birthDate, now, centre.timezone),
+  );
   return db.transaction(async (tx) => {
-    const { id } = await saveAccount(tx, centre, externalId, input, now);
+    const { id } = await saveAccount(tx, centre, externalId, { ...input, students: [] }, now);
+    await saveStudents(tx, id, await selectChangedStudents(tx, id, input.students), now);
     return getAccount(tx, centre, id, now);
   });
 }
