@@ -22,7 +22,7 @@ async function renderOffer(
   services.api.respondTo(OFFER_ENDPOINT, offer);
   services.api.respondTo('GET /v1/home', home);
   await renderScreen(TermOfferScreen, { services, params });
-  await screen.findByText('Mondays, 16:00');
+  await screen.findByRole('button', { name: /Decline this spot|Not continuing/ });
   return services;
 }
 
