@@ -5,6 +5,13 @@ import type { ShareSheet } from '../services/deviceInterfaces';
 
 const getDirectory = () => new Directory(Paths.cache, 'shared-documents');
 
+function deleteDirectory(): void {
+  const directory = getDirectory();
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
 export const shareSheet: ShareSheet = {
   // The file outlives the call, because an Android app can read it after the sheet has closed.
   async sharePdf(fileName, content) {
@@ -16,10 +23,6 @@ export const shareSheet: ShareSheet = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
   shareText: async (message) => void (await Share.share({ message })),
-  async deleteFiles() {
-    const directory = getDirectory();
-    if (directory.exists) {
-      directory.delete();
-    }
-  },
+  // The deletion is synchronous, and its failure must reject rather than throw into a sign-out.
+  deleteFiles: () => Promise.resolve().then(deleteDirectory),
 };
