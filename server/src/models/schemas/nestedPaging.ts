@@ -21,7 +21,7 @@ export const nestedPageQuerySchema = pageQuerySchema.extend({
 
 type NestedCursor = z.output<typeof nestedPageQuerySchema>['cursor'];
 
-export function isAfterCursor(
+export function isAfterNestedCursor(
   parentIdColumn: PgColumn,
   idColumn: PgColumn,
   cursor: NestedCursor,

@@ -1,3 +1,5 @@
+import { gt, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { idSchema } from './common.js';
 
@@ -10,6 +12,10 @@ export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export function isAfterCursor(idColumn: PgColumn, cursor: PageQuery['cursor']): SQL | undefined {
+  return cursor ? gt(idColumn, cursor) : undefined;
 }
 
 /** `rows` must be ordered by id, after `cursor`, and fetched with `limit + 1`. */

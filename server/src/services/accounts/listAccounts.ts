@@ -1,9 +1,9 @@
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { AccountQuery, StaffAccount } from '../../models/schemas/accounts.js';
 import type { Centre } from '../../models/schemas/centres.js';
-import { createPage } from '../../models/schemas/paging.js';
+import { createPage, isAfterCursor } from '../../models/schemas/paging.js';
 import { accounts, memberships } from '../../models/tables/accounts.js';
 import { invitations, invitees } from '../../models/tables/invitations.js';
 import { students } from '../../models/tables/students.js';
@@ -113,7 +113,7 @@ function selectAccountIdsByHolderEmail(db: Database, centre: Centre, email: stri
 
 export async function listAccounts({ db, clock }: Context, centre: Centre, query: AccountQuery) {
   const condition = and(
-    query.cursor ? gt(accounts.id, query.cursor) : undefined,
+    isAfterCursor(accounts.id, query.cursor),
     query.email
       ? inArray(accounts.id, selectAccountIdsByHolderEmail(db, centre, query.email))
       : undefined,

@@ -2,7 +2,7 @@ import { min } from 'date-fns';
 import { and, eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../models/database.js';
 import type { AwardQuery, NewAward } from '../../models/schemas/awards.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { awards } from '../../models/tables/awards.js';
 import { students } from '../../models/tables/students.js';
@@ -10,7 +10,7 @@ import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { listStudentViewers } from '../notifications/recipients.js';
-import { lockCentreStudent } from '../progress/lockCentreStudent.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 
 function formatAward(award: typeof awards.$inferSelect) {
   return { ...award, awardedAt: award.awardedAt.toISOString() };
@@ -64,7 +64,7 @@ export async function listCentreAwards({ db }: Context, staff: StaffActor, query
       and(
         eq(accounts.centreId, staff.centre.id),
         query.studentId ? eq(awards.studentId, query.studentId) : undefined,
-        isAfterCursor(accounts.id, awards.id, query.cursor),
+        isAfterNestedCursor(accounts.id, awards.id, query.cursor),
       ),
     )
     .orderBy(accounts.id, awards.id)

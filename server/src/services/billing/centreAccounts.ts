@@ -1,7 +1,7 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { createNotFoundError } from '../../models/AppError.js';
-import type { Transaction } from '../../models/database.js';
+import type { Database, Transaction } from '../../models/database.js';
 import { accounts } from '../../models/tables/accounts.js';
 import type { StaffActor } from '../actors.js';
 import { lockAccount } from '../capacity/locks.js';
@@ -21,14 +21,24 @@ export function isCentreAccount(
   );
 }
 
-export async function lockCentreAccount(
-  tx: Transaction,
+/** `filter` is a further condition on `accounts`. */
+export async function assertCentreAccount(
+  db: Database,
   { centre }: StaffActor,
   accountId: string,
+  filter?: SQL,
 ): Promise<void> {
   const isInCentre = and(eq(accounts.id, accountId), eq(accounts.centreId, centre.id));
-  if ((await tx.$count(accounts, isInCentre)) === 0) {
+  if ((await db.$count(accounts, and(isInCentre, filter))) === 0) {
     throw createNotFoundError('Account', accountId);
   }
+}
+
+export async function lockCentreAccount(
+  tx: Transaction,
+  staff: StaffActor,
+  accountId: string,
+): Promise<void> {
+  await assertCentreAccount(tx, staff, accountId);
   await lockAccount(tx, accountId);
 }

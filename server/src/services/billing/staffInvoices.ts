@@ -2,7 +2,7 @@ import { and, asc, eq } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import { type Database, getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Invoice } from '../../models/schemas/billing.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { InvoiceQuery, NewInvoice } from '../../models/schemas/staffBilling.js';
 import { invoices } from '../../models/tables/billing.js';
 import { getLocalDate } from '../../rules/calendar.js';
@@ -93,7 +93,7 @@ export async function listCentreInvoices(
   const filter = and(
     isCentreAccount(invoices.accountId, staff, query.accountId),
     query.status && eq(invoices.status, query.status),
-    isAfterCursor(invoices.accountId, invoices.id, query.cursor),
+    isAfterNestedCursor(invoices.accountId, invoices.id, query.cursor),
   );
   const today = getLocalDate(clock.now(), staff.centre.timezone);
   const order = { orderBy: [asc(invoices.accountId), asc(invoices.id)], limit: query.limit + 1 };

@@ -39,7 +39,18 @@ export async function getClassDetails(
   return details;
 }
 
-/** Condition on `sessions`. */
+export async function getCentreProgram(db: Database, centreId: string, programId: string) {
+  const [program] = await db
+    .select()
+    .from(programs)
+    .where(and(eq(programs.id, programId), eq(programs.centreId, centreId)));
+  if (!program) {
+    throw createNotFoundError('Program', programId);
+  }
+  return program;
+}
+
+/** Condition on `sessions`: neither started nor cancelled. */
 export function isSessionOnSale(now: Date): SQL | undefined {
   return and(gt(sessions.startsAt, now), isNull(sessions.cancelledAt));
 }

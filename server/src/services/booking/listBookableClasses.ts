@@ -1,8 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { BookableClasses, BookingOption } from '../../models/schemas/booking.js';
-import { programs } from '../../models/tables/pathways.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { multiplyAmount } from '../../rules/money.js';
@@ -17,7 +15,12 @@ import type { Context } from '../context.js';
 import { getCurrentLevel } from '../progress/studentLevels.js';
 import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
-import { type ClassDetails, findClassDetails, isSessionOnSale } from './classQueries.js';
+import {
+  type ClassDetails,
+  findClassDetails,
+  getCentreProgram,
+  isSessionOnSale,
+} from './classQueries.js';
 
 interface FamilySessions {
   studentId: string;
@@ -111,13 +114,7 @@ export async function listBookableClasses(
 ): Promise<BookableClasses> {
   const { db, clock } = context;
   await getVisibleStudent(db, member, studentId);
-  const [program] = await db
-    .select()
-    .from(programs)
-    .where(and(eq(programs.id, programId), eq(programs.centreId, member.centre.id)));
-  if (!program) {
-    throw createNotFoundError('Program', programId);
-  }
+  const program = await getCentreProgram(db, member.centre.id, programId);
 
   const level = await getCurrentLevel(db, studentId, program.pathwayId);
   const options = level

@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { EnrolmentInput, EnrolmentQuery } from '../../models/schemas/staffBilling.js';
 import { invoices } from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
@@ -10,7 +10,7 @@ import type { StaffActor } from '../actors.js';
 import { isCentreAccount } from '../billing/centreAccounts.js';
 import { lockAccount, lockClasses } from '../capacity/locks.js';
 import type { Context } from '../context.js';
-import { getCentreStudent } from '../students/studentAccess.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { cancelEnrolment } from './cancelEnrolment.js';
 import { enrolStudent } from './enrolStudent.js';
 
@@ -43,7 +43,7 @@ export async function listEnrolments({ db }: Context, staff: StaffActor, query: 
     query.studentId ? eq(enrolments.studentId, query.studentId) : undefined,
     query.classId ? eq(enrolments.classId, query.classId) : undefined,
     query.status && eq(enrolments.status, query.status),
-    isAfterCursor(students.accountId, enrolments.id, query.cursor),
+    isAfterNestedCursor(students.accountId, enrolments.id, query.cursor),
   );
   const rows = await findEnrolments(db, staff, filter, query.limit + 1);
   return createNestedPage(rows, query, (row) => row.accountId);
@@ -51,10 +51,7 @@ export async function listEnrolments({ db }: Context, staff: StaffActor, query: 
 
 export function createEnrolment({ db, clock }: Context, staff: StaffActor, input: EnrolmentInput) {
   return db.transaction(async (tx) => {
-    const { accountId } = await getCentreStudent(tx, staff, input.studentId);
-    await lockAccount(tx, accountId);
-    // The holder can have deleted the student while this waited for the lock.
-    await getCentreStudent(tx, staff, input.studentId);
+    const { accountId } = await lockCentreStudent(tx, staff, input.studentId);
     await lockClasses(tx, [input.classId]);
     const enrolmentId = await enrolStudent(tx, staff.centre, { ...input, accountId }, clock.now());
     return getCentreEnrolment(tx, staff, enrolmentId);

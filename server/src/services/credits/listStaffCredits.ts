@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { StaffCreditQuery } from '../../models/schemas/credits.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import { makeupCredits } from '../../models/tables/enrolments.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import { getCreditStatus } from '../../rules/absences.js';
@@ -20,7 +20,7 @@ export async function listStaffCredits(
     and(
       eq(classOfferings.centreId, centre.id),
       query.studentId ? eq(makeupCredits.studentId, query.studentId) : undefined,
-      isAfterCursor(classOfferings.id, makeupCredits.id, query.cursor),
+      isAfterNestedCursor(classOfferings.id, makeupCredits.id, query.cursor),
     ),
   )
     .orderBy(classOfferings.id, makeupCredits.id)

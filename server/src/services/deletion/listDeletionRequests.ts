@@ -1,6 +1,6 @@
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Centre } from '../../models/schemas/centres.js';
-import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+import { createPage, isAfterCursor, type PageQuery } from '../../models/schemas/paging.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { calculateErasureTime } from '../../rules/deletion.js';
 import type { Context } from '../context.js';
@@ -18,7 +18,7 @@ export async function listDeletionRequests({ db }: Context, centre: Centre, quer
       and(
         eq(accounts.centreId, centre.id),
         isNotNull(accounts.deletionRequestedAt),
-        query.cursor ? gt(accounts.id, query.cursor) : undefined,
+        isAfterCursor(accounts.id, query.cursor),
       ),
     )
     .orderBy(accounts.id)

@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
-import { getOnlyRow } from '../../models/database.js';
-import { users } from '../../models/tables/users.js';
 import { renderReceipt } from '../../pdf/renderReceipt.js';
 import type { MemberActor } from '../actors.js';
+import { getUser } from '../auth/users.js';
 import { getInvoice } from '../billing/memberBilling.js';
 import type { Context } from '../context.js';
 
@@ -12,9 +10,7 @@ export async function getReceipt(context: Context, member: MemberActor, invoiceI
   if (invoice.status !== 'paid') {
     throw createNotFoundError('Paid invoice', invoiceId);
   }
-  const holder = getOnlyRow(
-    await context.db.select().from(users).where(eq(users.id, member.userId)),
-  );
+  const holder = await getUser(context.db, member.userId);
   const content = await renderReceipt({
     centre: member.centre,
     holderName: `${holder.firstName} ${holder.lastName}`,

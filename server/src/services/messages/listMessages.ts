@@ -3,7 +3,7 @@ import type { HistoryQuery, SenderType } from '../../models/schemas/messages.js'
 import { messages } from '../../models/tables/messages.js';
 import type { MemberActor, StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
-import { assertCentreAccount } from './threadAccess.js';
+import { assertCentreThread } from './threadAccess.js';
 import { toMessage } from './toMessage.js';
 
 async function getHistoryPage(
@@ -41,6 +41,6 @@ export async function listThreadMessages(
   accountId: string,
   query: HistoryQuery,
 ) {
-  await assertCentreAccount(context.db, staff, accountId);
+  await assertCentreThread(context.db, staff, accountId);
   return getHistoryPage(context, accountId, 'staff', query);
 }

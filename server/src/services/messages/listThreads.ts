@@ -1,5 +1,5 @@
 import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
-import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+import { createPage, isAfterCursor, type PageQuery } from '../../models/schemas/paging.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { messages } from '../../models/tables/messages.js';
 import { users } from '../../models/tables/users.js';
@@ -36,7 +36,7 @@ export async function listThreads(
     .where(
       and(
         eq(accounts.centreId, staff.centre.id),
-        query.cursor === undefined ? undefined : gt(accounts.id, query.cursor),
+        isAfterCursor(accounts.id, query.cursor),
         query.unreadOnly ? gt(unreadCount, 0) : undefined,
       ),
     )

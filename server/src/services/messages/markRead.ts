@@ -3,7 +3,7 @@ import type { SenderType } from '../../models/schemas/messages.js';
 import { messages } from '../../models/tables/messages.js';
 import type { MemberActor, StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
-import { assertCentreAccount, emitToHolder } from './threadAccess.js';
+import { assertCentreThread, emitToHolder } from './threadAccess.js';
 
 async function markReadUpTo(
   context: Context,
@@ -44,6 +44,6 @@ export async function markThreadRead(
   accountId: string,
   sequence: number,
 ): Promise<void> {
-  await assertCentreAccount(context.db, staff, accountId);
+  await assertCentreThread(context.db, staff, accountId);
   await markReadUpTo(context, accountId, 'member', sequence);
 }

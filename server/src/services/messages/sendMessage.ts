@@ -1,24 +1,12 @@
-import { eq } from 'drizzle-orm';
-import { getOnlyRow } from '../../models/database.js';
 import type { Message, NewMessage } from '../../models/schemas/messages.js';
-import { users } from '../../models/tables/users.js';
 import type { MemberActor } from '../actors.js';
 import { consumeRateLimit } from '../auth/rateLimits.js';
+import { getUser } from '../auth/users.js';
 import type { Context } from '../context.js';
 import { appendMessage } from './appendMessage.js';
 import { normalizeImage } from './normalizeImage.js';
 import { emitToHolder } from './threadAccess.js';
 import { toMessage } from './toMessage.js';
-
-async function getFullName({ db }: Context, userId: string): Promise<string> {
-  const { firstName, lastName } = getOnlyRow(
-    await db
-      .select({ firstName: users.firstName, lastName: users.lastName })
-      .from(users)
-      .where(eq(users.id, userId)),
-  );
-  return `${firstName} ${lastName}`;
-}
 
 export async function sendMessage(
   context: Context,
@@ -28,14 +16,14 @@ export async function sendMessage(
 ): Promise<Message> {
   await consumeRateLimit(context, upload ? 'imageMessage' : 'message', accountId);
   const image = upload && (await normalizeImage(upload));
-  const senderName = await getFullName(context, userId);
+  const sender = await getUser(context.db, userId);
   const { row, isNew } = await context.db.transaction((tx) =>
     appendMessage(context, tx, {
       ...input,
       accountId,
       senderType: 'member',
       senderId: userId,
-      senderName,
+      senderName: `${sender.firstName} ${sender.lastName}`,
       image,
     }),
   );

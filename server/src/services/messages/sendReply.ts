@@ -4,7 +4,7 @@ import type { Context } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { appendMessage } from './appendMessage.js';
 import { normalizeImage } from './normalizeImage.js';
-import { assertCentreAccount, emitToHolder } from './threadAccess.js';
+import { assertCentreThread, emitToHolder } from './threadAccess.js';
 import { toMessage } from './toMessage.js';
 
 export async function sendReply(
@@ -13,7 +13,7 @@ export async function sendReply(
   input: NewReply & { accountId: string },
   upload?: Buffer,
 ): Promise<Message> {
-  await assertCentreAccount(context.db, staff, input.accountId);
+  await assertCentreThread(context.db, staff, input.accountId);
   const image = upload && (await normalizeImage(upload));
   const { row, isNew } = await context.db.transaction(async (tx) => {
     const result = await appendMessage(context, tx, {

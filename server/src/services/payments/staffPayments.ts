@@ -1,6 +1,6 @@
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../models/database.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { ReceptionPaymentInput, TransferQuery } from '../../models/schemas/staffBilling.js';
 import { invoices, paymentInvoices, payments } from '../../models/tables/billing.js';
 import { getLocalDate } from '../../rules/calendar.js';
@@ -68,7 +68,7 @@ export async function listCentrePayments({ db }: Context, staff: StaffActor, que
   const filter = and(
     isCentreAccount(payments.accountId, staff, query.accountId),
     query.status && eq(payments.status, query.status),
-    isAfterCursor(payments.accountId, payments.id, query.cursor),
+    isAfterNestedCursor(payments.accountId, payments.id, query.cursor),
   );
   const order = { orderBy: [asc(payments.accountId), asc(payments.id)], limit: query.limit + 1 };
   return createNestedPage(await findPayments(db, filter, order), query, (row) => row.accountId);

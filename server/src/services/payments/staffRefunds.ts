@@ -2,7 +2,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import { type Database, getOnlyRow } from '../../models/database.js';
 import type { Refund } from '../../models/schemas/billing.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { RefundInput, TransferQuery } from '../../models/schemas/staffBilling.js';
 import { payments, refunds } from '../../models/tables/billing.js';
 import { isPositiveAmount, subtractAmount } from '../../rules/money.js';
@@ -70,7 +70,7 @@ export async function listCentreRefunds({ db }: Context, staff: StaffActor, quer
   const filter = and(
     isCentreAccount(payments.accountId, staff, query.accountId),
     query.status && eq(refunds.status, query.status),
-    isAfterCursor(payments.accountId, refunds.id, query.cursor),
+    isAfterNestedCursor(payments.accountId, refunds.id, query.cursor),
   );
   const rows = await selectRefunds(db, filter)
     .orderBy(payments.accountId, refunds.id)

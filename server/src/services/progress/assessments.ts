@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { AssessmentQuery, AssessmentSchedule } from '../../models/schemas/progress.js';
 import { programs } from '../../models/tables/pathways.js';
 import { assessmentRequests } from '../../models/tables/progress.js';
@@ -11,8 +11,8 @@ import { isCentreAccount } from '../billing/centreAccounts.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { formatAssessment } from './formatAssessment.js';
-import { lockCentreStudent } from './lockCentreStudent.js';
 import { getCentreLevel, setCurrentLevel } from './studentLevels.js';
 
 async function selectAssessments(
@@ -66,7 +66,7 @@ export async function listAssessments({ db }: Context, staff: StaffActor, query:
   const condition = and(
     query.status && eq(assessmentRequests.status, query.status),
     query.studentId ? eq(assessmentRequests.studentId, query.studentId) : undefined,
-    isAfterCursor(students.accountId, assessmentRequests.id, query.cursor),
+    isAfterNestedCursor(students.accountId, assessmentRequests.id, query.cursor),
   );
   const rows = await selectAssessments(db, staff, condition, query.limit + 1);
   return createNestedPage(rows, query, (row) => row.student.accountId);

@@ -7,7 +7,7 @@ import { getLocalDate } from '../../rules/calendar.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
-import { lockCentreStudent } from './lockCentreStudent.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { getProgressRecord } from './progressRecords.js';
 import { getCentreLevel, getCurrentLevel, type Level, setCurrentLevel } from './studentLevels.js';
 

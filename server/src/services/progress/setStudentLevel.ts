@@ -1,7 +1,7 @@
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
-import { lockCentreStudent } from './lockCentreStudent.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { getCentreLevel, type Level, setCurrentLevel } from './studentLevels.js';
 
 export async function setStudentLevel(

@@ -7,7 +7,7 @@ import { progress } from '../../models/tables/progress.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
-import { lockCentreStudent } from './lockCentreStudent.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { getProgressRecord } from './progressRecords.js';
 import { getCentreLevel, getCurrentLevel } from './studentLevels.js';
 

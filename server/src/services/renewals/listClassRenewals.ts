@@ -1,5 +1,5 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { createPage } from '../../models/schemas/paging.js';
+import { and, eq, sql } from 'drizzle-orm';
+import { createPage, isAfterCursor } from '../../models/schemas/paging.js';
 import type { RenewalQuery } from '../../models/schemas/waitingLists.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings } from '../../models/tables/timetable.js';
@@ -17,7 +17,7 @@ export async function listClassRenewals(
   const { level } = await getClassDetails(db, staff.centre.id, query.classId);
   const filter = and(
     eq(classOfferings.id, query.classId),
-    query.cursor ? gt(students.id, query.cursor) : undefined,
+    isAfterCursor(students.id, query.cursor),
   );
   const rows = await selectRenewalSummaries(
     db,

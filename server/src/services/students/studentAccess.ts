@@ -1,9 +1,10 @@
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
-import type { Database } from '../../models/database.js';
+import type { Database, Transaction } from '../../models/database.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { sharedStudents, students } from '../../models/tables/students.js';
 import type { MemberActor, StaffActor } from '../actors.js';
+import { lockAccount } from '../capacity/locks.js';
 
 type StudentViewer = Record<'accountId' | 'membershipId' | 'role', string | Placeholder>;
 
@@ -36,4 +37,12 @@ export async function getCentreStudent(db: Database, staff: StaffActor, studentI
     throw createNotFoundError('Student', studentId);
   }
   return row.student;
+}
+
+/** Locks the student's account, and returns the student as they are under that lock. */
+export async function lockCentreStudent(tx: Transaction, staff: StaffActor, studentId: string) {
+  const { accountId } = await getCentreStudent(tx, staff, studentId);
+  await lockAccount(tx, accountId);
+  // The transaction that held the lock before may have deleted the student.
+  return getCentreStudent(tx, staff, studentId);
 }

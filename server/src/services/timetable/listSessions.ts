@@ -1,5 +1,5 @@
 import { and, eq, gte, inArray, lt } from 'drizzle-orm';
-import { createNestedPage, isAfterCursor } from '../../models/schemas/nestedPaging.js';
+import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { StaffSession, StaffSessionQuery } from '../../models/schemas/timetable.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { addCalendarDays, getInstant } from '../../rules/calendar.js';
@@ -41,7 +41,7 @@ export async function listSessions(
         classId ? eq(sessions.classId, classId) : undefined,
         from ? gte(sessions.startsAt, getMidnight(from)) : undefined,
         to ? lt(sessions.startsAt, getMidnight(addCalendarDays(to, 1))) : undefined,
-        isAfterCursor(classOfferings.id, sessions.id, cursor),
+        isAfterNestedCursor(classOfferings.id, sessions.id, cursor),
       ),
     )
     .orderBy(classOfferings.id, sessions.id)

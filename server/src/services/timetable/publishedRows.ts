@@ -1,10 +1,10 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
-import { createPage, type PageQuery } from '../../models/schemas/paging.js';
+import { createPage, isAfterCursor, type PageQuery } from '../../models/schemas/paging.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -31,9 +31,7 @@ export async function listPublished<Table extends PublishedTable>(
   const rows = await db
     .select()
     .from<PgTable>(table)
-    .where(
-      and(eq(table.centreId, centre.id), query.cursor ? gt(table.id, query.cursor) : undefined),
-    )
+    .where(and(eq(table.centreId, centre.id), isAfterCursor(table.id, query.cursor)))
     .orderBy(table.id)
     .limit(query.limit + 1);
   // Drizzle cannot infer the row type of a generic table.

@@ -1,12 +1,11 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { createPage } from '../../models/schemas/paging.js';
+import { and, eq } from 'drizzle-orm';
+import { createPage, isAfterCursor } from '../../models/schemas/paging.js';
 import type { EntryQuery, StudentClass } from '../../models/schemas/waitingLists.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
 import type { StaffActor } from '../actors.js';
-import { lockAccount } from '../capacity/locks.js';
 import type { Context } from '../context.js';
-import { getCentreStudent } from '../students/studentAccess.js';
+import { lockCentreStudent } from '../students/studentAccess.js';
 import { selectEntries } from './entryQueries.js';
 import { deleteEntry, insertEntry } from './entryWrites.js';
 
@@ -21,7 +20,7 @@ export async function listCentreEntries(
     isInCentre(staff),
     query.classId ? eq(waitingListEntries.classId, query.classId) : undefined,
     query.studentId ? eq(waitingListEntries.studentId, query.studentId) : undefined,
-    query.cursor ? gt(waitingListEntries.id, query.cursor) : undefined,
+    isAfterCursor(waitingListEntries.id, query.cursor),
   );
   const rows = await selectEntries(db, filter, clock.now())
     .orderBy(waitingListEntries.id)
@@ -34,10 +33,7 @@ export async function listCentreEntries(
 
 export function createCentreEntry(context: Context, staff: StaffActor, input: StudentClass) {
   return context.db.transaction(async (tx) => {
-    const { accountId } = await getCentreStudent(tx, staff, input.studentId);
-    await lockAccount(tx, accountId);
-    // The holder can have deleted the student while this waited for the lock.
-    await getCentreStudent(tx, staff, input.studentId);
+    await lockCentreStudent(tx, staff, input.studentId);
     return insertEntry(context, tx, staff.centre.id, input);
   });
 }
