@@ -15,3 +15,17 @@ export function addCalendarDays(date: string, dayCount: number): string {
   midnight.setUTCDate(midnight.getUTCDate() + dayCount);
   return midnight.toISOString().slice(0, 10);
 }
+
+export function getDayStart(date: string, timezone: string): Date {
+  return getInstant(date, '00:00', timezone);
+}
+
+/** Exclusive: the first instant of the day after `date`. */
+export function getDayEnd(date: string, timezone: string): Date {
+  return getDayStart(addCalendarDays(date, 1), timezone);
+}
+
+/** PostgreSQL returns a `time` as `HH:mm:ss`, where the API has `HH:mm`. */
+export function formatTimeOfDay(time: string): string {
+  return time.slice(0, 5);
+}

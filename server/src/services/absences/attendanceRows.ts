@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
 import { attendances, enrolments, makeupCredits } from '../../models/tables/enrolments.js';
@@ -6,6 +6,7 @@ import { levels, programs } from '../../models/tables/pathways.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { lockAccount, lockClasses } from '../capacity/locks.js';
+import { isConfirmedAttendance } from '../schedule/scheduleEntries.js';
 
 /** The account's attendances, without unpaid reservations. `filter` can name any joined table. */
 export function listAttendanceRows(db: Database, accountId: string, filter: SQL | undefined) {
@@ -33,14 +34,7 @@ export function listAttendanceRows(db: Database, accountId: string, filter: SQL 
     .innerJoin(levels, eq(levels.id, classOfferings.levelId))
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
     .leftJoin(makeupCredits, eq(makeupCredits.id, attendances.makeupCreditId))
-    .where(
-      and(
-        eq(students.accountId, accountId),
-        isNull(attendances.removedAt),
-        sql`${enrolments.status} is distinct from 'pending_payment'`,
-        filter,
-      ),
-    )
+    .where(and(eq(students.accountId, accountId), isConfirmedAttendance(), filter))
     .orderBy(sessions.startsAt, students.firstName, students.id);
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
 import type { AttendanceMark } from '../../models/schemas/absences.js';
@@ -8,6 +8,7 @@ import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { voidUnusedCredits } from '../credits/creditWrites.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
+import { isConfirmedAttendance } from '../schedule/scheduleEntries.js';
 import { lockCentreSession } from './lockCentreSession.js';
 
 /** Pairs each mark with its attendance. A `no_show` mark leaves a reported absence as it is. */
@@ -16,13 +17,7 @@ async function resolveMarks(tx: Transaction, sessionId: string, marks: Attendanc
     .select({ id: attendances.id, studentId: attendances.studentId, state: attendances.state })
     .from(attendances)
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
-    .where(
-      and(
-        eq(attendances.sessionId, sessionId),
-        isNull(attendances.removedAt),
-        sql`${enrolments.status} is distinct from 'pending_payment'`,
-      ),
-    );
+    .where(and(eq(attendances.sessionId, sessionId), isConfirmedAttendance()));
   const rowsByStudentId = new Map(rows.map((row) => [row.studentId, row]));
 
   return marks.map(({ studentId, state }) => {

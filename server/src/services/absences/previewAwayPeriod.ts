@@ -5,7 +5,7 @@ import type { AwayPeriod, AwaySession } from '../../models/schemas/awayPeriods.j
 import { students } from '../../models/tables/students.js';
 import { sessions } from '../../models/tables/timetable.js';
 import { calculateEarnedCreditExpiry, canReportAbsence } from '../../rules/absences.js';
-import { addCalendarDays, getInstant } from '../../rules/calendar.js';
+import { getDayEnd, getDayStart } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
@@ -37,8 +37,8 @@ export async function previewAwayPeriod(
     and(
       inArray(students.id, studentIds),
       gt(sessions.startsAt, now),
-      gte(sessions.startsAt, getInstant(from, '00:00', centre.timezone)),
-      lt(sessions.startsAt, getInstant(addCalendarDays(to, 1), '00:00', centre.timezone)),
+      gte(sessions.startsAt, getDayStart(from, centre.timezone)),
+      lt(sessions.startsAt, getDayEnd(to, centre.timezone)),
     ),
   );
   return rows.filter(canReportAbsence).map((row) => ({

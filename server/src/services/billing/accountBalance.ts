@@ -39,6 +39,11 @@ export async function getAccountBalance(
   return getOnlyRow(rows).balance;
 }
 
+/** The amount that blocks bookings, or null when nothing is overdue. */
+export function getOverdueAmount({ overdueAmount, overdueSince }: AccountBalance): string | null {
+  return overdueSince ? overdueAmount : null;
+}
+
 export async function assertNotOverdue(
   db: Database,
   owner: BalanceOwner,

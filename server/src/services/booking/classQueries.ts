@@ -51,6 +51,10 @@ export async function getCentreProgram(db: Database, centreId: string, programId
 }
 
 /** Condition on `sessions`: neither started nor cancelled. */
-export function isSessionOnSale(now: Date): SQL | undefined {
+export function isUpcomingSession(now: Date): SQL | undefined {
   return and(gt(sessions.startsAt, now), isNull(sessions.cancelledAt));
+}
+
+export function isUpcomingSessionOf(classId: string, now: Date): SQL | undefined {
+  return and(eq(sessions.classId, classId), isUpcomingSession(now));
 }

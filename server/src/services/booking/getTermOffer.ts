@@ -1,14 +1,12 @@
-import { and, eq } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { TermOffer } from '../../models/schemas/booking.js';
 import type { StudentClass } from '../../models/schemas/waitingLists.js';
-import { sessions } from '../../models/tables/timetable.js';
 import type { MemberActor } from '../actors.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import { getCheckout } from '../cards/savedCards.js';
 import type { Context } from '../context.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
-import { getClassDetails, isSessionOnSale } from './classQueries.js';
+import { getClassDetails, isUpcomingSessionOf } from './classQueries.js';
 import { createOptions, getFamilySessions } from './listBookableClasses.js';
 import { assertAtLevel, assertBookingType } from './quoteBooking.js';
 
@@ -26,8 +24,7 @@ export async function getTermOffer(
   assertBookingType(details, 'upfront');
   await assertAtLevel(db, { studentId, level });
 
-  const isInClass = eq(sessions.classId, classId);
-  const onSale = await listSessionOccupancy(db, and(isInClass, isSessionOnSale(now)), now);
+  const onSale = await listSessionOccupancy(db, isUpcomingSessionOf(classId, now), now);
   const familySessions = await getFamilySessions(db, studentId, now);
   const [option] = createOptions('upfront', details, onSale, familySessions);
   if (!option) {

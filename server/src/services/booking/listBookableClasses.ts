@@ -3,6 +3,7 @@ import type { Database } from '../../models/database.js';
 import type { BookableClasses, BookingOption } from '../../models/schemas/booking.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
+import { formatTimeOfDay } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
 import { findSiblingHint, type SiblingSessions } from '../../rules/siblingHints.js';
@@ -19,7 +20,7 @@ import {
   type ClassDetails,
   findClassDetails,
   getCentreProgram,
-  isSessionOnSale,
+  isUpcomingSession,
 } from './classQueries.js';
 
 interface FamilySessions {
@@ -60,7 +61,7 @@ export function createOptions(
     sessionId: singleSession?.id ?? null,
     termName: term?.name ?? null,
     weekday: classOffering.weekday,
-    startTime: classOffering.startTime.slice(0, 5),
+    startTime: formatTimeOfDay(classOffering.startTime),
     durationMin: classOffering.durationMin,
     venue: singleSession?.venueOverride ?? classOffering.venue,
     instructor: singleSession?.instructorOverride ?? classOffering.instructor,
@@ -94,7 +95,7 @@ export async function listOptions(
     movedFrom?.termId ? eq(classOfferings.termId, movedFrom.termId) : undefined,
   );
   const classes = await findClassDetails(db, isAtLevel);
-  const occupancy = await listSessionOccupancy(db, and(isAtLevel, isSessionOnSale(now)), now);
+  const occupancy = await listSessionOccupancy(db, and(isAtLevel, isUpcomingSession(now)), now);
   const familySessions = await getFamilySessions(db, studentId, now, movedFrom?.id);
 
   return classes.flatMap((details) => {

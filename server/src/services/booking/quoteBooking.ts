@@ -11,7 +11,7 @@ import { multiplyAmount } from '../../rules/money.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
 import { getCurrentLevel } from '../progress/studentLevels.js';
-import { type ClassDetails, getClassDetails, isSessionOnSale } from './classQueries.js';
+import { type ClassDetails, getClassDetails, isUpcomingSessionOf } from './classQueries.js';
 
 /** A booking that has passed its checks, valid for as long as the locks are held. */
 export interface Quote extends ClassDetails {
@@ -34,11 +34,11 @@ async function listCoveredSessions(
   { classId, sessionId }: BookingTarget,
   now: Date,
 ): Promise<SessionOccupancy[]> {
-  const isInClass = eq(sessions.classId, classId);
   if (!sessionId) {
-    return listSessionOccupancy(tx, and(isInClass, isSessionOnSale(now)), now);
+    return listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
   }
-  const [row] = await listSessionOccupancy(tx, and(isInClass, eq(sessions.id, sessionId)), now);
+  const isThisSession = and(eq(sessions.classId, classId), eq(sessions.id, sessionId));
+  const [row] = await listSessionOccupancy(tx, isThisSession, now);
   if (!row) {
     throw createNotFoundError('Session', sessionId);
   }

@@ -1,12 +1,13 @@
-import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
 import type { MakeupOptions } from '../../models/schemas/credits.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
-import { addCalendarDays, getInstant, getLocalDate } from '../../rules/calendar.js';
+import { getDayEnd, getLocalDate } from '../../rules/calendar.js';
 import { findScheduleConflict } from '../../rules/scheduleConflicts.js';
 import { findSiblingHint } from '../../rules/siblingHints.js';
 import type { MemberActor } from '../actors.js';
-import { getAccountBalance } from '../billing/accountBalance.js';
+import { getAccountBalance, getOverdueAmount } from '../billing/accountBalance.js';
+import { isUpcomingSession } from '../booking/classQueries.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import { listBookedSessions } from '../capacity/scheduleConflicts.js';
 import type { Context } from '../context.js';
@@ -14,13 +15,12 @@ import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { type CreditRow, getAccountCreditRow, toCredit } from './creditRows.js';
 
 export async function listOpenSessions(db: Database, row: CreditRow, timezone: string, now: Date) {
-  const windowEnd = getInstant(addCalendarDays(row.credit.expiresOn, 1), '00:00', timezone);
+  const windowEnd = getDayEnd(row.credit.expiresOn, timezone);
   const candidates = await listSessionOccupancy(
     db,
     and(
       eq(classOfferings.levelId, row.level.id),
-      isNull(sessions.cancelledAt),
-      gt(sessions.startsAt, now),
+      isUpcomingSession(now),
       lt(sessions.startsAt, windowEnd),
     ),
     now,
@@ -48,7 +48,7 @@ export async function listMakeupOptions(
 
   return {
     credit,
-    overdueAmount: balance.overdueSince ? balance.overdueAmount : null,
+    overdueAmount: getOverdueAmount(balance),
     options: openSessions.map(({ session, classOffering, makeupSpotCount }) => ({
       sessionId: session.id,
       startsAt: session.startsAt.toISOString(),

@@ -4,7 +4,7 @@ import { studentLevels } from '../../models/tables/progress.js';
 import { sessions } from '../../models/tables/timetable.js';
 import { countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
-import { type ClassDetails, isSessionOnSale } from '../booking/classQueries.js';
+import { type ClassDetails, isUpcomingSession } from '../booking/classQueries.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import type { MembersImport } from './memberLookups.js';
 import { type ListedEnrolment, reportEnrolment } from './reportEnrolment.js';
@@ -49,7 +49,7 @@ async function insertEnrolments(
     insert into ${attendances} (session_id, student_id, enrolment_id, state, updated_at)
     select ${sessions.id}, ${enrolments.studentId}, ${enrolments.id}, 'booked', ${enrolments.createdAt}
     from ${enrolments} join ${sessions} on ${sessions.classId} = ${enrolments.classId}
-    where ${and(inArray(enrolments.id, enrolmentIds), isSessionOnSale(now))}`);
+    where ${and(inArray(enrolments.id, enrolmentIds), isUpcomingSession(now))}`);
 }
 
 /** Applies the checks of `quoteBooking` to each entry of `group`, which all name the same class. */
@@ -60,7 +60,7 @@ export async function enrolNewStudents(
   const { tx, now, report, newLessons } = step;
   const [details] = group;
   const isInClass = eq(sessions.classId, details.classOffering.id);
-  const onSale = await listSessionOccupancy(tx, and(isInClass, isSessionOnSale(now)), now);
+  const onSale = await listSessionOccupancy(tx, and(isInClass, isUpcomingSession(now)), now);
   const studentIds: string[] = [];
 
   function findRefusal(studentId: string, bookedSessions: TimedSession[]) {

@@ -1,7 +1,8 @@
 import type { MoveOptions } from '../../models/schemas/moves.js';
+import { formatTimeOfDay } from '../../rules/calendar.js';
 import { calculateMovePrice } from '../../rules/movePrice.js';
 import type { MemberActor } from '../actors.js';
-import { getAccountBalance } from '../billing/accountBalance.js';
+import { getAccountBalance, getOverdueAmount } from '../billing/accountBalance.js';
 import { getClassDetails } from '../booking/classQueries.js';
 import { listOptions } from '../booking/listBookableClasses.js';
 import { getCheckout } from '../cards/savedCards.js';
@@ -41,7 +42,7 @@ export async function listMoveOptions(
     levelName: newLevel.name,
     currentClass: {
       ...classOffering,
-      startTime: classOffering.startTime.slice(0, 5),
+      startTime: formatTimeOfDay(classOffering.startTime),
       levelName: level.name,
       lastStartsAt: source.lastStartsAt?.toISOString() ?? null,
       unusedSessionCount: source.unusedCount,
@@ -53,7 +54,7 @@ export async function listMoveOptions(
       .filter((option) => option.availableSpotCount > 0)
       .map((option) => ({ ...option, price: calculateMovePrice(option.amount, source) })),
     checkout: await getCheckout(context, holder),
-    overdueAmount: balance.overdueSince ? balance.overdueAmount : null,
+    overdueAmount: getOverdueAmount(balance),
     pendingPaymentId: await findPendingMovePaymentId(db, enrolmentId, now),
   };
 }

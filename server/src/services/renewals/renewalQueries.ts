@@ -1,11 +1,12 @@
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
 import type { Renewal } from '../../models/schemas/waitingLists.js';
+import { formatIsoInstant } from '../../models/sqlFragments.js';
 import { levels, programs } from '../../models/tables/pathways.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, sessions, terms } from '../../models/tables/timetable.js';
 import { selectRenewals } from '../capacity/renewals.js';
-import { CLASS_SUMMARY_FIELDS, formatIsoInstant } from '../waitingLists/classSummary.js';
+import { CLASS_SUMMARY_FIELDS } from '../waitingLists/classSummary.js';
 
 /** Rows of `{ renewal }`, for classes with a session on sale. `sourceFilter` is that of `selectRenewals`. */
 export function selectRenewalSummaries(

@@ -1,15 +1,15 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { type Database, definePreparedQuery, getOnlyRow } from '../../models/database.js';
 import type { Home, ScheduleEntry } from '../../models/schemas/schedule.js';
+import { SESSION_ENDS_AT } from '../../models/sqlFragments.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { awards, awardViews } from '../../models/tables/awards.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
-import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import { selectUnreadAnnouncements } from '../announcements/memberAnnouncements.js';
-import { selectAccountBalance } from '../billing/accountBalance.js';
+import { getOverdueAmount, selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
 import { selectMoveOffers } from '../moves/selectMoveOffers.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
@@ -21,8 +21,7 @@ const NEXT_SESSION_COUNT = 5;
 const { accountId } = VIEWER_PLACEHOLDERS;
 
 function selectNextSessions(db: Database) {
-  const endsAt = sql`${sessions.startsAt} + make_interval(mins => ${classOfferings.durationMin})`;
-  const hasNotEnded = sql`${endsAt} > ${sql.placeholder('now')}`;
+  const hasNotEnded = sql`${SESSION_ENDS_AT} > ${sql.placeholder('now')}`;
   const entries = selectScheduleEntries(db, VIEWER_PLACEHOLDERS, hasNotEnded);
   return sql<ScheduleEntry[]>`to_json(array${entries.limit(NEXT_SESSION_COUNT)})`;
 }
@@ -80,6 +79,6 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
     unreadMessageCount: isHolder ? row.unreadMessageCount : 0,
-    overdueAmount: isHolder && row.balance.overdueSince ? row.balance.overdueAmount : null,
+    overdueAmount: isHolder ? getOverdueAmount(row.balance) : null,
   };
 }

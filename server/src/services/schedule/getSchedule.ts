@@ -4,7 +4,7 @@ import { definePreparedQuery } from '../../models/database.js';
 import type { ScheduleEntry, ScheduleQuery } from '../../models/schemas/schedule.js';
 import { MAX_DATE_RANGE_DAYS } from '../../models/schemas/timetable.js';
 import { sessions } from '../../models/tables/timetable.js';
-import { addCalendarDays, getInstant, getLocalDate } from '../../rules/calendar.js';
+import { addCalendarDays, getDayEnd, getDayStart, getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { selectScheduleEntries, VIEWER_PLACEHOLDERS } from './scheduleEntries.js';
@@ -34,8 +34,8 @@ export async function getSchedule(
 
   const rows = await getScheduleQuery(db).execute({
     ...member,
-    rangeStart: getInstant(from, '00:00', timezone),
-    rangeEnd: getInstant(addCalendarDays(to, 1), '00:00', timezone),
+    rangeStart: getDayStart(from, timezone),
+    rangeEnd: getDayEnd(to, timezone),
   });
   return rows.map((row) => row.entry);
 }

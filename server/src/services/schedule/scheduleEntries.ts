@@ -2,6 +2,7 @@ import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import type { ScheduleEntry } from '../../models/schemas/schedule.js';
+import { formatIsoInstant, STUDENT_SUMMARY_JSON } from '../../models/sqlFragments.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { levels, programs } from '../../models/tables/pathways.js';
 import { students } from '../../models/tables/students.js';
@@ -20,13 +21,11 @@ export const VIEWER_PLACEHOLDERS = {
 const ENTRY_JSON = sql<ScheduleEntry>`json_build_object(
   'attendanceId', ${attendances.id},
   'sessionId', ${sessions.id},
-  'student', json_build_object(
-    'id', ${students.id}, 'firstName', ${students.firstName}, 'colorIndex', ${students.colorIndex}
-  ),
+  'student', ${STUDENT_SUMMARY_JSON},
   'programName', ${programs.name},
   'activity', ${programs.activity},
   'levelName', ${levels.name},
-  'startsAt', to_char(${sessions.startsAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'startsAt', ${formatIsoInstant(sessions.startsAt)},
   'durationMin', ${classOfferings.durationMin},
   'venue', coalesce(${sessions.venueOverride}, ${classOfferings.venue}),
   'instructor', coalesce(${sessions.instructorOverride}, ${classOfferings.instructor}),

@@ -1,17 +1,17 @@
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { students } from '../../models/tables/students.js';
 import { sessions } from '../../models/tables/timetable.js';
 import type { MemberActor } from '../actors.js';
+import { isUpcomingSession } from '../booking/classQueries.js';
 import { lockAccount } from '../capacity/locks.js';
 import { isOccupyingSpot } from '../capacity/occupancy.js';
 import type { Context } from '../context.js';
 import { getVisibleStudent } from './studentAccess.js';
 
 async function assertNoFutureSessions(tx: Transaction, studentId: string, now: Date) {
-  const isFutureSession = and(gt(sessions.startsAt, now), isNull(sessions.cancelledAt));
   const [blockingAttendance] = await tx
     .select({ sessionId: attendances.sessionId })
     .from(attendances)
@@ -21,7 +21,7 @@ async function assertNoFutureSessions(tx: Transaction, studentId: string, now: D
       and(
         eq(attendances.studentId, studentId),
         isOccupyingSpot(now),
-        or(isFutureSession, eq(enrolments.status, 'pending_payment')),
+        or(isUpcomingSession(now), eq(enrolments.status, 'pending_payment')),
       ),
     )
     .limit(1);

@@ -1,8 +1,10 @@
-import { and, eq, gt, isNull, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, ne, type SQL } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
+import { SESSION_ENDS_AT } from '../../models/sqlFragments.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
+import { isUpcomingSessionOf } from '../booking/classQueries.js';
 import { isOccupyingSpot, listSessionOccupancy } from '../capacity/occupancy.js';
 
 // Each guard needs the class lock. It refuses a staff edit, which rolls the transaction back.
@@ -23,15 +25,6 @@ function describeSession({ session, classOffering }: SessionWithClass): string {
 interface SessionWithClass {
   session: typeof sessions.$inferSelect;
   classOffering: typeof classOfferings.$inferSelect;
-}
-
-/** Condition on `sessions`. */
-export function isUpcomingSessionOf(classId: string, now: Date): SQL | undefined {
-  return and(
-    eq(sessions.classId, classId),
-    gt(sessions.startsAt, now),
-    isNull(sessions.cancelledAt),
-  );
 }
 
 export async function assertNotBooked(
@@ -58,13 +51,12 @@ export async function assertWithinCapacity(tx: Transaction, classId: string, now
 }
 
 function selectBookings(tx: Transaction, name: string, filter: SQL | undefined, now: Date) {
-  const endsAt = sql`${sessions.startsAt} + make_interval(mins => ${classOfferings.durationMin})`;
   return tx
     .select({
       studentId: attendances.studentId,
       sessionId: attendances.sessionId,
       startsAt: sessions.startsAt,
-      endsAt: endsAt.as(`${name}_ends_at`),
+      endsAt: SESSION_ENDS_AT.as(`${name}_ends_at`),
     })
     .from(attendances)
     .innerJoin(sessions, eq(sessions.id, attendances.sessionId))

@@ -2,13 +2,13 @@ import type { PageQuery } from '../../models/schemas/paging.js';
 import type { StaffClass, StaffTerm } from '../../models/schemas/timetable.js';
 import { programs } from '../../models/tables/pathways.js';
 import { classOfferings, holidays, terms } from '../../models/tables/timetable.js';
+import { formatTimeOfDay } from '../../rules/calendar.js';
 import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { listPublished } from './publishedRows.js';
 
-/** PostgreSQL returns `HH:mm:ss`, where the API has `HH:mm`. */
 export function toStaffClass(row: typeof classOfferings.$inferSelect): StaffClass {
-  return { ...row, startTime: row.startTime.slice(0, 5) };
+  return { ...row, startTime: formatTimeOfDay(row.startTime) };
 }
 
 export function toStaffTerm(row: typeof terms.$inferSelect): StaffTerm {

@@ -2,7 +2,7 @@ import { and, eq, gte, inArray, lt } from 'drizzle-orm';
 import { createNestedPage, isAfterNestedCursor } from '../../models/schemas/nestedPaging.js';
 import type { StaffSession, StaffSessionQuery } from '../../models/schemas/timetable.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
-import { addCalendarDays, getInstant } from '../../rules/calendar.js';
+import { getDayEnd, getDayStart } from '../../rules/calendar.js';
 import type { StaffActor } from '../actors.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import type { Context } from '../context.js';
@@ -30,7 +30,6 @@ export async function listSessions(
   query: StaffSessionQuery,
 ) {
   const { classId, from, to, cursor } = query;
-  const getMidnight = (date: string) => getInstant(date, '00:00', centre.timezone);
   const idRows = await db
     .select({ id: sessions.id, classId: sessions.classId })
     .from(sessions)
@@ -39,8 +38,8 @@ export async function listSessions(
       and(
         eq(classOfferings.centreId, centre.id),
         classId ? eq(sessions.classId, classId) : undefined,
-        from ? gte(sessions.startsAt, getMidnight(from)) : undefined,
-        to ? lt(sessions.startsAt, getMidnight(addCalendarDays(to, 1))) : undefined,
+        from ? gte(sessions.startsAt, getDayStart(from, centre.timezone)) : undefined,
+        to ? lt(sessions.startsAt, getDayEnd(to, centre.timezone)) : undefined,
         isAfterNestedCursor(classOfferings.id, sessions.id, cursor),
       ),
     )

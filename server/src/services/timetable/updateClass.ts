@@ -3,14 +3,10 @@ import type { Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import type { ClassInput, StaffClass } from '../../models/schemas/timetable.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
+import { isUpcomingSessionOf } from '../booking/classQueries.js';
 import type { DataContext } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-import {
-  assertNoOverlap,
-  assertNotBooked,
-  assertWithinCapacity,
-  isUpcomingSessionOf,
-} from './bookingGuards.js';
+import { assertNoOverlap, assertNotBooked, assertWithinCapacity } from './bookingGuards.js';
 import { lockCentreClasses } from './lockTimetable.js';
 import { syncSessions } from './syncSessions.js';
 

@@ -4,7 +4,7 @@ import type { Transaction } from '../../models/database.js';
 import { studentLevels } from '../../models/tables/progress.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
-import { isSessionOnSale } from '../booking/classQueries.js';
+import { isUpcomingSession, isUpcomingSessionOf } from '../booking/classQueries.js';
 import { lockClasses } from '../capacity/locks.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import type { Context } from '../context.js';
@@ -38,11 +38,7 @@ async function deleteEntriesAtOtherLevels(tx: Transaction, classId: string, leve
 }
 
 async function offerSpots(context: Context, tx: Transaction, classId: string, now: Date) {
-  const onSale = await listSessionOccupancy(
-    tx,
-    and(eq(sessions.classId, classId), isSessionOnSale(now)),
-    now,
-  );
+  const onSale = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
   const spotCount = Math.min(...onSale.map(({ offerableSpotCount }) => offerableSpotCount));
   if (spotCount === 0) {
     return;
@@ -75,7 +71,7 @@ export async function advanceWaitingList(
     .from(classOfferings)
     .innerJoin(sessions, eq(sessions.classId, classOfferings.id))
     .where(
-      and(eq(classOfferings.id, classId), isNotNull(classOfferings.termId), isSessionOnSale(now)),
+      and(eq(classOfferings.id, classId), isNotNull(classOfferings.termId), isUpcomingSession(now)),
     )
     .limit(1);
   if (!openClass) {

@@ -1,12 +1,13 @@
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
 import type { WaitingListEntry } from '../../models/schemas/waitingLists.js';
+import { formatIsoInstant } from '../../models/sqlFragments.js';
 import { levels, programs } from '../../models/tables/pathways.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings, terms } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
 import { isOpenEntry } from '../capacity/holds.js';
-import { CLASS_SUMMARY_FIELDS, formatIsoInstant } from './classSummary.js';
+import { CLASS_SUMMARY_FIELDS } from './classSummary.js';
 
 const ENTRY_JSON = sql<WaitingListEntry>`json_build_object(
   ${CLASS_SUMMARY_FIELDS},

@@ -3,6 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { accounts } from '../../../models/tables/accounts.js';
 import { invoices } from '../../../models/tables/billing.js';
 import { centres } from '../../../models/tables/centres.js';
+import { formatAmount } from '../../../rules/money.js';
 import type { NotificationDefinition } from '../NotificationDefinition.js';
 import { listAccountHolders } from '../recipients.js';
 
@@ -21,10 +22,7 @@ export const invoiceOverdue: NotificationDefinition<{ invoiceId: string }> = {
       return [];
     }
     const { invoice, centre } = row;
-    const amount = new Intl.NumberFormat('en-GB', {
-      style: 'currency',
-      currency: centre.currency,
-    }).format(Number(invoice.amount));
+    const amount = formatAmount(invoice.amount, centre.currency);
     const dueDate = formatInTimeZone(`${invoice.dueOn}T00:00:00Z`, 'UTC', 'd MMMM');
     const holders = await listAccountHolders(db, invoice.accountId);
     return holders.map(({ membershipId }) => ({

@@ -9,6 +9,7 @@ import { levels, programs } from '../../../models/tables/pathways.js';
 import { students } from '../../../models/tables/students.js';
 import { classOfferings } from '../../../models/tables/timetable.js';
 import { waitingListEntries } from '../../../models/tables/waitingLists.js';
+import { formatTimeOfDay } from '../../../rules/calendar.js';
 import type { NotificationDefinition, NotificationDraft } from '../NotificationDefinition.js';
 import { listAccountHolders } from '../recipients.js';
 
@@ -38,7 +39,7 @@ async function createHolderDrafts(
   }
   const { student, classOffering, programName, levelName, timezone } = row;
   const weekdayName = format(setISODay(0, classOffering.weekday), 'EEEE');
-  const className = `${programName} · ${levelName} on ${weekdayName}s at ${classOffering.startTime.slice(0, 5)}`;
+  const className = `${programName} · ${levelName} on ${weekdayName}s at ${formatTimeOfDay(classOffering.startTime)}`;
   const text = createText({ name: student.firstName, className, timezone });
   const holders = await listAccountHolders(db, student.accountId);
   return holders.map((holder) => ({ ...holder, ...text, target: { type: 'waiting_lists' } }));

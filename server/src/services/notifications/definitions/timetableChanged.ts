@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { sessions } from '../../../models/tables/timetable.js';
-import { isUpcomingSessionOf } from '../../timetable/bookingGuards.js';
+import { isUpcomingSessionOf } from '../../booking/classQueries.js';
 import type { NotificationDefinition } from '../NotificationDefinition.js';
 import { createAttendeeDrafts, formatStart, listAttendees } from './sessionChanged.js';
 

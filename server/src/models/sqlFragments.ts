@@ -1,0 +1,14 @@
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { students } from './tables/students.js';
+import { classOfferings, sessions } from './tables/timetable.js';
+
+export const SESSION_ENDS_AT = sql`${sessions.startsAt} + make_interval(mins => ${classOfferings.durationMin})`;
+
+export const STUDENT_SUMMARY_JSON = sql`json_build_object(
+  'id', ${students.id}, 'firstName', ${students.firstName}, 'colorIndex', ${students.colorIndex}
+)`;
+
+/** The format of `Date.toISOString`, for an instant inside JSON that PostgreSQL builds. */
+export function formatIsoInstant(instant: SQLWrapper): SQL {
+  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
