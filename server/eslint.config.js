@@ -8,7 +8,15 @@ const toSourcePaths = (directories) => directories.map((directory) => `./src/${d
 
 const entryLayer = toSourcePaths(['routes', 'middleware', 'realtime', 'jobs', 'cli']);
 const serviceLayer = toSourcePaths(['services']);
-const baseLayer = toSourcePaths(['rules', 'models', 'integrations', 'emails', 'pages', 'config']);
+const baseLayer = toSourcePaths([
+  'rules',
+  'models',
+  'integrations',
+  'emails',
+  'pages',
+  'pdf',
+  'config',
+]);
 
 export default defineConfig(
   { ignores: ['dist'] },

@@ -40,7 +40,7 @@ function runWritePoster(options: { centre: string; output?: string }) {
   const { PUBLIC_URL } = parseSettings(process.env, ['PUBLIC_URL']);
   return runWithCentre(options.centre, async (_context, centre) => {
     // Imported here, so that the other commands start without loading pdfkit.
-    const { renderPoster } = await import('../../services/centres/renderPoster.js');
+    const { renderPoster } = await import('../../pdf/renderPoster.js');
     const url = `${PUBLIC_URL}/c/${centre.code}`;
     const outputPath = resolveArgumentPath(options.output ?? `${centre.code}-poster.pdf`);
     await writeFile(outputPath, await renderPoster(centre, url));

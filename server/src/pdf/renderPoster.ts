@@ -2,23 +2,14 @@ import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
-import type { Centre } from '../../models/schemas/centres.js';
+import type { Centre } from '../models/schemas/centres.js';
+import { COLORS, type Document } from './drawing.js';
 
 const getAssetPath = (path: string) =>
-  fileURLToPath(new URL(`../../../assets/${path}`, import.meta.url));
+  fileURLToPath(new URL(`../../assets/${path}`, import.meta.url));
 
 const BOLD_FONT = getAssetPath('fonts/PlusJakartaSans-Bold.ttf');
 const MEDIUM_FONT = getAssetPath('fonts/PlusJakartaSans-Medium.ttf');
-const COLORS = {
-  hero: '#08494F',
-  onHeroMuted: '#B5E0DF',
-  primary: '#076B6E',
-  tint: '#D7EFEE',
-  text: '#10232B',
-  textMuted: '#4E636D',
-  surface: '#FFFFFF',
-};
-
 // Lengths are in PDF points, on an A4 page of 595 by 842.
 const MARGIN = 48;
 const CONTENT_WIDTH = 499;
@@ -30,8 +21,6 @@ const STEPS = [
   { title: 'Scan this code', body: 'Open Lapwing, tap Scan QR and point your phone here.' },
   { title: 'You’re in', body: 'Sign in or register, then book your first class.' },
 ];
-
-type Document = PDFKit.PDFDocument;
 
 /** Writes one centred line, at `maxFontSize` or as much smaller as `width` requires. */
 function writeFittedLine(
@@ -65,7 +54,7 @@ function drawQrCard(document: Document, url: string, code: string) {
   document
     .roundedRect(CENTER_X - 154, 286, 308, 336, 24)
     .lineWidth(2)
-    .fillAndStroke(COLORS.surface, COLORS.tint);
+    .fillAndStroke(COLORS.surface, COLORS.primaryTint);
   const { modules } = QRCode.create(url, { errorCorrectionLevel: 'Q' });
   document
     .save()
@@ -86,7 +75,7 @@ function drawSteps(document: Document) {
   STEPS.forEach(({ title, body }, index) => {
     const x = MARGIN + index * columnWidth + 8;
     const options = { width: columnWidth - 16, align: 'center' } as const;
-    document.circle(x + options.width / 2, 668, 16).fill(COLORS.tint);
+    document.circle(x + options.width / 2, 668, 16).fill(COLORS.primaryTint);
     document.font(BOLD_FONT).fontSize(15).fillColor(COLORS.primary);
     document.text(String(index + 1), x, 657.5, options);
     document.fillColor(COLORS.text).text(title, x, 693, options);
@@ -95,7 +84,7 @@ function drawSteps(document: Document) {
 }
 
 function drawFooter(document: Document, centre: Centre) {
-  document.rect(MARGIN, 772, CONTENT_WIDTH, 1).fill(COLORS.tint);
+  document.rect(MARGIN, 772, CONTENT_WIDTH, 1).fill(COLORS.primaryTint);
   document.font(MEDIUM_FONT).fillColor(COLORS.textMuted);
   writeFittedLine(
     document,
