@@ -18,7 +18,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 }
 
 /** Lets running requests and jobs finish. */
-async function shutDown(app: App, worker: Runner): Promise<void> {
+async function stopServer(app: App, worker: Runner): Promise<void> {
   const { logger, pool } = app.context;
   setTimeout(() => {
     logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
@@ -47,7 +47,7 @@ async function runServer(): Promise<void> {
   logger.info({ port: config.PORT }, 'Listening');
 
   logger.info({ signal: await stopSignal }, 'Shutting down');
-  await shutDown(app, worker);
+  await stopServer(app, worker);
 }
 
 await runServer().catch(exitOnStartupError);

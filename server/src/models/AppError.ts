@@ -1,6 +1,6 @@
 import type { ErrorCode } from './errorCodes.js';
 
-export interface FieldError {
+interface FieldError {
   path: string;
   message: string;
 }

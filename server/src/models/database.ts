@@ -13,7 +13,7 @@ const ABANDONED_CLIENT_TIMEOUT_MS = 1000;
 
 /**
  * The Socket.IO adapter never releases a client whose connection has ended, nor does Drizzle when
- * `begin` fails. Each would cost the pool a slot for good, and make `pool.end()` wait forever.
+ * `begin` fails. Each would leak a pool connection, and make `pool.end()` wait forever.
  */
 function releaseAbandonedClients(pool: pg.Pool): void {
   const acquiredClients = new WeakSet<pg.PoolClient>();

@@ -11,7 +11,7 @@ const MIGRATION_CONFIG = {
 };
 const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
-/** Concurrent calls take turns, so every host of a deployment can run it. */
+/** An advisory lock serialises concurrent calls, so every host of a deployment can run it. */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {

@@ -25,7 +25,7 @@ export const COLORS = {
 const MIN_FONT_SIZE = 7;
 const MDI_VIEWBOX_SIZE = 24;
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

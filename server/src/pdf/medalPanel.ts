@@ -10,7 +10,7 @@ export const MEDAL_STYLES = {
   fun: { icon: mdiPartyPopper, color: '#B02463', tint: '#FDE1ED', panel: '#7C1845' },
 };
 
-export type MedalStyle = (typeof MEDAL_STYLES)[keyof typeof MEDAL_STYLES];
+type MedalStyle = (typeof MEDAL_STYLES)[keyof typeof MEDAL_STYLES];
 
 const PANEL = { x: 24, y: 24, width: 264, height: 547 };
 const MEDAL_CENTER = { x: PANEL.x + PANEL.width / 2, y: 236 };

@@ -5,7 +5,7 @@ export interface TimedSession {
   classOffering: { durationMin: number };
 }
 
-export type ScheduleConflict = 'already_booked' | 'session_overlap';
+type ScheduleConflict = 'already_booked' | 'session_overlap';
 
 function getInterval({ session, classOffering }: TimedSession) {
   return { start: session.startsAt, end: addMinutes(session.startsAt, classOffering.durationMin) };

@@ -1,6 +1,6 @@
 import { type JsonSchema, resolveSchema } from './operations.js';
 
-export interface Variant {
+interface Variant {
   label: string;
   value: unknown;
 }

@@ -12,7 +12,7 @@ import type { TestCentre } from '../fixtures/centres.js';
 import { findEntry, getBookingPrompts, requestJoin } from '../fixtures/waitingListScenario.js';
 import type { TestServer } from '../support/testServer.js';
 
-export interface ActionContext {
+interface ActionContext {
   server: TestServer;
   centre: TestCentre;
   booker: Booker;

@@ -27,7 +27,7 @@ export const personalDetailsSchema = z.object({
   phone: phoneSchema,
 });
 
-export const newUserSchema = personalDetailsSchema.extend({
+const newUserSchema = personalDetailsSchema.extend({
   email: emailSchema,
   password: newPasswordSchema,
 });
@@ -53,7 +53,7 @@ export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: 'TokenPair' });
 
-export const userSchema = z
+const userSchema = z
   .object({
     id: idSchema,
     email: z.string(),
@@ -65,7 +65,7 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
-export const membershipSchema = z
+const membershipSchema = z
   .object({
     id: idSchema,
     role: z.enum(membershipRole.enumValues),

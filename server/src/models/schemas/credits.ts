@@ -28,7 +28,7 @@ export const creditSchema = z
 
 export type Credit = z.output<typeof creditSchema>;
 
-export const makeupOptionSchema = z
+const makeupOptionSchema = z
   .object({
     sessionId: idSchema,
     startsAt: z.iso.datetime(),

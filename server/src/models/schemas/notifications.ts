@@ -2,10 +2,8 @@ import { z } from 'zod';
 import { notificationChannel, notificationKind, pushPlatform } from '../tables/notifications.js';
 import { createTextSchema, idSchema } from './common.js';
 
-export const notificationKindSchema = z
-  .enum(notificationKind.enumValues)
-  .meta({ id: 'NotificationKind' });
-export const notificationChannelSchema = z
+const notificationKindSchema = z.enum(notificationKind.enumValues).meta({ id: 'NotificationKind' });
+const notificationChannelSchema = z
   .enum(notificationChannel.enumValues)
   .meta({ id: 'NotificationChannel' });
 

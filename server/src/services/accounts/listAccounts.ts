@@ -55,7 +55,7 @@ function getAccountStatus(
   return invitationExpiresAt > now ? 'invited' : 'invitation_expired';
 }
 
-async function formatAccounts(
+async function loadStaffAccounts(
   db: Database,
   rows: AccountRow[],
   now: Date,
@@ -119,7 +119,7 @@ export async function listAccounts({ db, clock }: Context, centre: Centre, query
       : undefined,
   );
   const rows = await selectAccounts(db, centre, condition, clock.now()).limit(query.limit + 1);
-  return createPage(await formatAccounts(db, rows, clock.now()), query);
+  return createPage(await loadStaffAccounts(db, rows, clock.now()), query);
 }
 
 export async function listAccountIdsByHolderEmail(
@@ -138,7 +138,7 @@ export async function findAccounts(
   now: Date,
 ): Promise<StaffAccount[]> {
   const rows = await selectAccounts(db, centre, inArray(accounts.id, accountIds), now);
-  return formatAccounts(db, rows, now);
+  return loadStaffAccounts(db, rows, now);
 }
 
 export async function getAccount(

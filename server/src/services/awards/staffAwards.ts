@@ -12,7 +12,7 @@ import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { listStudentViewers } from '../notifications/recipients.js';
 import { lockCentreStudent } from '../students/studentAccess.js';
 
-function formatAward(award: typeof awards.$inferSelect) {
+function toStaffAward(award: typeof awards.$inferSelect) {
   return { ...award, awardedAt: award.awardedAt.toISOString() };
 }
 
@@ -51,7 +51,7 @@ export async function grantAward(
   if (isNew) {
     await emitAwardNew(context, award.id, award.studentId);
   }
-  return formatAward(award);
+  return toStaffAward(award);
 }
 
 export async function listCentreAwards({ db }: Context, staff: StaffActor, query: AwardQuery) {
@@ -70,7 +70,7 @@ export async function listCentreAwards({ db }: Context, staff: StaffActor, query
     .orderBy(accounts.id, awards.id)
     .limit(query.limit + 1);
   return createNestedPage(
-    rows.map(({ award, accountId }) => ({ ...formatAward(award), accountId })),
+    rows.map(({ award, accountId }) => ({ ...toStaffAward(award), accountId })),
     query,
     (row) => row.accountId,
   );

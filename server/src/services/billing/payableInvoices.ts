@@ -5,7 +5,7 @@ import type { Invoice } from '../../models/schemas/billing.js';
 import { invoices } from '../../models/tables/billing.js';
 import { findInvoices } from './invoiceQueries.js';
 
-export function assertInvoiceUnpaid({ id, status }: Pick<Invoice, 'id' | 'status'>): void {
+function assertInvoiceUnpaid({ id, status }: Pick<Invoice, 'id' | 'status'>): void {
   if (status !== 'unpaid') {
     throw new AppError('invoice_not_payable', `Invoice ${id} has status ${status}`);
   }

@@ -6,7 +6,7 @@ import { getInstant, getLocalDate } from '../../rules/calendar.js';
 import type { Context } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 
-/** An invoice becomes overdue at midnight, which is no time for a push notification. */
+/** An invoice becomes overdue at midnight, so its notification is delayed until this local time. */
 const EARLIEST_NOTICE_TIME = '09:00';
 
 const needsNotice = and(eq(invoices.status, 'unpaid'), isNull(invoices.overdueNoticeSentAt));

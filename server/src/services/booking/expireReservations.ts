@@ -5,7 +5,7 @@ import { lockAccount } from '../capacity/locks.js';
 import { isExpiredReservation, releaseReservations } from '../capacity/reservations.js';
 import type { Context } from '../context.js';
 
-/** Spots are free from the moment of expiry. This job only brings the stored status into line. */
+/** Spots are free from the moment of expiry. This job only updates the stored status. */
 export async function expireReservations({ db, clock }: Context): Promise<void> {
   const now = clock.now();
   const expired = await db

@@ -24,13 +24,13 @@ export async function getTermOffer(
   assertBookingType(details, 'upfront');
   await assertAtLevel(db, { studentId, level });
 
-  const onSale = await listSessionOccupancy(db, isUpcomingSessionOf(classId, now), now);
+  const upcomingSessions = await listSessionOccupancy(db, isUpcomingSessionOf(classId, now), now);
   const familySessions = await getFamilySessions(db, studentId, now);
-  const [option] = createOptions('upfront', details, onSale, familySessions);
+  const [option] = createOptions('upfront', details, upcomingSessions, familySessions);
   if (!option) {
     throw new AppError('booking_closed', `Class ${classId} has no session on sale`);
   }
-  const heldUntil = onSale
+  const heldUntil = upcomingSessions
     .flatMap(({ holds }) => holds)
     .find((hold) => hold.studentId === studentId)?.expiresAt;
   return {

@@ -13,7 +13,7 @@ import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupan
 import { listBookedSessions } from '../capacity/scheduleConflicts.js';
 import { getCheckout } from '../cards/savedCards.js';
 import type { Context } from '../context.js';
-import { getCurrentLevel } from '../progress/studentLevels.js';
+import { findCurrentLevel } from '../progress/studentLevels.js';
 import { listSiblingSessions } from '../siblings/listSiblingSessions.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
 import {
@@ -99,11 +99,15 @@ export async function listOptions(
   const familySessions = await getFamilySessions(db, studentId, now, movedFrom?.id);
 
   return classes.flatMap((details) => {
-    const onSale = occupancy.filter(({ session }) => session.classId === details.classOffering.id);
+    const upcomingSessions = occupancy.filter(
+      ({ session }) => session.classId === details.classOffering.id,
+    );
     return getBookingTypes(details.term).flatMap((type) =>
       type === 'upfront'
-        ? createOptions(type, details, onSale, familySessions)
-        : onSale.flatMap((session) => createOptions(type, details, [session], familySessions)),
+        ? createOptions(type, details, upcomingSessions, familySessions)
+        : upcomingSessions.flatMap((session) =>
+            createOptions(type, details, [session], familySessions),
+          ),
     );
   });
 }
@@ -117,7 +121,7 @@ export async function listBookableClasses(
   await getVisibleStudent(db, member, studentId);
   const program = await getCentreProgram(db, member.centre.id, programId);
 
-  const level = await getCurrentLevel(db, studentId, program.pathwayId);
+  const level = await findCurrentLevel(db, studentId, program.pathwayId);
   const options = level
     ? await listOptions(db, { studentId, programId, levelId: level.id }, clock.now())
     : [];

@@ -10,7 +10,7 @@ import { getLocalDate } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
 import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
-import { getCurrentLevel } from '../progress/studentLevels.js';
+import { findCurrentLevel } from '../progress/studentLevels.js';
 import { type ClassDetails, getClassDetails, isUpcomingSessionOf } from './classQueries.js';
 
 /** A booking that has passed its checks, valid for as long as the locks are held. */
@@ -61,7 +61,7 @@ export async function assertAtLevel(
   db: Database,
   { studentId, level }: Pick<Quote, 'studentId' | 'level'>,
 ): Promise<void> {
-  const currentLevel = await getCurrentLevel(db, studentId, level.pathwayId);
+  const currentLevel = await findCurrentLevel(db, studentId, level.pathwayId);
   if (currentLevel?.id !== level.id) {
     throw new AppError('level_mismatch', `Student ${studentId} is not at level ${level.id}`);
   }

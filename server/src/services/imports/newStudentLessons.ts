@@ -60,18 +60,24 @@ export async function enrolNewStudents(
   const { tx, now, report, newLessons } = step;
   const [details] = group;
   const isInClass = eq(sessions.classId, details.classOffering.id);
-  const onSale = await listSessionOccupancy(tx, and(isInClass, isUpcomingSession(now)), now);
+  const upcomingSessions = await listSessionOccupancy(
+    tx,
+    and(isInClass, isUpcomingSession(now)),
+    now,
+  );
   const studentIds: string[] = [];
 
   function findRefusal(studentId: string, bookedSessions: TimedSession[]) {
     if (!getBookingTypes(details.term).includes('upfront')) {
       return 'booking_type_unavailable';
     }
-    if (onSale.length === 0) {
+    if (upcomingSessions.length === 0) {
       return 'booking_closed';
     }
-    const isFull = countBookableSpots('upfront', onSale, studentId) <= studentIds.length;
-    return findScheduleConflict(bookedSessions, onSale) ?? (isFull ? 'class_full' : undefined);
+    const isFull = countBookableSpots('upfront', upcomingSessions, studentId) <= studentIds.length;
+    return (
+      findScheduleConflict(bookedSessions, upcomingSessions) ?? (isFull ? 'class_full' : undefined)
+    );
   }
 
   for (const entry of group) {
@@ -81,7 +87,7 @@ export async function enrolNewStudents(
     reportEnrolment(report, entry, refusal);
     if (!refusal) {
       studentIds.push(studentId);
-      newLessons.bookedSessionsByStudentId.set(studentId, [...bookedSessions, ...onSale]);
+      newLessons.bookedSessionsByStudentId.set(studentId, [...bookedSessions, ...upcomingSessions]);
     }
   }
   if (studentIds.length > 0) {

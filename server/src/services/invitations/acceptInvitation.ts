@@ -29,8 +29,8 @@ async function isAccountUnused(tx: Transaction, accountId: string): Promise<bool
 }
 
 /**
- * A parent often registers in the app before opening the centre's email. That empty account gives
- * way to the imported one. Returns the ids of the memberships that this ends.
+ * A parent often registers in the app before opening the centre's email. The imported account
+ * replaces that empty one. Returns the ids of the memberships that this ends.
  */
 async function eraseUnusedAccount(
   tx: Transaction,

@@ -11,20 +11,20 @@ export interface NormalizedImage {
   height: number;
 }
 
-function throwUnreadable(): never {
+function throwUnreadableImageError(): never {
   throw new AppError('image_unreadable', `Image must be one of ${ACCEPTED_FORMATS.join(', ')}`);
 }
 
 /** Re-encodes an upload as an upright JPEG. sharp writes no metadata, so the location is dropped. */
 export async function normalizeImage(upload: Buffer): Promise<NormalizedImage> {
   if (upload.length === 0) {
-    throwUnreadable();
+    throwUnreadableImageError();
   }
   const { format, width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
-    .catch(throwUnreadable);
+    .catch(throwUnreadableImageError);
   if (!ACCEPTED_FORMATS.includes(format)) {
-    throwUnreadable();
+    throwUnreadableImageError();
   }
   if (width * height > MAX_INPUT_PIXEL_COUNT) {
     throw new AppError('payload_too_large', `Image exceeds ${MAX_INPUT_PIXEL_COUNT} pixels`);
@@ -36,6 +36,6 @@ export async function normalizeImage(upload: Buffer): Promise<NormalizedImage> {
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer({ resolveWithObject: true })
-    .catch(throwUnreadable);
+    .catch(throwUnreadableImageError);
   return { content: data, width: info.width, height: info.height };
 }

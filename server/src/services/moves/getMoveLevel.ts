@@ -1,7 +1,7 @@
 import type { Database } from '../../models/database.js';
-import { getCurrentLevel, type Level } from '../progress/studentLevels.js';
+import { findCurrentLevel, type Level } from '../progress/studentLevels.js';
 
 /** The level that a member can move to. A student whom staff enrolled may have none of their own. */
 export async function getMoveLevel(db: Database, studentId: string, classLevel: Level) {
-  return (await getCurrentLevel(db, studentId, classLevel.pathwayId)) ?? classLevel;
+  return (await findCurrentLevel(db, studentId, classLevel.pathwayId)) ?? classLevel;
 }

@@ -55,7 +55,7 @@ export async function getStudentEnrolment(
 
 export type StudentEnrolment = Awaited<ReturnType<typeof getStudentEnrolment>>;
 
-/** What leaving the enrolment at `now` gives up. Null when it cannot be moved. */
+/** The usage, invoices and unused amount of the enrolment at `now`. Null when it cannot be moved. */
 export async function findMoveSource(db: Database, enrolmentId: string, now: Date) {
   const movableCount = await db.$count(
     enrolments,

@@ -19,7 +19,10 @@ export function assertExpectedAmount(amount: string, expectedAmount: string): vo
 async function getChargeableCard(tx: Transaction, member: MemberActor, now: Date) {
   const card = await findSavedCard(tx, member, now);
   if (!card || card.isExpired) {
-    throw new AppError('saved_card_unavailable', 'useSavedCard needs a saved card that is in date');
+    throw new AppError(
+      'saved_card_unavailable',
+      'useSavedCard needs a saved card that has not expired',
+    );
   }
   return card;
 }

@@ -20,7 +20,7 @@ export function verifyGatewayRecord(context: Context, { type, id }: GatewayEvent
   }
 }
 
-/** Enqueues one job per pending record, so that one that fails does not hold up the others. */
+/** Enqueues one job per pending record, so that a failure on one does not delay the others. */
 export async function reconcilePayments(context: Context): Promise<void> {
   const { db, paymentGateway } = context;
   if (!paymentGateway) {

@@ -12,7 +12,7 @@ import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { lockCentreStudent } from '../students/studentAccess.js';
-import { formatAssessment } from './formatAssessment.js';
+import { toAssessment } from './toAssessment.js';
 import { getCentreLevel, setCurrentLevel } from './studentLevels.js';
 
 async function selectAssessments(
@@ -30,7 +30,7 @@ async function selectAssessments(
     .orderBy(students.accountId, assessmentRequests.id)
     .limit(limit);
   return rows.map(({ request, student, program }) => ({
-    ...formatAssessment(request),
+    ...toAssessment(request),
     student,
     programName: program.name,
     pathwayId: program.pathwayId,

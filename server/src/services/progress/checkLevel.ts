@@ -6,8 +6,8 @@ import { getCentreProgram } from '../booking/classQueries.js';
 import { lockAccount } from '../capacity/locks.js';
 import type { Context } from '../context.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
-import { formatAssessment } from './formatAssessment.js';
-import { getCurrentLevel } from './studentLevels.js';
+import { toAssessment } from './toAssessment.js';
+import { findCurrentLevel } from './studentLevels.js';
 
 interface LevelCheckInput {
   studentId: string;
@@ -29,7 +29,7 @@ async function ensureOpenAssessment(tx: Transaction, input: LevelCheckInput, now
         ne(assessmentRequests.status, 'done'),
       ),
     );
-  return formatAssessment(getOnlyRow(openRequests));
+  return toAssessment(getOnlyRow(openRequests));
 }
 
 /** The student's level in the program's pathway or, without one, the open assessment request. */
@@ -38,7 +38,7 @@ export function checkLevel(context: Context, holder: MemberActor, input: LevelCh
     await lockAccount(tx, holder.accountId);
     await getVisibleStudent(tx, holder, input.studentId);
     const { pathwayId } = await getCentreProgram(tx, holder.centre.id, input.programId);
-    const level = await getCurrentLevel(tx, input.studentId, pathwayId);
+    const level = await findCurrentLevel(tx, input.studentId, pathwayId);
     const assessment = level ? null : await ensureOpenAssessment(tx, input, context.clock.now());
     return { level, assessment };
   });

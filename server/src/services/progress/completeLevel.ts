@@ -8,8 +8,8 @@ import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
 import { lockCentreStudent } from '../students/studentAccess.js';
-import { getProgressRecord } from './progressRecords.js';
-import { getCentreLevel, getCurrentLevel, type Level, setCurrentLevel } from './studentLevels.js';
+import { findProgressRecord } from './progressRecords.js';
+import { getCentreLevel, findCurrentLevel, type Level, setCurrentLevel } from './studentLevels.js';
 
 async function promoteToNextLevel(tx: Transaction, studentId: string, level: Level, now: Date) {
   const [nextLevel] = await tx
@@ -32,8 +32,8 @@ export async function completeLevel(
   const level = await getCentreLevel(context.db, staff.centre.id, levelId);
   await context.db.transaction(async (tx) => {
     await lockCentreStudent(tx, staff, studentId);
-    const currentLevel = await getCurrentLevel(tx, studentId, level.pathwayId);
-    const record = await getProgressRecord(tx, studentId, level.id);
+    const currentLevel = await findCurrentLevel(tx, studentId, level.pathwayId);
+    const record = await findProgressRecord(tx, studentId, level.id);
     if (record?.completedAt && currentLevel && currentLevel.order >= level.order) {
       return;
     }

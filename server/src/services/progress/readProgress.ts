@@ -14,7 +14,7 @@ import { getLevelState } from '../../rules/levelState.js';
 import type { MemberActor, StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { getCentreStudent, isStudentVisibleTo } from '../students/studentAccess.js';
-import { formatAssessment } from './formatAssessment.js';
+import { toAssessment } from './toAssessment.js';
 
 const currentLevels = alias(levels, 'current_levels');
 
@@ -109,7 +109,7 @@ async function readProgress(db: Database, studentCondition: SQL): Promise<Studen
     pathways: groupByPathway(levelRows.filter((row) => row.studentLevel.studentId === student.id)),
     openAssessments: assessmentRows
       .filter(({ request }) => request.studentId === student.id)
-      .map(({ request, programName }) => ({ ...formatAssessment(request), programName })),
+      .map(({ request, programName }) => ({ ...toAssessment(request), programName })),
   }));
 }
 

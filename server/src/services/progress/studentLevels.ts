@@ -6,7 +6,7 @@ import { assessmentRequests, progress, studentLevels } from '../../models/tables
 
 export type Level = typeof levels.$inferSelect;
 
-export async function getCurrentLevel(
+export async function findCurrentLevel(
   db: Database,
   studentId: string,
   pathwayId: string,

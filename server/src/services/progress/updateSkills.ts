@@ -8,8 +8,8 @@ import type { StaffActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { emitStudentDataChanged } from '../notifications/emitStudentDataChanged.js';
 import { lockCentreStudent } from '../students/studentAccess.js';
-import { getProgressRecord } from './progressRecords.js';
-import { getCentreLevel, getCurrentLevel } from './studentLevels.js';
+import { findProgressRecord } from './progressRecords.js';
+import { getCentreLevel, findCurrentLevel } from './studentLevels.js';
 
 type SkillUpdateInput = SkillUpdate & { studentId: string; levelId: string };
 
@@ -26,7 +26,7 @@ async function assertLevelHasSkills(tx: Transaction, { levelId, skillIds }: Skil
 
 async function saveSkillTicks(tx: Transaction, input: SkillUpdateInput, updatedAt: Date) {
   const { studentId, levelId, skillIds, isDone } = input;
-  const previousIds = (await getProgressRecord(tx, studentId, levelId))?.skillsDone ?? [];
+  const previousIds = (await findProgressRecord(tx, studentId, levelId))?.skillsDone ?? [];
   const skillsDone = isDone
     ? [...new Set([...previousIds, ...skillIds])]
     : previousIds.filter((id) => !skillIds.includes(id));
@@ -47,7 +47,7 @@ export async function updateSkills(context: Context, staff: StaffActor, input: S
   const { pathwayId } = await getCentreLevel(context.db, staff.centre.id, input.levelId);
   await context.db.transaction(async (tx) => {
     await lockCentreStudent(tx, staff, input.studentId);
-    if (!(await getCurrentLevel(tx, input.studentId, pathwayId))) {
+    if (!(await findCurrentLevel(tx, input.studentId, pathwayId))) {
       throw new AppError(
         'level_mismatch',
         `Student ${input.studentId} has no level in pathway ${pathwayId}`,

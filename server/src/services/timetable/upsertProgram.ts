@@ -10,13 +10,13 @@ import { lockTimetable } from './lockTimetable.js';
 import { assertPublished } from './publishedRows.js';
 
 async function assertClassesStayInPathway(tx: Transaction, program: StaffProgram) {
-  const strandedClasses = await tx
+  const classesInOtherPathway = await tx
     .select({ externalId: classOfferings.externalId })
     .from(classOfferings)
     .innerJoin(levels, eq(levels.id, classOfferings.levelId))
     .where(and(eq(classOfferings.programId, program.id), ne(levels.pathwayId, program.pathwayId)));
-  if (strandedClasses.length > 0) {
-    const externalIds = strandedClasses.map((row) => row.externalId).join(', ');
+  if (classesInOtherPathway.length > 0) {
+    const externalIds = classesInOtherPathway.map((row) => row.externalId).join(', ');
     throw new AppError(
       'timetable_conflict',
       `pathwayId cannot change while classes use the previous pathway's levels: ${externalIds}`,

@@ -38,8 +38,10 @@ async function deleteEntriesAtOtherLevels(tx: Transaction, classId: string, leve
 }
 
 async function offerSpots(context: Context, tx: Transaction, classId: string, now: Date) {
-  const onSale = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
-  const spotCount = Math.min(...onSale.map(({ offerableSpotCount }) => offerableSpotCount));
+  const upcomingSessions = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
+  const spotCount = Math.min(
+    ...upcomingSessions.map(({ offerableSpotCount }) => offerableSpotCount),
+  );
   if (spotCount === 0) {
     return;
   }

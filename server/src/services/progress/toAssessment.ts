@@ -1,6 +1,6 @@
 import type { assessmentRequests } from '../../models/tables/progress.js';
 
-export function formatAssessment(request: typeof assessmentRequests.$inferSelect) {
+export function toAssessment(request: typeof assessmentRequests.$inferSelect) {
   return {
     ...request,
     scheduledAt: request.scheduledAt?.toISOString() ?? null,
