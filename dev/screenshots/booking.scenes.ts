@@ -59,7 +59,7 @@ scene('program', ({ app }) => openStep(app, 2));
 
 scene('level', ({ app }) => openStep(app, 3));
 
-scene('whole term', async ({ app }) => {
+scene('whole term', { tag: '@readme' }, async ({ app }) => {
   await openStep(app, 4);
   await app.tap(/Thursdays/);
 });

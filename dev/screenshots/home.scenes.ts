@@ -1,7 +1,10 @@
 import { buildHome } from '../../test/fixtures/schedule';
+import { offeredEntry, renewal, waitingEntry } from '../../test/fixtures/waitingLists';
 import { scene } from './support/scene';
 
-for (const login of ['family', 'overdue', 'new', 'relative', 'large'] as const) {
+scene('family', { tag: '@readme' }, ({ app }) => app.signIn());
+
+for (const login of ['overdue', 'new', 'relative', 'large'] as const) {
   scene(login, async ({ app }) => {
     await app.signIn(login);
   });
@@ -25,4 +28,17 @@ scene('error', async ({ app }) => {
 scene('offline', async ({ app }) => {
   await app.signIn();
   await app.goOffline();
+});
+
+scene('every notice', async ({ app }) => {
+  await app.editResponse('GET /v1/home', (home) => ({
+    ...home,
+    overdueAmount: '1234.50',
+    moveOffers: [{ enrolmentId: 'enrolment-1', firstName: 'Leo', levelName: 'Stage 2' }],
+    bookingPrompts: {
+      renewals: [renewal],
+      waitingListEntries: [offeredEntry, { ...waitingEntry, id: 'entry-2' }],
+    },
+  }));
+  await app.signIn();
 });

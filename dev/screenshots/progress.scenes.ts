@@ -19,7 +19,7 @@ function editEveryStudent(
   );
 }
 
-scene('progress', ({ app }) => openProgress(app));
+scene('progress', { tag: '@readme' }, ({ app }) => openProgress(app));
 
 scene('progress two pathways', async ({ app }) => {
   await openProgress(app);
@@ -83,7 +83,7 @@ scene('all awards', async ({ app }) => {
   await app.tap(/^See all \d/);
 });
 
-scene('award detail', async ({ app }) => {
+scene('award detail', { tag: '@readme' }, async ({ app }) => {
   // Keeps the seeded award unseen for the other scenes.
   await app.stall('PUT /v1/awards/{awardId}/seen');
   await openProgress(app);

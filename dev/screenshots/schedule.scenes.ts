@@ -1,6 +1,11 @@
 import { scene } from './support/scene';
 
-for (const login of ['family', 'new', 'relative', 'large'] as const) {
+scene('family', { tag: '@readme' }, async ({ app }) => {
+  await app.signIn();
+  await app.tap('Schedule');
+});
+
+for (const login of ['new', 'relative', 'large'] as const) {
   scene(login, async ({ app }) => {
     await app.signIn(login);
     await app.tap('Schedule');

@@ -4,7 +4,6 @@ import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useWaitingListFormat } from '../../hooks/useWaitingListFormat';
 import type { Schema } from '../../services/apiTypes';
 import { IconTile } from '../icons/IconTile';
-import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
 
 /** `entries` are those without an offer. Renders nothing when there are none. */
@@ -32,12 +31,12 @@ export function WaitingSummaryRow({ entries }: { entries: Schema<'WaitingListEnt
           subtitle: t('notice.seePositions'),
         };
   return (
-    <ListGroup>
+    
       <ListRow
         {...text}
         leading={<IconTile name="timer-sand" tone="primary" />}
         onPress={() => navigation.navigate('WaitingLists')}
       />
-    </ListGroup>
+    
   );
 }

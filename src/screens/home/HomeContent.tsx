@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { UnreadAnnouncementCard } from '../../components/announcements/UnreadAnnouncementCard';
 import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ComingUp } from '../../components/home/ComingUp';
 import { CountCard } from '../../components/home/CountCard';
 import { NextSessionCard } from '../../components/home/NextSessionCard';
+import { UpdatesGroup } from '../../components/home/UpdatesGroup';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
-import { MoveOffers } from '../../components/moves/MoveOffers';
-import { CreditsNotice } from '../../components/schedule/CreditsNotice';
 import { NoUpcomingClasses } from '../../components/schedule/NoUpcomingClasses';
-import { BookingPromptsNotice } from '../../components/waitingLists/BookingPromptsNotice';
+import { OfferNotices } from '../../components/waitingLists/OfferNotices';
 import { useNow } from '../../hooks/useNow';
 import { useMembership } from '../../providers/MembershipContext';
 import type { Schema } from '../../services/apiTypes';
@@ -37,9 +35,9 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
 
   return (
     <>
-      {home.overdueAmount && <OverdueBanner amount={home.overdueAmount} />}
       {nextEntry && <NextSessionCard entry={nextEntry} now={now} />}
-      {home.unreadAnnouncements && <UnreadAnnouncementCard {...home.unreadAnnouncements} />}
+      {home.overdueAmount && <OverdueBanner amount={home.overdueAmount} />}
+      <OfferNotices />
       <View className="flex-row flex-wrap gap-3">
         {isHolder && (
           <CountCard
@@ -50,9 +48,7 @@ export function HomeContent({ home }: { home: Schema<'Home'> }) {
         )}
         <CountCard kind="awards" count={home.unseenAwardCount} onPress={openAwards} />
       </View>
-      <BookingPromptsNotice />
-      <MoveOffers offers={home.moveOffers} />
-      <CreditsNotice />
+      <UpdatesGroup home={home} />
       {entries.length > 0 && <ComingUp entries={entries.filter((entry) => entry !== nextEntry)} />}
       {entries.length === 0 && !isNewFamily && <NoUpcomingClasses />}
       {isNewFamily && (

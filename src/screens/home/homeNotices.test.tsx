@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { buildCredit } from '../../../test/fixtures/absences';
+import { buildHome } from '../../../test/fixtures/schedule';
 import { mia } from '../../../test/fixtures/students';
 import {
   buildPromptedHome,
@@ -9,12 +11,15 @@ import {
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
-import { BookingPromptsNotice } from './BookingPromptsNotice';
+import { HomeScreen } from './HomeScreen';
+
+// The navigator sets state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
 
 function renderNotice(prompts: Partial<Schema<'BookingPrompts'>>) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/home', buildPromptedHome(prompts));
-  return renderScreen(BookingPromptsNotice, { services });
+  return renderScreen(HomeScreen, { services });
 }
 
 it('gives the position on a single waiting list', async () => {
@@ -47,4 +52,45 @@ it("opens next term's confirmation in one tap", async () => {
   expect(onNavigate.mock.lastCall).toMatchObject([
     { name: 'TermOffer', params: { studentId: mia.id, classId: renewal.classId } },
   ]);
+});
+
+it('counts available credits only', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/home', buildHome());
+  services.api.respondTo('GET /v1/credits', [
+    buildCredit({ id: 'credit-used', status: 'used' }),
+    buildCredit(),
+  ]);
+
+  await renderScreen(HomeScreen, { services });
+
+  expect(await screen.findByText('1 make-up credit')).toBeOnTheScreen();
+});
+
+it('requests no credits for a relative', async () => {
+  const services = createTestServices({ role: 'relative' });
+  services.api.respondTo('GET /v1/home', buildHome());
+
+  await renderScreen(HomeScreen, { services });
+  await screen.findByRole('button', { name: 'No new awards' });
+
+  expect(services.api.getInputs('GET /v1/credits')).toEqual([]);
+});
+
+describe('with five updates', () => {
+  const renewals = [1, 2, 3, 4, 5].map((index) => ({ ...renewal, classId: `class-${index}` }));
+
+  it('shows the first three', async () => {
+    await renderNotice({ renewals });
+
+    expect(await screen.findAllByText('Book next term for Mia')).toHaveLength(3);
+  });
+
+  it('shows all of them on request', async () => {
+    await renderNotice({ renewals });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Show 2 more' }));
+
+    expect(screen.getAllByText('Book next term for Mia')).toHaveLength(5);
+  });
 });

@@ -4,12 +4,10 @@ import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useWaitingListFormat } from '../../hooks/useWaitingListFormat';
 import { useWaitingListEntries } from '../../hooks/useWaitingLists';
 import { Notice } from '../feedback/Notice';
-import { RenewalList } from './RenewalList';
 import { ViewOfferButton } from './ViewOfferButton';
-import { WaitingSummaryRow } from './WaitingSummaryRow';
 
-/** Home's offers, renewals and waiting list positions. Renders nothing when there are none. */
-export function BookingPromptsNotice() {
+/** One notice for each spot that is held for the family. */
+export function OfferNotices() {
   const { t } = useTranslation('waitingLists');
   const { formatWeeklyTime } = useBookingOptionFormat();
   const { formatHeldUntil } = useWaitingListFormat();
@@ -33,8 +31,6 @@ export function BookingPromptsNotice() {
             />
           ),
       )}
-      <RenewalList />
-      <WaitingSummaryRow entries={entries.filter(({ offerExpiresAt }) => !offerExpiresAt)} />
     </>
   );
 }
