@@ -11,6 +11,7 @@ const IDLE_DURATION_MS = 250;
 /** Opens the preview and controls what its API requests return. */
 export class PreviewApp {
   private readonly activeRequests = new Set<Request>();
+  private readonly stalledRoutes: Route[] = [];
 
   constructor(
     private readonly page: Page,
@@ -80,6 +81,7 @@ export class PreviewApp {
   stall(endpoint: Endpoint): Promise<void> {
     return this.intercept(endpoint, async (route) => {
       this.activeRequests.delete(route.request());
+      this.stalledRoutes.push(route);
     });
   }
 
@@ -119,6 +121,12 @@ export class PreviewApp {
       await this.page.waitForTimeout(IDLE_DURATION_MS);
       await this.page.evaluate(() => new Promise(requestAnimationFrame));
     } while (this.activeRequests.size > 0);
+  }
+
+  /** Aborts stalled requests first, as removing their route would release them to the server. */
+  async removeRoutes(): Promise<void> {
+    await Promise.allSettled(this.stalledRoutes.map((route) => route.abort()));
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }
 
   /** Opening Messages would otherwise clear the seeded unread count for every later scene. */

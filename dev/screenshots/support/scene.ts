@@ -81,9 +81,7 @@ export const scene = test.extend<{ app: PreviewApp }>({
       await app.waitUntilIdle();
       await saveScreenshot(page, testInfo, LARGE_TEXT_VARIANT_NAME);
 
-      // Removing the routes from a live page would release its stalled writes to the server.
-      await page.goto('about:blank');
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await app.removeRoutes();
       expect([...violations], 'Serious or critical axe violations').toEqual([]);
     },
     { auto: true },
