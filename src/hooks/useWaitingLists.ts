@@ -8,7 +8,7 @@ import { useNow } from './useNow';
 /** The entries arrive with Home, whose cached copy can hold an offer that has since expired. */
 export function useWaitingListEntries(): Schema<'WaitingListEntry'>[] {
   const now = useNow();
-  const entries = useHome().data?.bookingPrompts.waitingListEntries ?? [];
+  const entries = useHome({ refetchOnMount: false }).data?.bookingPrompts.waitingListEntries ?? [];
   return entries.filter(({ offerExpiresAt }) => !offerExpiresAt || new Date(offerExpiresAt) > now);
 }
 
