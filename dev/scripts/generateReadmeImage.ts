@@ -43,7 +43,9 @@ async function generateReadmeImage(): Promise<void> {
   };
   mkdirSync(path.dirname(IMAGE_PATH), { recursive: true });
   await sharp({ create: canvas })
-    .composite(screens.map((input, index) => ({ input, top: GAP, left: GAP + index * (width + GAP) })))
+    .composite(
+      screens.map((input, index) => ({ input, top: GAP, left: GAP + index * (width + GAP) })),
+    )
     .png({ compressionLevel: 9 })
     .toFile(IMAGE_PATH);
 }

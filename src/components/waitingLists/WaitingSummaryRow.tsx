@@ -31,12 +31,10 @@ export function WaitingSummaryRow({ entries }: { entries: Schema<'WaitingListEnt
           subtitle: t('notice.seePositions'),
         };
   return (
-    
-      <ListRow
-        {...text}
-        leading={<IconTile name="timer-sand" tone="primary" />}
-        onPress={() => navigation.navigate('WaitingLists')}
-      />
-    
+    <ListRow
+      {...text}
+      leading={<IconTile name="timer-sand" tone="primary" />}
+      onPress={() => navigation.navigate('WaitingLists')}
+    />
   );
 }
