@@ -1,8 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import pg from 'pg';
 import { AppError } from '../models/AppError.js';
-
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
+import { findDatabaseError } from '../models/databaseErrors.js';
 
 export function formatError(error: unknown): string {
   if (error instanceof AppError) {
@@ -13,8 +11,9 @@ export function formatError(error: unknown): string {
   if (error instanceof DrizzleQueryError) {
     return `Database query failed: ${formatError(error.cause)}`;
   }
-  if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
-    return `${error.message}. Run "npm run db:migrate" first`;
+  const missingTableError = findDatabaseError(error, 'undefined_table');
+  if (missingTableError) {
+    return `${missingTableError.message}. Run "npm run db:migrate" first`;
   }
   if (error instanceof AggregateError) {
     return error.errors.map(formatError).join(', ');

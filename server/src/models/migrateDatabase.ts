@@ -3,13 +3,13 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import pg from 'pg';
+import type pg from 'pg';
 import { StartupError } from '../config/StartupError.js';
+import { findDatabaseError } from './databaseErrors.js';
 
 const MIGRATION_CONFIG = {
   migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)),
 };
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 /** An advisory lock serialises concurrent calls, so every host of a deployment can run it. */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
@@ -37,7 +37,7 @@ async function getLastMigrationTime(pool: pg.Pool): Promise<number> {
     );
     return Number(rows[0]?.time);
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
+    if (findDatabaseError(error, 'undefined_table')) {
       return 0;
     }
     throw error;

@@ -1,4 +1,5 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { invoices, refunds } from './tables/billing.js';
 import { students } from './tables/students.js';
 import { classOfferings, sessions } from './tables/timetable.js';
 
@@ -6,6 +7,11 @@ export const SESSION_ENDS_AT = sql`${sessions.startsAt} + make_interval(mins => 
 
 export const STUDENT_SUMMARY_JSON = sql`json_build_object(
   'id', ${students.id}, 'firstName', ${students.firstName}, 'colorIndex', ${students.colorIndex}
+)`;
+
+export const INVOICE_REFUNDED_AMOUNT = sql<string>`(
+  select coalesce(sum(${refunds.amount}), 0.00) from ${refunds}
+  where ${refunds.invoiceId} = ${invoices.id}
 )`;
 
 /** The format of `Date.toISOString`, for an instant inside JSON that PostgreSQL builds. */

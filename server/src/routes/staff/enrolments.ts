@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { idSchema } from '../../models/schemas/common.js';
+import { enrolmentParamsSchema } from '../../models/schemas/moves.js';
 import { createPageSchema } from '../../models/schemas/paging.js';
 import {
   enrolmentCancellationSchema,
@@ -54,7 +53,7 @@ export const staffEnrolmentRoutes = [
       method: 'post',
       path: '/v1/staff/enrolments/{enrolmentId}/cancel',
       access: 'staff',
-      params: z.object({ enrolmentId: idSchema }),
+      params: enrolmentParamsSchema,
       response: enrolmentCancellationSchema,
     },
     ({ context, actor, params }) => cancelCentreEnrolment(context, actor, params.enrolmentId),

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { idSchema } from '../../models/schemas/common.js';
+import { sessionParamsSchema } from '../../models/schemas/absences.js';
 import { createPageSchema } from '../../models/schemas/paging.js';
 import { rosterSchema } from '../../models/schemas/roster.js';
 import {
@@ -11,8 +10,6 @@ import { changeSession } from '../../services/timetable/changeSession.js';
 import { getRoster } from '../../services/timetable/getRoster.js';
 import { listSessions } from '../../services/timetable/listSessions.js';
 import { defineRoute } from '../defineRoute.js';
-
-const sessionParamsSchema = z.object({ sessionId: idSchema });
 
 export const staffSessionRoutes = [
   defineRoute(

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
+import { hashJson } from '../../models/hashJson.js';
 import type { AccountInput } from '../../models/schemas/accounts.js';
 import { importedValues } from '../../models/tables/imports.js';
 import { students } from '../../models/tables/students.js';
@@ -10,7 +10,7 @@ type StaffStudentInput = AccountInput['students'][number];
 
 export function hashStudentInput(input: StaffStudentInput): string {
   const values = [input.firstName, input.lastName, input.birthDate, input.medicalNote];
-  return createHash('sha256').update(JSON.stringify(values)).digest('base64url');
+  return hashJson(values);
 }
 
 /**

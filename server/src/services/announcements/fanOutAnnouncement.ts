@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../models/batches.js';
 import type { Context } from '../context.js';
 import type { JobPayloads } from '../jobs/enqueueJob.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
@@ -16,8 +17,7 @@ export async function fanOutAnnouncement(
     return;
   }
   await context.db.transaction(async (tx) => {
-    for (let offset = 0; offset < audienceIds.length; offset += BATCH_SIZE) {
-      const membershipIds = audienceIds.slice(offset, offset + BATCH_SIZE);
+    for (const membershipIds of splitIntoBatches(audienceIds, BATCH_SIZE)) {
       await enqueueNotification(context, tx, 'announcement_published', {
         announcementId,
         membershipIds,

@@ -1,21 +1,11 @@
-import { and, DrizzleQueryError, eq, ne } from 'drizzle-orm';
-import pg from 'pg';
+import { and, eq, ne } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
+import { findDatabaseError } from '../../models/databaseErrors.js';
 import { emailTokens, users } from '../../models/tables/users.js';
 import type { Context } from '../context.js';
 import { lockEmailToken } from './emailTokens.js';
 import { createEmailTakenError, toAuthId } from './users.js';
-
-const UNIQUE_VIOLATION = '23505';
-
-function isUniqueViolation(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === UNIQUE_VIOLATION
-  );
-}
 
 async function replaceEmail(tx: Transaction, userId: string, email: string, now: Date) {
   try {
@@ -24,7 +14,7 @@ async function replaceEmail(tx: Transaction, userId: string, email: string, now:
       .set({ email, authId: toAuthId(email), pendingEmail: null, emailConfirmedAt: now })
       .where(eq(users.id, userId));
   } catch (error) {
-    throw isUniqueViolation(error) ? createEmailTakenError() : error;
+    throw findDatabaseError(error, 'unique_violation') ? createEmailTakenError() : error;
   }
   // Links in the previous mailbox must stop working.
   await tx

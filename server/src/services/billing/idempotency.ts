@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
 import type { Transaction } from '../../models/database.js';
+import { hashJson } from '../../models/hashJson.js';
 import { idempotencyKeys } from '../../models/tables/billing.js';
 
 /**
@@ -15,7 +15,7 @@ export async function runIdempotently(
   createResult: () => Promise<string>,
 ): Promise<string> {
   const key = request.idempotencyKey;
-  const requestHash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
+  const requestHash = hashJson(request);
   const [earlier] = await tx
     .select()
     .from(idempotencyKeys)

@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
 import type { Invoice } from '../../models/schemas/billing.js';
-import { invoices, paymentInvoices, refunds } from '../../models/tables/billing.js';
+import { INVOICE_REFUNDED_AMOUNT } from '../../models/sqlFragments.js';
+import { invoices, paymentInvoices } from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { students } from '../../models/tables/students.js';
 
@@ -22,10 +23,7 @@ export async function findInvoices(
       ...getTableColumns(invoices),
       studentFirstName: students.firstName,
       pendingPaymentId: paymentInvoices.paymentId,
-      refundedAmount: sql<string>`(
-        select coalesce(sum(${refunds.amount}), 0.00) from ${refunds}
-        where ${refunds.invoiceId} = ${invoices.id}
-      )`,
+      refundedAmount: INVOICE_REFUNDED_AMOUNT,
     })
     .from(invoices)
     .leftJoin(enrolments, eq(enrolments.id, invoices.enrolmentId))

@@ -1,7 +1,8 @@
 import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { type Database, getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Refund } from '../../models/schemas/billing.js';
-import { invoices, refunds } from '../../models/tables/billing.js';
+import { INVOICE_REFUNDED_AMOUNT } from '../../models/sqlFragments.js';
+import { invoices } from '../../models/tables/billing.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import type { EnrolmentFunds, InvoiceReturn } from '../../rules/cancellationAmount.js';
 import { isPositiveAmount, subtractAmount, sumAmounts } from '../../rules/money.js';
@@ -27,10 +28,7 @@ export async function getEnrolmentFunds(
     .select({
       enrolment: enrolments,
       invoice: invoices,
-      refundedAmount: sql<string>`(
-        select coalesce(sum(${refunds.amount}), 0.00) from ${refunds}
-        where ${refunds.invoiceId} = ${invoices.id}
-      )`,
+      refundedAmount: INVOICE_REFUNDED_AMOUNT,
     })
     .from(enrolments)
     .leftJoin(invoices, and(eq(invoices.enrolmentId, enrolments.id), ne(invoices.status, 'void')))

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
+import { hashJson } from '../../models/hashJson.js';
 import { importedValues } from '../../models/tables/imports.js';
 import { listChangedFields, type ImportReport } from './ImportReport.js';
 
@@ -15,7 +15,7 @@ export interface ImportHistory {
 
 /** Adds the value that `parts` identify to `history`. Returns false if an earlier file held it. */
 export function recordValue(history: ImportHistory, ...parts: unknown[]): boolean {
-  const valueHash = createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
+  const valueHash = hashJson(parts);
   const isNew = !history.earlierHashes.has(valueHash);
   if (isNew) {
     history.newHashes.add(valueHash);

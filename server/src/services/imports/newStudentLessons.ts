@@ -1,10 +1,15 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
+import { splitIntoBatches, WRITE_BATCH_SIZE } from '../../models/batches.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { studentLevels } from '../../models/tables/progress.js';
 import { sessions } from '../../models/tables/timetable.js';
 import { countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
-import { type ClassDetails, isUpcomingSession } from '../booking/classQueries.js';
+import {
+  type ClassDetails,
+  isUpcomingSession,
+  isUpcomingSessionOf,
+} from '../booking/classQueries.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import type { MembersImport } from './memberLookups.js';
 import { type ListedEnrolment, reportEnrolment } from './reportEnrolment.js';
@@ -13,9 +18,6 @@ import type { RowGroup } from './rows.js';
 // A student whom this import created has no stored booking, hold, progress or assessment request.
 // Their lessons are therefore checked in memory, and written for a whole class at once.
 
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const WRITE_BATCH_SIZE = 5000;
-
 export interface NewStudentLessons {
   levels: (typeof studentLevels.$inferInsert)[];
   enrolments: ListedEnrolment[];
@@ -23,9 +25,8 @@ export interface NewStudentLessons {
 }
 
 export async function insertNewStudentLevels({ tx, newLessons }: MembersImport): Promise<void> {
-  const { levels } = newLessons;
-  for (let offset = 0; offset < levels.length; offset += WRITE_BATCH_SIZE) {
-    await tx.insert(studentLevels).values(levels.slice(offset, offset + WRITE_BATCH_SIZE));
+  for (const batch of splitIntoBatches(newLessons.levels, WRITE_BATCH_SIZE)) {
+    await tx.insert(studentLevels).values(batch);
   }
 }
 
@@ -59,12 +60,8 @@ export async function enrolNewStudents(
 ): Promise<void> {
   const { tx, now, report, newLessons } = step;
   const [details] = group;
-  const isInClass = eq(sessions.classId, details.classOffering.id);
-  const upcomingSessions = await listSessionOccupancy(
-    tx,
-    and(isInClass, isUpcomingSession(now)),
-    now,
-  );
+  const isUpcoming = isUpcomingSessionOf(details.classOffering.id, now);
+  const upcomingSessions = await listSessionOccupancy(tx, isUpcoming, now);
   const studentIds: string[] = [];
 
   function findRefusal(studentId: string, bookedSessions: TimedSession[]) {

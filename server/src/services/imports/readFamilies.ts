@@ -100,8 +100,10 @@ export function readFamilies(
       const [firstRow, ...otherRows] = group.map((row) =>
         reader.parseRow<z.output<typeof schema>>(schema, row),
       );
-      const isValid = firstRow && otherRows.every((row) => row !== undefined);
-      return (isValid && readFamily(reader, [firstRow, ...otherRows])) || [];
+      if (!firstRow || !otherRows.every((row) => row !== undefined)) {
+        return [];
+      }
+      return readFamily(reader, [firstRow, ...otherRows]) ?? [];
     },
   );
 }

@@ -1,12 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import pg from 'pg';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
+import { findDatabaseError } from '../../models/databaseErrors.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import { createPage, isAfterCursor, type PageQuery } from '../../models/schemas/paging.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 type PublishedTable = PgTable & { id: PgColumn; centreId: PgColumn };
 
@@ -43,9 +41,9 @@ export async function deleteUnlessReferenced(deletion: PromiseLike<unknown>, mes
   try {
     await deletion;
   } catch (error) {
-    const cause = error instanceof Error ? error.cause : undefined;
-    if (cause instanceof pg.DatabaseError && cause.code === FOREIGN_KEY_VIOLATION) {
-      throw new AppError('timetable_conflict', `${message}. ${cause.detail}`);
+    const violation = findDatabaseError(error, 'foreign_key_violation');
+    if (violation) {
+      throw new AppError('timetable_conflict', `${message}. ${violation.detail}`);
     }
     throw error;
   }

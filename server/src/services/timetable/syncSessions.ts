@@ -1,13 +1,11 @@
 import { and, eq, exists, inArray, isNull, sql } from 'drizzle-orm';
+import { splitIntoBatches, WRITE_BATCH_SIZE } from '../../models/batches.js';
 import type { Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import { attendances } from '../../models/tables/enrolments.js';
 import { classOfferings, holidays, sessions, terms } from '../../models/tables/timetable.js';
 import { planSessions } from '../../rules/sessionPlan.js';
 import { assertNotBooked } from './bookingGuards.js';
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const WRITE_BATCH_SIZE = 5000;
 
 interface SyncOptions {
   classIds: string[];
@@ -54,10 +52,10 @@ async function removeSessions(tx: Transaction, sessionIds: string[], now: Date) 
 }
 
 async function writeSessions(tx: Transaction, rows: (typeof sessions.$inferInsert)[]) {
-  for (let offset = 0; offset < rows.length; offset += WRITE_BATCH_SIZE) {
+  for (const batch of splitIntoBatches(rows, WRITE_BATCH_SIZE)) {
     await tx
       .insert(sessions)
-      .values(rows.slice(offset, offset + WRITE_BATCH_SIZE))
+      .values(batch)
       .onConflictDoUpdate({
         target: sessions.id,
         set: { plannedDate: sql`excluded.planned_date`, startsAt: sql`excluded.starts_at` },

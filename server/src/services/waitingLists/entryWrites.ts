@@ -37,7 +37,7 @@ export async function insertEntry(
   return getOnlyRow(await selectEntries(tx, isThisEntry, now)).entry;
 }
 
-/** An offered spot passes to the next in line. `accessFilter` is a filter of `selectEntries`. */
+/** An offered spot passes to the next entry. `accessFilter` is a filter of `selectEntries`. */
 export function deleteEntry(context: Context, entryId: string, accessFilter: SQL): Promise<void> {
   const { db, clock } = context;
   const isThisEntry = eq(waitingListEntries.id, entryId);
