@@ -103,7 +103,7 @@ describe('admin CLI', () => {
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('PUBLIC_URL') });
   });
 
-  it('says so when an import has nothing to change', async () => {
+  it('reports that an import has nothing to change', async () => {
     const { code } = await createCentreWithTimetable(server);
 
     const result = await runAdmin([

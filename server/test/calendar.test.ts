@@ -113,7 +113,7 @@ describe('a calendar link', () => {
     expect(JSON.stringify(rows)).not.toContain(feedPath.split('/')[3]);
   });
 
-  it('gives way to its replacement', async () => {
+  it('ends when it is replaced', async () => {
     const { family, feedPath } = await createSubscribedFamily();
 
     const { body } = await family.api.post(`${SUBSCRIPTION_PATH}/replace`).expect(200);

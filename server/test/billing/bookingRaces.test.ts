@@ -97,7 +97,7 @@ describe('simultaneous requests on two server processes', () => {
     expect(chargedIds.sort()).toEqual(paymentIds.sort());
   });
 
-  it('make one payment from three taps and a retry', async () => {
+  it('make one payment from three identical requests and a retry', async () => {
     const { family, student, timetable, saveCard, listPayments } =
       await createBookingScenario(server);
     await saveCard();
@@ -155,7 +155,7 @@ describe('simultaneous requests on two server processes', () => {
     expect(await listPayments()).toMatchObject([{ status: 'succeeded', refunds: [] }]);
   });
 
-  it('pay an overdue invoice once from two phones', async () => {
+  it('pay an overdue invoice once from two clients', async () => {
     const { centre, family, saveCard, listPayments } = await createBookingScenario(server);
     await raiseInvoice(centre, family.accountId);
     await saveCard();

@@ -70,7 +70,7 @@ it('does not sell one session of a held spot', async () => {
   await expectClassFull(occupant.requestBooking(occupant.selectSingle('2027-02-09')));
 });
 
-it('does not let the second in line take the offered spot', async () => {
+it('does not let the second entry take the offered spot', async () => {
   const { second, offerSpot } = await createWaitingListScenario(server);
 
   await offerSpot();

@@ -56,7 +56,7 @@ describe('when SMTP is down', () => {
 });
 
 describe('when the database connections are dropped', () => {
-  it('the pool loses no slot', async () => {
+  it('the pool leaks no connection', async () => {
     const { pool } = server.context;
 
     await dropConnections(await connectToTestDatabase());

@@ -48,7 +48,7 @@ describe('a reservation', () => {
     expect(await listPayments()).toMatchObject([{ enrolment: { status: 'cancelled' } }]);
   });
 
-  it('is left alone by the job before it expires', async () => {
+  it('is not changed by the job before it expires', async () => {
     const { listPayments } = await reserveLastSpot();
 
     await expireReservations(server.context);

@@ -23,7 +23,7 @@ async function listEmails({ family }: Booker) {
   return server.sentEmails.filter(({ to, subject }) => to === family.email && /spot/.test(subject));
 }
 
-it('offers a freed spot to the first in line for 24 hours', async () => {
+it('offers a freed spot to the first entry for 24 hours', async () => {
   const { first, second, offerSpot } = await createWaitingListScenario(server);
 
   await offerSpot();

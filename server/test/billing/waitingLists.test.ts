@@ -36,7 +36,7 @@ it('keeps the entry when a join is repeated', async () => {
   await requestJoin(first, classId).expect(200, first.entry);
 });
 
-it('moves the others up when a student leaves', async () => {
+it('lowers the later positions when a student leaves', async () => {
   const { first, second } = await createWaitingListScenario(server);
 
   await first.family.api.delete(first.entryPath).expect(204);
