@@ -3,54 +3,24 @@ import { AppError } from '../../models/AppError.js';
 import { definePreparedQuery } from '../../models/database.js';
 import { idSchema } from '../../models/schemas/common.js';
 import { parseInput } from '../../models/schemas/parseInput.js';
-import { memberships } from '../../models/tables/accounts.js';
 import { centres, staffKeys } from '../../models/tables/centres.js';
-import { authSessions } from '../../models/tables/users.js';
 import type { MemberActor, StaffActor, UserActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { verifyAccessToken } from './accessTokens.js';
+import { getAuthSessionLoader } from './authSessionLoader.js';
 import { hashSecretToken } from './secretTokens.js';
 
-const getAuthSessionQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      membership: { id: memberships.id, accountId: memberships.accountId, role: memberships.role },
-      centre: centres,
-    })
-    .from(authSessions)
-    .leftJoin(
-      memberships,
-      and(
-        eq(memberships.id, sql.placeholder('membershipId')),
-        eq(memberships.userId, authSessions.userId),
-        eq(memberships.status, 'active'),
-      ),
-    )
-    .leftJoin(centres, eq(centres.id, memberships.centreId))
-    .where(
-      and(eq(authSessions.id, sql.placeholder('authSessionId')), isNull(authSessions.revokedAt)),
-    )
-    .prepare('auth_session'),
-);
-
-async function getAuthSession(
-  context: Context,
-  authSessionId: string,
-  membershipId: string | null,
-) {
-  const [authSession] = await getAuthSessionQuery(context.db).execute({
-    authSessionId,
-    membershipId,
-  });
-  if (!authSession) {
+async function loadAuthSessionRows({ db }: Context, authSessionId: string) {
+  const rows = await getAuthSessionLoader(db).load(authSessionId);
+  if (rows.length === 0) {
     throw new AppError('unauthenticated', `Auth session ${authSessionId} has ended`);
   }
-  return authSession;
+  return rows;
 }
 
 export async function authenticateUser(context: Context, accessToken: string): Promise<UserActor> {
   const user = verifyAccessToken(context, accessToken);
-  await getAuthSession(context, user.authSessionId, null);
+  await loadAuthSessionRows(context, user.authSessionId);
   return user;
 }
 
@@ -60,8 +30,9 @@ export async function authenticateMember(
   unparsedMembershipId: unknown,
 ): Promise<MemberActor> {
   const user = verifyAccessToken(context, accessToken);
-  const membershipId = parseInput(idSchema, unparsedMembershipId, 'membership id');
-  const { membership, centre } = await getAuthSession(context, user.authSessionId, membershipId);
+  const membershipId = parseInput(idSchema, unparsedMembershipId, 'membership id').toLowerCase();
+  const rows = await loadAuthSessionRows(context, user.authSessionId);
+  const { membership, centre } = rows.find((row) => row.membership?.id === membershipId) ?? {};
   if (!membership || !centre) {
     throw new AppError(
       'membership_inactive',
