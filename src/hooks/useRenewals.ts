@@ -5,7 +5,7 @@ import { useHome } from './useHome';
 import { useInvalidate } from './useInvalidate';
 
 export function useRenewals(): Schema<'Renewal'>[] {
-  return useHome().data?.bookingPrompts.renewals ?? [];
+  return useHome({ refetchOnMount: false }).data?.bookingPrompts.renewals ?? [];
 }
 
 export function useDeclineRenewal() {
