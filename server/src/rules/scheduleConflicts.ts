@@ -5,6 +5,10 @@ export interface TimedSession {
   classOffering: { durationMin: number };
 }
 
+export interface BookedSession extends TimedSession {
+  isMakeup: boolean;
+}
+
 type ScheduleConflict = 'already_booked' | 'session_overlap';
 
 function getInterval({ session, classOffering }: TimedSession) {
@@ -25,4 +29,19 @@ export function findScheduleConflict(
     .map(getInterval)
     .some((interval) => bookedIntervals.some((other) => areIntervalsOverlapping(interval, other)));
   return hasOverlap ? 'session_overlap' : null;
+}
+
+/**
+ * The sessions that an upfront booking covers. A make-up cannot be cancelled, so its session is left
+ * out instead of blocking the term, unless no other session remains.
+ */
+export function omitMakeupSessions<Candidate extends TimedSession>(
+  bookedSessions: BookedSession[],
+  candidates: Candidate[],
+): Candidate[] {
+  const makeupSessionIds = new Set(
+    bookedSessions.filter(({ isMakeup }) => isMakeup).map(({ session }) => session.id),
+  );
+  const remaining = candidates.filter(({ session }) => !makeupSessionIds.has(session.id));
+  return remaining.length > 0 ? remaining : candidates;
 }

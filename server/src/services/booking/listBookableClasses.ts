@@ -5,7 +5,11 @@ import { classOfferings } from '../../models/tables/timetable.js';
 import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { formatTimeOfDay } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
-import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
+import {
+  type BookedSession,
+  findScheduleConflict,
+  omitMakeupSessions,
+} from '../../rules/scheduleConflicts.js';
 import { findSiblingHint, type SiblingSessions } from '../../rules/siblingHints.js';
 import { countHolds } from '../../rules/spots.js';
 import type { MemberActor } from '../actors.js';
@@ -25,7 +29,7 @@ import {
 
 interface FamilySessions {
   studentId: string;
-  bookedSessions: TimedSession[];
+  bookedSessions: BookedSession[];
   siblings: SiblingSessions[];
 }
 
@@ -42,13 +46,14 @@ export async function getFamilySessions(
   };
 }
 
-/** Returns no option for an empty `coveredSessions`, which is a class that has finished. */
+/** Returns no option for an empty `onSale`, which is a class that has finished. */
 export function createOptions(
   type: BookingType,
   { classOffering, term }: ClassDetails,
-  coveredSessions: SessionOccupancy[],
+  onSale: SessionOccupancy[],
   { studentId, bookedSessions, siblings }: FamilySessions,
 ): BookingOption[] {
+  const coveredSessions = omitMakeupSessions(bookedSessions, onSale);
   const first = coveredSessions.at(0)?.session;
   const last = coveredSessions.at(-1)?.session;
   if (!first || !last) {

@@ -8,8 +8,9 @@ import { sessions } from '../../models/tables/timetable.js';
 import { type BookingType, countBookableSpots, getBookingTypes } from '../../rules/bookingTypes.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
+import { omitMakeupSessions } from '../../rules/scheduleConflicts.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
-import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
+import { assertNoScheduleConflict, listBookedSessions } from '../capacity/scheduleConflicts.js';
 import { findCurrentLevel } from '../progress/studentLevels.js';
 import { type ClassDetails, getClassDetails, isUpcomingSessionOf } from './classQueries.js';
 
@@ -31,11 +32,12 @@ interface QuoteTarget extends BookingTarget {
 
 async function listCoveredSessions(
   tx: Transaction,
-  { classId, sessionId }: BookingTarget,
+  { studentId, classId, sessionId }: BookingTarget,
   now: Date,
 ): Promise<SessionOccupancy[]> {
   if (!sessionId) {
-    return listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
+    const onSale = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
+    return omitMakeupSessions(await listBookedSessions(tx, studentId, now), onSale);
   }
   const isThisSession = and(eq(sessions.classId, classId), eq(sessions.id, sessionId));
   const [row] = await listSessionOccupancy(tx, isThisSession, now);

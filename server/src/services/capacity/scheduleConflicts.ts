@@ -4,7 +4,11 @@ import { AppError } from '../../models/AppError.js';
 import type { Database, Transaction } from '../../models/database.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
-import { findScheduleConflict, type TimedSession } from '../../rules/scheduleConflicts.js';
+import {
+  type BookedSession,
+  findScheduleConflict,
+  type TimedSession,
+} from '../../rules/scheduleConflicts.js';
 import { isOccupyingSpot } from './occupancy.js';
 import { releaseExpiredReservations } from './reservations.js';
 
@@ -17,11 +21,12 @@ export function listBookedSessions(
   studentId: string,
   now: Date,
   movedFromEnrolmentId?: string | null,
-): Promise<TimedSession[]> {
+): Promise<BookedSession[]> {
   return db
     .select({
       session: { id: sessions.id, startsAt: sessions.startsAt },
       classOffering: { durationMin: classOfferings.durationMin },
+      isMakeup: sql<boolean>`${attendances.makeupCreditId} is not null`,
     })
     .from(attendances)
     .innerJoin(sessions, eq(sessions.id, attendances.sessionId))
