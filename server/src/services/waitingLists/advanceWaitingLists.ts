@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns';
 import { and, eq, inArray, isNotNull, isNull, lte, notExists } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
+import { enrolments } from '../../models/tables/enrolments.js';
 import { studentLevels } from '../../models/tables/progress.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
@@ -37,6 +38,24 @@ async function deleteEntriesAtOtherLevels(tx: Transaction, classId: string, leve
   await tx.delete(waitingListEntries).where(and(isInClass(classId), notExists(matchingLevel)));
 }
 
+/** Condition on `waitingListEntries`. Such a booking would make the offer fail as `already_booked`. */
+function hasNoUpcomingSingle(tx: Transaction, classId: string, now: Date) {
+  return notExists(
+    tx
+      .select({ id: enrolments.id })
+      .from(enrolments)
+      .innerJoin(sessions, eq(sessions.id, enrolments.sessionId))
+      .where(
+        and(
+          eq(enrolments.studentId, waitingListEntries.studentId),
+          eq(enrolments.classId, classId),
+          eq(enrolments.status, 'active'),
+          isUpcomingSession(now),
+        ),
+      ),
+  );
+}
+
 async function offerSpots(context: Context, tx: Transaction, classId: string, now: Date) {
   const upcomingSessions = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
   const spotCount = Math.min(
@@ -48,7 +67,13 @@ async function offerSpots(context: Context, tx: Transaction, classId: string, no
   const nextEntryIds = tx
     .select({ id: waitingListEntries.id })
     .from(waitingListEntries)
-    .where(and(isInClass(classId), isNull(waitingListEntries.offerExpiresAt)))
+    .where(
+      and(
+        isInClass(classId),
+        isNull(waitingListEntries.offerExpiresAt),
+        hasNoUpcomingSingle(tx, classId, now),
+      ),
+    )
     .orderBy(waitingListEntries.sequence)
     .limit(spotCount);
   const offered = await tx

@@ -1,0 +1,87 @@
+import { describe, expect, it } from 'vitest';
+import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
+import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createMoveScenario, MOVED_COUNTS } from '../fixtures/moveScenario.js';
+import { republish } from '../fixtures/timetable.js';
+import {
+  createWaitingListScenario,
+  enrolUpfront,
+  findEntry,
+  requestJoin,
+} from '../fixtures/waitingListScenario.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+describe('a class move', () => {
+  it("accepts the student's own offer", async () => {
+    const scenario = await createMoveScenario(server, { capacity: 1 });
+    const { centre, timetable, target } = scenario;
+    const classId = target.classOffering.id;
+    const occupant = await createBooker(server, centre, timetable);
+    const enrolmentId = await enrolUpfront(centre, occupant, classId);
+    await requestJoin(scenario, classId).expect(200);
+    await scenario.cancelEnrolment(enrolmentId);
+    await advanceWaitingLists(server.context);
+
+    await scenario.move();
+
+    expect(await scenario.getSessionCounts()).toEqual(MOVED_COUNTS);
+    expect(await findEntry(scenario)).toBeUndefined();
+  });
+
+  it("passes the old spot to that class's waiting list", async () => {
+    const { centre, timetable, move } = await createMoveScenario(server);
+    await republish(centre, 'classes', timetable.classOffering, { capacity: 1 }).expect(200);
+    const waiting = await createBooker(server, centre, timetable);
+    await requestJoin(waiting, timetable.classOffering.id).expect(200);
+
+    await move();
+    await advanceWaitingLists(server.context);
+
+    expect((await findEntry(waiting))?.offerExpiresAt).toBe('2027-01-19T12:00:00.000Z');
+  });
+});
+
+it('passes on the offer of a deleted student', async () => {
+  const { first, second, offerSpot } = await createWaitingListScenario(server);
+  await offerSpot();
+
+  await first.family.api.delete(`/v1/students/${first.student.id}`).expect(204);
+  await advanceWaitingLists(server.context);
+
+  expect((await findEntry(second))?.offerExpiresAt).toBe('2027-01-05T09:00:00.000Z');
+});
+
+describe('a waiting student with a single booking in the class', () => {
+  /** Three singles fill 9 February, and one of them is then cancelled. */
+  async function createOfferableSpot() {
+    const first = await createBookingScenario(server, { classOffering: { capacity: 3 } });
+    const { centre, timetable, selectSingle } = first;
+    const bookSingle = async () =>
+      (await createBooker(server, centre, timetable)).book(selectSingle('2027-02-09'));
+    const [{ enrolmentId }] = await Promise.all([bookSingle(), bookSingle(), bookSingle()]);
+    const second = await createBooker(server, centre, timetable);
+    await requestJoin(first, timetable.classOffering.id).expect(200);
+    await requestJoin(second, timetable.classOffering.id).expect(200);
+    await first.book(selectSingle('2027-01-12'));
+    await centre.staff.post(`/v1/staff/enrolments/${enrolmentId}/cancel`).expect(200);
+    return { first, second };
+  }
+
+  it('keeps their position instead of an offer that they cannot accept', async () => {
+    const { first } = await createOfferableSpot();
+
+    await advanceWaitingLists(server.context);
+
+    expect(await findEntry(first)).toMatchObject({ position: 1, offerExpiresAt: null });
+  });
+
+  it('does not delay the offer to the next in line', async () => {
+    const { second } = await createOfferableSpot();
+
+    await advanceWaitingLists(server.context);
+
+    await second.requestBooking().expect(200);
+  });
+});
