@@ -12,11 +12,14 @@ const { server, gateway } = await startGatewayServer();
 
 const CAPACITY = 2;
 
-/** Three families compete for two classes of three sessions each, and for next term's two. */
+/**
+ * Three families compete for four Tuesdays, three Thursdays and next term's two Tuesdays. The unequal
+ * lengths give each move a difference to pay or refund.
+ */
 async function createModel() {
   server.clock.setTime(DEFAULT_TIME);
   const scenario = await createBookingScenario(server, {
-    term: { startDate: '2027-01-11', endDate: '2027-01-31' },
+    term: { startDate: '2027-01-11', endDate: '2027-02-02' },
     classOffering: { capacity: CAPACITY },
   });
   const { centre, timetable } = scenario;
@@ -89,13 +92,24 @@ const stepArbitrary = fc.record({
   choice: fc.nat(11),
 });
 
+/** Two families fill a class and the third joins its list. Random steps alone seldom reach this. */
+const WAITING_LIST_STEPS = [
+  { name: 'bookUpfront', bookerIndex: 0, choice: 0 },
+  { name: 'pay', bookerIndex: 0, choice: 0 },
+  { name: 'bookUpfront', bookerIndex: 1, choice: 0 },
+  { name: 'pay', bookerIndex: 1, choice: 0 },
+  { name: 'joinWaitingList', bookerIndex: 2, choice: 0 },
+] as const;
+
 it(
   'keeps capacity, credits and money consistent in random sequences',
   { timeout: 600_000 },
   async () => {
     const property = fc.asyncProperty(
       fc.array(stepArbitrary, { minLength: 50, maxLength: 50 }),
-      async (steps) => {
+      fc.boolean(),
+      async (randomSteps, startsWithWaitingList) => {
+        const steps = startsWithWaitingList ? [...WAITING_LIST_STEPS, ...randomSteps] : randomSteps;
         const { centre, sessionIds, bookers } = await createModel();
         for (const { name, bookerIndex, choice } of steps) {
           const booker = bookers[bookerIndex] as Booker;
@@ -110,6 +124,6 @@ it(
       },
     );
 
-    await fc.assert(property, { seed: 20270105, numRuns: 8, endOnFailure: true, unbiased: true });
+    await fc.assert(property, { seed: 20270105, numRuns: 16, endOnFailure: true, unbiased: true });
   },
 );

@@ -130,6 +130,13 @@ const ACTIONS = {
       await bookHeldSpot(booker, entry.classId);
     }
   },
+  async expireOffer({ server, booker }) {
+    await advanceWaitingLists(server.context);
+    const entry = await findEntry(booker);
+    if (entry?.offerExpiresAt) {
+      server.clock.setTime(entry.offerExpiresAt);
+    }
+  },
   async renew({ booker, choice }) {
     const { renewals } = await getBookingPrompts(booker);
     const renewal = selectItem(renewals, choice);
@@ -203,7 +210,8 @@ const WEIGHT_BY_ACTION: Record<ActionName, number> = {
   expire: 2,
   joinWaitingList: 3,
   leaveWaitingList: 1,
-  acceptOffer: 3,
+  acceptOffer: 5,
+  expireOffer: 1,
   renew: 2,
   declineRenewal: 1,
   reportAbsence: 4,
