@@ -53,6 +53,19 @@ describe('the balance', () => {
   });
 });
 
+describe('an invoice due on 30 April', () => {
+  it.each([
+    ['2027-04-30T23:59:59+01:00', false],
+    ['2027-05-01T00:00:00+01:00', true],
+  ])('has at %s isOverdue %s', async (time, isOverdue) => {
+    const { listInvoices } = await createInvoiceScenario('2027-04-30');
+
+    server.clock.setTime(time);
+
+    expect(await listInvoices()).toMatchObject([{ isOverdue }]);
+  });
+});
+
 describe('without a gateway', () => {
   it('paying by card answers card_payments_unavailable', async () => {
     const { requestPayment } = await createInvoiceScenario();

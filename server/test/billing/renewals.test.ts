@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import type { ClassInput } from '../../src/models/schemas/timetable.js';
+import { addCalendarDays } from '../../src/rules/calendar.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { setLevel } from '../fixtures/levels.js';
@@ -167,6 +168,19 @@ it('holds nothing in a class at another time', async () => {
   const { outsider, nextTerm } = await createScenario({ startTime: '17:00' });
 
   await outsider.requestBooking(nextTerm).expect(200);
+});
+
+it.each([
+  [90, 1],
+  [91, 0],
+])('with %i days between the terms has a renewal count of %i', async (dayCount, renewalCount) => {
+  const { centre, timetable, term, current } = await createScenario();
+  const startDate = addCalendarDays(timetable.term.endDate, dayCount);
+  const endDate = addCalendarDays(startDate, 27);
+
+  await republish(centre, 'terms', term, { startDate, endDate }).expect(200);
+
+  expect(await listRenewals(current)).toHaveLength(renewalCount);
 });
 
 it('chooses the same instructor among parallel classes', async () => {
