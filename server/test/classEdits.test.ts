@@ -6,7 +6,7 @@ import {
   listClassSessions,
   publishClass,
   publishTimetable,
-  republish,
+  republishRow,
 } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -15,7 +15,7 @@ const server = await startTestServer();
 async function createBookedClass() {
   const scenario = await createEnrolledFamily(server);
   const editClass = (changes: object) =>
-    republish(scenario.centre, 'classes', scenario.timetable.classOffering, changes);
+    republishRow(scenario.centre, 'classes', scenario.timetable.classOffering, changes);
   const listStartTimes = async () =>
     (await getSchedule(scenario.family, { from: '2027-01-01' })).map((entry) => entry.startsAt);
   return { ...scenario, editClass, listStartTimes };
@@ -118,7 +118,7 @@ describe('changing the other fields of a class', () => {
     const { classOffering } = await publishTimetable(centre);
     await fillClass(server, centre, classOffering, { count: 3 });
 
-    const response = await republish(centre, 'classes', classOffering, { capacity });
+    const response = await republishRow(centre, 'classes', classOffering, { capacity });
 
     expect(response.status).toBe(status);
   });

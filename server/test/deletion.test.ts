@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { enqueueDueErasures } from '../src/services/deletion/eraseDeletedAccounts.js';
-import { createBooker, createBookingScenario } from './fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from './fixtures/bookingScenario.js';
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { getEmailedToken, postSignIn } from './fixtures/credentials.js';
@@ -100,7 +100,7 @@ describe('erasure', () => {
 
     await deleteAccount(family);
 
-    const nextFamily = await createBooker(server, centre, timetable);
+    const nextFamily = await createBookingFamily(server, centre, timetable);
     expect((await nextFamily.requestBooking({ expectedAmount: '150.00' })).status).toBe(200);
   });
 

@@ -7,7 +7,7 @@ import {
   publishClass,
   publishHalfTerm,
   publishTimetable,
-  republish,
+  republishRow,
 } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -27,7 +27,7 @@ describe('PUT /v1/staff/pathways/{externalId}', () => {
       skills: level.skills.toReversed().map((skill) => ({ ...skill, name: `New ${skill.name}` })),
     }));
 
-    const { body } = await republish(centre, 'pathways', pathway, { levels }).expect(200);
+    const { body } = await republishRow(centre, 'pathways', pathway, { levels }).expect(200);
 
     expect(body).toEqual({ ...pathway, levels });
   });
@@ -36,7 +36,7 @@ describe('PUT /v1/staff/pathways/{externalId}', () => {
     const { centre, pathway, level } = await createPublishedCentre();
     const levels = [{ ...level, skills: [] }];
 
-    const { body } = await republish(centre, 'pathways', pathway, { levels }).expect(200);
+    const { body } = await republishRow(centre, 'pathways', pathway, { levels }).expect(200);
 
     expect(body.levels).toEqual(levels);
   });
@@ -44,7 +44,7 @@ describe('PUT /v1/staff/pathways/{externalId}', () => {
   it('refuses to delete a level that a class uses', async () => {
     const { centre, pathway, getLevel, level } = await createPublishedCentre();
 
-    const { body } = await republish(centre, 'pathways', pathway, { levels: [getLevel(1)] });
+    const { body } = await republishRow(centre, 'pathways', pathway, { levels: [getLevel(1)] });
 
     expect(body).toEqual({
       code: 'timetable_conflict',
@@ -55,7 +55,7 @@ describe('PUT /v1/staff/pathways/{externalId}', () => {
   it('answers 400 when two levels share an externalId', async () => {
     const { centre, pathway, level } = await createPublishedCentre();
 
-    const { body } = await republish(centre, 'pathways', pathway, { levels: [level, level] });
+    const { body } = await republishRow(centre, 'pathways', pathway, { levels: [level, level] });
 
     expect(body).toMatchObject({ code: 'invalid_input', fieldErrors: [{ path: 'levels' }] });
   });
@@ -78,7 +78,7 @@ describe('PUT /v1/staff/programs/{externalId}', () => {
     const { centre, program } = await createPublishedCentre();
     const { pathway } = await publishTimetable(centre);
 
-    const { body } = await republish(centre, 'programs', program, { pathwayId: pathway.id });
+    const { body } = await republishRow(centre, 'programs', program, { pathwayId: pathway.id });
 
     expect(body.code).toBe('timetable_conflict');
   });
@@ -92,7 +92,7 @@ describe('PUT /v1/staff/terms/{externalId}', () => {
   ])('answers 400 when endDate is %s', async (_condition, endDate) => {
     const { centre, term } = await createPublishedCentre();
 
-    const { body } = await republish(centre, 'terms', term, { endDate }).expect(400);
+    const { body } = await republishRow(centre, 'terms', term, { endDate }).expect(400);
 
     expect(body.fieldErrors).toMatchObject([{ path: 'endDate' }]);
   });
@@ -102,7 +102,7 @@ describe('PUT /v1/staff/classes/{externalId}', () => {
   it('changes nothing when it is repeated', async () => {
     const { centre, classOffering, sessions } = await createPublishedCentre();
 
-    await republish(centre, 'classes', classOffering).expect(200, classOffering);
+    await republishRow(centre, 'classes', classOffering).expect(200, classOffering);
 
     expect(await listClassSessions(centre, classOffering.id)).toEqual(sessions);
   });
@@ -113,7 +113,7 @@ describe('PUT /v1/staff/classes/{externalId}', () => {
       const { centre, classOffering } = await createPublishedCentre();
       const other = await createPublishedCentre();
 
-      const { body } = await republish(centre, 'classes', classOffering, {
+      const { body } = await republishRow(centre, 'classes', classOffering, {
         [field]: other.classOffering[field],
       });
 

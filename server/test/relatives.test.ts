@@ -107,13 +107,15 @@ describe('POST /v1/relatives', () => {
 
   it('refuses an 11th relative', async () => {
     const { family, mia } = await createFamily();
-    const invite = (index: number) =>
+    const requestInvitation = (index: number) =>
       family.api
         .post('/v1/relatives')
         .send({ email: `relative${index}@example.com`, studentIds: [mia.id] });
-    await Promise.all(Array.from({ length: 10 }, (_, index) => invite(index).expect(200)));
+    await Promise.all(
+      Array.from({ length: 10 }, (_, index) => requestInvitation(index).expect(200)),
+    );
 
-    const { body } = await invite(10).expect(409);
+    const { body } = await requestInvitation(10).expect(409);
 
     expect(body.code).toBe('relative_limit_reached');
   });
@@ -147,10 +149,10 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
   it('refuses the 21st invitation in 24 hours', async () => {
     const { family, mia } = await createFamily();
     const { id } = await inviteRelative(server, family, [mia.id]);
-    const resend = () => family.api.post(`/v1/relatives/${id}/invitation`);
-    await Promise.all(Array.from({ length: 19 }, () => resend().expect(200)));
+    const resendInvitation = () => family.api.post(`/v1/relatives/${id}/invitation`);
+    await Promise.all(Array.from({ length: 19 }, () => resendInvitation().expect(200)));
 
-    const { body } = await resend().expect(429);
+    const { body } = await resendInvitation().expect(429);
 
     expect(body.code).toBe('invitation_limit_reached');
   });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { checkSpotAlerts } from '../src/services/credits/spotAlerts.js';
 import { createAbsenceScenario, enrolFamily } from './fixtures/absenceScenario.js';
-import { publishClass, republish } from './fixtures/timetable.js';
+import { publishClass, republishRow } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -47,7 +47,7 @@ it('notifies when an absence frees a spot, without the periodic job', async () =
 
 it('notifies when staff raise the capacity', async () => {
   const { mia, thursdays, listAlertEmails } = await createAlertScenario();
-  await republish(mia.centre, 'classes', thursdays.classOffering, { capacity: 2 }).expect(200);
+  await republishRow(mia.centre, 'classes', thursdays.classOffering, { capacity: 2 }).expect(200);
 
   await checkSpotAlerts(server.context);
 

@@ -6,7 +6,7 @@ import {
   listClassSessions,
   publishHalfTerm,
   publishTimetable,
-  republish,
+  republishRow,
 } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -17,7 +17,7 @@ describe('editing a term', () => {
     const centre = await createTestCentre(server);
     const { term, classOffering } = await publishTimetable(centre);
 
-    await republish(centre, 'terms', term, { endDate: '2027-03-15' }).expect(200);
+    await republishRow(centre, 'terms', term, { endDate: '2027-03-15' }).expect(200);
 
     expect(await listClassSessions(centre, classOffering.id)).toHaveLength(10);
   });
@@ -25,7 +25,7 @@ describe('editing a term', () => {
   it('refuses and names a booked session after the new end', async () => {
     const { centre, timetable } = await createEnrolledFamily(server);
 
-    const { body } = await republish(centre, 'terms', timetable.term, { endDate: '2027-03-22' });
+    const { body } = await republishRow(centre, 'terms', timetable.term, { endDate: '2027-03-22' });
 
     expect(body).toEqual({
       code: 'timetable_conflict',
@@ -36,7 +36,7 @@ describe('editing a term', () => {
   it('adds sessions without extending upfront bookings to them', async () => {
     const { centre, timetable, family } = await createEnrolledFamily(server);
 
-    await republish(centre, 'terms', timetable.term, { endDate: '2027-03-30' }).expect(200);
+    await republishRow(centre, 'terms', timetable.term, { endDate: '2027-03-30' }).expect(200);
 
     expect(await listClassSessions(centre, timetable.classOffering.id)).toHaveLength(13);
     expect(await getSchedule(family)).toHaveLength(12);

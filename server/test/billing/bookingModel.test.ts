@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { subtractAmount, sumAmounts } from '../../src/rules/money.js';
-import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import {
+  type BookingFamily,
+  createBookingFamily,
+  createBookingScenario,
+} from '../fixtures/bookingScenario.js';
 import { publishClass } from '../fixtures/timetable.js';
 import { publishNextTerm } from '../fixtures/waitingListScenario.js';
 import { DEFAULT_TIME } from '../support/FakeClock.js';
@@ -30,15 +34,20 @@ async function createModel() {
     priorityEndsAt: '2027-02-01T00:00:00Z',
   });
   const successor = await publishClass(centre, { ...timetable, term }, { capacity: CAPACITY });
-  const others = await Promise.all([1, 2].map(() => createBooker(server, centre, timetable)));
+  const others = await Promise.all(
+    [1, 2].map(() => createBookingFamily(server, centre, timetable)),
+  );
   const sessionIds = [...timetable.sessions, ...thursdays.sessions, ...successor.sessions].map(
     ({ id }) => id,
   );
-  return { centre, sessionIds, bookers: [scenario, ...others] };
+  return { centre, sessionIds, bookingFamilies: [scenario, ...others] };
 }
 
-async function expectWithinCapacity(bookers: Booker[], sessionIds: string[]): Promise<void> {
-  const entries = (await Promise.all(bookers.map(listSchedule))).flat();
+async function expectWithinCapacity(
+  bookingFamilies: BookingFamily[],
+  sessionIds: string[],
+): Promise<void> {
+  const entries = (await Promise.all(bookingFamilies.map(listSchedule))).flat();
   const attending = entries.filter(
     ({ state, isCancelled }) => !isCancelled && state !== 'absent_notified',
   );
@@ -49,18 +58,18 @@ async function expectWithinCapacity(bookers: Booker[], sessionIds: string[]): Pr
   }
 }
 
-async function expectOneMakeupPerUsedCredit(booker: Booker): Promise<void> {
-  const makeups = (await listSchedule(booker)).filter(({ isMakeup }) => isMakeup);
-  const usedCredits = (await booker.listCredits()).filter(({ status }) => status === 'used');
+async function expectOneMakeupPerUsedCredit(bookingFamily: BookingFamily): Promise<void> {
+  const makeups = (await listSchedule(bookingFamily)).filter(({ isMakeup }) => isMakeup);
+  const usedCredits = (await bookingFamily.listCredits()).filter(({ status }) => status === 'used');
   expect(usedCredits.map(({ makeup }) => makeup?.attendanceId).sort()).toEqual(
     makeups.map(({ attendanceId }) => attendanceId).sort(),
   );
 }
 
 /** The gateway, the payments, the invoices and the sessions received all come to one amount. */
-async function expectBalancedAmounts(booker: Booker): Promise<void> {
-  const payments = await booker.listPayments();
-  const invoices = await booker.listInvoices();
+async function expectBalancedAmounts(bookingFamily: BookingFamily): Promise<void> {
+  const payments = await bookingFamily.listPayments();
+  const invoices = await bookingFamily.listInvoices();
   const charged = sumAmounts(
     payments.map(({ id }) => ({ amount: gateway.ledger.getNetCharge(id) })),
   );
@@ -73,10 +82,12 @@ async function expectBalancedAmounts(booker: Booker): Promise<void> {
       amount: subtractAmount(amount, refundedAmount),
     })),
   );
-  const sessionsHeld = (await listSchedule(booker)).filter(
+  const sessionsHeld = (await listSchedule(bookingFamily)).filter(
     ({ state, isCancelled }) => !isCancelled && state !== 'absent_notified',
   );
-  const creditsHeld = (await booker.listCredits()).filter(({ status }) => status === 'available');
+  const creditsHeld = (await bookingFamily.listCredits()).filter(
+    ({ status }) => status === 'available',
+  );
   const received = sumAmounts([...sessionsHeld, ...creditsHeld].map(() => ({ amount: '15.00' })));
 
   expect({ paid, invoiced, received }).toEqual({
@@ -88,17 +99,17 @@ async function expectBalancedAmounts(booker: Booker): Promise<void> {
 
 const stepArbitrary = fc.record({
   name: actionNameArbitrary,
-  bookerIndex: fc.nat(2),
+  familyIndex: fc.nat(2),
   choice: fc.nat(11),
 });
 
 /** Two families fill a class and the third joins its list. Random steps alone seldom reach this. */
 const WAITING_LIST_STEPS = [
-  { name: 'bookUpfront', bookerIndex: 0, choice: 0 },
-  { name: 'pay', bookerIndex: 0, choice: 0 },
-  { name: 'bookUpfront', bookerIndex: 1, choice: 0 },
-  { name: 'pay', bookerIndex: 1, choice: 0 },
-  { name: 'joinWaitingList', bookerIndex: 2, choice: 0 },
+  { name: 'bookUpfront', familyIndex: 0, choice: 0 },
+  { name: 'pay', familyIndex: 0, choice: 0 },
+  { name: 'bookUpfront', familyIndex: 1, choice: 0 },
+  { name: 'pay', familyIndex: 1, choice: 0 },
+  { name: 'joinWaitingList', familyIndex: 2, choice: 0 },
 ] as const;
 
 it(
@@ -110,16 +121,16 @@ it(
       fc.boolean(),
       async (randomSteps, startsWithWaitingList) => {
         const steps = startsWithWaitingList ? [...WAITING_LIST_STEPS, ...randomSteps] : randomSteps;
-        const { centre, sessionIds, bookers } = await createModel();
-        for (const { name, bookerIndex, choice } of steps) {
-          const booker = bookers[bookerIndex] as Booker;
-          await runAction(name, { server, centre, booker, sessionIds, choice });
-          await expectWithinCapacity(bookers, sessionIds);
+        const { centre, sessionIds, bookingFamilies } = await createModel();
+        for (const { name, familyIndex, choice } of steps) {
+          const bookingFamily = bookingFamilies[familyIndex] as BookingFamily;
+          await runAction(name, { server, centre, bookingFamily, sessionIds, choice });
+          await expectWithinCapacity(bookingFamilies, sessionIds);
         }
         await server.runQueuedJobs();
-        for (const booker of bookers) {
-          await expectOneMakeupPerUsedCredit(booker);
-          await expectBalancedAmounts(booker);
+        for (const bookingFamily of bookingFamilies) {
+          await expectOneMakeupPerUsedCredit(bookingFamily);
+          await expectBalancedAmounts(bookingFamily);
         }
       },
     );

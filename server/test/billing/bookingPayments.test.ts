@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { submitHostedPage } from '../../dev/paymentGateway/submitHostedPage.js';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server, gateway } = await startGatewayServer();
@@ -103,7 +103,7 @@ describe('booking through the hosted page', () => {
 
   it("answers 404 for another family's payment", async () => {
     const { centre, timetable, bookByCard } = await createBookingScenario(server);
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
     const { payment } = await bookByCard();
 
     expect((await other.family.api.get(`/v1/payments/${payment.id}`)).status).toBe(404);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 import { submitHostedPage } from '../../dev/paymentGateway/submitHostedPage.js';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { raiseInvoice } from '../fixtures/bookings.js';
 import type { MemberClient } from '../fixtures/families.js';
 import { setLevel } from '../fixtures/levels.js';
@@ -33,12 +33,12 @@ const listStatuses = (responses: { status: number }[]) =>
 async function createContenders({ centre, timetable }: Scenario) {
   const thursdays = await publishClass(centre, timetable, { weekday: 4, capacity: 200 });
   const sessionId = thursdays.getSession('2027-02-04').id;
-  const bookers = await Promise.all(
+  const bookingFamilies = await Promise.all(
     createRange(FAMILY_COUNT).map(async () => {
-      const booker = await createBooker(server, centre, timetable);
-      await booker.saveCard();
+      const bookingFamily = await createBookingFamily(server, centre, timetable);
+      await bookingFamily.saveCard();
       for (const index of createRange(STUDENTS_PER_FAMILY)) {
-        const { id } = await addStudent(booker.family, { firstName: `Student ${index}` });
+        const { id } = await addStudent(bookingFamily.family, { firstName: `Student ${index}` });
         await setLevel(centre, id, timetable.level.id);
         await centre.staff
           .post('/v1/staff/enrolments')
@@ -50,13 +50,13 @@ async function createContenders({ centre, timetable }: Scenario) {
           })
           .expect(200);
       }
-      return booker;
+      return bookingFamily;
     }),
   );
   await centre.staff.post(`/v1/staff/sessions/${sessionId}/cancel`).send({}).expect(200);
 
   const contenders = [];
-  for (const { family, listCredits } of bookers) {
+  for (const { family, listCredits } of bookingFamilies) {
     contenders.push(...(await listCredits()).map((credit, order) => ({ family, credit, order })));
   }
   // Neighbouring requests come from different accounts, so that the account lock cannot order them.
@@ -176,7 +176,7 @@ describe('simultaneous requests on two server processes', () => {
     const { centre, timetable, bookByCard, listPayments } = await createBookingScenario(server, {
       classOffering: { capacity: 1 },
     });
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
     const { payment } = await bookByCard();
     await submitHostedPage(payment.checkoutUrl);
     server.clock.setTime('2027-01-04T09:10:00Z');

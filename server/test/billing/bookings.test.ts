@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { fillClass, raiseInvoice } from '../fixtures/bookings.js';
 import { setLevel } from '../fixtures/levels.js';
 import { publishClass } from '../fixtures/timetable.js';
@@ -43,7 +43,7 @@ describe('booking without a gateway', () => {
 
   it('accepts an idempotency key that another account has used', async () => {
     const { centre, timetable, book } = await createBookingScenario(server);
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
     const first = await book({ idempotencyKey: 'key' });
 
     expect((await other.book({ idempotencyKey: 'key' })).enrolmentId).not.toBe(first.enrolmentId);
@@ -146,7 +146,7 @@ describe('refused bookings', () => {
 
   it("answers 404 for another family's student", async () => {
     const { centre, timetable, requestBooking } = await createBookingScenario(server);
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
 
     expect((await requestBooking({ studentId: other.student.id })).status).toBe(404);
   });

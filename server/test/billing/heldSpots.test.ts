@@ -1,7 +1,11 @@
 import { expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
-import { publishClass, republish } from '../fixtures/timetable.js';
+import {
+  type BookingFamily,
+  createBookingFamily,
+  createBookingScenario,
+} from '../fixtures/bookingScenario.js';
+import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
   enrolUpfront,
@@ -14,18 +18,23 @@ const { server } = await startGatewayServer();
 
 type Scenario = Awaited<ReturnType<typeof createWaitingListScenario>>;
 
-async function expectClassFull(request: ReturnType<Booker['requestBooking']>): Promise<void> {
+async function expectClassFull(
+  request: ReturnType<BookingFamily['requestBooking']>,
+): Promise<void> {
   expect((await request.expect(409)).body.code).toBe('class_full');
 }
 
-async function reportSecondAbsence(booker: Booker): Promise<void> {
-  const attendanceId = (await listSchedule(booker))[1]?.attendanceId;
-  await booker.family.api.put(`/v1/attendances/${attendanceId}/absence`).send({}).expect(200);
+async function reportSecondAbsence(bookingFamily: BookingFamily): Promise<void> {
+  const attendanceId = (await listSchedule(bookingFamily))[1]?.attendanceId;
+  await bookingFamily.family.api
+    .put(`/v1/attendances/${attendanceId}/absence`)
+    .send({})
+    .expect(200);
 }
 
 /** A student of another class asks for a make-up on 12 January. */
-async function requestMakeup({ centre, timetable, createOutsider }: Scenario) {
-  const visitor = await createOutsider();
+async function requestMakeup({ centre, timetable, createOtherFamily }: Scenario) {
+  const visitor = await createOtherFamily();
   const thursdays = await publishClass(centre, timetable, { weekday: 4 });
   await enrolUpfront(centre, visitor, thursdays.classOffering.id);
   await reportSecondAbsence(visitor);
@@ -35,7 +44,7 @@ async function requestMakeup({ centre, timetable, createOutsider }: Scenario) {
 }
 
 const raiseCapacity = ({ centre, timetable }: Scenario, capacity: number) =>
-  republish(centre, 'classes', timetable.classOffering, { capacity }).expect(200);
+  republishRow(centre, 'classes', timetable.classOffering, { capacity }).expect(200);
 
 it.each([
   ['a cancellation', (scenario: Scenario) => scenario.freeSpot()],
@@ -45,7 +54,7 @@ it.each([
 
   await freeSpot(scenario);
 
-  await expectClassFull((await scenario.createOutsider()).requestBooking());
+  await expectClassFull((await scenario.createOtherFamily()).requestBooking());
 });
 
 it('does not sell the spot of an expired reservation before it is offered', async () => {
@@ -53,13 +62,13 @@ it('does not sell the spot of an expired reservation before it is offered', asyn
   const { centre, timetable } = payer;
   await payer.bookByCard();
   await requestJoin(
-    await createBooker(server, centre, timetable),
+    await createBookingFamily(server, centre, timetable),
     timetable.classOffering.id,
   ).expect(200);
 
   server.clock.setTime('2027-01-04T09:10:00Z');
 
-  await expectClassFull((await createBooker(server, centre, timetable)).requestBooking());
+  await expectClassFull((await createBookingFamily(server, centre, timetable)).requestBooking());
 });
 
 it('does not sell one session of a held spot', async () => {
@@ -104,12 +113,12 @@ it("honours an offer after a make-up has taken an absentee's spot", async () => 
 });
 
 it('gives the spot to the offered student among concurrent requests', async () => {
-  const { first, second, createOutsider, offerSpot } = await createWaitingListScenario(server);
-  const outsiders = await Promise.all([1, 2, 3].map(createOutsider));
+  const { first, second, createOtherFamily, offerSpot } = await createWaitingListScenario(server);
+  const outsiders = await Promise.all([1, 2, 3].map(createOtherFamily));
   await offerSpot();
 
   const responses = await Promise.all(
-    [...outsiders, second, first].map((booker) => booker.requestBooking()),
+    [...outsiders, second, first].map((bookingFamily) => bookingFamily.requestBooking()),
   );
 
   expect(responses.map(({ status }) => status)).toEqual([409, 409, 409, 409, 200]);

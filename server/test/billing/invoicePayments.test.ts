@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { payAtReception, raiseInvoice } from '../fixtures/bookings.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
@@ -122,7 +122,7 @@ describe('paying chosen invoices', () => {
 
   it("answers 404 for another family's invoice", async () => {
     const { centre, timetable, invoice } = await createOverdueScenario();
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
 
     expect((await other.requestPayment({ invoiceIds: [invoice.id] })).status).toBe(404);
   });

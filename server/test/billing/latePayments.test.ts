@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { expireReservations } from '../../src/services/booking/expireReservations.js';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { publishClass } from '../fixtures/timetable.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
@@ -18,10 +18,10 @@ async function reserveLastSpot() {
   return { ...scenario, ...(await scenario.bookByCard()) };
 }
 
-async function loseLastSpot() {
+async function createResoldSpotScenario() {
   const scenario = await reserveLastSpot();
   server.clock.setTime(RESERVATION_END);
-  await (await createBooker(server, scenario.centre, scenario.timetable)).book();
+  await (await createBookingFamily(server, scenario.centre, scenario.timetable)).book();
   return scenario;
 }
 
@@ -71,7 +71,7 @@ describe('success after the reservation expired', () => {
   });
 
   it('is refunded at the gateway when another family has taken the spot', async () => {
-    const { payment, completeCheckout } = await loseLastSpot();
+    const { payment, completeCheckout } = await createResoldSpotScenario();
 
     expect(await completeCheckout(payment)).toMatchObject(REFUNDED);
     await server.runQueuedJobs();
@@ -79,7 +79,7 @@ describe('success after the reservation expired', () => {
   });
 
   it('notifies the holder of the refund', async () => {
-    const { family, payment, completeCheckout } = await loseLastSpot();
+    const { family, payment, completeCheckout } = await createResoldSpotScenario();
 
     await completeCheckout(payment);
     await server.runQueuedJobs();

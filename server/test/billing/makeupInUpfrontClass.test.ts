@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import type { Booker } from '../fixtures/bookingScenario.js';
+import type { BookingFamily } from '../fixtures/bookingScenario.js';
 import { createMoveScenario } from '../fixtures/moveScenario.js';
 import { getSchedule } from '../fixtures/schedule.js';
-import { publishClass, republish } from '../fixtures/timetable.js';
+import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
   enrolUpfront,
@@ -13,12 +13,15 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-async function reportAbsence({ family }: Booker, missedSessionId: string): Promise<void> {
+async function reportAbsence({ family }: BookingFamily, missedSessionId: string): Promise<void> {
   const entry = (await getSchedule(family)).find(({ sessionId }) => sessionId === missedSessionId);
   await family.api.put(`/v1/attendances/${entry?.attendanceId}/absence`).send({}).expect(200);
 }
 
-async function bookMakeup({ family, listCredits }: Booker, sessionId: string): Promise<void> {
+async function bookMakeup(
+  { family, listCredits }: BookingFamily,
+  sessionId: string,
+): Promise<void> {
   const [credit] = await listCredits();
   await family.api.post(`/v1/credits/${credit?.id}/makeup`).send({ sessionId }).expect(200);
 }
@@ -41,9 +44,9 @@ describe('a student with a make-up in the class', () => {
   });
 
   it('moves into it and keeps the make-up', async () => {
-    const { move, getSessionCounts } = await createMoveWithMakeup();
+    const { moveClass, getSessionCounts } = await createMoveWithMakeup();
 
-    await move();
+    await moveClass();
 
     expect(await getSessionCounts()).toEqual({ oldClass: 0, newClass: 10 });
   });
@@ -56,7 +59,7 @@ describe('a student with a make-up in the class', () => {
     await reportAbsence(first, thursdays.getSession('2027-01-14').id);
     await reportAbsence(occupant, makeupSessionId);
     await bookMakeup(first, makeupSessionId);
-    await republish(centre, 'classes', timetable.classOffering, { capacity: 2 }).expect(200);
+    await republishRow(centre, 'classes', timetable.classOffering, { capacity: 2 }).expect(200);
     await advanceWaitingLists(server.context);
 
     await first.book({ expectedAmount: '165.00' });

@@ -7,7 +7,7 @@ import type { ScheduleEntry } from '../../src/models/schemas/schedule.js';
 import { isPositiveAmount } from '../../src/rules/money.js';
 import { expireReservations } from '../../src/services/booking/expireReservations.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import type { Booker } from '../fixtures/bookingScenario.js';
+import type { BookingFamily } from '../fixtures/bookingScenario.js';
 import type { TestCentre } from '../fixtures/centres.js';
 import { findEntry, getBookingPrompts, requestJoin } from '../fixtures/waitingListScenario.js';
 import type { TestServer } from '../support/testServer.js';
@@ -15,7 +15,7 @@ import type { TestServer } from '../support/testServer.js';
 interface ActionContext {
   server: TestServer;
   centre: TestCentre;
-  booker: Booker;
+  bookingFamily: BookingFamily;
   sessionIds: string[];
   /** Selects the action's target among those that exist. */
   choice: number;
@@ -32,41 +32,49 @@ function assertHandled({ status, text }: Response): void {
   }
 }
 
-export async function listSchedule({ family }: Booker): Promise<ScheduleEntry[]> {
+export async function listSchedule({ family }: BookingFamily): Promise<ScheduleEntry[]> {
   return (await family.api.get('/v1/schedule').expect(200)).body;
 }
 
 async function bookOption(
-  { booker, choice }: ActionContext,
+  { bookingFamily, choice }: ActionContext,
   list: 'upfrontOptions' | 'singleOptions',
 ) {
-  const option = selectItem((await booker.listClasses())[list], choice);
+  const option = selectItem((await bookingFamily.listClasses())[list], choice);
   if (option) {
     const { classId, sessionId, amount } = option;
-    assertHandled(await booker.requestBooking({ classId, sessionId, expectedAmount: amount }));
+    assertHandled(
+      await bookingFamily.requestBooking({ classId, sessionId, expectedAmount: amount }),
+    );
   }
 }
 
 /** A held spot is never lost to another family, so only the student's own sessions can refuse it. */
-async function bookHeldSpot({ family, student, requestBooking }: Booker, classId: string) {
+async function bookHeldSpot({ family, student, requestBooking }: BookingFamily, classId: string) {
   const { body } = await family.api.get(`/v1/students/${student.id}/classes/${classId}/offer`);
   if (body.option && !body.option.conflict) {
     await requestBooking({ classId, expectedAmount: body.option.amount }).expect(200);
   }
 }
 
-async function submitCard({ booker, choice }: ActionContext, cardId: 'succeeds' | 'declines') {
-  const payment = selectItem((await booker.getOverview()).pendingPayments, choice);
+async function submitCard(
+  { bookingFamily, choice }: ActionContext,
+  cardId: 'succeeds' | 'declines',
+) {
+  const payment = selectItem((await bookingFamily.getOverview()).pendingPayments, choice);
   if (payment) {
-    await booker.completeCheckout(payment, cardId);
+    await bookingFamily.completeCheckout(payment, cardId);
   }
 }
 
 /** In order of creation, which unlike the order of ids is the same on every run. */
-async function selectEnrolment({ centre, booker, choice }: ActionContext, status?: 'active') {
+async function selectEnrolment(
+  { centre, bookingFamily, choice }: ActionContext,
+  status?: 'active',
+) {
   const { body } = await centre.staff
     .get('/v1/staff/enrolments')
-    .query({ studentId: booker.student.id, status })
+    .query({ studentId: bookingFamily.student.id, status })
     .expect(200);
   const enrolments: { id: string; createdAt: string }[] = body.items;
   enrolments.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
@@ -74,12 +82,14 @@ async function selectEnrolment({ centre, booker, choice }: ActionContext, status
 }
 
 async function moveEnrolment(context: ActionContext, actor: 'holder' | 'staff') {
-  const { centre, booker, choice } = context;
+  const { centre, bookingFamily, choice } = context;
   const enrolment = await selectEnrolment(context, 'active');
   if (!enrolment) {
     return;
   }
-  const response = await booker.family.api.get(`/v1/enrolments/${enrolment.id}/move-options`);
+  const response = await bookingFamily.family.api.get(
+    `/v1/enrolments/${enrolment.id}/move-options`,
+  );
   assertHandled(response);
   const { options = [] }: Partial<MoveOptions> = response.body;
   const option = selectItem(options, choice);
@@ -90,7 +100,7 @@ async function moveEnrolment(context: ActionContext, actor: 'holder' | 'staff') 
   const input = { classId: option.classId, idempotencyKey: randomUUID() };
   if (actor === 'holder') {
     assertHandled(
-      await booker.family.api
+      await bookingFamily.family.api
         .post(`/v1/enrolments/${enrolment.id}/move`)
         .send({ ...input, expectedDifference: option.price.difference }),
     );
@@ -111,76 +121,78 @@ const ACTIONS = {
       await expireReservations(server.context);
     }
   },
-  async joinWaitingList({ booker, choice }) {
-    const option = selectItem((await booker.listClasses()).fullOptions, choice);
+  async joinWaitingList({ bookingFamily, choice }) {
+    const option = selectItem((await bookingFamily.listClasses()).fullOptions, choice);
     if (option) {
-      assertHandled(await requestJoin(booker, option.classId));
+      assertHandled(await requestJoin(bookingFamily, option.classId));
     }
   },
-  async leaveWaitingList({ booker }) {
-    const entry = await findEntry(booker);
+  async leaveWaitingList({ bookingFamily }) {
+    const entry = await findEntry(bookingFamily);
     if (entry) {
-      await booker.family.api.delete(`/v1/waiting-list-entries/${entry.id}`).expect(204);
+      await bookingFamily.family.api.delete(`/v1/waiting-list-entries/${entry.id}`).expect(204);
     }
   },
-  async acceptOffer({ server, booker }) {
+  async acceptOffer({ server, bookingFamily }) {
     await advanceWaitingLists(server.context);
-    const entry = await findEntry(booker);
+    const entry = await findEntry(bookingFamily);
     if (entry?.offerExpiresAt) {
-      await bookHeldSpot(booker, entry.classId);
+      await bookHeldSpot(bookingFamily, entry.classId);
     }
   },
-  async expireOffer({ server, booker }) {
+  async expireOffer({ server, bookingFamily }) {
     await advanceWaitingLists(server.context);
-    const entry = await findEntry(booker);
+    const entry = await findEntry(bookingFamily);
     if (entry?.offerExpiresAt) {
       server.clock.setTime(entry.offerExpiresAt);
     }
   },
-  async renew({ booker, choice }) {
-    const { renewals } = await getBookingPrompts(booker);
+  async renew({ bookingFamily, choice }) {
+    const { renewals } = await getBookingPrompts(bookingFamily);
     const renewal = selectItem(renewals, choice);
     if (renewal) {
       // Current students can outnumber the spots that remain, so a refusal is possible.
       assertHandled(
-        await booker.requestBooking({ classId: renewal.classId, expectedAmount: '30.00' }),
+        await bookingFamily.requestBooking({ classId: renewal.classId, expectedAmount: '30.00' }),
       );
     }
   },
-  async declineRenewal({ booker, choice }) {
-    const renewal = selectItem((await getBookingPrompts(booker)).renewals, choice);
+  async declineRenewal({ bookingFamily, choice }) {
+    const renewal = selectItem((await getBookingPrompts(bookingFamily)).renewals, choice);
     if (renewal) {
-      await booker.family.api
+      await bookingFamily.family.api
         .post('/v1/declined-renewals')
-        .send({ studentId: booker.student.id, classId: renewal.classId })
+        .send({ studentId: bookingFamily.student.id, classId: renewal.classId })
         .expect(204);
     }
   },
-  async reportAbsence({ booker, choice }) {
-    const entry = selectItem(await listSchedule(booker), choice);
+  async reportAbsence({ bookingFamily, choice }) {
+    const entry = selectItem(await listSchedule(bookingFamily), choice);
     if (entry) {
       assertHandled(
-        await booker.family.api.put(`/v1/attendances/${entry.attendanceId}/absence`).send({}),
+        await bookingFamily.family.api
+          .put(`/v1/attendances/${entry.attendanceId}/absence`)
+          .send({}),
       );
     }
   },
-  async withdrawAbsence({ booker, choice }) {
-    const absences = (await listSchedule(booker)).filter(
+  async withdrawAbsence({ bookingFamily, choice }) {
+    const absences = (await listSchedule(bookingFamily)).filter(
       ({ state }) => state === 'absent_notified',
     );
     const entry = selectItem(absences, choice);
     if (entry) {
       assertHandled(
-        await booker.family.api.delete(`/v1/attendances/${entry.attendanceId}/absence`),
+        await bookingFamily.family.api.delete(`/v1/attendances/${entry.attendanceId}/absence`),
       );
     }
   },
-  async bookMakeup({ booker, sessionIds, choice }) {
-    const credit = selectItem(await booker.listCredits(), choice);
+  async bookMakeup({ bookingFamily, sessionIds, choice }) {
+    const credit = selectItem(await bookingFamily.listCredits(), choice);
     if (credit) {
       const sessionId = selectItem(sessionIds, choice);
       assertHandled(
-        await booker.family.api.post(`/v1/credits/${credit.id}/makeup`).send({ sessionId }),
+        await bookingFamily.family.api.post(`/v1/credits/${credit.id}/makeup`).send({ sessionId }),
       );
     }
   },

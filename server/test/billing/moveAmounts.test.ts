@@ -9,18 +9,18 @@ const LOWER_PRICE = { pricePerSession: '12.00' };
 
 describe('a move without a gateway', () => {
   it('invoices a higher price for the first new date', async () => {
-    const { move } = await createMoveScenario(server, HIGHER_PRICE);
+    const { moveClass } = await createMoveScenario(server, HIGHER_PRICE);
 
-    expect(await move({ expectedDifference: '30.00' })).toMatchObject({
+    expect(await moveClass({ expectedDifference: '30.00' })).toMatchObject({
       status: 'active',
       invoice: { amount: '30.00', status: 'unpaid', dueOn: '2027-01-18' },
     });
   });
 
   it('refunds a lower price', async () => {
-    const { move, listPayments } = await createMoveScenario(server, LOWER_PRICE);
+    const { moveClass, listPayments } = await createMoveScenario(server, LOWER_PRICE);
 
-    await move({ expectedDifference: '-30.00' });
+    await moveClass({ expectedDifference: '-30.00' });
 
     expect(await listPayments()).toMatchObject([
       { refunds: [{ amount: '30.00', reason: 'class_moved' }] },
@@ -28,17 +28,17 @@ describe('a move without a gateway', () => {
   });
 
   it('takes a lower price off an unpaid invoice', async () => {
-    const { move, listInvoices } = await createMoveScenario(server, {}, 'unpaid');
+    const { moveClass, listInvoices } = await createMoveScenario(server, {}, 'unpaid');
 
-    await move({ expectedDifference: '-15.00' });
+    await moveClass({ expectedDifference: '-15.00' });
 
     expect(await listInvoices()).toMatchObject([{ amount: '165.00', status: 'unpaid' }]);
   });
 
   it('leaves an unpaid invoice due beside the invoice for a higher price', async () => {
-    const { move, getOverview } = await createMoveScenario(server, HIGHER_PRICE, 'unpaid');
+    const { moveClass, getOverview } = await createMoveScenario(server, HIGHER_PRICE, 'unpaid');
 
-    await move({ expectedDifference: '18.00' });
+    await moveClass({ expectedDifference: '18.00' });
 
     expect((await getOverview()).balanceDue).toBe('198.00');
   });
@@ -56,23 +56,26 @@ describe('a move without a gateway', () => {
 
 describe('cancelling after a move', () => {
   it('refunds the unused new sessions from the first payment', async () => {
-    const { move, cancelEnrolment } = await createMoveScenario(server);
-    const { enrolmentId } = await move();
+    const { moveClass, cancelEnrolment } = await createMoveScenario(server);
+    const { enrolmentId } = await moveClass();
     server.clock.setTime('2027-01-26T12:00:00Z');
 
     expect((await cancelEnrolment(enrolmentId)).refunds).toMatchObject([{ amount: '120.00' }]);
   });
 
   it('does not refund the difference twice', async () => {
-    const { move, cancelEnrolment } = await createMoveScenario(server, LOWER_PRICE);
-    const { enrolmentId } = await move({ expectedDifference: '-30.00' });
+    const { moveClass, cancelEnrolment } = await createMoveScenario(server, LOWER_PRICE);
+    const { enrolmentId } = await moveClass({ expectedDifference: '-30.00' });
 
     expect((await cancelEnrolment(enrolmentId)).refunds).toMatchObject([{ amount: '120.00' }]);
   });
 
   it('voids an unpaid difference before it refunds', async () => {
-    const { move, cancelEnrolment, getOverview } = await createMoveScenario(server, HIGHER_PRICE);
-    const { enrolmentId } = await move({ expectedDifference: '30.00' });
+    const { moveClass, cancelEnrolment, getOverview } = await createMoveScenario(
+      server,
+      HIGHER_PRICE,
+    );
+    const { enrolmentId } = await moveClass({ expectedDifference: '30.00' });
     server.clock.setTime('2027-01-18T17:00:00Z');
 
     expect((await cancelEnrolment(enrolmentId)).refunds).toMatchObject([{ amount: '132.00' }]);
@@ -80,8 +83,12 @@ describe('cancelling after a move', () => {
   });
 
   it('voids an unpaid first invoice when no session has started', async () => {
-    const { move, cancelEnrolment, listInvoices } = await createMoveScenario(server, {}, 'unpaid');
-    const { enrolmentId } = await move({ expectedDifference: '-15.00' });
+    const { moveClass, cancelEnrolment, listInvoices } = await createMoveScenario(
+      server,
+      {},
+      'unpaid',
+    );
+    const { enrolmentId } = await moveClass({ expectedDifference: '-15.00' });
 
     await cancelEnrolment(enrolmentId);
 
@@ -89,15 +96,15 @@ describe('cancelling after a move', () => {
   });
 
   it('refunds nothing for the enrolment that was left', async () => {
-    const { enrolmentId, move, cancelEnrolment } = await createMoveScenario(server);
-    await move();
+    const { enrolmentId, moveClass, cancelEnrolment } = await createMoveScenario(server);
+    await moveClass();
 
     expect(await cancelEnrolment(enrolmentId)).toEqual({ removedSessionCount: 0, refunds: [] });
   });
 
   it('refunds no more than a staff refund of the first invoice has left', async () => {
-    const { centre, move, cancelEnrolment, listInvoices } = await createMoveScenario(server);
-    const { enrolmentId } = await move();
+    const { centre, moveClass, cancelEnrolment, listInvoices } = await createMoveScenario(server);
+    const { enrolmentId } = await moveClass();
     const [invoice] = await listInvoices();
     await centre.staff
       .post('/v1/staff/refunds')
@@ -110,12 +117,13 @@ describe('cancelling after a move', () => {
 
 describe('a second move', () => {
   it('refunds from the first payment what the two moves have not used', async () => {
-    const { move, publishTarget, cancelEnrolment, listInvoices } = await createMoveScenario(server);
+    const { moveClass, publishTarget, cancelEnrolment, listInvoices } =
+      await createMoveScenario(server);
     const { classOffering } = await publishTarget({ startTime: '18:00', ...LOWER_PRICE });
-    const first = await move();
+    const first = await moveClass();
     server.clock.setTime('2027-01-26T12:00:00Z');
 
-    const second = await move(
+    const second = await moveClass(
       { classId: classOffering.id, expectedDifference: '-24.00' },
       first.enrolmentId,
     );
@@ -125,18 +133,18 @@ describe('a second move', () => {
   });
 
   it('can return to the first class', async () => {
-    const { timetable, move, getSessionCounts } = await createMoveScenario(server);
-    const { enrolmentId } = await move();
+    const { timetable, moveClass, getSessionCounts } = await createMoveScenario(server);
+    const { enrolmentId } = await moveClass();
 
-    await move({ classId: timetable.classOffering.id }, enrolmentId);
+    await moveClass({ classId: timetable.classOffering.id }, enrolmentId);
 
     expect(await getSessionCounts()).toEqual({ oldClass: 10, newClass: 0 });
   });
 });
 
 it('deletes a student whose moved enrolment has ended', async () => {
-  const { family, student, move, cancelEnrolment } = await createMoveScenario(server);
-  await cancelEnrolment((await move()).enrolmentId);
+  const { family, student, moveClass, cancelEnrolment } = await createMoveScenario(server);
+  await cancelEnrolment((await moveClass()).enrolmentId);
 
   expect((await family.api.delete(`/v1/students/${student.id}`)).status).toBe(204);
 });

@@ -107,8 +107,8 @@ describe('moveOffers on Home', () => {
   });
 
   it('is empty after the move', async () => {
-    const { family, classId, move } = await createLevelUpScenario();
-    await move({ classId });
+    const { family, classId, moveClass } = await createLevelUpScenario();
+    await moveClass({ classId });
 
     expect((await getHome(family)).moveOffers).toEqual([]);
   });

@@ -121,13 +121,13 @@ describe("settling a move's payment", () => {
 });
 
 it('charges a saved card once for repeated requests', async () => {
-  const { saveCard, move, listPayments } = await createMoveScenario(server, {
+  const { saveCard, moveClass, listPayments } = await createMoveScenario(server, {
     pricePerSession: '18.00',
   });
   await saveCard();
   const input = { idempotencyKey: 'key', expectedDifference: '30.00', useSavedCard: true };
 
-  await Promise.all([1, 2, 3].map(() => move(input)));
+  await Promise.all([1, 2, 3].map(() => moveClass(input)));
 
   expect(await listPayments()).toMatchObject([
     { amount: '30.00', status: 'succeeded' },
@@ -136,9 +136,11 @@ it('charges a saved card once for repeated requests', async () => {
 });
 
 it('refunds a lower price to the card', async () => {
-  const { move, listPayments } = await createMoveScenario(server, { pricePerSession: '12.00' });
+  const { moveClass, listPayments } = await createMoveScenario(server, {
+    pricePerSession: '12.00',
+  });
 
-  await move({ expectedDifference: '-30.00' });
+  await moveClass({ expectedDifference: '-30.00' });
   await server.runQueuedJobs();
 
   const payments = await listPayments();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBooker } from '../fixtures/bookingScenario.js';
+import { createBookingFamily } from '../fixtures/bookingScenario.js';
 import { fillClass, raiseInvoice } from '../fixtures/bookings.js';
 import { createTestCentre } from '../fixtures/centres.js';
 import { createMoveScenario, MOVED_COUNTS, UNMOVED_COUNTS } from '../fixtures/moveScenario.js';
@@ -10,32 +10,32 @@ const server = await startTestServer();
 
 describe('POST /v1/enrolments/{enrolmentId}/move', () => {
   it('swaps the remaining sessions, with no invoice at the same price', async () => {
-    const { move, getSessionCounts } = await createMoveScenario(server);
+    const { moveClass, getSessionCounts } = await createMoveScenario(server);
 
-    expect(await move()).toMatchObject({ status: 'active', payment: null, invoice: null });
+    expect(await moveClass()).toMatchObject({ status: 'active', payment: null, invoice: null });
     expect(await getSessionCounts()).toEqual(MOVED_COUNTS);
   });
 
   it('frees the old spot', async () => {
-    const { move, getSpotCount } = await createMoveScenario(server);
+    const { moveClass, getSpotCount } = await createMoveScenario(server);
 
-    await move();
+    await moveClass();
 
     expect(await getSpotCount('2027-02-09')).toBe(8);
   });
 
   it('moves to a class at the same time as the old one', async () => {
-    const { move, getSessionCounts } = await createMoveScenario(server, { weekday: 2 });
+    const { moveClass, getSessionCounts } = await createMoveScenario(server, { weekday: 2 });
 
-    await move();
+    await moveClass();
 
     expect(await getSessionCounts()).toEqual(MOVED_COUNTS);
   });
 
   it('makes one move of simultaneous requests with one key', async () => {
-    const { move } = await createMoveScenario(server);
+    const { moveClass } = await createMoveScenario(server);
 
-    const moves = await Promise.all([1, 2, 3].map(() => move({ idempotencyKey: 'key' })));
+    const moves = await Promise.all([1, 2, 3].map(() => moveClass({ idempotencyKey: 'key' })));
 
     expect(new Set(moves.map(({ enrolmentId }) => enrolmentId)).size).toBe(1);
   });
@@ -69,7 +69,7 @@ describe('POST /v1/enrolments/{enrolmentId}/move', () => {
     const { centre, timetable, target, requestMove } = await createMoveScenario(server, {
       capacity: 1,
     });
-    const { requestBooking } = await createBooker(server, centre, timetable);
+    const { requestBooking } = await createBookingFamily(server, centre, timetable);
 
     const responses = await Promise.all([
       requestMove(),
@@ -88,9 +88,9 @@ describe('POST /v1/enrolments/{enrolmentId}/move', () => {
       { capacity: 1 },
     );
     const classId = target.classOffering.id;
-    const { book } = await createBooker(server, centre, timetable);
+    const { book } = await createBookingFamily(server, centre, timetable);
     const { enrolmentId } = await book({ classId, expectedAmount: '150.00' });
-    const { student } = await createBooker(server, centre, timetable);
+    const { student } = await createBookingFamily(server, centre, timetable);
     await centre.staff
       .post('/v1/staff/waiting-list-entries')
       .send({ studentId: student.id, classId })
@@ -150,20 +150,20 @@ describe('POST /v1/enrolments/{enrolmentId}/move', () => {
 
 describe('credits in a move', () => {
   it('voids the unused credit of a removed session, and carries that session over', async () => {
-    const { cancelSession, move, listCredits } = await createMoveScenario(server);
+    const { cancelSession, moveClass, listCredits } = await createMoveScenario(server);
     await cancelSession('2027-02-09');
 
-    await move({ expectedDifference: '0.00' });
+    await moveClass({ expectedDifference: '0.00' });
 
     expect(await listCredits()).toEqual([]);
   });
 
   it('keeps the credit of a past session', async () => {
-    const { cancelSession, move, listCredits } = await createMoveScenario(server);
+    const { cancelSession, moveClass, listCredits } = await createMoveScenario(server);
     await cancelSession('2027-01-19');
     server.clock.setTime('2027-01-20T12:00:00Z');
 
-    await move();
+    await moveClass();
 
     expect(await listCredits()).toMatchObject([{ status: 'available' }]);
   });

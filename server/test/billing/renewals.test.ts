@@ -2,10 +2,14 @@ import { expect, it } from 'vitest';
 import type { ClassInput } from '../../src/models/schemas/timetable.js';
 import { addCalendarDays } from '../../src/rules/calendar.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import { type Booker, createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import {
+  type BookingFamily,
+  createBookingFamily,
+  createBookingScenario,
+} from '../fixtures/bookingScenario.js';
 import { setLevel } from '../fixtures/levels.js';
 import { addRelative } from '../fixtures/relatives.js';
-import { publishClass, republish } from '../fixtures/timetable.js';
+import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   enrolUpfront,
   findEntry,
@@ -41,7 +45,7 @@ async function createScenario(overrides: Partial<ClassInput> = {}) {
     term,
     classId,
     current,
-    outsider: await createBooker(server, centre, timetable),
+    otherFamily: await createBookingFamily(server, centre, timetable),
     nextTerm: { classId, expectedAmount: '60.00' },
     declineRenewal: () =>
       current.family.api
@@ -51,8 +55,8 @@ async function createScenario(overrides: Partial<ClassInput> = {}) {
   };
 }
 
-const listRenewals = async (booker: Pick<Booker, 'family'>) =>
-  (await getBookingPrompts(booker)).renewals;
+const listRenewals = async (bookingFamily: Pick<BookingFamily, 'family'>) =>
+  (await getBookingPrompts(bookingFamily)).renewals;
 
 it("proposes next term's class on Home, with the end of the priority period", async () => {
   const { current, classId } = await createScenario();
@@ -70,17 +74,17 @@ it('shows a relative no renewal', async () => {
 });
 
 it("keeps a current student's spot from others", async () => {
-  const { outsider, nextTerm } = await createScenario();
+  const { otherFamily, nextTerm } = await createScenario();
 
-  const { body } = await outsider.requestBooking(nextTerm).expect(409);
+  const { body } = await otherFamily.requestBooking(nextTerm).expect(409);
 
   expect(body.code).toBe('class_full');
 });
 
 it('sells the spots that no current student needs', async () => {
-  const { outsider, nextTerm } = await createScenario({ capacity: 2 });
+  const { otherFamily, nextTerm } = await createScenario({ capacity: 2 });
 
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it('ends the renewal when it is paid for', async () => {
@@ -92,82 +96,84 @@ it('ends the renewal when it is paid for', async () => {
 });
 
 it('does not count a hold beside its own reservation', async () => {
-  const { current, outsider, nextTerm } = await createScenario({ capacity: 2 });
+  const { current, otherFamily, nextTerm } = await createScenario({ capacity: 2 });
 
   await current.bookByCard(nextTerm);
 
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it('keeps the hold after a declined card', async () => {
-  const { current, outsider, nextTerm } = await createScenario();
+  const { current, otherFamily, nextTerm } = await createScenario();
 
   await current.completeCheckout((await current.bookByCard(nextTerm)).payment, 'declines');
 
-  await outsider.requestBooking(nextTerm).expect(409);
+  await otherFamily.requestBooking(nextTerm).expect(409);
 });
 
 it('sells the spot from the end of the priority period', async () => {
-  const { outsider, nextTerm } = await createScenario();
+  const { otherFamily, nextTerm } = await createScenario();
 
   server.clock.setTime(PRIORITY_END);
 
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it('offers a waiting student nothing while the spot is held', async () => {
-  const { outsider, classId } = await createScenario();
-  await requestJoin(outsider, classId).expect(200);
+  const { otherFamily, classId } = await createScenario();
+  await requestJoin(otherFamily, classId).expect(200);
 
   await advanceWaitingLists(server.context);
 
-  expect(await findEntry(outsider)).toMatchObject({ position: 1 });
+  expect(await findEntry(otherFamily)).toMatchObject({ position: 1 });
 });
 
 it('offers a declined spot to the waiting list', async () => {
-  const { outsider, classId, declineRenewal } = await createScenario();
-  await requestJoin(outsider, classId).expect(200);
+  const { otherFamily, classId, declineRenewal } = await createScenario();
+  await requestJoin(otherFamily, classId).expect(200);
 
   await declineRenewal();
 
-  expect(await findEntry(outsider)).toMatchObject({ offerExpiresAt: '2027-01-05T09:00:00.000Z' });
+  expect(await findEntry(otherFamily)).toMatchObject({
+    offerExpiresAt: '2027-01-05T09:00:00.000Z',
+  });
 });
 
 it('honours an offer that was made before the priority period was extended', async () => {
-  const { centre, term, current, outsider, classId, nextTerm } = await createScenario();
-  await requestJoin(outsider, classId).expect(200);
+  const { centre, term, current, otherFamily, classId, nextTerm } = await createScenario();
+  await requestJoin(otherFamily, classId).expect(200);
   server.clock.setTime(PRIORITY_END);
   await advanceWaitingLists(server.context);
 
-  await republish(centre, 'terms', term, { priorityEndsAt: '2027-03-08T20:00:00Z' }).expect(200);
+  await republishRow(centre, 'terms', term, { priorityEndsAt: '2027-03-08T20:00:00Z' }).expect(200);
 
   await current.requestBooking(nextTerm).expect(409);
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it('serves current students in order of booking when they outnumber the spots', async () => {
-  const { centre, timetable, current, outsider, nextTerm } = await createScenario();
-  await enrolUpfront(centre, outsider, timetable.classOffering.id);
+  const { centre, timetable, current, otherFamily, nextTerm } = await createScenario();
+  await enrolUpfront(centre, otherFamily, timetable.classOffering.id);
 
   const responses = await Promise.all(
-    [current, outsider].map((booker) => booker.requestBooking(nextTerm)),
+    [current, otherFamily].map((bookingFamily) => bookingFamily.requestBooking(nextTerm)),
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
 
 it('holds nothing for a student who has changed level', async () => {
-  const { centre, timetable, current, outsider, nextTerm } = await createScenario();
+  const { centre, timetable, current, otherFamily, nextTerm } = await createScenario();
 
   await setLevel(centre, current.student.id, timetable.getLevel(3).id);
 
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it('holds nothing in a class at another time', async () => {
-  const { outsider, nextTerm } = await createScenario({ startTime: '17:00' });
+  const { otherFamily, nextTerm } = await createScenario({ startTime: '17:00' });
 
-  await outsider.requestBooking(nextTerm).expect(200);
+  await otherFamily.requestBooking(nextTerm).expect(200);
 });
 
 it.each([
@@ -178,7 +184,7 @@ it.each([
   const startDate = addCalendarDays(timetable.term.endDate, dayCount);
   const endDate = addCalendarDays(startDate, 27);
 
-  await republish(centre, 'terms', term, { startDate, endDate }).expect(200);
+  await republishRow(centre, 'terms', term, { startDate, endDate }).expect(200);
 
   expect(await listRenewals(current)).toHaveLength(renewalCount);
 });
@@ -197,7 +203,7 @@ it.each([
   ['2027-04-13T12:00:00Z', []],
 ])('without a priority period, at %s proposes %j', async (time, expectedRenewals) => {
   const { centre, term, current } = await createScenario();
-  await republish(centre, 'terms', term, { priorityEndsAt: null }).expect(200);
+  await republishRow(centre, 'terms', term, { priorityEndsAt: null }).expect(200);
 
   server.clock.setTime(time);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { submitHostedPage } from '../../dev/paymentGateway/submitHostedPage.js';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server, gateway, runReconciliation } = await startGatewayServer();
@@ -86,7 +86,7 @@ describe('the saved card', () => {
 
   it("answers 404 for another family's set-up", async () => {
     const { centre, timetable, saveCard } = await createBookingScenario(server);
-    const other = await createBooker(server, centre, timetable);
+    const other = await createBookingFamily(server, centre, timetable);
     const setup = await saveCard();
 
     expect((await other.family.api.get(`/v1/card-setups/${setup.id}`)).status).toBe(404);

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import { createBooker, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { createMoveScenario, MOVED_COUNTS } from '../fixtures/moveScenario.js';
-import { republish } from '../fixtures/timetable.js';
+import { republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
   enrolUpfront,
@@ -18,25 +18,25 @@ describe('a class move', () => {
     const scenario = await createMoveScenario(server, { capacity: 1 });
     const { centre, timetable, target } = scenario;
     const classId = target.classOffering.id;
-    const occupant = await createBooker(server, centre, timetable);
+    const occupant = await createBookingFamily(server, centre, timetable);
     const enrolmentId = await enrolUpfront(centre, occupant, classId);
     await requestJoin(scenario, classId).expect(200);
     await scenario.cancelEnrolment(enrolmentId);
     await advanceWaitingLists(server.context);
 
-    await scenario.move();
+    await scenario.moveClass();
 
     expect(await scenario.getSessionCounts()).toEqual(MOVED_COUNTS);
     expect(await findEntry(scenario)).toBeUndefined();
   });
 
   it("passes the old spot to that class's waiting list", async () => {
-    const { centre, timetable, move } = await createMoveScenario(server);
-    await republish(centre, 'classes', timetable.classOffering, { capacity: 1 }).expect(200);
-    const waiting = await createBooker(server, centre, timetable);
+    const { centre, timetable, moveClass } = await createMoveScenario(server);
+    await republishRow(centre, 'classes', timetable.classOffering, { capacity: 1 }).expect(200);
+    const waiting = await createBookingFamily(server, centre, timetable);
     await requestJoin(waiting, timetable.classOffering.id).expect(200);
 
-    await move();
+    await moveClass();
     await advanceWaitingLists(server.context);
 
     expect((await findEntry(waiting))?.offerExpiresAt).toBe('2027-01-19T12:00:00.000Z');
@@ -59,9 +59,9 @@ describe('a waiting student with a single booking in the class', () => {
     const first = await createBookingScenario(server, { classOffering: { capacity: 3 } });
     const { centre, timetable, selectSingle } = first;
     const bookSingle = async () =>
-      (await createBooker(server, centre, timetable)).book(selectSingle('2027-02-09'));
+      (await createBookingFamily(server, centre, timetable)).book(selectSingle('2027-02-09'));
     const [{ enrolmentId }] = await Promise.all([bookSingle(), bookSingle(), bookSingle()]);
-    const second = await createBooker(server, centre, timetable);
+    const second = await createBookingFamily(server, centre, timetable);
     await requestJoin(first, timetable.classOffering.id).expect(200);
     await requestJoin(second, timetable.classOffering.id).expect(200);
     await first.book(selectSingle('2027-01-12'));

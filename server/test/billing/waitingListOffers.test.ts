@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import type { Booker } from '../fixtures/bookingScenario.js';
+import type { BookingFamily } from '../fixtures/bookingScenario.js';
 import {
   createWaitingListScenario,
   findEntry,
   requestJoin,
 } from '../fixtures/waitingListScenario.js';
-import { republish } from '../fixtures/timetable.js';
+import { republishRow } from '../fixtures/timetable.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server } = await startGatewayServer();
@@ -18,7 +18,7 @@ async function advanceAt(isoTime: string): Promise<void> {
   await advanceWaitingLists(server.context);
 }
 
-async function listEmails({ family }: Booker) {
+async function listEmails({ family }: BookingFamily) {
   await server.runQueuedJobs();
   return server.sentEmails.filter(({ to, subject }) => to === family.email && /spot/.test(subject));
 }
@@ -147,7 +147,7 @@ it('lets a student join again after their offer expired', async () => {
 
 it('offers as many spots as a capacity rise adds', async () => {
   const { centre, timetable, first, second } = await createWaitingListScenario(server);
-  await republish(centre, 'classes', timetable.classOffering, { capacity: 3 }).expect(200);
+  await republishRow(centre, 'classes', timetable.classOffering, { capacity: 3 }).expect(200);
 
   await advanceWaitingLists(server.context);
 

@@ -15,9 +15,9 @@ import { startTestServer } from '../support/testServer.js';
 const server = await startTestServer();
 
 it('lists a full class apart from the bookable ones, with the length of its list', async () => {
-  const { classId, createOutsider } = await createWaitingListScenario(server);
+  const { classId, createOtherFamily } = await createWaitingListScenario(server);
 
-  expect(await (await createOutsider()).listClasses()).toMatchObject({
+  expect(await (await createOtherFamily()).listClasses()).toMatchObject({
     upfrontOptions: [],
     singleOptions: [],
     fullOptions: [{ classId, waitingCount: 2 }],
@@ -45,9 +45,12 @@ it('lowers the later positions when a student leaves', async () => {
 });
 
 it('refuses to join a class that has a spot', async () => {
-  const booker = await createBookingScenario(server);
+  const bookingFamily = await createBookingScenario(server);
 
-  const { body } = await requestJoin(booker, booker.timetable.classOffering.id).expect(409);
+  const { body } = await requestJoin(
+    bookingFamily,
+    bookingFamily.timetable.classOffering.id,
+  ).expect(409);
 
   expect(body.code).toBe('class_not_full');
 });
@@ -61,11 +64,11 @@ it('refuses a student who is already in the class', async () => {
 });
 
 it('refuses a student at another level', async () => {
-  const { centre, timetable, classId, createOutsider } = await createWaitingListScenario(server);
-  const outsider = await createOutsider();
-  await setLevel(centre, outsider.student.id, timetable.getLevel(1).id);
+  const { centre, timetable, classId, createOtherFamily } = await createWaitingListScenario(server);
+  const otherFamily = await createOtherFamily();
+  await setLevel(centre, otherFamily.student.id, timetable.getLevel(1).id);
 
-  const { body } = await requestJoin(outsider, classId).expect(409);
+  const { body } = await requestJoin(otherFamily, classId).expect(409);
 
   expect(body.code).toBe('level_mismatch');
 });
@@ -104,15 +107,15 @@ it('empties the list once the last session has started', async () => {
 });
 
 it('lets staff add a student at the end of the list', async () => {
-  const { centre, classId, createOutsider } = await createWaitingListScenario(server);
-  const outsider = await createOutsider();
+  const { centre, classId, createOtherFamily } = await createWaitingListScenario(server);
+  const otherFamily = await createOtherFamily();
 
   await centre.staff
     .post('/v1/staff/waiting-list-entries')
-    .send({ studentId: outsider.student.id, classId })
+    .send({ studentId: otherFamily.student.id, classId })
     .expect(200);
 
-  expect(await findEntry(outsider)).toMatchObject({ classId, position: 3 });
+  expect(await findEntry(otherFamily)).toMatchObject({ classId, position: 3 });
 });
 
 it('lets staff remove a student', async () => {
