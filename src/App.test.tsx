@@ -2,6 +2,9 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../test/support/createTestServices';
 import { App } from './App';
 
+// The navigator sets state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 it('opens centre connect after the introduction on a fresh install', async () => {
   render(<App services={createTestServices({ role: null })} />);
 

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
-import type { UploadFile } from './apiTypes';
-import type { Schema } from './apiTypes';
+import type { Schema, UploadFile } from './apiTypes';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

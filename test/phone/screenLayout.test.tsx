@@ -13,7 +13,7 @@ function renderWithInsets(content: ReactNode) {
 }
 
 const getScrollProps = () => screen.UNSAFE_getByType(ScrollView).props;
-const getFooterContainer = () => screen.UNSAFE_getByProps({ children: footer });
+const getFooterContainer = () => screen.root.find((node) => node.props.onLayout !== undefined);
 
 it('starts below the status bar', () => {
   renderWithInsets(<Screen />);

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, render } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { AppProviders } from '../../src/providers/AppProviders';
 import { MembershipProvider } from '../../src/providers/MembershipProvider';
@@ -20,10 +20,11 @@ export async function renderScreen<Props>(
   { services, params }: RenderScreenOptions,
 ) {
   const onNavigate = jest.fn();
+  const onTransitionEnd = jest.fn();
   const session = services.sessionStore.getState();
   const membership = selectMembership(session);
   const navigator = (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }} screenListeners={{ transitionEnd: onTransitionEnd }}>
       <Stack.Screen
         name="ScreenUnderTest"
         component={Screen as ComponentType}
@@ -47,7 +48,7 @@ export async function renderScreen<Props>(
       </NavigationContainer>
     </AppProviders>,
   );
-  // Lets the providers finish their asynchronous start-up.
-  await act(async () => {});
+  // The navigator opens its first card from a timer, which must not fire after the test's last await.
+  await waitFor(() => expect(onTransitionEnd).toHaveBeenCalled(), { interval: 5 });
   return { onNavigate };
 }
