@@ -24,7 +24,10 @@ export async function renderScreen<Props>(
   const session = services.sessionStore.getState();
   const membership = selectMembership(session);
   const navigator = (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }} screenListeners={{ transitionEnd: onTransitionEnd }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      screenListeners={{ transitionEnd: onTransitionEnd }}
+    >
       <Stack.Screen
         name="ScreenUnderTest"
         component={Screen as ComponentType}
