@@ -6,7 +6,7 @@ import type {
   ScheduledNotification,
 } from '../../src/services/deviceInterfaces';
 
-export interface FakeNotification {
+interface FakeNotification {
   title: string;
   body: string;
   data: unknown;

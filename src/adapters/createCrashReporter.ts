@@ -21,10 +21,12 @@ async function loadCrashlytics() {
 type LoadedCrashlytics = NonNullable<Awaited<ReturnType<typeof loadCrashlytics>>>;
 
 export function createCrashReporter(): CrashReporter {
-  const loading = loadCrashlytics().catch(() => null);
+  const crashlyticsPromise = loadCrashlytics().catch(() => null);
 
   function callCrashlytics(operation: (loaded: LoadedCrashlytics) => Promise<void> | void): void {
-    loading.then((loaded) => (loaded ? operation(loaded) : undefined)).catch(() => undefined);
+    crashlyticsPromise
+      .then((loaded) => (loaded ? operation(loaded) : undefined))
+      .catch(() => undefined);
   }
 
   return {

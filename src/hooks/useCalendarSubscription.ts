@@ -4,7 +4,7 @@ import type { Schema } from '../services/apiTypes';
 import { queryKeys } from './queryKeys';
 
 type Subscription = Schema<'CalendarSubscription'>;
-export type CalendarAction = 'enable' | 'replace' | 'disable';
+type CalendarAction = 'enable' | 'replace' | 'disable';
 
 const queryKey = queryKeys.calendarSubscription;
 

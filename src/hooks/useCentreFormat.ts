@@ -12,11 +12,11 @@ import {
 import { formatMoney } from '../utils/money';
 import { useNow } from './useNow';
 
-const RELATIVE_DAY_KEYS = new Map([
+const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
   [1, 'tomorrow'],
-] as const) as ReadonlyMap<number, 'yesterday' | 'today' | 'tomorrow'>;
+]);
 
 /** Formats in the centre's timezone and currency, whatever the phone's settings. */
 export function useCentreFormat() {

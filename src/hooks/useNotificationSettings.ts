@@ -26,7 +26,7 @@ export function useUpdateNotificationSetting(onError: (error: Error) => void) {
   }
 
   return useMutation({
-    // One scope sends the requests in order, so the last tap on a switch wins.
+    // One scope sends the requests in order, so the server stores a switch's latest value.
     scope: { id: queryKey[0] },
     mutationFn: (body: Setting) => api.request('PATCH /v1/notification-settings', { body }),
     onMutate: async (setting) => {

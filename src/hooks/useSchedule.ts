@@ -1,6 +1,5 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../providers/ServicesContext';
-import type { ApiClient } from '../services/apiTypes';
 import { addCalendarDays } from '../utils/dates';
 import { queryKeys } from './queryKeys';
 import { useCentreFormat } from './useCentreFormat';
@@ -10,15 +9,12 @@ const HISTORY_DAY_COUNT = 365;
 // Neither key holds a date, so that a cached copy is still found on a later day.
 
 /** Every student's sessions, from today for a year. */
-export function createScheduleQuery(api: ApiClient) {
-  return queryOptions({
+export function useSchedule() {
+  const { api } = useServices();
+  return useQuery({
     queryKey: [...queryKeys.schedule, 'upcoming'],
     queryFn: () => api.request('GET /v1/schedule'),
   });
-}
-
-export function useSchedule() {
-  return useQuery(createScheduleQuery(useServices().api));
 }
 
 /** Every student's sessions in the year that ends today. */

@@ -22,7 +22,7 @@ export function useThread() {
       return mergeNewestPage(client.getQueryData(queryKeys.messages) ?? [], page.items);
     },
     enabled: useMembership().isHolder,
-    // Missed messages must arrive unasked. `useCatchUp` does that for an unreachable server.
+    // Missed messages must arrive unasked. `useAutomaticRefetch` does that for an unreachable server.
     retry: (_failureCount, error) => !hasErrorCode(error, 'unreachable', 'session_changed'),
   });
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Schema } from '../services/apiTypes';
 
-export interface ActiveMembership {
+interface ActiveMembership {
   user: Schema<'User'>;
   membership: Schema<'Membership'>;
   centre: Schema<'Centre'>;

@@ -30,7 +30,7 @@ it.each([
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
 
-it('catches up when the network returns', async () => {
+it('refetches when the network returns', async () => {
   const { network, thread } = await renderThread();
   act(() => network.setConnected(false));
   thread.push(buildMessage(2));
@@ -40,7 +40,7 @@ it('catches up when the network returns', async () => {
   expect(await screen.findByText('Message 2')).toBeOnTheScreen();
 });
 
-it('catches up on return to the foreground', async () => {
+it('refetches on return to the foreground', async () => {
   const { foreground, thread } = await renderThread();
   act(() => foreground.setInForeground(false));
   thread.push(buildMessage(2));

@@ -1,6 +1,6 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useCatchUp } from '../hooks/useCatchUp';
+import { useAutomaticRefetch } from '../hooks/useAutomaticRefetch';
 import { useThreadSync } from '../hooks/useThreadSync';
 import { useServices } from './ServicesContext';
 
@@ -12,6 +12,6 @@ export function ServerSync() {
   // An event that arrived before the stored cache was restored would displace it.
   useEffect(() => (isRestoring ? undefined : socket.open()), [socket, isRestoring]);
   useThreadSync();
-  useCatchUp();
+  useAutomaticRefetch();
   return null;
 }

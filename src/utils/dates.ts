@@ -37,6 +37,10 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+export function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 }

@@ -35,8 +35,11 @@ export function listEntryStudents(entries: ScheduleEntry[]): ScheduleEntry['stud
 /** The keys are local dates, in the order of `entries`. */
 export type EntriesByDate = ReadonlyMap<string, ScheduleEntry[]>;
 
-export function groupEntriesByDate(entries: ScheduleEntry[], timezone: string): EntriesByDate {
-  const entriesByDate = new Map<string, ScheduleEntry[]>();
+export function groupEntriesByDate<Entry extends { startsAt: string }>(
+  entries: Entry[],
+  timezone: string,
+): ReadonlyMap<string, Entry[]> {
+  const entriesByDate = new Map<string, Entry[]>();
   for (const entry of entries) {
     const date = getLocalDate(entry.startsAt, timezone);
     entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);

@@ -31,7 +31,7 @@ export async function publishProgram({ staff }: TestCentre) {
   return { ...program, pathway, level };
 }
 
-export type TestProgram = Awaited<ReturnType<typeof publishProgram>>;
+type TestProgram = Awaited<ReturnType<typeof publishProgram>>;
 
 type ClassOptions = Partial<EndpointBody<'PUT /v1/staff/classes/{externalId}'>> & {
   startsInHours?: number;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLinks } from '../../hooks/useLinks';
 import { useMembership } from '../../providers/MembershipContext';
 import { Button } from '../buttons/Button';
-import { Text } from '../text/Text';
+import { OfflineCaption } from '../feedback/OfflineCaption';
 
 /** Explains that absences need a connection, and offers the phone instead. */
 export function CallCentreNotice() {
@@ -11,9 +11,7 @@ export function CallCentreNotice() {
   const { callPhone } = useLinks();
   return (
     <>
-      <Text variant="caption" color="textMuted" className="text-center">
-        {t('session.offline')}
-      </Text>
+      <OfflineCaption message={t('session.offline')} />
       <Button
         variant="secondary"
         icon="phone-outline"

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useMembership } from '../../providers/MembershipContext';
 import type { Schema } from '../../services/apiTypes';
+import { groupEntriesByDate } from '../../utils/scheduleEntries';
 import { SiblingHint } from '../booking/SiblingHint';
 import { Pill } from '../feedback/Pill';
 import { ChoiceCard } from '../inputs/ChoiceCard';
@@ -16,12 +18,9 @@ interface MakeupOptionListProps {
 /** `options` are in start order. They are grouped by day in the centre's timezone. */
 export function MakeupOptionList({ options, selectedSessionId, onSelect }: MakeupOptionListProps) {
   const { t } = useTranslation('absences');
-  const { getLocalDate, formatRelativeDate, formatTime } = useCentreFormat();
-  const optionsByDate = new Map<string, Schema<'MakeupOption'>[]>();
-  for (const option of options) {
-    const date = getLocalDate(option.startsAt);
-    optionsByDate.set(date, [...(optionsByDate.get(date) ?? []), option]);
-  }
+  const { timezone } = useMembership().centre;
+  const { formatRelativeDate, formatTime } = useCentreFormat();
+  const optionsByDate = groupEntriesByDate(options, timezone);
 
   return (
     <View role="radiogroup" aria-label={t('makeup.title')} className="gap-4">

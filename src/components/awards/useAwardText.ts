@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { Schema } from '../../services/apiTypes';
-import type { DateStyle } from '../../utils/dates';
+import { isSameYear, type DateStyle } from '../../utils/dates';
 
 /** `dateStyle` applies within the current year; an older award shows its year. */
 export function useAwardText(award: Schema<'Award'>, dateStyle: DateStyle) {
   const { t } = useTranslation('progress');
   const { today, getLocalDate, formatRelativeDate } = useCentreFormat();
   const awardDate = getLocalDate(award.awardedAt);
-  const isThisYear = awardDate.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = isSameYear(awardDate, today);
   const date = formatRelativeDate(awardDate, isThisYear ? dateStyle : 'shortWithYear');
   const kind = t(`awards.kinds.${award.kind}`);
   const label = t(award.seen ? 'awards.label' : 'awards.unseenLabel', { kind, date });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { Icon } from '../icons/Icon';
 import { Chip } from '../inputs/Chip';
 import type { StudentIdentity } from '../students/StudentAvatar';
@@ -21,7 +21,7 @@ export function AwayStudentsField({
   onChange,
 }: AwayStudentsFieldProps) {
   const { t } = useTranslation('away');
-  useAnnouncement(error);
+  useScreenReaderAnnouncement(error);
   return (
     <>
       <SectionHeader title={t('students')} />

@@ -9,7 +9,7 @@ import { PriceSummary } from '../booking/PriceSummary';
 import { Button } from '../buttons/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorNotice } from '../feedback/ErrorNotice';
-import { Notice } from '../feedback/Notice';
+import { OfflineNotice } from '../feedback/OfflineNotice';
 import { IconIllustration } from '../illustrations/IconIllustration';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
@@ -86,9 +86,7 @@ export function InvoiceCheckout({ title, invoices, amount, checkout }: InvoiceCh
         </>
       }
     >
-      {!isOnline && canPayByCard && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('checkout.offline')} />
-      )}
+      {!isOnline && canPayByCard && <OfflineNotice message={t('checkout.offline')} />}
       {pendingPaymentId && (
         <PendingPaymentNotice
           message={t('pending.message')}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
 import type { PaymentState } from '../../utils/payments';
 import { EmptyState } from '../feedback/EmptyState';
 import { Notice } from '../feedback/Notice';
+import { OfflineNotice } from '../feedback/OfflineNotice';
 import { IconIllustration } from '../illustrations/IconIllustration';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
@@ -30,15 +31,13 @@ export function PaymentStatus({ payment, state }: PaymentStatusProps) {
   const { formatMoney, formatTime } = useCentreFormat();
   const isOnline = useIsOnline();
   const title = t(`payment.states.${state}.title`);
-  useAnnouncement(title);
+  useScreenReaderAnnouncement(title);
 
   const isPending = payment.status === 'pending';
   const { enrolment } = payment;
   return (
     <>
-      {isPending && !isOnline && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('payment.offline')} />
-      )}
+      {isPending && !isOnline && <OfflineNotice message={t('payment.offline')} />}
       <EmptyState
         illustration={<IconIllustration {...ILLUSTRATIONS[state]} />}
         title={title}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRemoveSavedCard } from '../../hooks/useBilling';
 import { useCardSetup } from '../../hooks/useCardSetup';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
 import { formatCard, formatCardExpiry } from '../../utils/payments';
 import { Button } from '../buttons/Button';
@@ -27,9 +27,9 @@ export function SavedCardSection({ card }: { card: Schema<'SavedCard'> | null })
   const { startMutation, status: setupStatus } = useCardSetup();
   const removeMutation = useRemoveSavedCard();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  useAnnouncement(setupStatus && t(`card.setup.${setupStatus}`));
+  useScreenReaderAnnouncement(setupStatus && t(`card.setup.${setupStatus}`));
 
-  const confirmRemoval = () => {
+  const openRemovalSheet = () => {
     startMutation.reset();
     removeMutation.reset();
     setIsConfirmingRemoval(true);
@@ -72,7 +72,7 @@ export function SavedCardSection({ card }: { card: Schema<'SavedCard'> | null })
               variant="plain"
               label={t('card.remove')}
               isDisabled={!isOnline}
-              onPress={confirmRemoval}
+              onPress={openRemovalSheet}
             />
           </View>
         )}

@@ -23,9 +23,10 @@ export function getInvoicePill(invoice: Schema<'Invoice'>) {
     return createPill('cancelled');
   }
   if (invoice.status === 'unpaid') {
-    return createPill(
-      invoice.pendingPaymentId ? 'pending' : invoice.isOverdue ? 'overdue' : 'unpaid',
-    );
+    if (invoice.pendingPaymentId) {
+      return createPill('pending');
+    }
+    return createPill(invoice.isOverdue ? 'overdue' : 'unpaid');
   }
   if (isZeroAmount(invoice.refundedAmount)) {
     return createPill('paid');

@@ -1,7 +1,7 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useRemoveRoutes } from '../../hooks/useRemoveRoutes';
 import type { BookingDraft } from '../../routes/paramLists';
 import { Button } from '../buttons/Button';
 import { SuccessState } from '../feedback/SuccessState';
@@ -22,12 +22,7 @@ export function BookingConfirmation({ draft, paymentMessage }: BookingConfirmati
   const { formatLocalDate } = useCentreFormat();
 
   // Android's back button and an iOS swipe then leave the flow, and do not reopen a finished step.
-  useEffect(() => {
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => !STEP_ROUTE_NAMES.includes(name));
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
-  }, [navigation]);
+  useRemoveRoutes(STEP_ROUTE_NAMES);
 
   const date = formatLocalDate(draft.option.firstStartsAt, 'weekdayLong');
   return (

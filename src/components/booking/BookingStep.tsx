@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { OverdueBanner } from '../billing/OverdueBanner';
 import { PendingPaymentNotice } from '../billing/PendingPaymentNotice';
 import { Button } from '../buttons/Button';
-import { Notice } from '../feedback/Notice';
+import { OfflineNotice } from '../feedback/OfflineNotice';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { StepHeader } from './StepHeader';
@@ -55,7 +55,7 @@ export function BookingStep({
         </>
       }
     >
-      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && <OfflineNotice message={t('offline')} />}
       {overdueAmount !== null && <OverdueBanner amount={overdueAmount} />}
       {pendingPayment && (
         <PendingPaymentNotice

@@ -17,19 +17,19 @@ export function CalendarLinkActions({ url }: { url: string | null }) {
   const { t } = useTranslation('calendar');
   const { linkOpener, shareSheet } = useServices();
   const isOnline = useIsOnline();
-  const change = useChangeCalendarSubscription();
+  const changeSubscription = useChangeCalendarSubscription();
   // Separate states, so that the sheet keeps its text while it slides away.
   const [action, setAction] = useState<'replace' | 'disable'>('replace');
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openConfirmation(nextAction: typeof action) {
-    change.reset();
+    changeSubscription.reset();
     setAction(nextAction);
     setIsConfirming(true);
   }
 
   function confirmAction() {
-    change.mutate(action, {
+    changeSubscription.mutate(action, {
       onSuccess: () => {
         setIsConfirming(false);
         if (action === 'replace') {
@@ -85,8 +85,8 @@ export function CalendarLinkActions({ url }: { url: string | null }) {
         message={t(`${action}.message`)}
         confirmLabel={t(`${action}.confirm`)}
         isDestructive
-        isBusy={change.isPending}
-        error={change.error}
+        isBusy={changeSubscription.isPending}
+        error={changeSubscription.error}
         onConfirm={confirmAction}
         onCancel={() => setIsConfirming(false)}
       />

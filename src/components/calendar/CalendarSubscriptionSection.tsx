@@ -11,7 +11,7 @@ import { CalendarLinkActions } from './CalendarLinkActions';
 export function CalendarSubscriptionSection({ isEnabled, url }: Schema<'CalendarSubscription'>) {
   const { t } = useTranslation('calendar');
   const isOnline = useIsOnline();
-  const change = useChangeCalendarSubscription();
+  const changeSubscription = useChangeCalendarSubscription();
   const state = isEnabled ? 'enabled' : 'disabled';
 
   return (
@@ -26,13 +26,13 @@ export function CalendarSubscriptionSection({ isEnabled, url }: Schema<'Calendar
         <CalendarLinkActions url={url} />
       ) : (
         <>
-          <ErrorNotice error={change.error} />
+          <ErrorNotice error={changeSubscription.error} />
           <Button
             label={t('enable')}
             icon="link-variant"
-            isBusy={change.isPending}
+            isBusy={changeSubscription.isPending}
             isDisabled={!isOnline}
-            onPress={() => change.mutate('enable')}
+            onPress={() => changeSubscription.mutate('enable')}
           />
         </>
       )}

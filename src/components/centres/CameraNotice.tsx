@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../providers/ServicesContext';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
@@ -12,7 +12,7 @@ export function CameraNotice({ problem }: { problem: CameraProblem }) {
   const { qrScanner } = useServices();
   const title = problem === 'unavailable' ? undefined : t('scan.deniedTitle');
   const message = t(`scan.${problem}`);
-  useAnnouncement(title ?? message);
+  useScreenReaderAnnouncement(title ?? message);
   return (
     <Notice
       tone="warning"

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_SEARCH_LENGTH, useCentreSearch } from '../../hooks/useCentres';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
 import { getErrorMessage } from '../../services/getErrorMessage';
 import { Button } from '../buttons/Button';
@@ -28,7 +28,7 @@ export function CentreResults({ search, onSelect }: CentreResultsProps) {
     isFetching,
     refetch,
   } = useCentreSearch(search);
-  useAnnouncement(
+  useScreenReaderAnnouncement(
     isSuccess && !isPlaceholderData
       ? t('search.resultCount', { count: centres.length })
       : undefined,

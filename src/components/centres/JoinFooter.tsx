@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useJoinCentre } from '../../hooks/useProfile';
-import { SubmitFooter } from '../auth/SubmitFooter';
+import { SubmitFooter } from '../buttons/SubmitFooter';
 
 export function JoinFooter({ centreId }: { centreId: string }) {
   const { t } = useTranslation('connect');

@@ -4,8 +4,8 @@ import { Toast } from 'toastify-react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type PdfSource, useSharePdf } from '../../hooks/useSharePdf';
 import { Button } from '../buttons/Button';
+import { OfflineCaption } from '../feedback/OfflineCaption';
 import { showErrorToast } from '../feedback/toasts';
-import { Text } from '../text/Text';
 
 interface SharePdfButtonProps extends PdfSource {
   label: string;
@@ -21,11 +21,7 @@ export function SharePdfButton({ label, variant, ...source }: SharePdfButtonProp
   });
   return (
     <View className="gap-2">
-      {!isOnline && (
-        <Text variant="caption" color="textMuted" className="text-center">
-          {t('offline')}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption message={t('offline')} />}
       <Button
         label={label}
         icon="share-variant-outline"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { hasErrorCode } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/getErrorMessage';
 import { IconIllustration } from '../illustrations/IconIllustration';
@@ -13,7 +13,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
-  useAnnouncement(message);
+  useScreenReaderAnnouncement(message);
   return (
     <EmptyState
       illustration={

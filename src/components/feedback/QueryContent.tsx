@@ -7,7 +7,7 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Data wins over an error, so that a failed refetch never hides cached content. */
+/** Data takes precedence over an error, so that a failed refetch never hides cached content. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
   if (query.data !== undefined) {
     return children(query.data);

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../providers/ServicesContext';
 import { SuccessIllustration } from '../illustrations/SuccessIllustration';
 import { Text } from '../text/Text';
@@ -14,7 +14,7 @@ interface SuccessStateProps extends PropsWithChildren {
 export function SuccessState({ title, message, children }: SuccessStateProps) {
   const { haptics } = useServices();
   useEffect(() => haptics.playSuccess(), [haptics]);
-  useAnnouncement(`${title} ${message}`);
+  useScreenReaderAnnouncement(`${title} ${message}`);
   return (
     <View className="grow justify-center gap-3 py-4">
       <View className="mb-3 items-center gap-2 px-3">

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { Icon, type IconName } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -9,7 +9,7 @@ interface ToastCardProps {
 }
 
 export function ToastCard({ icon, message }: ToastCardProps) {
-  useAnnouncement(message);
+  useScreenReaderAnnouncement(message);
   return (
     <View className="w-[92%] flex-row items-center gap-3 rounded-card bg-text px-4 py-3.5">
       <Icon name={icon} color="background" />

@@ -25,7 +25,7 @@ export function ChoiceCard({
   role = 'radio',
   children,
 }: ChoiceCardProps) {
-  const icons = ICONS_BY_ROLE[role];
+  const selectionIcon = ICONS_BY_ROLE[role][isSelected ? 'selected' : 'unselected'];
   return (
     <Pressable
       role={role}
@@ -39,7 +39,7 @@ export function ChoiceCard({
       )}
     >
       <Icon
-        name={isDisabled ? 'minus-circle-outline' : isSelected ? icons.selected : icons.unselected}
+        name={isDisabled ? 'minus-circle-outline' : selectionIcon}
         color={isSelected ? 'primary' : 'borderStrong'}
         size={24}
       />

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { Text } from '../text/Text';
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
@@ -18,7 +18,7 @@ export function Field({
   isFocused = false,
   children,
 }: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
-  useAnnouncement(error);
+  useScreenReaderAnnouncement(error);
   const message = error ?? hint;
   return (
     <View className="gap-1.5">

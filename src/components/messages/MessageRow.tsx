@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { isSameYear } from '../../utils/dates';
 import { Text } from '../text/Text';
 import { MessageBubble } from './MessageBubble';
 import { MessageStatus } from './MessageStatus';
@@ -19,7 +20,7 @@ export const MessageRow = memo(function MessageRow({ item, previousItem }: Messa
   const getDate = (dated: ThreadItem) => (isDelivered(dated) ? getLocalDate(dated.sentAt) : today);
   const date = getDate(item);
   const isFirstOfDay = !previousItem || getDate(previousItem) !== date;
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = isSameYear(date, today);
   const staffName = getStaffName(item);
   const isNewSender = isFirstOfDay || getStaffName(previousItem) !== staffName;
 

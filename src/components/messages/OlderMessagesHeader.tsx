@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../buttons/Button';
-import { Text } from '../text/Text';
+import { OfflineCaption } from '../feedback/OfflineCaption';
 
 interface OlderMessagesHeaderProps {
   isLoading: boolean;
@@ -24,9 +24,7 @@ export function OlderMessagesHeader({ isLoading, onLoad }: OlderMessagesHeaderPr
           onPress={onLoad}
         />
       ) : (
-        <Text variant="caption" color="textMuted" className="text-center">
-          {t('olderNeedConnection')}
-        </Text>
+        <OfflineCaption message={t('olderNeedConnection')} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useRemoveRoutes } from '../../hooks/useRemoveRoutes';
 import type { MoveDraft } from '../../routes/paramLists';
 import { Button } from '../buttons/Button';
 import { SuccessState } from '../feedback/SuccessState';
@@ -22,12 +22,7 @@ export function MoveConfirmation({ draft, paymentMessage }: MoveConfirmationProp
   const navigation = useNavigation();
   const { formatLocalDate } = useCentreFormat();
 
-  useEffect(() => {
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => !STALE_ROUTE_NAMES.includes(name));
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
-  }, [navigation]);
+  useRemoveRoutes(STALE_ROUTE_NAMES);
 
   const date = formatLocalDate(draft.option.firstStartsAt, 'weekdayLong');
   return (

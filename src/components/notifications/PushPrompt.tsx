@@ -18,7 +18,7 @@ export function PushPrompt() {
     return null;
   }
 
-  const dismiss = () => preferencesStore.setState({ hasAnsweredPushPrompt: true });
+  const dismissPrompt = () => preferencesStore.setState({ hasAnsweredPushPrompt: true });
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
@@ -33,13 +33,13 @@ export function PushPrompt() {
         </View>
       </View>
       <View className="flex-row flex-wrap justify-end gap-2">
-        <Button isCompact variant="plain" label={t('permission.dismiss')} onPress={dismiss} />
+        <Button isCompact variant="plain" label={t('permission.dismiss')} onPress={dismissPrompt} />
         <Button
           isCompact
           variant="secondary"
           label={t('permission.allow')}
           onPress={() => {
-            dismiss();
+            dismissPrompt();
             requestPermission();
           }}
         />

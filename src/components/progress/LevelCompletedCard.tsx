@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRecentCompletion } from '../../hooks/useRecentCompletion';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
 import { IconButton } from '../buttons/IconButton';
@@ -23,7 +23,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
   const title = completion
     ? t('levelCompleted.title', { name: student.firstName, level: completion.level.name })
     : undefined;
-  useAnnouncement(title);
+  useScreenReaderAnnouncement(title);
   useEffect(() => {
     if (title) {
       haptics.playSuccess();

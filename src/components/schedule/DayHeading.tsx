@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
-import { countDaysBetween, formatDate } from '../../utils/dates';
+import { countDaysBetween, formatDate, isSameYear } from '../../utils/dates';
 import { Text } from '../text/Text';
 
 interface DayHeadingProps {
@@ -13,7 +13,7 @@ export function DayHeading({ date, hasEntries }: DayHeadingProps) {
   const { t } = useTranslation('schedule');
   const { today, formatRelativeDate } = useCentreFormat();
   const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = isSameYear(date, today);
   const distantStyle = isThisYear ? 'short' : 'full';
 
   return (

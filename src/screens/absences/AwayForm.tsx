@@ -39,16 +39,23 @@ export function AwayForm({ params, students }: AwayFormProps) {
     students.map(({ id }) => id),
   );
   const previewQuery = useAwayPreview(period);
-  const report = useReportAwayPeriod();
+  const reportAwayPeriod = useReportAwayPeriod();
   const hasTypedReason = Boolean(form.formState.dirtyFields.reason);
 
-  if (report.isSuccess) {
-    return <AwayConfirmation sessions={report.variables.sessions} result={report.data} />;
+  if (reportAwayPeriod.isSuccess) {
+    return (
+      <AwayConfirmation
+        sessions={reportAwayPeriod.variables.sessions}
+        result={reportAwayPeriod.data}
+      />
+    );
   }
 
   const sessions = previewQuery.data ?? [];
   const creditCount = sessions.filter(({ creditExpiresOn }) => creditExpiresOn).length;
-  const submitForm = form.handleSubmit(({ reason }) => report.mutate({ sessions, reason }));
+  const submitForm = form.handleSubmit(({ reason }) =>
+    reportAwayPeriod.mutate({ sessions, reason }),
+  );
   const dateFieldProps = {
     control: form.control,
     placeholder: t('chooseDate'),
@@ -58,7 +65,7 @@ export function AwayForm({ params, students }: AwayFormProps) {
 
   const footer = (
     <>
-      <ErrorNotice error={report.error} />
+      <ErrorNotice error={reportAwayPeriod.error} />
       {!isOnline && <CallCentreNotice />}
       {isOnline && sessions.length > 0 && (
         <Text color="textMuted" aria-live="polite" className="text-center">
@@ -67,7 +74,7 @@ export function AwayForm({ params, students }: AwayFormProps) {
       )}
       <Button
         label={t('confirm', { count: sessions.length })}
-        isBusy={report.isPending}
+        isBusy={reportAwayPeriod.isPending}
         isDisabled={!isOnline || sessions.length === 0}
         onPress={submitForm}
       />

@@ -6,7 +6,6 @@ import { NoMakeupOptions } from '../../components/absences/NoMakeupOptions';
 import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -88,12 +87,7 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('makeup.title')} />
-          <OfflineStrip updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('makeup.title')} updatedAt={query.dataUpdatedAt} />}
       footer={options.length > 0 && footer}
       pullToRefresh={pullToRefresh}
     >

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CreditCard } from '../../components/absences/CreditCard';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -48,12 +47,7 @@ export function CreditsScreen({ navigation }: MemberScreenProps<'Credits'>) {
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('credits.title')} />
-          <OfflineStrip updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('credits.title')} updatedAt={query.dataUpdatedAt} />}
       pullToRefresh={pullToRefresh}
     >
       <QueryContent query={query} skeleton={<Skeleton blockHeights={[164, 164, 104]} />}>

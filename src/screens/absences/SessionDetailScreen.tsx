@@ -7,7 +7,6 @@ import { SessionSummary } from '../../components/absences/SessionSummary';
 import { WithdrawAbsenceSheet } from '../../components/absences/WithdrawAbsenceSheet';
 import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconTile } from '../../components/icons/IconTile';
@@ -83,12 +82,7 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('session.title')} />
-          <OfflineStrip updatedAt={updatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('session.title')} updatedAt={updatedAt} />}
       footer={entry && (loadError ? retryAction : hasActions && actions)}
       pullToRefresh={pullToRefresh}
     >

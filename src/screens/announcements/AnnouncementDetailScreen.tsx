@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnnouncementArticle } from '../../components/announcements/AnnouncementArticle';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -29,14 +28,7 @@ export function AnnouncementDetailScreen({
   const isListCurrent = isFetchedAfterMount && !error;
 
   return (
-    <Screen
-      header={
-        <>
-          <StackHeader title={t('detailTitle')} />
-          <OfflineStrip updatedAt={dataUpdatedAt} />
-        </>
-      }
-    >
+    <Screen header={<StackHeader title={t('detailTitle')} updatedAt={dataUpdatedAt} />}>
       {!announcement && isListCurrent ? (
         <EmptyState
           illustration={<IconIllustration icon="bullhorn-outline" />}

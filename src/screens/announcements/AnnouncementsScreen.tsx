@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { AnnouncementCard } from '../../components/announcements/AnnouncementCard';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -23,12 +22,7 @@ export function AnnouncementsScreen({ navigation }: MemberScreenProps<'Announcem
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('title')} />
-          <OfflineStrip updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('title')} updatedAt={query.dataUpdatedAt} />}
       pullToRefresh={pullToRefresh}
     >
       <QueryContent query={query} skeleton={<Skeleton blockHeights={[124, 124, 124]} />}>

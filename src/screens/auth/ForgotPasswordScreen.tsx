@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
 import { Button } from '../../components/buttons/Button';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { inputPresets } from '../../components/inputs/inputPresets';
@@ -11,8 +11,8 @@ import { TextField } from '../../components/inputs/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { PageTitle } from '../../components/text/PageTitle';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRequestPasswordReset } from '../../hooks/useAuth';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { AuthScreenProps } from '../../routes/paramLists';
 import { emailSchema } from '../../utils/fieldSchemas';
 
@@ -27,7 +27,7 @@ export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'For
   const requestReset = useRequestPasswordReset();
   const submitForm = form.handleSubmit((values) => requestReset.mutate(values));
   const header = <StackHeader title={t('forgot.title')} />;
-  useAnnouncement(requestReset.isSuccess ? t('forgot.sentTitle') : undefined);
+  useScreenReaderAnnouncement(requestReset.isSuccess ? t('forgot.sentTitle') : undefined);
 
   if (requestReset.isSuccess) {
     return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { EmailTakenSheet } from '../../components/auth/EmailTakenSheet';
 import { RegistrationFields } from '../../components/auth/RegistrationFields';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
 import { Button } from '../../components/buttons/Button';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';

@@ -5,7 +5,6 @@ import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { PendingPaymentNotice } from '../../components/billing/PendingPaymentNotice';
 import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
 import { SavedCardSection } from '../../components/billing/SavedCardSection';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { HeroCard } from '../../components/layout/HeroCard';
@@ -29,12 +28,7 @@ export function BillingScreen() {
   return (
     <Screen
       pullToRefresh={pullToRefresh}
-      header={
-        <>
-          <StackHeader title={t('title')} />
-          <OfflineStrip updatedAt={overviewQuery.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('title')} updatedAt={overviewQuery.dataUpdatedAt} />}
     >
       <QueryContent
         query={overviewQuery}

@@ -4,7 +4,6 @@ import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
 import { getInvoicePill } from '../../components/billing/statusPills';
 import { Button } from '../../components/buttons/Button';
 import { SharePdfButton } from '../../components/documents/SharePdfButton';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { Pill } from '../../components/feedback/Pill';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -58,12 +57,7 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
   return (
     <Screen
       pullToRefresh={pullToRefresh}
-      header={
-        <>
-          <StackHeader title={t('invoice.title')} />
-          <OfflineStrip updatedAt={invoiceQuery.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('invoice.title')} updatedAt={invoiceQuery.dataUpdatedAt} />}
       footer={renderFooter()}
     >
       <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 224]} />}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';

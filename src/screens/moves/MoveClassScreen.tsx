@@ -4,7 +4,7 @@ import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { PendingPaymentNotice } from '../../components/billing/PendingPaymentNotice';
 import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
-import { Notice } from '../../components/feedback/Notice';
+import { OfflineNotice } from '../../components/feedback/OfflineNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -61,7 +61,7 @@ export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveCl
       }
       pullToRefresh={pullToRefresh}
     >
-      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && <OfflineNotice message={t('offline')} />}
       {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
       {pendingPaymentId ? (
         <PendingPaymentNotice

@@ -7,6 +7,7 @@ import {
 import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { Notice } from '../../components/feedback/Notice';
+import { OfflineNotice } from '../../components/feedback/OfflineNotice';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { MoveComparison } from '../../components/moves/MoveComparison';
@@ -80,7 +81,7 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
         </>
       }
     >
-      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && <OfflineNotice message={t('offline')} />}
       <PageTitle
         title={t('confirm.title', { firstName })}
         subtitle={t(isPaidByCard ? 'confirm.keptUntilPaid' : 'confirm.immediate', { firstName })}

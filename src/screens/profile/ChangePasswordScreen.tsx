@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ForgotPasswordLink } from '../../components/auth/ForgotPasswordLink';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { inputPresets } from '../../components/inputs/inputPresets';

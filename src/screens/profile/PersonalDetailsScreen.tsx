@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmailConfirmationCard } from '../../components/auth/EmailConfirmationCard';
 import { PersonalDetailsFields } from '../../components/auth/PersonalDetailsFields';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconTile } from '../../components/icons/IconTile';

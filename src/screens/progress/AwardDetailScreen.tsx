@@ -4,7 +4,6 @@ import { AwardCard } from '../../components/awards/AwardCard';
 import { AwardCounts } from '../../components/awards/AwardCounts';
 import { SharePdfButton } from '../../components/documents/SharePdfButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -42,12 +41,7 @@ export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'Awar
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('awardDetail.title')} />
-          <OfflineStrip updatedAt={awardsQuery.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('awardDetail.title')} updatedAt={awardsQuery.dataUpdatedAt} />}
       footer={
         award && (
           <SharePdfButton

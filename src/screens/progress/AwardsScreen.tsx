@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AwardCounts } from '../../components/awards/AwardCounts';
 import { AwardRow } from '../../components/awards/AwardRow';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { PAGE_MARGIN, Screen } from '../../components/layout/Screen';
@@ -25,9 +24,13 @@ export function AwardsScreen({ route }: MemberScreenProps<'Awards'>) {
   return (
     <Screen
       hasOwnScroll
-      header={<StackHeader title={name ? t('awards.studentTitle', { name }) : t('awards.title')} />}
+      header={
+        <StackHeader
+          title={name ? t('awards.studentTitle', { name }) : t('awards.title')}
+          updatedAt={awardsQuery.dataUpdatedAt}
+        />
+      }
     >
-      <OfflineStrip updatedAt={awardsQuery.dataUpdatedAt} />
       <QueryContent
         query={awardsQuery}
         skeleton={

@@ -32,21 +32,22 @@ export function ProgressScreen({
   const progressQuery = useProgress();
   const awardsQuery = useAwards();
   const invalidate = useInvalidate();
-  const reload = useCallback(() => invalidate('progress', 'awards'), [invalidate]);
-  const pullToRefresh = usePullToRefresh(reload);
-  useRefreshOnFocus(reload);
+  const reloadProgress = useCallback(() => invalidate('progress', 'awards'), [invalidate]);
+  const pullToRefresh = usePullToRefresh(reloadProgress);
+  useRefreshOnFocus(reloadProgress);
 
   const [pathwayId, setPathwayId] = useState<string>();
   const allProgress = progressQuery.data ?? [];
-  const selected =
+  const selectedProgress =
     allProgress.find(({ student }) => student.id === route.params?.studentId) ?? allProgress[0];
-  const pathway = selected?.pathways.find(({ id }) => id === pathwayId) ?? selected?.pathways[0];
+  const pathway =
+    selectedProgress?.pathways.find(({ id }) => id === pathwayId) ?? selectedProgress?.pathways[0];
 
   function renderContent() {
-    if (!selected) {
+    if (!selectedProgress) {
       return <NoStudentsState />;
     }
-    const { student, pathways, openAssessments } = selected;
+    const { student, pathways, openAssessments } = selectedProgress;
     return (
       <>
         <StudentChips

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';

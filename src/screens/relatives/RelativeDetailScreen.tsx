@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitFooter } from '../../components/auth/SubmitFooter';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { showSuccessToast } from '../../components/feedback/toasts';
@@ -45,12 +44,7 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('detail.title')} />
-          <OfflineStrip updatedAt={relativesQuery.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('detail.title')} updatedAt={relativesQuery.dataUpdatedAt} />}
       footer={footer}
     >
       <QueryContent query={relativesQuery} skeleton={<Skeleton blockHeights={[168, 64, 64]} />}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -32,12 +31,7 @@ export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) 
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('list.title')} />
-          <OfflineStrip updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('list.title')} updatedAt={query.dataUpdatedAt} />}
       footer={
         query.data && (
           <Button

@@ -4,7 +4,7 @@ import { ChoiceCard } from '../../components/inputs/ChoiceCard';
 import { StudentAvatar } from '../../components/students/StudentAvatar';
 import { SectionHeader } from '../../components/text/SectionHeader';
 import { Text } from '../../components/text/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
 
 interface SharedStudentsFieldProps {
@@ -16,7 +16,7 @@ interface SharedStudentsFieldProps {
 export function SharedStudentsField({ students, selectedIds, onChange }: SharedStudentsFieldProps) {
   const { t } = useTranslation('relatives');
   const error = selectedIds.length === 0 ? t('sharing.required') : undefined;
-  useAnnouncement(error);
+  useScreenReaderAnnouncement(error);
 
   const toggleStudent = (studentId: string) =>
     onChange(

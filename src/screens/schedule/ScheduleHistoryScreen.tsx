@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { CalendarIllustration } from '../../components/illustrations/CalendarIllustration';
@@ -29,12 +28,7 @@ export function ScheduleHistoryScreen() {
   );
   const { entriesByDate, chipProps } = useStudentFilter(entries);
 
-  const header = (
-    <>
-      <StackHeader title={t('history.title')} />
-      <OfflineStrip updatedAt={historyQuery.dataUpdatedAt} />
-    </>
-  );
+  const header = <StackHeader title={t('history.title')} updatedAt={historyQuery.dataUpdatedAt} />;
 
   if (entries.length === 0) {
     return (

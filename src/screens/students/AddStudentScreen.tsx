@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconTile } from '../../components/icons/IconTile';
@@ -11,7 +12,6 @@ import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useAddStudent, useStudents } from '../../hooks/useStudents';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
-import { SaveStudentFooter } from './SaveStudentFooter';
 import { StudentFields } from './StudentFields';
 import { useStudentForm } from './useStudentForm';
 
@@ -50,7 +50,13 @@ export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {
     <Screen
       header={<StackHeader title={t('add.title')} />}
       footer={
-        <SaveStudentFooter label={t('add.submit')} mutation={addStudent} onSave={submitForm} />
+        <SubmitFooter
+          label={t('add.submit')}
+          isBusy={addStudent.isPending || addStudent.isSuccess}
+          error={addStudent.error}
+          offlineMessage={t('form.offline')}
+          onSubmit={submitForm}
+        />
       }
     >
       {(isAccountHolder || !isHolderAlreadyStudent) && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { showSuccessToast } from '../../components/feedback/toasts';
@@ -14,7 +15,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useDeleteStudent, useUpdateStudent } from '../../hooks/useStudents';
 import type { Schema } from '../../services/apiTypes';
-import { SaveStudentFooter } from './SaveStudentFooter';
 import { StudentFields } from './StudentFields';
 import { useStudentForm } from './useStudentForm';
 
@@ -54,7 +54,13 @@ export function EditStudentForm({ student }: { student: Schema<'StudentDetail'> 
     <Screen
       header={<StackHeader title={t('edit.title')} />}
       footer={
-        <SaveStudentFooter label={t('common:save')} mutation={updateStudent} onSave={submitForm} />
+        <SubmitFooter
+          label={t('common:save')}
+          isBusy={updateStudent.isPending || updateStudent.isSuccess}
+          error={updateStudent.error}
+          offlineMessage={t('form.offline')}
+          onSubmit={submitForm}
+        />
       }
     >
       <View className="items-center">

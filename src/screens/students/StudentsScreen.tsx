@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
+import { OfflineCaption } from '../../components/feedback/OfflineCaption';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -10,7 +10,6 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { StudentAvatar } from '../../components/students/StudentAvatar';
-import { Text } from '../../components/text/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStudents } from '../../hooks/useStudents';
@@ -26,11 +25,7 @@ export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
 
   const footer = isHolder && query.data && (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="textMuted" className="text-center">
-          {t('list.offline')}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption message={t('list.offline')} />}
       <Button
         icon="plus"
         label={t('list.add')}
@@ -50,12 +45,7 @@ export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
 
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t('list.title')} />
-          <OfflineStrip updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('list.title')} updatedAt={query.dataUpdatedAt} />}
       footer={footer}
       pullToRefresh={pullToRefresh}
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
+import { OfflineNotice } from '../../components/feedback/OfflineNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -25,7 +26,7 @@ export function FullClassesScreen({ navigation, route }: MemberScreenProps<'Full
         title={t('full.title', { name: student.firstName })}
         subtitle={level ? `${program.name} · ${level.name}` : program.name}
       />
-      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && <OfflineNotice message={t('offline')} />}
       <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[180, 180]} />}>
         {({ fullOptions }) =>
           fullOptions.length === 0 ? (

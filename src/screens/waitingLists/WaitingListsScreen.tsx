@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { OfflineStrip } from '../../components/feedback/OfflineStrip';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -24,12 +23,7 @@ export function WaitingListsScreen({ navigation }: MemberScreenProps<'WaitingLis
   return (
     <Screen
       pullToRefresh={pullToRefresh}
-      header={
-        <>
-          <StackHeader title={t('title')} />
-          <OfflineStrip updatedAt={homeQuery.dataUpdatedAt} />
-        </>
-      }
+      header={<StackHeader title={t('title')} updatedAt={homeQuery.dataUpdatedAt} />}
     >
       <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[40, 150, 150]} />}>
         {() =>

@@ -4,15 +4,16 @@ import { useStore } from 'zustand';
 import { MembershipContext } from '../../providers/MembershipContext';
 import { useServices } from '../../providers/ServicesContext';
 import { selectIsOnline } from '../../stores/connectivityStore';
-import { Button } from '../buttons/Button';
 import { ErrorNotice } from '../feedback/ErrorNotice';
-import { Text } from '../text/Text';
+import { OfflineCaption } from '../feedback/OfflineCaption';
+import { Button } from './Button';
 
 interface SubmitFooterProps {
   label: string;
   variant?: 'primary' | 'danger';
   isBusy?: boolean;
   error?: Error | null;
+  offlineMessage?: string;
   onSubmit: () => void;
 }
 
@@ -22,9 +23,10 @@ export function SubmitFooter({
   variant,
   isBusy,
   error = null,
+  offlineMessage,
   onSubmit,
 }: SubmitFooterProps) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const connectivity = useStore(useServices().connectivityStore);
   // Without a membership no socket notices the server's return, so the button must stay usable.
   const hasMembership = useContext(MembershipContext) !== null;
@@ -33,11 +35,7 @@ export function SubmitFooter({
   return (
     <>
       <ErrorNotice error={error} />
-      {!isOnline && (
-        <Text variant="caption" color="textMuted" className="text-center">
-          {t('offline')}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption message={offlineMessage ?? t('offline.connectToContinue')} />}
       <Button
         label={label}
         variant={variant}

@@ -7,7 +7,7 @@ import { createThrottle } from '../utils/createThrottle';
 import { queryKeys } from './queryKeys';
 
 const PROBE_INTERVAL_MS = 5_000;
-const MIN_CATCH_UP_INTERVAL_MS = 3_000;
+const MIN_REFETCH_INTERVAL_MS = 3_000;
 
 /** Polls while the server is unreachable. Its first answer marks the app as online again. */
 function useServerProbe(): void {
@@ -25,7 +25,7 @@ function useServerProbe(): void {
 }
 
 /** Reloads what may have changed while the app was offline, disconnected or in the background. */
-export function useCatchUp(): void {
+export function useAutomaticRefetch(): void {
   const { socket, connectivityStore, foreground } = useServices();
   const queryClient = useQueryClient();
   useServerProbe();
@@ -38,16 +38,16 @@ export function useCatchUp(): void {
 
   useEffect(() => {
     // Throttled, because one endpoint that keeps failing makes the online state alternate.
-    const catchUp = createThrottle(
+    const throttledRefetch = createThrottle(
       () => void queryClient.invalidateQueries(),
-      MIN_CATCH_UP_INTERVAL_MS,
+      MIN_REFETCH_INTERVAL_MS,
     );
     const cleanups = [
-      catchUp.cancel,
-      socket.subscribe('connect', catchUp.request),
+      throttledRefetch.cancel,
+      socket.subscribe('connect', throttledRefetch.request),
       connectivityStore.subscribe((state, previousState) => {
         if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-          catchUp.request();
+          throttledRefetch.request();
         }
       }),
     ];
