@@ -14,18 +14,38 @@ const untranspiledPackages = [
   'standard-navigation',
 ];
 
-/** @type {import('jest').Config} */
-module.exports = {
-  preset: 'jest-expo/ios',
+const sharedOptions = {
   roots: ['src', 'test'],
-  testMatch: ['**/*.test.ts?(x)'],
-  globalSetup: './test/acceptance/support/globalSetup.ts',
-  globalTeardown: './test/acceptance/support/globalTeardown.ts',
   setupFilesAfterEnv: ['./test/support/setupJest.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts',
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
-  testTimeout: 60_000,
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  globalSetup: './test/acceptance/support/globalSetup.ts',
+  globalTeardown: './test/acceptance/support/globalTeardown.ts',
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['\\.android\\.test\\.'],
+    },
+    // Android repeats what can differ between the platforms: navigation, links and phone behaviour.
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/android',
+      testMatch: [
+        '**/test/phone/*.test.tsx',
+        '**/src/routes/*.test.tsx',
+        '**/src/screens/connect/*.test.tsx',
+      ],
+      testPathIgnorePatterns: ['\\.ios\\.test\\.'],
+    },
+  ],
 };

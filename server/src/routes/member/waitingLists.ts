@@ -42,7 +42,7 @@ export const waitingListRoutes = [
   defineRoute(
     {
       operationId: 'declineRenewal',
-      summary: "Give up a student's spot in next term's class",
+      summary: "Decline a student's spot in next term's class",
       method: 'post',
       path: '/v1/declined-renewals',
       access: 'holder',

@@ -1,0 +1,45 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
+import {
+  openAbsenceSheet,
+  openSecondBookingStep,
+  pressButton,
+  renderPhoneApp,
+} from './renderPhoneApp';
+
+// The navigator sets state from timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
+const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
+
+it('returns to the previous booking step', async () => {
+  await renderPhoneApp();
+  await openSecondBookingStep();
+
+  await pressBackButton();
+
+  expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
+});
+
+it('asks before discarding typed text', async () => {
+  await renderPhoneApp();
+  await pressButton('Book a class');
+  await pressButton('Add a student');
+  await userEvent.paste(await screen.findByLabelText('First name'), 'Leo');
+
+  await pressBackButton();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('closes a sheet and stays on its screen', async () => {
+  await renderPhoneApp();
+  await openAbsenceSheet();
+  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+
+  // Android sends the back button to an open Modal as onRequestClose.
+  await act(async () => sheet?.props.onRequestClose());
+
+  expect(screen.queryByLabelText(/Reason/)).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Session' })).toBeOnTheScreen();
+});
