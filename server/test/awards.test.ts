@@ -59,6 +59,18 @@ it('keeps an award unseen for the holder when a relative opens it', async () => 
   expect(await listAwards(family)).toMatchObject([{ seen: false }]);
 });
 
+it('lists an award from before the membership of a relative as seen', async () => {
+  const { centre, family, mia } = await createScenario();
+  await grantAward(centre, mia.id, { awardedAt: '2026-12-01T17:00:00Z' });
+  const relative = await addRelative(server, family, [mia.id]);
+  await grantAward(centre, mia.id, { kind: 'fun' });
+
+  expect(await listAwards(relative)).toMatchObject([
+    { kind: 'fun', seen: false },
+    { kind: 'effort', seen: true },
+  ]);
+});
+
 it("hides an unshared student's award from a relative", async () => {
   const { centre, family, mia, leo } = await createScenario();
   const relative = await addRelative(server, family, [mia.id]);

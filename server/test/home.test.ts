@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { grantAward } from './fixtures/awards.js';
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
-import { createTestCentre, type TestCentre } from './fixtures/centres.js';
+import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily } from './fixtures/families.js';
 import { sendStaffReply } from './fixtures/messages.js';
 import { addRelative } from './fixtures/relatives.js';
@@ -10,14 +10,6 @@ import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
-
-async function grantAward(centre: TestCentre, studentId: string): Promise<{ id: string }> {
-  const { body } = await centre.staff
-    .post(`/v1/staff/students/${studentId}/awards`)
-    .send({ externalId: randomUUID(), kind: 'effort', note: 'Great kicking', awardedBy: 'Sam' })
-    .expect(200);
-  return body;
-}
 
 describe('GET /v1/home', () => {
   it('is empty for a new family', async () => {
@@ -76,6 +68,15 @@ describe('GET /v1/home', () => {
       unseenAwardCount: 1,
       unseenAwardStudentId: student.id,
     });
+  });
+
+  it('does not count an award from before the membership of a relative', async () => {
+    const { centre, family, student } = await createEnrolledFamily(server);
+    await grantAward(centre, student.id, { awardedAt: '2026-12-01T17:00:00Z' });
+    const relative = await addRelative(server, family, [student.id]);
+    await grantAward(centre, student.id);
+
+    expect(await getHome(relative)).toMatchObject({ unseenAwardCount: 1 });
   });
 
   it('gives the overdue amount without invoices that are not yet due', async () => {

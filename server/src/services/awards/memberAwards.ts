@@ -5,24 +5,21 @@ import { students } from '../../models/tables/students.js';
 import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
+import { isAwardSeenBy } from './isAwardSeenBy.js';
 
 /** Every visible student's awards, newest first. */
 export async function listAwards({ db }: Context, member: MemberActor) {
   const rows = await db
-    .select({ award: awards, student: students, viewerId: awardViews.userId })
+    .select({ award: awards, student: students, seen: isAwardSeenBy(member) })
     .from(awards)
     .innerJoin(students, eq(students.id, awards.studentId))
-    .leftJoin(
-      awardViews,
-      and(eq(awardViews.awardId, awards.id), eq(awardViews.userId, member.userId)),
-    )
     .where(isStudentVisibleTo(member))
     .orderBy(desc(awards.awardedAt), awards.id);
-  return rows.map(({ award, student, viewerId }) => ({
+  return rows.map(({ award, student, seen }) => ({
     ...award,
     awardedAt: award.awardedAt.toISOString(),
     student,
-    seen: viewerId !== null,
+    seen,
   }));
 }
 

@@ -1,14 +1,15 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, sql } from 'drizzle-orm';
 import { type Database, definePreparedQuery, getOnlyRow } from '../../models/database.js';
 import type { Home, ScheduleEntry } from '../../models/schemas/schedule.js';
 import { SESSION_ENDS_AT } from '../../models/sqlFragments.js';
 import { accounts } from '../../models/tables/accounts.js';
-import { awards, awardViews } from '../../models/tables/awards.js';
+import { awards } from '../../models/tables/awards.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
 import { getLocalDate } from '../../rules/calendar.js';
 import type { MemberActor } from '../actors.js';
 import { selectUnreadAnnouncements } from '../announcements/memberAnnouncements.js';
+import { isAwardSeenBy } from '../awards/isAwardSeenBy.js';
 import { getOverdueAmount, selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
 import { selectMoveOffers } from '../moves/selectMoveOffers.js';
@@ -26,17 +27,14 @@ function selectNextSessions(db: Database) {
   return sql<ScheduleEntry[]>`to_json(array${entries.limit(NEXT_SESSION_COUNT)})`;
 }
 
-/** One student id per award that the user has not opened, latest first. */
+/** One student id per award that the user has not seen, latest first. */
 function selectUnseenAwardStudentIds(db: Database) {
+  const isSeen = isAwardSeenBy({ ...VIEWER_PLACEHOLDERS, userId: sql.placeholder('userId') });
   const studentIds = db
     .select({ studentId: awards.studentId })
     .from(students)
     .innerJoin(awards, eq(awards.studentId, students.id))
-    .leftJoin(
-      awardViews,
-      and(eq(awardViews.awardId, awards.id), eq(awardViews.userId, sql.placeholder('userId'))),
-    )
-    .where(and(isStudentVisibleTo(VIEWER_PLACEHOLDERS), isNull(awardViews.awardId)))
+    .where(and(isStudentVisibleTo(VIEWER_PLACEHOLDERS), not(isSeen)))
     .orderBy(desc(awards.awardedAt));
   return sql<string[]>`to_json(array${studentIds})`;
 }
