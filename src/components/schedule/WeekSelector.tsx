@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { addCalendarDays, formatDate, getWeekStart } from '../../utils/dates';
 import type { EntriesByDate } from '../../utils/scheduleEntries';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
+import { PAGE_MARGIN } from '../layout/Screen';
 import { Text } from '../text/Text';
 import { WeekDayButton } from './WeekDayButton';
 
 const DAYS_PER_WEEK = 7;
 const MIN_SWIPE_DISTANCE = 24;
+const MIN_TARGET_WIDTH = 48;
+const MAX_ROW_PADDING = 8;
 
 interface WeekSelectorProps {
   today: string;
@@ -23,6 +27,11 @@ interface WeekSelectorProps {
 export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: WeekSelectorProps) {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  // On a narrow screen the day buttons take the card's padding, and then the page margins.
+  const spareWidth = width - 2 * PAGE_MARGIN - DAYS_PER_WEEK * MIN_TARGET_WIDTH;
+  const isFullWidth = spareWidth < 0;
+  const rowPadding = isFullWidth ? 0 : Math.min(spareWidth / 2, MAX_ROW_PADDING);
   const weekStart = getWeekStart(selectedDate);
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
   const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
@@ -53,7 +62,7 @@ export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: W
   });
 
   return (
-    <View className="rounded-card bg-surface pb-2">
+    <View className={clsx('bg-surface pb-2', isFullWidth ? '-mx-4' : 'rounded-card')}>
       <View className="flex-row items-center">
         <IconButton
           icon="chevron-left"
@@ -94,7 +103,7 @@ export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: W
         </View>
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View role="radiogroup" className="flex-row px-2">
+        <View role="radiogroup" className="flex-row" style={{ paddingHorizontal: rowPadding }}>
           {dates.map((date) => (
             <WeekDayButton
               key={date}
