@@ -17,6 +17,16 @@ async function openCredits(app: PreviewApp) {
   await app.tap(/make-up credits?/);
 }
 
+/** Home links to the credits only once they have loaded. */
+async function openCreditsAfterAbsences(app: PreviewApp) {
+  await app.respondTo('POST /v1/absences', { absenceCount: 4, creditCount: 3 });
+  await app.signIn('family');
+  await app.tap('Schedule');
+  await app.tap('Away for a while?');
+  await app.tap(/^Report \d/);
+  await app.tap('See make-up credits');
+}
+
 async function openMakeupBooking(app: PreviewApp, page: Page) {
   await openCredits(app);
   await page.getByRole('button', { name: 'Book make-up' }).last().click();
@@ -79,6 +89,17 @@ scene('credits empty', async ({ app }) => {
   await app.signIn('family');
   await app.respondTo('GET /v1/credits', []);
   await app.tap(/make-up credits?/);
+});
+
+scene('credits loading', async ({ app }) => {
+  await app.stall('GET /v1/credits');
+  await openCreditsAfterAbsences(app);
+});
+
+scene('credits error', async ({ app, page }) => {
+  await app.failWith('GET /v1/credits');
+  await openCreditsAfterAbsences(app);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
 scene('make-up options', ({ app, page }) => chooseFirstOption(app, page));

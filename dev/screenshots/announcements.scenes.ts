@@ -28,6 +28,17 @@ scene('announcements empty', async ({ app }) => {
   await openList(app);
 });
 
+scene('announcements loading', async ({ app }) => {
+  await app.stall(GET_LIST);
+  await openList(app);
+});
+
+scene('announcements error', async ({ app, page }) => {
+  await app.failWith(GET_LIST);
+  await openList(app);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
 scene('announcement detail', async ({ app }) => {
   await openList(app);
   await app.tap(/Bring pyjamas/);

@@ -83,6 +83,19 @@ scene('all awards', async ({ app }) => {
   await app.tap(/^See all \d/);
 });
 
+scene('awards loading', async ({ app, page }) => {
+  await app.stall('GET /v1/awards');
+  await openProgress(app);
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 5000);
+});
+
+scene('awards error', async ({ app, page }) => {
+  await app.failWith('GET /v1/awards');
+  await openProgress(app);
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+});
+
 scene('award detail', { tag: '@readme' }, async ({ app }) => {
   // Keeps the seeded award unseen for the other scenes.
   await app.stall('PUT /v1/awards/{awardId}/seen');

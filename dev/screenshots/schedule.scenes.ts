@@ -37,6 +37,21 @@ scene('history', async ({ app }) => {
   await app.tap('History');
 });
 
+scene('history loading', async ({ app }) => {
+  await app.signIn();
+  await app.tap('Schedule');
+  await app.stall('GET /v1/schedule');
+  await app.tap('History');
+});
+
+scene('history error', async ({ app, page }) => {
+  await app.signIn();
+  await app.tap('Schedule');
+  await app.failWith('GET /v1/schedule');
+  await app.tap('History');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
 scene('empty history', async ({ app }) => {
   await app.signIn('new');
   await app.tap('Schedule');

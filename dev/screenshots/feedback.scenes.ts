@@ -1,0 +1,19 @@
+import { buildCredit } from '../../test/fixtures/absences';
+import { seededEmails } from '../../test/browser/support/seededLogins';
+import { scene } from './support/scene';
+
+scene('crash fallback', async ({ app, page }) => {
+  // Formatting an invalid date throws during render.
+  await app.respondTo('GET /v1/credits', [buildCredit({ expiresOn: 'invalid-date' })]);
+  await app.signIn();
+  await page.getByText('Your bookings are safe').waitFor();
+});
+
+scene('discard sheet', async ({ app, page }) => {
+  await app.signIn();
+  await app.tap('Account');
+  await app.tap(seededEmails.family);
+  await page.getByRole('textbox', { name: 'First name' }).fill('Annabel');
+  await app.tap('Back');
+  await page.getByRole('button', { name: 'Keep editing' }).waitFor();
+});
