@@ -40,6 +40,11 @@ scene('entries offline', async ({ app }) => {
 
 scene('offer', ({ app }) => tapFromHome(app, 'View offer'));
 
+scene('offer with a class to move from', async ({ app }) => {
+  await app.editResponse(OFFER_ENDPOINT, (offer) => ({ ...offer, canMoveInstead: true }));
+  await tapFromHome(app, 'View offer');
+});
+
 scene('offer gone', async ({ app }) => {
   await app.editResponse(OFFER_ENDPOINT, (offer) => ({
     ...offer,

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildBookingOption } from '../../../test/fixtures/booking';
 import { mia } from '../../../test/fixtures/students';
 import {
@@ -22,7 +22,9 @@ async function renderOffer(
   services.api.respondTo(OFFER_ENDPOINT, offer);
   services.api.respondTo('GET /v1/home', home);
   await renderScreen(TermOfferScreen, { services, params });
-  await screen.findByRole('button', { name: /Decline this spot|Not continuing/ });
+  await screen.findByRole('button', { name: /^Pay |See other classes/ });
+  await waitFor(() => expect(services.api.getInputs('GET /v1/home')).toHaveLength(1));
+  await act(async () => {});
   return services;
 }
 
@@ -65,6 +67,26 @@ it('offers other classes once the spot has gone', async () => {
   );
 
   expect(screen.getByRole('button', { name: 'See other classes' })).toBeOnTheScreen();
+});
+
+it('has no decline button once the offer has ended', async () => {
+  await renderOffer(
+    buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Decline this spot' })).not.toBeOnTheScreen();
+});
+
+it('mentions Move class when the student has a class to move from', async () => {
+  await renderOffer(buildTermOffer({ canMoveInstead: true }));
+
+  expect(screen.getByText(/choose Move class/)).toBeOnTheScreen();
+});
+
+it('does not mention Move class when the student has no class to move from', async () => {
+  await renderOffer();
+
+  expect(screen.queryByText(/choose Move class/)).not.toBeOnTheScreen();
 });
 
 it('declines the offer after a confirmation', async () => {

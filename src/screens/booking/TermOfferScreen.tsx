@@ -29,12 +29,13 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
     );
   }
 
-  const { heldUntil, ...draft } = offerQuery.data;
+  const { heldUntil, canMoveInstead, ...draft } = offerQuery.data;
   const { student, program, option } = draft;
   const declineButton = (
     <DeclineSpotButton
       studentId={studentId}
       classId={classId}
+      isHeld={heldUntil !== null}
       onDeclined={() => navigation.goBack()}
     />
   );
@@ -66,12 +67,21 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
       draft={draft}
       notice={
         heldUntil && (
-          <Notice
-            tone="success"
-            icon="lock-clock"
-            title={formatHeldUntil(heldUntil)}
-            message={t('offer.heldMessage')}
-          />
+          <>
+            <Notice
+              tone="success"
+              icon="lock-clock"
+              title={formatHeldUntil(heldUntil)}
+              message={t('offer.heldMessage')}
+            />
+            {canMoveInstead && (
+              <Notice
+                tone="blue"
+                icon="swap-horizontal"
+                message={t('offer.moveInstead', { name: student.firstName })}
+              />
+            )}
+          </>
         )
       }
     >

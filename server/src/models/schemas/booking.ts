@@ -72,6 +72,9 @@ export const termOfferSchema = z
     option: bookingOptionSchema.describe('Can be full, or have a conflict'),
     checkout: checkoutSchema,
     heldUntil: z.iso.datetime().nullable().describe('Set while a spot is held for the student'),
+    canMoveInstead: z
+      .boolean()
+      .describe('The student has an enrolment that can move to this class'),
   })
   .meta({ id: 'TermOffer' });
 

@@ -5,6 +5,7 @@ import type { MemberActor } from '../actors.js';
 import { listSessionOccupancy } from '../capacity/occupancy.js';
 import { getCheckout } from '../cards/savedCards.js';
 import type { Context } from '../context.js';
+import { hasEnrolmentMovableTo } from '../moves/moveSource.js';
 import { getVisibleStudent } from '../students/studentAccess.js';
 import { getClassDetails, isUpcomingSessionOf } from './classQueries.js';
 import { createOptions, getFamilySessions } from './listBookableClasses.js';
@@ -20,7 +21,7 @@ export async function getTermOffer(
   const now = clock.now();
   const student = await getVisibleStudent(db, holder, studentId);
   const details = await getClassDetails(db, holder.centre.id, classId);
-  const { program, level } = details;
+  const { classOffering, program, level } = details;
   assertBookingType(details, 'upfront');
   await assertAtLevel(db, { studentId, level });
 
@@ -40,5 +41,6 @@ export async function getTermOffer(
     option,
     checkout: await getCheckout(context, holder),
     heldUntil: heldUntil ? new Date(heldUntil).toISOString() : null,
+    canMoveInstead: await hasEnrolmentMovableTo(db, studentId, classOffering, now),
   };
 }

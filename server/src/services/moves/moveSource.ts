@@ -1,9 +1,9 @@
-import { and, eq, gt, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { AppError, createNotFoundError } from '../../models/AppError.js';
 import type { Database } from '../../models/database.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { students } from '../../models/tables/students.js';
-import { sessions } from '../../models/tables/timetable.js';
+import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import { calculateUnusedAmount } from '../../rules/cancellationAmount.js';
 import { getEnrolmentFunds } from '../booking/enrolmentFunds.js';
 import { getEnrolmentUsage } from '../booking/getEnrolmentUsage.js';
@@ -34,6 +34,32 @@ export async function findMovableEnrolmentId(db: Database, attendanceId: string,
     .from(enrolments)
     .where(and(eq(enrolments.id, coveringIds), isMovable(db, now)));
   return enrolment?.id ?? null;
+}
+
+/** Whether the student has a movable enrolment in another class of `target`'s program and term. */
+export async function hasEnrolmentMovableTo(
+  db: Database,
+  studentId: string,
+  target: Pick<typeof classOfferings.$inferSelect, 'id' | 'programId' | 'termId'>,
+  now: Date,
+): Promise<boolean> {
+  if (!target.termId) {
+    return false;
+  }
+  const rows = await db
+    .select({ id: enrolments.id })
+    .from(enrolments)
+    .innerJoin(classOfferings, eq(classOfferings.id, enrolments.classId))
+    .where(
+      and(
+        eq(enrolments.studentId, studentId),
+        eq(enrolments.termId, target.termId),
+        eq(classOfferings.programId, target.programId),
+        ne(classOfferings.id, target.id),
+        isMovable(db, now),
+      ),
+    );
+  return rows.length > 0;
 }
 
 /** `accessFilter` is a condition on `students`. */
