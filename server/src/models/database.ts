@@ -37,7 +37,12 @@ function releaseAbandonedClients(pool: pg.Pool): void {
 }
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl });
+  const poolOptions = {
+    connectionString: databaseUrl,
+    // Statements are short, so JIT-compiling one that the planner overestimates costs more than running it.
+    onConnect: (client: pg.ClientBase) => client.query('set jit = off'),
+  };
+  const pool = new pg.Pool(poolOptions);
   // A dropped connection emits 'error', which ends the process unless it has a listener.
   const logConnectionError = (error: Error) =>
     logger.warn({ err: error }, 'Database connection failed');
