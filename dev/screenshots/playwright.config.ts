@@ -5,6 +5,6 @@ export default defineConfig(browserTestConfig, {
   testDir: '.',
   testMatch: '*.scenes.ts',
   outputDir: '../../output/failed-scenes',
-  reporter: [['list'], ['./support/ContactSheetReporter.ts']],
+
   use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 });

@@ -2,7 +2,8 @@ import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import palettes from '../../src/theme/palettes.json';
-import { largePhone, OUTPUT_DIRECTORY } from '../screenshots/support/variants';
+import { OUTPUT_DIRECTORY } from '../screenshots/support/outputPaths';
+import { largePhone } from '../screenshots/support/phones';
 
 const repositoryRoot = path.resolve(__dirname, '../..');
 // The server already depends on sharp, so the app does not install a second native binary.

@@ -1,46 +1,15 @@
-import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, type TestInfo } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { test } from '../../../test/browser/support/fixtures';
 import { emulateFontScale } from './emulateFontScale';
+import { findAccessibilityViolations } from './findAccessibilityViolations';
+import { getSheetPath } from './outputPaths';
+import { largePhone, smallPhone } from './phones';
 import { PreviewApp } from './PreviewApp';
-import {
-  colorSchemes,
-  getAreaName,
-  getVariantName,
-  LARGE_FONT_SCALE,
-  LARGE_TEXT_VARIANT_NAME,
-  largePhone,
-  OUTPUT_DIRECTORY,
-  type Phone,
-  phones,
-} from './variants';
+import { saveContactSheet } from './saveContactSheet';
+import { ScreenshotRecorder } from './ScreenshotRecorder';
 
-async function createPhoneEmulator(page: Page) {
-  const devtools = await page.context().newCDPSession(page);
-  return async ({ viewport, insets }: Phone) => {
-    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize(viewport);
-  };
-}
-
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    // The other mode opens a second page, for cross-origin frames that the app does not have.
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, help, nodes }) => nodes.map(({ html }) => `${id}: ${help}: ${html}`));
-}
-
-async function saveScreenshot(page: Page, testInfo: TestInfo, variantName: string) {
-  const fileName = `${testInfo.title.replace(/\W+/g, '-')}.${variantName}.png`;
-  const filePath = path.join(OUTPUT_DIRECTORY, getAreaName(testInfo.file), fileName);
-  await page.screenshot({ path: filePath });
-  testInfo.attachments.push({ name: variantName, path: filePath, contentType: 'image/png' });
-}
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_FONT_SCALE = 2;
 
 /**
  * Playwright's `test`, with an `app` fixture. The body brings the app to one state, which is then
@@ -48,40 +17,44 @@ async function saveScreenshot(page: Page, testInfo: TestInfo, variantName: strin
  */
 export const scene = test.extend<{ app: PreviewApp }>({
   app: [
-    async ({ page, preview }, provide, testInfo) => {
-      const emulatePhone = await createPhoneEmulator(page);
-      await emulatePhone(largePhone);
+    async ({ browser, page, preview }, provide, testInfo) => {
       const app = new PreviewApp(page, preview);
+      const devtools = await page.context().newCDPSession(page);
+      const recorder = new ScreenshotRecorder(page, devtools, app, testInfo);
+      await recorder.emulatePhone(largePhone);
       await provide(app);
       if (testInfo.status !== 'passed') {
         return;
       }
 
-      for (const phone of phones) {
-        await emulatePhone(phone);
-        for (const colorScheme of colorSchemes) {
+      for (const phone of [largePhone, smallPhone]) {
+        await recorder.emulatePhone(phone);
+        for (const colorScheme of COLOR_SCHEMES) {
           await page.emulateMedia({ colorScheme });
-          await app.waitUntilIdle();
-          await saveScreenshot(page, testInfo, getVariantName(phone, colorScheme));
+          await recorder.saveScreenshot(colorScheme);
         }
       }
 
       // axe is slow, so it runs after the captures, which may show a toast.
       const violations = new Set<string>();
-      await emulatePhone(largePhone);
-      for (const colorScheme of colorSchemes) {
+      await recorder.emulatePhone(largePhone);
+      for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await app.waitUntilIdle();
         (await findAccessibilityViolations(page)).forEach((line) => violations.add(line));
       }
 
-      // Scaled text is not restored, so this capture is the last.
       await page.emulateMedia({ colorScheme: 'light' });
+      await recorder.saveFullLengthScreenshot('light');
+
+      // Scaled text is not restored, so these captures are the last.
+      await recorder.emulatePhone(smallPhone);
       await emulateFontScale(page, LARGE_FONT_SCALE);
-      await app.waitUntilIdle();
-      await saveScreenshot(page, testInfo, LARGE_TEXT_VARIANT_NAME);
+      await recorder.saveScreenshot('large-text');
+      await recorder.saveFullLengthScreenshot('large-text');
 
       await app.removeRoutes();
+      await saveContactSheet(browser, recorder.screenshots, getSheetPath(testInfo));
       expect([...violations], 'Serious or critical axe violations').toEqual([]);
     },
     { auto: true },
