@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestCentre, type TestCentre } from './fixtures/centres.js';
-import { getEmailedToken } from './fixtures/credentials.js';
-import { createMemberClient, registerFamily } from './fixtures/families.js';
-import { acceptInvitation, inviteRelative } from './fixtures/relatives.js';
-import { addStudent, buildNewStudent } from './fixtures/students.js';
-import { startTestServer } from './support/testServer.js';
+import { createTestCentre, type TestCentre } from '../fixtures/centres.js';
+import { getEmailedToken } from '../fixtures/credentials.js';
+import { createMemberClient, registerFamily } from '../fixtures/families.js';
+import { acceptInvitation, inviteRelative } from '../fixtures/relatives.js';
+import { addStudent, buildNewStudent } from '../fixtures/students.js';
+import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 

@@ -5,6 +5,7 @@ import {
   createBookingFamily,
   createBookingScenario,
 } from '../fixtures/bookingScenario.js';
+import { getSchedule } from '../fixtures/schedule.js';
 import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
@@ -12,7 +13,6 @@ import {
   requestJoin,
 } from '../fixtures/waitingListScenario.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
-import { listSchedule } from './modelActions.js';
 
 const { server } = await startGatewayServer();
 
@@ -25,7 +25,7 @@ async function expectClassFull(
 }
 
 async function reportSecondAbsence(bookingFamily: BookingFamily): Promise<void> {
-  const attendanceId = (await listSchedule(bookingFamily))[1]?.attendanceId;
+  const attendanceId = (await getSchedule(bookingFamily.family))[1]?.attendanceId;
   await bookingFamily.family.api
     .put(`/v1/attendances/${attendanceId}/absence`)
     .send({})
