@@ -1,10 +1,10 @@
-import { buildCredit } from '../../test/fixtures/absences';
 import { seededEmails } from '../../test/browser/support/seededLogins';
 import { scene } from './support/scene';
 
 scene('crash fallback', async ({ app, page }) => {
   // Formatting an invalid date throws during render.
-  await app.respondTo('GET /v1/credits', [buildCredit({ expiresOn: 'invalid-date' })]);
+  const availableCredits = { count: 1, firstExpiresOn: 'invalid-date' };
+  await app.editResponse('GET /v1/home', (home) => ({ ...home, availableCredits }));
   await app.signIn();
   await page.getByText('Your bookings are safe').waitFor();
 });

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createAbsenceScenario } from './fixtures/absenceScenario.js';
 import { grantAward } from './fixtures/awards.js';
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
@@ -7,6 +8,7 @@ import { sendStaffReply } from './fixtures/messages.js';
 import { addRelative } from './fixtures/relatives.js';
 import { createEnrolledFamily, getHome, getSchedule } from './fixtures/schedule.js';
 import { addStudent } from './fixtures/students.js';
+import { publishClass } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -20,6 +22,7 @@ describe('GET /v1/home', () => {
       bookingPrompts: { waitingListEntries: [], renewals: [] },
       hasStudents: false,
       moveOffers: [],
+      availableCredits: null,
       unreadAnnouncements: null,
       unreadMessageCount: 0,
       unseenAwardCount: 0,
@@ -100,11 +103,68 @@ describe('GET /v1/home', () => {
       bookingPrompts: { waitingListEntries: [], renewals: [] },
       hasStudents: true,
       moveOffers: [],
+      availableCredits: null,
       unreadAnnouncements: null,
       unreadMessageCount: 0,
       unseenAwardCount: 0,
       unseenAwardStudentId: null,
       overdueAmount: null,
     });
+  });
+});
+
+describe('availableCredits of GET /v1/home', () => {
+  it('gives the count and the earliest expiry', async () => {
+    const { family, timetable, earnCredit } = await createAbsenceScenario(server);
+    await earnCredit(timetable.getSession('2027-02-16'));
+    await earnCredit(timetable.getSession('2027-02-09'));
+
+    expect((await getHome(family)).availableCredits).toEqual({
+      count: 2,
+      firstExpiresOn: '2027-03-11',
+    });
+  });
+
+  it.each([
+    ['2027-03-11T23:59:59Z', { count: 1, firstExpiresOn: '2027-03-11' }],
+    ['2027-03-12T00:00:00Z', null],
+  ])('at %s is %j for a credit that expires on 11 March', async (now, expected) => {
+    const { family, session, earnCredit } = await createAbsenceScenario(server);
+    await earnCredit(session);
+    server.clock.setTime(now);
+
+    expect((await getHome(family)).availableCredits).toEqual(expected);
+  });
+
+  it('omits a used credit', async () => {
+    const scenario = await createAbsenceScenario(server);
+    const credit = await scenario.earnCredit(scenario.session);
+    const makeupClass = await publishClass(scenario.centre, scenario.timetable, { weekday: 4 });
+    await scenario.requestMakeup(credit, makeupClass.getSession('2027-02-11'));
+
+    expect((await getHome(scenario.family)).availableCredits).toBeNull();
+  });
+
+  it('omits the credit of a withdrawn absence', async () => {
+    const { family, session, earnCredit, requestWithdrawal } = await createAbsenceScenario(server);
+    await earnCredit(session);
+    await requestWithdrawal(session);
+
+    expect((await getHome(family)).availableCredits).toBeNull();
+  });
+
+  it("omits another family's credit", async () => {
+    const { centre, session, earnCredit } = await createAbsenceScenario(server);
+    await earnCredit(session);
+
+    expect((await getHome(await registerFamily(server, centre))).availableCredits).toBeNull();
+  });
+
+  it('is withheld from a relative who sees the student', async () => {
+    const { family, student, session, earnCredit } = await createAbsenceScenario(server);
+    await earnCredit(session);
+    const relative = await addRelative(server, family, [student.id]);
+
+    expect((await getHome(relative)).availableCredits).toBeNull();
   });
 });

@@ -37,7 +37,7 @@ export function useBookMakeup(creditId: string) {
         body: { sessionId },
       }),
     onSuccess: () => void invalidate('credits', 'schedule', 'home'),
-    onError: (error) => isConflict(error) && invalidate('booking', 'credits'),
+    onError: (error) => isConflict(error) && invalidate('booking', 'credits', 'home'),
   });
 }
 
@@ -51,6 +51,6 @@ export function useSetSpotAlert(creditId: string) {
         ? api.request('PUT /v1/credits/{creditId}/spot-alert', input)
         : api.request('DELETE /v1/credits/{creditId}/spot-alert', input),
     onSuccess: () => invalidate('booking', 'credits'),
-    onError: (error) => isConflict(error) && invalidate('booking', 'credits'),
+    onError: (error) => isConflict(error) && invalidate('booking', 'credits', 'home'),
   });
 }

@@ -12,7 +12,7 @@ const RESOURCES_BY_CHANGE: Record<Schema<'DataChangedEvent'>['resource'], Resour
   announcements: ['announcements', 'home'],
   awards: ['awards', 'home'],
   schedule: ['schedule', 'credits', 'home'],
-  credits: ['credits', 'booking'],
+  credits: ['credits', 'booking', 'home'],
   billing: ['billing', 'home'],
 };
 

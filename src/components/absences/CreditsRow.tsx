@@ -6,16 +6,16 @@ import { ListRow } from '../lists/ListRow';
 
 interface CreditsRowProps {
   count: number;
-  firstExpiryDate: string;
+  firstExpiresOn: string;
 }
 
-export function CreditsRow({ count, firstExpiryDate }: CreditsRowProps) {
+export function CreditsRow({ count, firstExpiresOn }: CreditsRowProps) {
   const { t } = useTranslation('absences');
   const navigation = useNavigation();
   return (
     <ListRow
       title={t('credits.notice', { count })}
-      subtitle={t('credits.noticeExpiry', { count, date: formatDate(firstExpiryDate, 'long') })}
+      subtitle={t('credits.noticeExpiry', { count, date: formatDate(firstExpiresOn, 'long') })}
       leading={<IconTile name="ticket-confirmation-outline" tone="success" />}
       onPress={() => navigation.navigate('Credits')}
     />

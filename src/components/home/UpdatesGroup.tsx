@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCredits } from '../../hooks/useCredits';
 import { useWaitingListEntries } from '../../hooks/useWaitingLists';
 import type { Schema } from '../../services/apiTypes';
 import { CreditsRow } from '../absences/CreditsRow';
@@ -17,16 +16,13 @@ const MAX_ROW_COUNT = 3;
 export function UpdatesGroup({ home }: { home: Schema<'Home'> }) {
   const { t } = useTranslation('home');
   const [isExpanded, setIsExpanded] = useState(false);
-  const credits = useCredits().data?.filter(({ status }) => status === 'available') ?? [];
   const waitingEntries = useWaitingListEntries().filter(({ position }) => position);
 
   const rows = [
     home.unreadAnnouncements && (
       <UnreadAnnouncementRow key="announcements" {...home.unreadAnnouncements} />
     ),
-    credits[0] && (
-      <CreditsRow key="credits" count={credits.length} firstExpiryDate={credits[0].expiresOn} />
-    ),
+    home.availableCredits && <CreditsRow key="credits" {...home.availableCredits} />,
     ...home.bookingPrompts.renewals.map((renewal) => (
       <RenewalRow key={`${renewal.student.id}:${renewal.classId}`} renewal={renewal} />
     )),

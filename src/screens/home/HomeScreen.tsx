@@ -4,7 +4,6 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useHome } from '../../hooks/useHome';
-import { useInvalidate } from '../../hooks/useInvalidate';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useMembership } from '../../providers/MembershipContext';
@@ -14,8 +13,7 @@ export function HomeScreen() {
   const { t } = useTranslation('home');
   const { user, centre } = useMembership();
   const homeQuery = useHome();
-  const invalidate = useInvalidate();
-  const pullToRefresh = usePullToRefresh(() => invalidate('home', 'credits'));
+  const pullToRefresh = usePullToRefresh(homeQuery.refetch);
   useRefreshOnFocus(homeQuery.refetch);
 
   return (

@@ -41,6 +41,15 @@ it('shows the stored copy before any response', async () => {
   expect(await screen.findByText(NEXT_SESSION_TIME)).toBeOnTheScreen();
 });
 
+it('shows a stored copy that predates `availableCredits`', async () => {
+  const services = createTestServices();
+  await storeHome(services, { ...buildHome(), availableCredits: undefined });
+
+  await renderScreen(HomeScreen, { services });
+
+  expect(await screen.findByText(NEXT_SESSION_TIME)).toBeOnTheScreen();
+});
+
 describe('a corrupt cache', () => {
   // TanStack and React log these failures outside production builds.
   beforeEach(() => {

@@ -48,6 +48,10 @@ export const homeSchema = z
     unreadAnnouncements: unreadAnnouncementsSchema.nullable(),
     bookingPrompts: bookingPromptsSchema,
     moveOffers: z.array(moveOfferSchema).describe('Made after a level-up. Empty for a relative'),
+    availableCredits: z
+      .object({ count: z.int(), firstExpiresOn: z.iso.date() })
+      .nullable()
+      .describe('Null if no make-up credit can be used, and for a relative'),
     unreadMessageCount: z.int().describe('0 for a relative'),
     unseenAwardCount: z.int(),
     unseenAwardStudentId: z.string().nullable().describe('The student of the latest unseen award'),

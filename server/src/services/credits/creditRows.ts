@@ -17,7 +17,7 @@ const makeupSessions = alias(sessions, 'makeup_sessions');
 
 // Cancelling a session also credits its unpaid reservations, which may still be paid. Such a credit
 // exists for the family only once the enrolment is active.
-const isCreditInEffect = sql`(${makeupCredits.voidedAt} is null and (
+export const isCreditInEffect = sql`(${makeupCredits.voidedAt} is null and (
   ${makeupCredits.usedOnSessionId} is not null
   or (${attendances.removedAt} is null and ${enrolments.status} is distinct from 'pending_payment')
 ))`;

@@ -12,6 +12,7 @@ import { selectUnreadAnnouncements } from '../announcements/memberAnnouncements.
 import { isAwardSeenBy } from '../awards/isAwardSeenBy.js';
 import { getOverdueAmount, selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
+import { selectCreditFacts, summariseAvailableCredits } from '../credits/creditSummary.js';
 import { selectMoveOffers } from '../moves/selectMoveOffers.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
 import { selectBookingPrompts } from '../waitingLists/bookingPrompts.js';
@@ -47,6 +48,7 @@ export const getHomeQuery = definePreparedQuery((db) =>
       bookingPrompts: selectBookingPrompts(db),
       unseenAwardStudentIds: selectUnseenAwardStudentIds(db),
       moveOffers: selectMoveOffers(db, accountId, sql.placeholder('now')),
+      credits: selectCreditFacts(db, accountId),
       studentCount: db.$count(students, isStudentVisibleTo(VIEWER_PLACEHOLDERS)),
       unreadMessageCount: db.$count(
         messages,
@@ -74,6 +76,7 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
     bookingPrompts: row.bookingPrompts,
     hasStudents: row.studentCount > 0,
     moveOffers: isHolder ? row.moveOffers : [],
+    availableCredits: isHolder ? summariseAvailableCredits(row.credits, today) : null,
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
     unreadMessageCount: isHolder ? row.unreadMessageCount : 0,
