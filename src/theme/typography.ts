@@ -21,6 +21,7 @@ export const fontAssets = {
 export const textStyles = {
   screenTitle: { fontFamily: fontFamilies.extraBold, fontSize: 28, lineHeight: 35 },
   stepTitle: { fontFamily: fontFamilies.extraBold, fontSize: 24, lineHeight: 30 },
+  price: { fontFamily: fontFamilies.extraBold, fontSize: 24, lineHeight: 30 },
   section: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   itemTitle: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 21 },

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Screen } from '../../src/components/layout/Screen';
+import { Text } from '../../src/components/text/Text';
+import { setWindowDimensions } from '../support/setWindowDimensions';
 
 const insets = { top: 59, bottom: 34, left: 0, right: 0 };
 const footer = <View testID="footer" />;
@@ -14,6 +16,11 @@ function renderWithInsets(content: ReactNode) {
 
 const getScrollProps = () => screen.UNSAFE_getByType(ScrollView).props;
 const getFooterContainer = () => screen.root.find((node) => node.props.onLayout !== undefined);
+
+const queryScrollingFooter = () =>
+  within(screen.UNSAFE_getByType(ScrollView)).queryByTestId('footer');
+
+beforeEach(() => setWindowDimensions({ width: 320, height: 568, fontScale: 1 }));
 
 it('starts below the status bar', () => {
   renderWithInsets(<Screen />);
@@ -49,4 +56,31 @@ it('scrolls a focused field above the footer that rides on the keyboard', () => 
   fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 110 } } });
 
   expect(getScrollProps().bottomOffset).toBeGreaterThan(110);
+});
+
+it('keeps the footer out of the scrolling content at the default text size', () => {
+  renderWithInsets(<Screen footer={footer} />);
+
+  expect(screen.getByTestId('footer')).toBeOnTheScreen();
+  expect(queryScrollingFooter()).toBeNull();
+});
+
+it('scrolls the footer with the content at 200% text on a small phone', () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  renderWithInsets(<Screen footer={footer} />);
+
+  expect(queryScrollingFooter()).toBeOnTheScreen();
+});
+
+it('lets a price in the footer grow to 200%', () => {
+  renderWithInsets(<Screen footer={<Text variant="price">£1,234.50</Text>} />);
+
+  expect(screen.getByText('£1,234.50')).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
+it('lets a hardware keyboard focus content that has no control', () => {
+  renderWithInsets(<Screen />);
+
+  expect(getScrollProps().tabIndex).toBe(0);
 });

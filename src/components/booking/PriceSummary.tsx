@@ -7,7 +7,7 @@ export function PriceSummary({ label, amount }: { label: string; amount: string 
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text color="textMuted">{label}</Text>
-      <Text variant="stepTitle">{formatMoney(amount)}</Text>
+      <Text variant="price">{formatMoney(amount)}</Text>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { Icon, type IconName } from '../icons/Icon';
@@ -32,6 +33,7 @@ export function Button({
   isDisabled = false,
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const color = isDisabled ? 'textMuted' : VARIANTS[variant].color;
   return (
     <Pressable
@@ -42,7 +44,8 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-control py-2',
-        isCompact ? 'min-h-12 px-4' : 'min-h-[52px] px-6',
+        isCompact ? 'min-h-12' : 'min-h-[52px]',
+        isCompact || isLargeText ? 'px-4' : 'px-6',
         isDisabled && variant !== 'plain'
           ? 'bg-surfaceMuted active:opacity-100'
           : VARIANTS[variant].className,
@@ -51,7 +54,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && !isLargeText && <Icon name={icon} color={color} />
       )}
       <Text
         variant={isCompact ? 'bodyStrong' : 'itemTitle'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Button } from '../buttons/Button';
 import { Text } from '../text/Text';
 
@@ -11,10 +12,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="grow items-center justify-center gap-2 px-3 py-6">
-      {illustration}
-      <Text variant="section" role="heading" className="mt-4 text-center">
+      {!isShortWindow && <View className="mb-4">{illustration}</View>}
+      <Text variant="section" role="heading" className="text-center">
         {title}
       </Text>
       <Text color="textMuted" className="mb-3 max-w-80 text-center">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../theme/colors';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { Icon, type IconName } from '../icons/Icon';
@@ -12,24 +13,24 @@ interface NoticeProps {
   icon: IconName;
   title?: string;
   message: string;
-  /** A compact Button. It wraps below the text when the row is too narrow. */
+  /** A compact Button. When the row is too narrow, it fills a row of its own below the text. */
   action?: ReactNode;
 }
 
 export function Notice({ tone, icon, title, message, action }: NoticeProps) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View
-      className="flex-row flex-wrap items-center justify-end gap-3 rounded-card p-4"
+      className="flex-row flex-wrap items-center gap-3 rounded-card p-4"
       style={{ backgroundColor: colors[`${tone}Tint`] }}
     >
       <View
         accessible
-        className="shrink grow flex-row gap-3"
-        style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+        className="shrink grow-[100] flex-row gap-3"
+        style={{ flexBasis: isLargeText ? '100%' : MIN_TEXT_WIDTH }}
       >
-        <Icon name={icon} color={tone} size={24} />
+        {!isLargeText && <Icon name={icon} color={tone} size={24} />}
         <View className="flex-1 justify-center gap-0.5">
           {title !== undefined && (
             <Text variant="itemTitle" color={tone}>
@@ -39,7 +40,7 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps) {
           <Text variant={title ? 'caption' : 'body'}>{message}</Text>
         </View>
       </View>
-      {action}
+      {action ? <View className="shrink grow">{action}</View> : null}
     </View>
   );
 }

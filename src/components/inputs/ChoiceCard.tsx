@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../icons/Icon';
 
 const ICONS_BY_ROLE = {
@@ -25,6 +26,7 @@ export function ChoiceCard({
   role = 'radio',
   children,
 }: ChoiceCardProps) {
+  const isLargeText = useIsLargeText();
   const selectionIcon = ICONS_BY_ROLE[role][isSelected ? 'selected' : 'unselected'];
   return (
     <Pressable
@@ -34,7 +36,8 @@ export function ChoiceCard({
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'flex-row items-center gap-3 rounded-card border-2 bg-surface p-3.5 active:opacity-80',
+        'flex-row items-center rounded-card border-2 bg-surface py-3.5 active:opacity-80',
+        isLargeText ? 'gap-2 px-2' : 'gap-3 px-3.5',
         isSelected ? 'border-primary' : 'border-surface',
       )}
     >

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Text } from '../text/Text';
 
 interface SegmentedControlProps<Value extends string> {
@@ -13,8 +14,12 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" className="flex-row rounded-control bg-surfaceMuted p-1">
+    <View
+      role="tablist"
+      className={clsx('rounded-control bg-surfaceMuted p-1', isLargeText ? 'flex-col' : 'flex-row')}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -22,17 +27,17 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            hitSlop={4}
+            hitSlop={isLargeText ? 0 : 4}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-10 flex-1 justify-center rounded-[10px] px-2 active:opacity-70',
+              'justify-center rounded-[10px] px-2 active:opacity-70',
+              isLargeText ? 'min-h-12' : 'min-h-10 flex-1',
               isSelected ? 'bg-surface' : 'bg-transparent',
             )}
           >
             <Text
               variant="bodyStrong"
               color={isSelected ? 'text' : 'textMuted'}
-              maxFontSizeMultiplier={1.5}
               className="text-center"
             >
               {option.label}

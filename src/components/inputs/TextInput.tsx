@@ -4,6 +4,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { useColors } from '../../theme/ColorSchemeContext';
+import { MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
 import { fontFamilies } from '../../theme/typography';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -15,7 +16,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
   const colors = useColors();
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[

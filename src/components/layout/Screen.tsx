@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useContext, useState } from 're
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { PullToRefresh } from '../../hooks/usePullToRefresh';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
@@ -10,10 +11,15 @@ import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFont
 export const PAGE_MARGIN = 16;
 const CARD_GAP = 12;
 const FIELD_MESSAGE_HEIGHT = 48;
+const INLINE_FOOTER_STYLE = {
+  marginTop: 'auto',
+  marginHorizontal: -PAGE_MARGIN,
+  marginBottom: -PAGE_MARGIN,
+} as const;
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
-  /** The main actions. They stay at the bottom, and above the keyboard. */
+  /** The main actions. They stay above the keyboard, or follow the content in a short window. */
   footer?: ReactNode;
   pullToRefresh?: PullToRefresh;
   /** Set when the content is a list that scrolls itself and sets its own margins. */
@@ -32,6 +38,17 @@ export function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterInline = useIsShortWindow() && !hasOwnScroll;
+
+  const footerBar = footer ? (
+    <View
+      className="gap-2.5 border-t border-border bg-surface px-4 pt-3"
+      style={{ paddingBottom: CARD_GAP + bottomInset }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
@@ -40,8 +57,9 @@ export function Screen({
         <View className="flex-1">{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+          bottomOffset={(isFooterInline ? 0 : footerHeight) + FIELD_MESSAGE_HEIGHT}
           refreshControl={
             pullToRefresh && <RefreshControl tintColor={colors.primary} {...pullToRefresh} />
           }
@@ -53,18 +71,11 @@ export function Screen({
           }}
         >
           {children}
+          {footerBar && isFooterInline && <View style={INLINE_FOOTER_STYLE}>{footerBar}</View>}
         </KeyboardAwareScrollView>
       )}
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            className="gap-2.5 border-t border-border bg-surface px-4 pt-3"
-            style={{ paddingBottom: CARD_GAP + bottomInset }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
-          </View>
-        </KeyboardStickyView>
+      {footerBar && !isFooterInline && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
       )}
     </View>
   );

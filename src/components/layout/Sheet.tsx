@@ -35,7 +35,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
               onPress={onClose}
             />
             <View className="shrink rounded-t-hero bg-surface" onAccessibilityEscape={onClose}>
-              <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" bounces={false}>
                 <View className="gap-3 px-4 pt-6" style={{ paddingBottom: 16 + insets.bottom }}>
                   <Text variant="stepTitle" role="heading">
                     {title}

@@ -31,7 +31,7 @@ export function StackHeader({ title, trailing, updatedAt }: StackHeaderProps) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <Text variant="section" role="heading" className="flex-1">
+        <Text variant="section" role="heading" className="flex-1 py-2">
           {title}
         </Text>
         {trailing && <View className="py-2">{trailing}</View>}

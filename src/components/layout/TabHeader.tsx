@@ -21,7 +21,7 @@ export function TabHeader({ caption, title, updatedAt }: TabHeaderProps) {
     <View>
       <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">
         <View className="flex-1">
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" color="textMuted">
             {caption}
           </Text>
           <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.3}>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -10,13 +11,15 @@ interface ListRowProps {
   subtitle?: string;
   /** Short text at the end of the row, such as a count. Large text moves it below the title. */
   value?: string;
+  /** Decorative. Large text omits it. */
   leading?: ReactNode;
+  /** Large text moves it below the title. */
   trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: () => void;
 }
 
-const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
+const ROW_CLASS_NAME = 'min-h-14 flex-row items-center py-2.5 pl-4';
 
 export function ListRow({
   title,
@@ -28,41 +31,54 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const content = (
+  const titles = (
     <>
-      {leading}
-      <View className="flex-1">
-        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
-        {value !== undefined && isLargeText && (
-          <Text variant="caption" color="textMuted">
-            {value}
-          </Text>
-        )}
-      </View>
-      {value !== undefined && !isLargeText && (
-        <Text variant="caption" color="textMuted" className="max-w-[45%] text-right">
-          {value}
+      <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {subtitle}
         </Text>
       )}
+    </>
+  );
+  const valueText = value !== undefined && (
+    <Text
+      variant="caption"
+      color="textMuted"
+      className={isLargeText ? 'text-left' : 'max-w-[45%] text-right'}
+    >
+      {value}
+    </Text>
+  );
+  const content = isLargeText ? (
+    <View className="flex-1">
+      {titles}
+      {valueText}
+      {trailing ? <View className="flex-row py-1">{trailing}</View> : null}
+    </View>
+  ) : (
+    <>
+      {leading}
+      <View className="flex-1">{titles}</View>
+      {valueText}
       {trailing}
     </>
   );
 
   if (!onPress) {
-    return <View className={ROW_CLASS_NAME}>{content}</View>;
+    return <View className={clsx(ROW_CLASS_NAME, 'gap-3 pr-4')}>{content}</View>;
   }
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${ROW_CLASS_NAME} active:bg-surfaceMuted`}
+      className={clsx(
+        ROW_CLASS_NAME,
+        'active:bg-surfaceMuted',
+        isLargeText ? 'pr-1' : 'gap-3 pr-4',
+      )}
     >
       {content}
       {!isDestructive && <Icon name="chevron-right" />}
