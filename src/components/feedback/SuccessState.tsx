@@ -17,12 +17,12 @@ export function SuccessState({ title, message, children }: SuccessStateProps) {
   useScreenReaderAnnouncement(`${title} ${message}`);
   return (
     <View className="grow justify-center gap-3 py-4">
-      <View className="mb-3 items-center gap-2 px-3">
+      <View className="mb-3 items-center gap-2">
         <SuccessIllustration />
-        <Text variant="screenTitle" role="heading" className="text-center">
+        <Text variant="screenTitle" role="heading" className="max-w-full text-center">
           {title}
         </Text>
-        <Text color="textMuted" className="max-w-80 text-center">
+        <Text color="textMuted" className="w-full max-w-80 text-center">
           {message}
         </Text>
       </View>

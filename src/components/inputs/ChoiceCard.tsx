@@ -36,8 +36,8 @@ export function ChoiceCard({
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'flex-row items-center rounded-card border-2 bg-surface py-3.5 active:opacity-80',
-        isLargeText ? 'gap-2 px-2' : 'gap-3 px-3.5',
+        'rounded-card border-2 bg-surface p-3.5 active:opacity-80',
+        isLargeText ? 'flex-col gap-1' : 'flex-row items-center gap-3',
         isSelected ? 'border-primary' : 'border-surface',
       )}
     >
@@ -46,7 +46,7 @@ export function ChoiceCard({
         color={isSelected ? 'primary' : 'borderStrong'}
         size={24}
       />
-      <View className="flex-1">{children}</View>
+      <View className={isLargeText ? 'self-stretch' : 'flex-1'}>{children}</View>
     </Pressable>
   );
 }

@@ -8,6 +8,8 @@ interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  isFocused?: boolean;
+  isReadOnly?: boolean;
 }
 
 /** The label, frame and message around one input. */
@@ -16,10 +18,13 @@ export function Field({
   hint,
   error,
   isFocused = false,
+  isReadOnly = false,
   children,
-}: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
+}: PropsWithChildren<FieldProps>) {
   useScreenReaderAnnouncement(error);
   const message = error ?? hint;
+  const editableBorder = isFocused ? 'border-primary' : 'border-borderStrong';
+  const border = isReadOnly ? 'border-surfaceMuted' : editableBorder;
   return (
     <View className="gap-1.5">
       <Text variant="captionStrong" color="textMuted">
@@ -27,8 +32,9 @@ export function Field({
       </Text>
       <View
         className={clsx(
-          'min-h-[52px] flex-row items-center rounded-control border-[1.5px] bg-surface',
-          error ? 'border-danger' : isFocused ? 'border-primary' : 'border-borderStrong',
+          'min-h-[52px] flex-row items-center rounded-control border-[1.5px]',
+          isReadOnly ? 'bg-surfaceMuted' : 'bg-surface',
+          error ? 'border-danger' : border,
         )}
       >
         {children}

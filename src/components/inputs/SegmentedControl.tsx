@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             className={clsx(
               'justify-center rounded-[10px] px-2 active:opacity-70',
               isLargeText ? 'min-h-12' : 'min-h-10 flex-1',
-              isSelected ? 'bg-surface' : 'bg-transparent',
+              isSelected ? 'bg-surfaceRaised' : 'bg-transparent',
             )}
           >
             <Text

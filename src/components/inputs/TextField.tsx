@@ -36,7 +36,13 @@ export function TextField<Values extends FieldValues>({
   };
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} isFocused={isFocused}>
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      isFocused={isFocused}
+      isReadOnly={inputProps.readOnly}
+    >
       <TextInput
         ref={ref}
         aria-label={label}

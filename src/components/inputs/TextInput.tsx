@@ -23,7 +23,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
         {
           fontFamily: fontFamilies.medium,
           fontSize: 16,
-          color: colors.text,
+          color: props.readOnly ? colors.textMuted : colors.text,
           outlineStyle: 'solid',
           outlineWidth: 0,
         },
