@@ -3,6 +3,7 @@ import type { StaffClass, StaffSession, StaffTerm } from '../../src/models/schem
 import { addCalendarDays } from '../../src/rules/calendar.js';
 import { classes, type ClassKey } from './classes.js';
 import type { Seeder } from './createSeeder.js';
+import { getTermName } from './getTermName.js';
 import { type ProgramKey, programs } from './pathways.js';
 
 /** Before the first day of term, whichever weekday today is. */
@@ -34,7 +35,7 @@ export async function publishTimetable(seeder: Seeder) {
   const { staff } = seeder;
   seeder.setClockDaysAgo(ENROLMENT_DAYS_AGO);
   const term = await staff.put<StaffTerm>('/terms/current', {
-    name: 'This term',
+    name: getTermName(seeder.getMonday(0)),
     startDate: seeder.getMonday(-PAST_WEEK_COUNT),
     endDate: addCalendarDays(seeder.getMonday(REMAINING_WEEK_COUNT), -1),
   });
