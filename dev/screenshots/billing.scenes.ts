@@ -3,6 +3,7 @@ import {
   buildPayment,
   buildRefund,
   checkouts,
+  savedCard,
 } from '../../test/fixtures/billing';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
@@ -13,6 +14,21 @@ async function openBilling(app: PreviewApp, login: 'family' | 'overdue' | 'new' 
   await app.tap('Billing');
 }
 
+async function openPaidInvoice(app: PreviewApp) {
+  await openBilling(app, 'family');
+  await app.tap(/Mia.*Paid/);
+}
+
+async function openLargeInvoice(app: PreviewApp) {
+  await openBilling(app, 'large');
+  await app.tap(/Unpaid/);
+}
+
+async function openOverdueCheckout(app: PreviewApp) {
+  await app.signIn('overdue');
+  await app.tap('Pay now');
+}
+
 scene('invoices', ({ app }) => openBilling(app, 'family'));
 
 scene('overdue', ({ app }) => openBilling(app, 'overdue'));
@@ -20,7 +36,7 @@ scene('overdue', ({ app }) => openBilling(app, 'overdue'));
 scene('pending payment and refund', async ({ app }) => {
   await app.respondTo(
     'GET /v1/billing',
-    buildBillingOverview({ pendingPayments: [buildPayment()] }),
+    buildBillingOverview({ balanceDue: '45.00', pendingPayments: [buildPayment()] }),
   );
   await app.respondTo('GET /v1/payments', [
     buildPayment({ status: 'succeeded', refunds: [buildRefund()] }),
@@ -29,22 +45,58 @@ scene('pending payment and refund', async ({ app }) => {
   await app.tap('Payments');
 });
 
-scene('invoice', async ({ app }) => {
-  await openBilling(app, 'family');
-  await app.tap(/Mia.*Paid/);
+scene('invoice', ({ app }) => openPaidInvoice(app));
+
+scene('unpaid invoice', ({ app }) => openLargeInvoice(app));
+
+scene('invoice offline', async ({ app }) => {
+  await openPaidInvoice(app);
+  await app.goOffline();
 });
 
-scene('pay overdue', async ({ app }) => {
-  await app.signIn('overdue');
-  await app.tap('Pay now');
+scene('pay overdue', ({ app }) => openOverdueCheckout(app));
+
+scene('pay large amount error', async ({ app }) => {
+  await app.failWith('POST /v1/payments');
+  await openLargeInvoice(app);
+  await app.tap('Pay this invoice');
+  await app.tap(/^Pay £/);
+});
+
+scene('pay loading', async ({ app }) => {
+  await app.stall('GET /v1/invoices');
+  await openOverdueCheckout(app);
+});
+
+scene('pay busy', async ({ app }) => {
+  await app.stall('POST /v1/payments');
+  await openOverdueCheckout(app);
+  await app.tap(/^Pay £/);
+});
+
+scene('pay offline', async ({ app }) => {
+  await openOverdueCheckout(app);
+  await app.goOffline();
+});
+
+scene('pay at reception', async ({ app }) => {
+  await app.editResponse('GET /v1/billing', (billing) => ({
+    ...billing,
+    checkout: checkouts.reception,
+  }));
+  await openOverdueCheckout(app);
+});
+
+scene('nothing to pay', async ({ app }) => {
+  await app.respondTo('GET /v1/invoices', []);
+  await openOverdueCheckout(app);
 });
 
 scene('payment received', async ({ app }) => {
   const payment = buildPayment({ status: 'succeeded' });
   await app.respondTo('POST /v1/payments', payment);
   await app.respondTo('GET /v1/payments/{paymentId}', payment);
-  await app.signIn('overdue');
-  await app.tap('Pay now');
+  await openOverdueCheckout(app);
   await app.tap(/^Pay £/);
 });
 
@@ -53,6 +105,16 @@ scene('empty', ({ app }) => openBilling(app, 'new'));
 scene('remove card', async ({ app }) => {
   await openBilling(app, 'family');
   await app.tap('Remove');
+});
+
+scene('expired card offline', async ({ app }) => {
+  const card = { ...savedCard, expiryYear: 2024, isExpired: true };
+  await app.respondTo(
+    'GET /v1/billing',
+    buildBillingOverview({ checkout: { method: 'hosted_page', card } }),
+  );
+  await openBilling(app, 'family');
+  await app.goOffline();
 });
 
 scene('reception offline', async ({ app }) => {
@@ -73,14 +135,12 @@ scene('loading', async ({ app }) => {
 
 scene('invoice loading', async ({ app }) => {
   await app.stall('GET /v1/invoices/{invoiceId}');
-  await openBilling(app, 'family');
-  await app.tap(/Mia.*Paid/);
+  await openPaidInvoice(app);
 });
 
 scene('invoice error', async ({ app }) => {
   await app.failWith('GET /v1/invoices/{invoiceId}');
-  await openBilling(app, 'family');
-  await app.tap(/Mia.*Paid/);
+  await openPaidInvoice(app);
 });
 
 scene('long names', ({ app }) => openBilling(app, 'large'));

@@ -1,4 +1,4 @@
-import { addDays, format } from 'date-fns';
+import { addDays, addMinutes, format } from 'date-fns';
 import type { Schema } from '../../src/services/apiTypes';
 import {
   buildInvoice,
@@ -8,6 +8,7 @@ import {
   checkouts,
 } from '../../test/fixtures/billing';
 import {
+  buildAssessment,
   buildBookableClasses,
   buildBooking,
   buildBookingOption,
@@ -16,6 +17,13 @@ import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
 const CLASSES_ENDPOINT = 'GET /v1/students/{studentId}/programs/{programId}/classes';
+
+const longOption = buildBookingOption({
+  weekday: 4,
+  amount: '1234.50',
+  pricePerSession: '123.45',
+  instructor: 'Alexandra Featherstonehaugh-Cholmondeley',
+});
 
 async function openStep(app: PreviewApp, stepNumber: number) {
   await app.signIn('family');
@@ -32,7 +40,7 @@ async function openStep(app: PreviewApp, stepNumber: number) {
 async function payForBooking(app: PreviewApp, overrides: Partial<Schema<'Payment'>>) {
   const payment = buildPayment({
     purpose: 'booking',
-    description: 'Swimming, Stage 3',
+    description: 'Swimming · Stage 3, Spring term',
     amount: '150.00',
     ...overrides,
   });
@@ -80,11 +88,16 @@ scene('awaiting payer', ({ app, preview }) =>
       id: 'enrolment-1',
       studentId: 'student-mia',
       status: 'pending_payment',
-      reservedUntil: preview.time,
+      reservedUntil: addMinutes(preview.time, 10).toISOString(),
       movedFromEnrolmentId: null,
     },
   }),
 );
+
+scene('processing offline', async ({ app }) => {
+  await payForBooking(app, { amount: '1234.50' });
+  await app.goOffline();
+});
 
 scene('declined', ({ app }) => payForBooking(app, { status: 'failed', failureReason: 'declined' }));
 
@@ -92,19 +105,42 @@ scene('refunded', ({ app }) =>
   payForBooking(app, { status: 'succeeded', refunds: [buildRefund()] }),
 );
 
-scene('assessment', async ({ app, preview }) => {
+scene('assessment', async ({ app }) => {
+  await app.respondTo('POST /v1/level-checks', { level: null, assessment: buildAssessment() });
+  await openStep(app, 3);
+});
+
+scene('assessment scheduled', async ({ app, preview }) => {
   await app.respondTo('POST /v1/level-checks', {
     level: null,
-    assessment: {
-      id: 'assessment-1',
-      programId: 'program-1',
-      status: 'requested',
-      scheduledAt: null,
-      venue: null,
-      createdAt: preview.time,
-    },
+    assessment: buildAssessment({
+      status: 'scheduled',
+      scheduledAt: addDays(preview.time, 4).toISOString(),
+      venue: 'Teaching Pool',
+    }),
   });
   await openStep(app, 3);
+});
+
+scene('no programs', async ({ app }) => {
+  await app.respondTo('GET /v1/programs', []);
+  await openStep(app, 2);
+});
+
+scene('programs loading', async ({ app }) => {
+  await app.stall('GET /v1/programs');
+  await openStep(app, 2);
+});
+
+scene('level error', async ({ app }) => {
+  await app.failWith('POST /v1/level-checks');
+  await openStep(app, 3);
+});
+
+scene('unfinished payment', async ({ app }) => {
+  const pendingPayments = [buildPayment({ purpose: 'booking' })];
+  await app.editResponse('GET /v1/billing', (billing) => ({ ...billing, pendingPayments }));
+  await openStep(app, 1);
 });
 
 scene('no students', async ({ app }) => {
@@ -124,21 +160,16 @@ scene('single lessons offline', async ({ app }) => {
 });
 
 scene('classes full', async ({ app }) => {
-  await app.respondTo(
-    CLASSES_ENDPOINT,
-    buildBookableClasses({ upfrontOptions: [], singleOptions: [] }),
-  );
+  await app.editResponse(CLASSES_ENDPOINT, (classes) => ({
+    ...classes,
+    upfrontOptions: [],
+    singleOptions: [],
+  }));
   await openStep(app, 4);
 });
 
 scene('conflict with long content', async ({ app }) => {
-  const option = buildBookingOption({
-    weekday: 4,
-    amount: '1234.50',
-    pricePerSession: '123.45',
-    instructor: 'Alexandra Featherstonehaugh-Cholmondeley',
-  });
-  await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [option] }));
+  await app.respondTo(CLASSES_ENDPOINT, buildBookableClasses({ upfrontOptions: [longOption] }));
   await app.failWith('POST /v1/bookings', 'price_changed', 409);
   await openStep(app, 5);
   await app.tap(/^Pay £/);
@@ -147,6 +178,19 @@ scene('conflict with long content', async ({ app }) => {
 scene('classes loading', async ({ app }) => {
   await app.stall(CLASSES_ENDPOINT);
   await openStep(app, 4);
+});
+
+scene('classes error', async ({ app }) => {
+  await app.failWith(CLASSES_ENDPOINT);
+  await openStep(app, 4);
+});
+
+scene('confirm large amount without a saved card', async ({ app }) => {
+  await app.respondTo(
+    CLASSES_ENDPOINT,
+    buildBookableClasses({ upfrontOptions: [longOption], checkout: checkouts.hostedPage }),
+  );
+  await openStep(app, 5);
 });
 
 scene('confirm error', async ({ app }) => {

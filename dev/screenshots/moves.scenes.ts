@@ -77,11 +77,28 @@ scene('confirm at reception with long content', async ({ app }) => {
     GET_OPTIONS,
     buildMoveOptions({
       currentClass: { ...currentClass, weekday: 3, venue, lastStartsAt: null },
-      options: [buildMoveOption({ instructor: 'Anastasia Vasilyeva-Lindqvist' })],
+      options: [
+        buildMoveOption({
+          instructor: 'Anastasia Vasilyeva-Lindqvist',
+          pricePerSession: '136.95',
+          amount: '1369.50',
+          price: { ...movePrices.due, amountDue: '1234.50', difference: '1234.50' },
+        }),
+      ],
       checkout: checkouts.reception,
     }),
   );
   await openConfirmation(app);
+});
+
+scene('confirm busy with a cancelled credit', async ({ app }) => {
+  await app.respondTo(
+    GET_OPTIONS,
+    buildMoveOptions({ currentClass: { ...currentClass, voidedCreditCount: 1 } }),
+  );
+  await app.stall(POST_MOVE);
+  await openConfirmation(app);
+  await app.tap(/^Pay £/);
 });
 
 scene('confirm offline', async ({ app }) => {
@@ -109,6 +126,11 @@ scene('conflict', async ({ app }) => {
 
 scene('payment in progress', async ({ app }) => {
   await app.editResponse(GET_OPTIONS, (move) => ({ ...move, pendingPaymentId: 'payment-1' }));
+  await openOptions(app);
+});
+
+scene('overdue', async ({ app }) => {
+  await app.editResponse(GET_OPTIONS, (move) => ({ ...move, overdueAmount: '1234.50' }));
   await openOptions(app);
 });
 

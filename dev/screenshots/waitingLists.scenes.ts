@@ -27,6 +27,17 @@ async function tapFromHome(app: PreviewApp, ...names: string[]) {
 
 scene('full classes', ({ app }) => openFullClasses(app));
 
+scene('full classes offline', async ({ app }) => {
+  await openFullClasses(app);
+  await app.goOffline();
+});
+
+scene('full classes busy', async ({ app }) => {
+  await app.stall('POST /v1/waiting-list-entries');
+  await openFullClasses(app);
+  await app.tap('Join waiting list');
+});
+
 scene('home', ({ app }) => tapFromHome(app));
 
 scene('entries', ({ app }) => tapFromHome(app, 'in line'));
@@ -39,6 +50,16 @@ scene('entries offline', async ({ app }) => {
 });
 
 scene('offer', ({ app }) => tapFromHome(app, 'View offer'));
+
+scene('offer loading', async ({ app }) => {
+  await app.stall(OFFER_ENDPOINT);
+  await tapFromHome(app, 'View offer');
+});
+
+scene('offer error', async ({ app }) => {
+  await app.failWith(OFFER_ENDPOINT);
+  await tapFromHome(app, 'View offer');
+});
 
 scene('offer with a class to move from', async ({ app }) => {
   await app.editResponse(OFFER_ENDPOINT, (offer) => ({ ...offer, canMoveInstead: true }));

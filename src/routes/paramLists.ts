@@ -18,6 +18,9 @@ export type MoveDraft = Pick<
   'student' | 'levelName' | 'currentClass' | 'checkout'
 > & { enrolmentId: string; option: Schema<'MoveOption'> };
 
+/** Passed back to a list of classes when the option that was confirmed could not be booked. */
+type FailedAttempt = { attemptedOptionId?: string; conflictCode?: ApiErrorCode };
+
 /** Screens of both stacks. An emailed link opens the first two, signed in or not. */
 type SharedParamList = {
   ResetPassword: { token: string };
@@ -57,7 +60,7 @@ export type MemberParamList = SharedParamList & {
   BookClass: undefined;
   BookProgram: Pick<BookingDraft, 'student'>;
   BookLevel: Pick<BookingDraft, 'student' | 'program'>;
-  BookOption: Pick<BookingDraft, 'student' | 'program'> & { conflictCode?: ApiErrorCode };
+  BookOption: Pick<BookingDraft, 'student' | 'program'> & FailedAttempt;
   BookConfirm: BookingDraft;
   BookPayment: { draft: BookingDraft; paymentId: string };
   BookResult: { draft: BookingDraft; dueOn: string | null };
@@ -72,7 +75,7 @@ export type MemberParamList = SharedParamList & {
   Payment: { paymentId: string };
 
   // Class moves
-  MoveClass: { enrolmentId: string; conflictCode?: ApiErrorCode };
+  MoveClass: { enrolmentId: string } & FailedAttempt;
   MoveConfirm: MoveDraft;
   MovePayment: { draft: MoveDraft; paymentId: string };
   MoveResult: MoveDraft;

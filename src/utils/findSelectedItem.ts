@@ -1,7 +1,14 @@
-/** The item that `isSelected` matches. The only item of a list is selected without a tap. */
+/**
+ * The item whose id is `selectedId`. The only item of a list is preselected, but never in place of
+ * a selected item that has left the list.
+ */
 export function findSelectedItem<Item>(
   items: Item[] | undefined,
-  isSelected: (item: Item) => boolean,
+  selectedId: string | undefined,
+  getId: (item: Item) => string,
 ): Item | undefined {
-  return items?.length === 1 ? items[0] : items?.find(isSelected);
+  if (selectedId === undefined) {
+    return items?.length === 1 ? items[0] : undefined;
+  }
+  return items?.find((item) => getId(item) === selectedId);
 }

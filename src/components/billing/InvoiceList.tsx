@@ -9,7 +9,7 @@ import { ListGroup } from '../lists/ListGroup';
 import { InvoiceRow } from './InvoiceRow';
 
 export function InvoiceList({ invoices }: { invoices: Schema<'Invoice'>[] }) {
-  const { t } = useTranslation('billing');
+  const { t } = useTranslation(['billing', 'booking']);
   const navigation = useNavigation();
   const { visibleItems, hasMore, showMore } = useShowMore(invoices);
   if (invoices.length === 0) {
@@ -18,6 +18,7 @@ export function InvoiceList({ invoices }: { invoices: Schema<'Invoice'>[] }) {
         illustration={<IconIllustration icon="receipt-text-outline" tone="blue" />}
         title={t('invoices.empty.title')}
         message={t('invoices.empty.message')}
+        action={{ label: t('booking:title'), onPress: () => navigation.navigate('BookClass') }}
       />
     );
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRemoveSavedCard } from '../../hooks/useBilling';
 import { useCardSetup } from '../../hooks/useCardSetup';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
@@ -11,6 +12,7 @@ import { Button } from '../buttons/Button';
 import { ConfirmSheet } from '../feedback/ConfirmSheet';
 import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Notice } from '../feedback/Notice';
+import { OfflineCaption } from '../feedback/OfflineCaption';
 import { IconTile } from '../icons/IconTile';
 import { Card } from '../lists/Card';
 import { Text } from '../text/Text';
@@ -23,6 +25,7 @@ const SETUP_NOTICES = {
 
 export function SavedCardSection({ card }: { card: Schema<'SavedCard'> | null }) {
   const { t } = useTranslation('billing');
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { startMutation, status: setupStatus } = useCardSetup();
   const removeMutation = useRemoveSavedCard();
@@ -38,7 +41,7 @@ export function SavedCardSection({ card }: { card: Schema<'SavedCard'> | null })
   return (
     <Card className="gap-3">
       <View accessible className="flex-row items-center gap-3">
-        <IconTile name="credit-card-outline" tone="blue" />
+        {!isLargeText && <IconTile name="credit-card-outline" tone="blue" />}
         <View className="flex-1">
           <Text variant="itemTitle">{card ? formatCard(card) : t('card.none')}</Text>
           <Text variant="caption" color={card?.isExpired ? 'danger' : 'textMuted'}>
@@ -77,11 +80,7 @@ export function SavedCardSection({ card }: { card: Schema<'SavedCard'> | null })
           </View>
         )}
       </View>
-      {!isOnline && (
-        <Text variant="caption" color="textMuted">
-          {t('card.offline')}
-        </Text>
-      )}
+      {!isOnline && <OfflineCaption message={t('card.offline')} />}
       {card && (
         <ConfirmSheet
           isDestructive

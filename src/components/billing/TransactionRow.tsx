@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
@@ -19,19 +20,20 @@ export function TransactionRow({ title, subtitle, amount, status, onPress }: Tra
   const { formatMoney } = useCentreFormat();
   const isLargeText = useIsLargeText();
   const content = (
-    <View className="flex-1 gap-1">
-      <View className={isLargeText ? 'flex-col' : 'flex-row justify-between gap-3'}>
-        <Text variant="bodyStrong" className="shrink">
-          {title}
-        </Text>
-        <Text variant="itemTitle" className="shrink-0">
-          {formatMoney(amount)}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="caption" color="textMuted" className="shrink">
+    <View className={clsx('flex-1', isLargeText ? 'gap-1' : 'flex-row gap-3')}>
+      <View className={clsx('gap-1', !isLargeText && 'flex-1')}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>
+      </View>
+      <View
+        className={clsx(
+          'gap-x-3 gap-y-1',
+          isLargeText ? 'flex-row flex-wrap items-center' : 'items-end',
+        )}
+      >
+        <Text variant="itemTitle">{formatMoney(amount)}</Text>
         <Pill {...status} />
       </View>
     </View>
@@ -40,7 +42,7 @@ export function TransactionRow({ title, subtitle, amount, status, onPress }: Tra
     <Pressable
       role="button"
       onPress={onPress}
-      className="flex-row items-center gap-2 py-3 pl-4 pr-3 active:bg-surfaceMuted"
+      className="flex-row items-center gap-1 py-3 pl-4 pr-2 active:bg-surfaceMuted"
     >
       {content}
       <Icon name="chevron-right" />

@@ -1,46 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShowMore } from '../../hooks/useShowMore';
 import type { Schema } from '../../services/apiTypes';
+import { getOptionId } from '../../utils/getOptionId';
 import { Button } from '../buttons/Button';
-import { EmptyState } from '../feedback/EmptyState';
-import { IconIllustration } from '../illustrations/IconIllustration';
 import { BookingOptionCard } from './BookingOptionCard';
 
 type BookingOption = Schema<'BookingOption'>;
 
-export const getOptionId = ({ sessionId, classId }: BookingOption) => sessionId ?? classId;
-
 interface BookingOptionListProps {
   options: BookingOption[];
   selectedOption: BookingOption | undefined;
-  emptyMessage: string;
   onSelect: (optionId: string) => void;
+  /** Undefined when no class has a waiting list. */
+  onJoinWaitingList: (() => void) | undefined;
 }
 
 export function BookingOptionList({
   options,
   selectedOption,
-  emptyMessage,
   onSelect,
+  onJoinWaitingList,
 }: BookingOptionListProps) {
-  const { t } = useTranslation('booking');
-  const navigation = useNavigation();
+  const { t } = useTranslation(['booking', 'waitingLists']);
   const { visibleItems, hasMore, showMore } = useShowMore(options);
-  if (options.length === 0) {
-    return (
-      <EmptyState
-        illustration={<IconIllustration icon="calendar-remove-outline" />}
-        title={t('options.empty.title')}
-        message={emptyMessage}
-        action={{
-          label: t('messageCentre'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true }),
-        }}
-      />
-    );
-  }
   return (
     <>
       <View role="radiogroup" className="gap-3">
@@ -53,7 +36,15 @@ export function BookingOptionList({
           />
         ))}
       </View>
-      {hasMore && <Button variant="plain" label={t('options.showMore')} onPress={showMore} />}
+      {hasMore && <Button variant="secondary" label={t('options.showMore')} onPress={showMore} />}
+      {onJoinWaitingList && (
+        <Button
+          isCompact
+          variant="plain"
+          label={t('waitingLists:link')}
+          onPress={onJoinWaitingList}
+        />
+      )}
     </>
   );
 }

@@ -18,6 +18,8 @@ interface BookingStepProps extends PropsWithChildren {
   summary?: ReactNode;
   continueLabel?: string;
   isBusy?: boolean;
+  /** False omits the footer, while the content is loading, has failed or offers no choice. */
+  hasFooter?: boolean;
   /** Undefined disables the button, while the step has no answer. */
   onContinue: (() => void) | undefined;
 }
@@ -28,6 +30,7 @@ export function BookingStep({
   summary,
   continueLabel,
   isBusy,
+  hasFooter = true,
   onContinue,
   children,
 }: BookingStepProps) {
@@ -44,15 +47,17 @@ export function BookingStep({
         stepNumber ? <StepHeader stepNumber={stepNumber} /> : <StackHeader title={t('title')} />
       }
       footer={
-        <>
-          {summary}
-          <Button
-            label={continueLabel ?? t('common:continue')}
-            isBusy={isBusy}
-            isDisabled={!onContinue || !isOnline || overdueAmount !== null}
-            onPress={() => onContinue?.()}
-          />
-        </>
+        hasFooter && (
+          <>
+            {summary}
+            <Button
+              label={continueLabel ?? t('common:continue')}
+              isBusy={isBusy}
+              isDisabled={!onContinue || !isOnline || overdueAmount !== null}
+              onPress={() => onContinue?.()}
+            />
+          </>
+        )
       }
     >
       {!isOnline && <OfflineNotice message={t('offline')} />}

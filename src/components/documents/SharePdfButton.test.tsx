@@ -54,7 +54,7 @@ describe('on an award', () => {
     await waitFor(() => expect(button).not.toBeBusy());
   });
 
-  it("shows the server's refusal", async () => {
+  it('shows the error when the server refuses the certificate', async () => {
     const { api, button } = await renderAward();
     api.failWith(AWARD_CERTIFICATE, 'name_not_printable', 422);
 
@@ -63,7 +63,7 @@ describe('on an award', () => {
     expect(await screen.findByText(i18n.t('errors:name_not_printable'))).toBeOnTheScreen();
   });
 
-  it('says so when the phone cannot share the file', async () => {
+  it('shows an error when the phone cannot share the file', async () => {
     const { shareSheet, button } = await renderAward();
     shareSheet.sharePdf.mockRejectedValue(new Error('No space left on device'));
 

@@ -1,41 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useMoveFormat } from '../../hooks/useMoveFormat';
 import type { Schema } from '../../services/apiTypes';
+import { getOptionId } from '../../utils/getOptionId';
 import { BookingOptionCard } from '../booking/BookingOptionCard';
-import { EmptyState } from '../feedback/EmptyState';
-import { IconIllustration } from '../illustrations/IconIllustration';
+import { NoSpotsState } from '../booking/NoSpotsState';
 import { PageTitle } from '../text/PageTitle';
 import { Text } from '../text/Text';
 
 interface MoveOptionListProps {
   move: Schema<'MoveOptions'>;
-  selectedClassId: string | undefined;
-  onSelect: (classId: string) => void;
+  selectedOption: Schema<'MoveOption'> | undefined;
+  onSelect: (optionId: string) => void;
 }
 
-export function MoveOptionList({ move, selectedClassId, onSelect }: MoveOptionListProps) {
-  const { t } = useTranslation(['moves', 'booking']);
-  const navigation = useNavigation();
+export function MoveOptionList({ move, selectedOption, onSelect }: MoveOptionListProps) {
+  const { t } = useTranslation('moves');
   const { formatWeekday } = useBookingOptionFormat();
   const { formatDifference } = useMoveFormat();
   const { student, programName, levelName, currentClass, options } = move;
   const { firstName } = student;
 
   if (options.length === 0) {
-    return (
-      <EmptyState
-        illustration={<IconIllustration icon="calendar-remove-outline" />}
-        title={t('options.empty.title')}
-        message={t('options.empty.message', { firstName, levelName })}
-        action={{
-          label: t('booking:messageCentre'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Messages' }, { pop: true }),
-        }}
-      />
-    );
+    return <NoSpotsState message={t('options.empty', { firstName, levelName })} />;
   }
   const title = t('options.title', { firstName });
   return (
@@ -47,8 +35,8 @@ export function MoveOptionList({ move, selectedClassId, onSelect }: MoveOptionLi
             key={option.classId}
             option={option}
             priceLabel={formatDifference(option.price)}
-            isSelected={option.classId === selectedClassId}
-            onSelect={() => onSelect(option.classId)}
+            isSelected={option === selectedOption}
+            onSelect={() => onSelect(getOptionId(option))}
           />
         ))}
       </View>

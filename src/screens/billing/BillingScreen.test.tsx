@@ -37,6 +37,17 @@ it('opens an invoice from the list', async () => {
   ]);
 });
 
+it('offers to book a class when there are no invoices', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/billing', buildBillingOverview());
+  services.api.respondTo('GET /v1/invoices', []);
+  const { onNavigate } = await renderScreen(BillingScreen, { services });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Book a class' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'BookClass' }]);
+});
+
 it('lists a refund as a negative amount', async () => {
   await renderBilling();
 

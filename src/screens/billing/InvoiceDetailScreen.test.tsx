@@ -34,3 +34,15 @@ it('marks an invoice that was refunded in part', async () => {
 
   expect(screen.getByText('Part refunded')).toBeOnTheScreen();
 });
+
+it('shows the due date of an unpaid invoice', async () => {
+  await renderInvoice();
+
+  expect(screen.getByText('6 Jan 2027')).toBeOnTheScreen();
+});
+
+it('omits the due date of a paid invoice', async () => {
+  await renderInvoice({ status: 'paid', isOverdue: false });
+
+  expect(screen.queryByText('6 Jan 2027')).not.toBeOnTheScreen();
+});

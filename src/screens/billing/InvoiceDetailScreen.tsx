@@ -60,7 +60,7 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
       header={<StackHeader title={t('invoice.title')} updatedAt={invoiceQuery.dataUpdatedAt} />}
       footer={renderFooter()}
     >
-      <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 224]} />}>
+      <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 170]} />}>
         {(invoice) => (
           <>
             <HeroCard>
@@ -88,13 +88,15 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
               <DetailRow
                 icon="calendar-outline"
                 label={t('invoice.issued')}
-                value={formatLocalDate(invoice.createdAt, 'full')}
+                value={formatLocalDate(invoice.createdAt, 'shortWithYear')}
               />
-              <DetailRow
-                icon="calendar-clock-outline"
-                label={t('invoice.due')}
-                value={formatDate(invoice.dueOn, 'full')}
-              />
+              {isUnpaid && (
+                <DetailRow
+                  icon="calendar-clock-outline"
+                  label={t('invoice.due')}
+                  value={formatDate(invoice.dueOn, 'shortWithYear')}
+                />
+              )}
             </ListGroup>
             {isUnpaid && isPaidAtReception && <ReceptionNotice />}
             {invoice.payments.length > 0 && (

@@ -23,7 +23,7 @@ it('sends the amount that it showed, with the saved card', async () => {
   ]);
 });
 
-it('leaves the saved card alone when another card is chosen', async () => {
+it('does not charge the saved card when another card is chosen', async () => {
   const { services } = await renderConfirmStep();
 
   await userEvent.press(screen.getByRole('radio', { name: /Another card/ }));
@@ -42,8 +42,8 @@ it('repeats the idempotency key when a failed request is retried', async () => {
   await screen.findByText(/can’t reach your centre/);
   await pressPay();
 
-  const [first, second] = services.api.getInputs('POST /v1/bookings');
-  expect(second?.body.idempotencyKey).toBe(first?.body.idempotencyKey);
+  const keys = services.api.getInputs('POST /v1/bookings').map(({ body }) => body.idempotencyKey);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 it('opens the hosted page when the payment needs one', async () => {
@@ -62,7 +62,7 @@ it('opens the hosted page when the payment needs one', async () => {
   );
 });
 
-it('returns to the class list with the code of a 409', async () => {
+it('returns to the class list with the option and the error code after a 409', async () => {
   const { services, onNavigate } = await renderConfirmStep();
   services.api.failWith('POST /v1/bookings', 'class_full', 409);
 
@@ -70,14 +70,22 @@ it('returns to the class list with the code of a 409', async () => {
 
   await waitFor(() =>
     expect(onNavigate.mock.lastCall).toMatchObject([
-      { name: 'BookOption', params: { conflictCode: 'class_full' } },
+      {
+        name: 'BookOption',
+        params: { attemptedOptionId: 'class-monday', conflictCode: 'class_full' },
+      },
     ]),
   );
 });
 
-it('says when to pay at reception, and shows no card, without a gateway', async () => {
+it('says when to pay at reception without a gateway', async () => {
   await renderConfirmStep(buildBookingDraft({ checkout: checkouts.reception }));
 
   expect(screen.getByText(/pay £150.00 at the centre by 18 January/)).toBeOnTheScreen();
+});
+
+it('mentions no card without a gateway', async () => {
+  await renderConfirmStep(buildBookingDraft({ checkout: checkouts.reception }));
+
   expect(screen.queryByText(/card/i)).not.toBeOnTheScreen();
 });

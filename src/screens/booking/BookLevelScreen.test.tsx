@@ -1,19 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { swimming } from '../../../test/fixtures/booking';
+import { buildAssessment, swimming } from '../../../test/fixtures/booking';
 import { mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { BookLevelScreen } from './BookLevelScreen';
-
-const assessment: Schema<'Assessment'> = {
-  id: 'assessment-1',
-  programId: swimming.id,
-  status: 'requested',
-  scheduledAt: null,
-  venue: null,
-  createdAt: '2027-01-12T14:30:00Z',
-};
 
 async function renderLevelCheck(levelCheck: Schema<'LevelCheck'>) {
   const services = createTestServices();
@@ -21,7 +12,7 @@ async function renderLevelCheck(levelCheck: Schema<'LevelCheck'>) {
   await renderScreen(BookLevelScreen, { services, params: { student: mia, program: swimming } });
 }
 
-it('names the student’s level', async () => {
+it('names the level of a student who has one', async () => {
   await renderLevelCheck({
     level: { id: 'level-3', pathwayId: swimming.pathwayId, name: 'Stage 3' },
     assessment: null,
@@ -31,7 +22,7 @@ it('names the student’s level', async () => {
 });
 
 it('stops at the assessment request when the student has no level', async () => {
-  await renderLevelCheck({ level: null, assessment });
+  await renderLevelCheck({ level: null, assessment: buildAssessment() });
 
   expect(await screen.findByText('Requested')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Continue' })).not.toBeOnTheScreen();
@@ -40,7 +31,7 @@ it('stops at the assessment request when the student has no level', async () => 
 it('shows a scheduled assessment in the centre’s timezone', async () => {
   await renderLevelCheck({
     level: null,
-    assessment: { ...assessment, status: 'scheduled', scheduledAt: '2027-01-16T09:00:00Z' },
+    assessment: buildAssessment({ status: 'scheduled', scheduledAt: '2027-01-16T09:00:00Z' }),
   });
 
   expect(await screen.findByText('Sat 16 Jan, 09:00')).toBeOnTheScreen();

@@ -36,11 +36,10 @@ export function BookLevelScreen({ navigation, route }: MemberScreenProps<'BookLe
   return (
     <BookingStep
       stepNumber={3}
-      onContinue={
-        levelQuery.data && (() => navigation.navigate('BookOption', { student, program }))
-      }
+      hasFooter={levelQuery.data !== undefined}
+      onContinue={() => navigation.navigate('BookOption', { student, program })}
     >
-      <PageTitle title={t('level.title')} subtitle={`${program.name} · ${program.pathwayName}`} />
+      <PageTitle title={t('level.title')} subtitle={program.name} />
       <QueryContent query={levelQuery} skeleton={<Skeleton blockHeights={[260]} />}>
         {({ level }) =>
           level && (

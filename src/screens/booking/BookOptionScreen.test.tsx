@@ -3,19 +3,31 @@ import { buildBookableClasses, buildBookingOption, swimming } from '../../../tes
 import { mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import type { MemberParamList } from '../../routes/paramLists';
 import { BookOptionScreen } from './BookOptionScreen';
 
-async function renderOptions(classes = buildBookableClasses(), conflictCode?: string) {
+async function renderOptions(
+  classes = buildBookableClasses(),
+  params: Partial<MemberParamList['BookOption']> = {},
+) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/students/{studentId}/programs/{programId}/classes', classes);
   await renderScreen(BookOptionScreen, {
     services,
-    params: { student: mia, program: swimming, conflictCode },
+    params: { student: mia, program: swimming, ...params },
   });
   await screen.findByText('Swimming · Stage 3');
 }
 
-it('preselects the only term and shows how its price adds up', async () => {
+const allFull = { upfrontOptions: [], singleOptions: [] };
+
+it('preselects a term that is the only one', async () => {
+  await renderOptions();
+
+  expect(screen.getByRole('radio', { name: /Mondays, 16:00/ })).toBeChecked();
+});
+
+it('shows how the price of the selected term adds up', async () => {
   await renderOptions();
 
   expect(screen.getByText('10 lessons × £15.00')).toBeOnTheScreen();
@@ -55,14 +67,46 @@ it('disables a class that is already booked', async () => {
   expect(screen.getByRole('radio', { name: /Already booked/ })).toBeDisabled();
 });
 
-it('says so when every class is full', async () => {
-  await renderOptions(buildBookableClasses({ upfrontOptions: [], singleOptions: [] }));
+it('shows the empty state when every class is full', async () => {
+  await renderOptions(buildBookableClasses(allFull));
 
   expect(screen.getByText('No spots right now')).toBeOnTheScreen();
 });
 
-it('shows the message of the conflict that led back here', async () => {
-  await renderOptions(buildBookableClasses(), 'class_full');
+it('has no Continue button when every class is full', async () => {
+  await renderOptions(buildBookableClasses(allFull));
+
+  expect(screen.queryByRole('button', { name: 'Continue' })).not.toBeOnTheScreen();
+});
+
+it('offers the waiting list as the next action when every class is full', async () => {
+  await renderOptions(buildBookableClasses({ ...allFull, fullOptions: [buildBookingOption()] }));
+
+  expect(screen.getByRole('button', { name: 'Join a waiting list' })).toBeOnTheScreen();
+});
+
+it('does not preselect the only class left after another one was refused', async () => {
+  await renderOptions(buildBookableClasses(), {
+    attemptedOptionId: 'class-thursday',
+    conflictCode: 'class_full',
+  });
+
+  expect(screen.getByRole('radio', { name: /Mondays/ })).not.toBeChecked();
+});
+
+it('keeps the refused class selected while it is still listed', async () => {
+  const thursdays = buildBookingOption({ classId: 'class-thursday', weekday: 4 });
+
+  await renderOptions(buildBookableClasses({ upfrontOptions: [buildBookingOption(), thursdays] }), {
+    attemptedOptionId: thursdays.classId,
+    conflictCode: 'price_changed',
+  });
+
+  expect(screen.getByRole('radio', { name: /Thursdays/ })).toBeChecked();
+});
+
+it('explains the conflict after a booking was refused', async () => {
+  await renderOptions(buildBookableClasses(), { conflictCode: 'class_full' });
 
   expect(screen.getByText(/the last spot has just gone/)).toBeOnTheScreen();
 });

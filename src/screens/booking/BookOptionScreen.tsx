@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BookingOptionList, getOptionId } from '../../components/booking/BookingOptionList';
+import { BookingOptionList } from '../../components/booking/BookingOptionList';
 import { BookingStep } from '../../components/booking/BookingStep';
+import { NoSpotsState } from '../../components/booking/NoSpotsState';
 import { PriceSummary } from '../../components/booking/PriceSummary';
-import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -15,6 +15,7 @@ import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
 import { findSelectedItem } from '../../utils/findSelectedItem';
+import { getOptionId } from '../../utils/getOptionId';
 
 type BookingType = Schema<'BookingType'>;
 
@@ -31,8 +32,8 @@ function resolveBookingType(
 }
 
 export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookOption'>) {
-  const { t } = useTranslation(['booking', 'waitingLists']);
-  const { student, program, conflictCode } = route.params;
+  const { t } = useTranslation('booking');
+  const { student, program, attemptedOptionId, conflictCode } = route.params;
   const { formatPriceBreakdown } = useBookingOptionFormat();
   const classesQuery = useBookableClasses(student.id, program.id);
   const [chosenType, setChosenType] = useState<BookingType>();
@@ -41,19 +42,23 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
   const classes = classesQuery.data;
   const bookingType = resolveBookingType(classes, chosenType);
   const options = classes?.[`${bookingType}Options`] ?? [];
-  const option = findSelectedItem(
-    options.filter(({ conflict }) => conflict === null),
-    (candidate) => getOptionId(candidate) === selectedId,
-  );
+  const openOptions = options.filter(({ conflict }) => conflict === null);
+  const option = findSelectedItem(openOptions, selectedId ?? attemptedOptionId, getOptionId);
   const draft =
     option && classes?.level
       ? { student, program, option, levelName: classes.level.name, checkout: classes.checkout }
       : undefined;
   const hasAnyOption = BOOKING_TYPES.some((type) => classes?.[`${type}Options`].length);
+  const openFullClasses = classes?.fullOptions.length
+    ? () => navigation.navigate('FullClasses', { student, program })
+    : undefined;
 
   return (
     <BookingStep
+      // Remounting scrolls to the top, where the conflict is explained.
+      key={conflictCode}
       stepNumber={4}
+      hasFooter={options.length > 0}
       summary={
         option && <PriceSummary label={formatPriceBreakdown(option)} amount={option.amount} />
       }
@@ -71,7 +76,7 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
       />
       <ErrorNotice error={conflictCode ? new ApiError(conflictCode) : null} />
       <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[48, 104, 104, 104]} />}>
-        {({ bookingTypes, fullOptions }) => (
+        {({ bookingTypes }) => (
           <>
             {hasAnyOption && bookingTypes.length > 1 && (
               <SegmentedControl
@@ -83,18 +88,17 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
                 onChange={setChosenType}
               />
             )}
-            <BookingOptionList
-              options={options}
-              selectedOption={option}
-              emptyMessage={t(`options.empty.${hasAnyOption ? bookingType : 'all'}`)}
-              onSelect={setSelectedId}
-            />
-            {fullOptions.length > 0 && (
-              <Button
-                isCompact
-                variant={hasAnyOption ? 'plain' : 'secondary'}
-                label={t(hasAnyOption ? 'waitingLists:link' : 'waitingLists:linkWhenAllFull')}
-                onPress={() => navigation.navigate('FullClasses', { student, program })}
+            {options.length > 0 ? (
+              <BookingOptionList
+                options={options}
+                selectedOption={option}
+                onSelect={setSelectedId}
+                onJoinWaitingList={openFullClasses}
+              />
+            ) : (
+              <NoSpotsState
+                message={t(`options.empty.${hasAnyOption ? bookingType : 'all'}`)}
+                onJoinWaitingList={openFullClasses}
               />
             )}
           </>

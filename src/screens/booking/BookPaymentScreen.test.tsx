@@ -13,13 +13,20 @@ async function renderPayment(overrides: Partial<Schema<'Payment'>>) {
   return { services, ...(await renderScreen(BookPaymentScreen, { services, params })) };
 }
 
-it('confirms the booking with a haptic once polling finds the payment succeeded', async () => {
+it('confirms the booking once polling finds the payment succeeded', async () => {
   const { services } = await renderPayment({ status: 'pending' });
   await screen.findByText('Waiting for your bank');
 
   services.api.respondTo('GET /v1/payments/{paymentId}', buildPayment({ status: 'succeeded' }));
 
   expect(await screen.findByText('Mia is booked in!')).toBeOnTheScreen();
+});
+
+it('plays one haptic when the payment has succeeded', async () => {
+  const { services } = await renderPayment({ status: 'succeeded' });
+
+  await screen.findByText('Mia is booked in!');
+
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
@@ -45,4 +52,14 @@ it('reports a refund, not a booking, when the payment succeeded after the spot h
   await renderPayment({ status: 'succeeded', refunds: [buildRefund()] });
 
   expect(await screen.findByText('We couldn’t keep the spot')).toBeOnTheScreen();
+});
+
+it('returns to the class list with the lost option after a refund', async () => {
+  const { onNavigate } = await renderPayment({ status: 'succeeded', refunds: [buildRefund()] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose another class' }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([
+    { name: 'BookOption', params: { attemptedOptionId: 'class-monday' } },
+  ]);
 });

@@ -2,15 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookingStep } from '../../components/booking/BookingStep';
+import { ProgramChoiceCard } from '../../components/booking/ProgramChoiceCard';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { ACTIVITY_ICONS } from '../../components/icons/activityIcons';
-import { IconTile } from '../../components/icons/IconTile';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
-import { ChoiceCard } from '../../components/inputs/ChoiceCard';
 import { PageTitle } from '../../components/text/PageTitle';
-import { Text } from '../../components/text/Text';
 import { usePrograms } from '../../hooks/useBooking';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { findSelectedItem } from '../../utils/findSelectedItem';
@@ -20,11 +17,12 @@ export function BookProgramScreen({ navigation, route }: MemberScreenProps<'Book
   const { student } = route.params;
   const programsQuery = usePrograms();
   const [selectedId, setSelectedId] = useState<string>();
-  const selectedProgram = findSelectedItem(programsQuery.data, ({ id }) => id === selectedId);
+  const selectedProgram = findSelectedItem(programsQuery.data, selectedId, ({ id }) => id);
 
   return (
     <BookingStep
       stepNumber={2}
+      hasFooter={Boolean(programsQuery.data?.length)}
       onContinue={
         selectedProgram &&
         (() => navigation.navigate('BookLevel', { student, program: selectedProgram }))
@@ -49,23 +47,12 @@ export function BookProgramScreen({ navigation, route }: MemberScreenProps<'Book
           ) : (
             <View role="radiogroup" className="gap-3">
               {programs.map((program) => (
-                <ChoiceCard
+                <ProgramChoiceCard
                   key={program.id}
+                  program={program}
                   isSelected={program === selectedProgram}
-                  onPress={() => setSelectedId(program.id)}
-                >
-                  <View className="flex-row items-center gap-3">
-                    <View className="flex-1">
-                      <Text variant="itemTitle">{program.name}</Text>
-                      {program.pathwayName !== program.name && (
-                        <Text variant="caption" color="textMuted">
-                          {program.pathwayName}
-                        </Text>
-                      )}
-                    </View>
-                    <IconTile name={ACTIVITY_ICONS[program.activity]} />
-                  </View>
-                </ChoiceCard>
+                  onSelect={() => setSelectedId(program.id)}
+                />
               ))}
             </View>
           )

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildBillingOverview, buildPayment, overdueBalance } from '../../../test/fixtures/billing';
-import { leo, mia } from '../../../test/fixtures/students';
+import { buildStudent, leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
@@ -38,6 +38,12 @@ it('continues with the chosen student', async () => {
   expect(onNavigate).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'BookProgram', params: { student: leo } }),
   );
+});
+
+it('shows last names when two students share a first name', async () => {
+  await renderStudents([mia, buildStudent({ id: 'student-mia-2', lastName: 'Okafor' })]);
+
+  expect(screen.getByText('Mia Okafor')).toBeOnTheScreen();
 });
 
 it('offers to add a student when there is none', async () => {

@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookingStep } from '../../components/booking/BookingStep';
+import { StudentChoiceCard } from '../../components/booking/StudentChoiceCard';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
-import { ChoiceCard } from '../../components/inputs/ChoiceCard';
-import { StudentAvatar } from '../../components/students/StudentAvatar';
 import { PageTitle } from '../../components/text/PageTitle';
-import { Text } from '../../components/text/Text';
 import { useStudents } from '../../hooks/useStudents';
 import { findSelectedItem } from '../../utils/findSelectedItem';
 
@@ -20,7 +18,7 @@ export function BookStudentScreen() {
   const navigation = useNavigation();
   const studentsQuery = useStudents();
   const [selectedId, setSelectedId] = useState<string>();
-  const selectedStudent = findSelectedItem(studentsQuery.data, ({ id }) => id === selectedId);
+  const selectedStudent = findSelectedItem(studentsQuery.data, selectedId, ({ id }) => id);
   const addStudentAction = {
     label: t('students.add'),
     onPress: () => navigation.navigate('AddStudent'),
@@ -29,6 +27,7 @@ export function BookStudentScreen() {
   return (
     <BookingStep
       stepNumber={1}
+      hasFooter={Boolean(studentsQuery.data?.length)}
       onContinue={
         selectedStudent && (() => navigation.navigate('BookProgram', { student: selectedStudent }))
       }
@@ -47,22 +46,15 @@ export function BookStudentScreen() {
             <>
               <View role="radiogroup" className="gap-3">
                 {students.map((student) => (
-                  <ChoiceCard
+                  <StudentChoiceCard
                     key={student.id}
-                    label={`${student.firstName} ${student.lastName}`}
+                    student={student}
+                    isFirstNameShared={students.some(
+                      (other) => other !== student && other.firstName === student.firstName,
+                    )}
                     isSelected={student === selectedStudent}
-                    onPress={() => setSelectedId(student.id)}
-                  >
-                    <View className="flex-row items-center gap-3">
-                      <StudentAvatar student={student} size={44} />
-                      <View className="flex-1">
-                        <Text variant="itemTitle">{student.firstName}</Text>
-                        <Text variant="caption" color="textMuted">
-                          {student.lastName}
-                        </Text>
-                      </View>
-                    </View>
-                  </ChoiceCard>
+                    onSelect={() => setSelectedId(student.id)}
+                  />
                 ))}
               </View>
               <Button variant="secondary" icon="plus" {...addStudentAction} />

@@ -100,7 +100,7 @@ it('declines the offer after a confirmation', async () => {
   ]);
 });
 
-it("releases next term's spot after a confirmation", async () => {
+it('releases next term’s spot after a confirmation', async () => {
   const { api } = await renderOffer(buildTermOffer(), buildPromptedHome({ renewals: [renewal] }));
 
   await pressButton('Not continuing in this class');

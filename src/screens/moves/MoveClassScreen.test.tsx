@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildMoveOption, buildMoveOptions, movePrices } from '../../../test/fixtures/moves';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
-import type { ApiErrorCode } from '../../services/ApiError';
+import type { MemberParamList } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
 import { MoveClassScreen } from './MoveClassScreen';
 
@@ -14,11 +14,11 @@ const enrolmentId = 'enrolment-old';
 
 async function renderOptions(
   overrides: Partial<Schema<'MoveOptions'>> = {},
-  conflictCode?: ApiErrorCode,
+  extraParams: Partial<MemberParamList['MoveClass']> = {},
 ) {
   const services = createTestServices();
   services.api.respondTo(GET_OPTIONS, buildMoveOptions(overrides));
-  const params = { enrolmentId, conflictCode };
+  const params = { enrolmentId, ...extraParams };
   return { ...services, ...(await renderScreen(MoveClassScreen, { services, params })) };
 }
 
@@ -52,14 +52,14 @@ it('says that the current spot is kept when no class has space', async () => {
   expect(await screen.findByText(/Mia keeps their current spot/)).toBeOnTheScreen();
 });
 
-it.each([{ overdueAmount: '45.00' }, { pendingPaymentId: 'payment-1' }])(
-  'disables Continue with %o',
-  async (overrides) => {
-    await renderOptions(overrides);
+it.each([
+  ['the account is overdue', { overdueAmount: '45.00' }],
+  ['a payment is pending', { pendingPaymentId: 'payment-1' }],
+])('disables Continue while %s', async (_condition, overrides) => {
+  await renderOptions(overrides);
 
-    expect(await findContinueButton()).toBeDisabled();
-  },
-);
+  expect(await findContinueButton()).toBeDisabled();
+});
 
 it('disables Continue while offline', async () => {
   const { network } = await renderOptions();
@@ -71,9 +71,15 @@ it('disables Continue while offline', async () => {
 });
 
 it('shows why the last attempt was refused', async () => {
-  await renderOptions({}, 'class_full');
+  await renderOptions({}, { conflictCode: 'class_full' });
 
   expect(await screen.findByText(/last spot has just gone/)).toBeOnTheScreen();
+});
+
+it('does not preselect the only class left after another one was refused', async () => {
+  await renderOptions({}, { attemptedOptionId: 'class-thursday', conflictCode: 'class_full' });
+
+  expect(await screen.findByRole('radio', { name: /Mondays/ })).not.toBeChecked();
 });
 
 it('explains an enrolment that can no longer be moved', async () => {

@@ -15,21 +15,21 @@ import { useMoveOptions } from '../../hooks/useMoves';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError, isConflict } from '../../services/ApiError';
+import { findSelectedItem } from '../../utils/findSelectedItem';
+import { getOptionId } from '../../utils/getOptionId';
 
 export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveClass'>) {
   const { t } = useTranslation(['moves', 'common']);
-  const { enrolmentId, conflictCode } = route.params;
+  const { enrolmentId, attemptedOptionId, conflictCode } = route.params;
   const isOnline = useIsOnline();
   const { data, error, refetch } = useMoveOptions(enrolmentId);
   const pullToRefresh = usePullToRefresh(refetch);
-  const [chosenClassId, setChosenClassId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
 
   // A conflict means that the enrolment has ended, so its earlier options no longer apply.
   const move = isConflict(error) ? undefined : data;
   const openOptions = move?.options.filter(({ conflict }) => conflict === null) ?? [];
-  // A sole option is preselected, but never in place of a chosen one that has filled up.
-  const classId = chosenClassId ?? (openOptions.length === 1 ? openOptions[0]?.classId : undefined);
-  const option = openOptions.find((candidate) => candidate.classId === classId);
+  const option = findSelectedItem(openOptions, selectedId ?? attemptedOptionId, getOptionId);
   const { overdueAmount, pendingPaymentId } = move ?? {};
 
   function openConfirmation() {
@@ -49,6 +49,8 @@ export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveCl
 
   return (
     <Screen
+      // Remounting scrolls to the top, where the conflict is explained.
+      key={conflictCode}
       header={<StackHeader title={t('title')} />}
       footer={
         openOptions.length > 0 && (
@@ -75,11 +77,7 @@ export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveCl
         skeleton={<Skeleton blockHeights={[56, 104, 104, 104]} />}
       >
         {(loadedMove) => (
-          <MoveOptionList
-            move={loadedMove}
-            selectedClassId={option?.classId}
-            onSelect={setChosenClassId}
-          />
+          <MoveOptionList move={loadedMove} selectedOption={option} onSelect={setSelectedId} />
         )}
       </QueryContent>
     </Screen>

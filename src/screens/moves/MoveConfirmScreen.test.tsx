@@ -65,9 +65,9 @@ it('sends the difference that it showed', async () => {
 });
 
 it.each([
-  ['MovePayment', buildBooking()],
-  ['MoveResult', buildBooking({ status: 'active', payment: null })],
-])('opens %s as the response requires', async (name, booking) => {
+  ['MovePayment', 'a payment', buildBooking()],
+  ['MoveResult', 'no payment', buildBooking({ status: 'active', payment: null })],
+])('opens %s when the response has %s', async (name, _condition, booking) => {
   const { api, onNavigate } = await renderConfirmation();
   api.respondTo(POST_MOVE, booking);
 
@@ -84,11 +84,11 @@ it('repeats the idempotency key when a failed request is retried', async () => {
   await screen.findByText(/can’t reach your centre/);
   await userEvent.press(getPayButton());
 
-  const [first, second] = api.getInputs(POST_MOVE);
-  expect(second?.body.idempotencyKey).toBe(first?.body.idempotencyKey);
+  const keys = api.getInputs(POST_MOVE).map(({ body }) => body.idempotencyKey);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
-it('returns to the class list with the code of a 409', async () => {
+it('returns to the class list with the option and the error code after a 409', async () => {
   const { api, onNavigate } = await renderConfirmation();
   api.failWith(POST_MOVE, 'class_full', 409);
 
@@ -96,7 +96,10 @@ it('returns to the class list with the code of a 409', async () => {
 
   await waitFor(() =>
     expect(onNavigate.mock.lastCall).toMatchObject([
-      { name: 'MoveClass', params: { conflictCode: 'class_full' } },
+      {
+        name: 'MoveClass',
+        params: { attemptedOptionId: 'class-monday', conflictCode: 'class_full' },
+      },
     ]),
   );
 });

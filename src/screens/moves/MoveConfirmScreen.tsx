@@ -23,6 +23,7 @@ import { useBeginPayment } from '../../hooks/usePayments';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError, isConflict } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
+import { getOptionId } from '../../utils/getOptionId';
 import { isZeroAmount } from '../../utils/money';
 
 export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'MoveConfirm'>) {
@@ -51,7 +52,11 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
 
   const returnToListOnConflict = (error: Error) => {
     if (error instanceof ApiError && isConflict(error)) {
-      navigation.popTo('MoveClass', { enrolmentId, conflictCode: error.code });
+      navigation.popTo('MoveClass', {
+        enrolmentId,
+        attemptedOptionId: getOptionId(option),
+        conflictCode: error.code,
+      });
     }
   };
 

@@ -3,6 +3,7 @@ import { PaymentTracker } from '../../components/billing/PaymentTracker';
 import { MoveConfirmation } from '../../components/moves/MoveConfirmation';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { getOptionId } from '../../utils/getOptionId';
 
 export function MovePaymentScreen({ navigation, route }: MemberScreenProps<'MovePayment'>) {
   const { t } = useTranslation('moves');
@@ -14,7 +15,10 @@ export function MovePaymentScreen({ navigation, route }: MemberScreenProps<'Move
       onRetry={({ status }) =>
         status === 'failed'
           ? navigation.replace('MoveConfirm', draft)
-          : navigation.popTo('MoveClass', { enrolmentId: draft.enrolmentId })
+          : navigation.popTo('MoveClass', {
+              enrolmentId: draft.enrolmentId,
+              attemptedOptionId: getOptionId(draft.option),
+            })
       }
       renderSuccess={({ amount }) => (
         <MoveConfirmation

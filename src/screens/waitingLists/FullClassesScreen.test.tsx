@@ -33,7 +33,7 @@ it('shows the position after joining', async () => {
   expect(await screen.findByText('2nd in line')).toBeOnTheScreen();
 });
 
-it('says so when a spot opened before the join', async () => {
+it('shows the error when a spot opened before joining', async () => {
   const { api } = await renderFullClasses();
   api.failWith('POST /v1/waiting-list-entries', 'class_not_full', 409);
 
