@@ -13,13 +13,9 @@ import { scene } from './support/scene';
 const GET_OPTIONS = 'GET /v1/enrolments/{enrolmentId}/move-options';
 const POST_MOVE = 'POST /v1/enrolments/{enrolmentId}/move';
 
-async function openSession(app: PreviewApp) {
+async function openOptions(app: PreviewApp) {
   await app.signIn('family');
   await app.tap(/Next up/);
-}
-
-async function openOptions(app: PreviewApp) {
-  await openSession(app);
   await app.tap('Move class');
 }
 
@@ -57,8 +53,6 @@ scene('options after a level-up', async ({ app }) => {
   await app.tap(/is ready for/);
 });
 
-scene('session detail', ({ app }) => openSession(app));
-
 scene('options', async ({ app }) => {
   await openOptions(app);
   await app.tap(/^Saturdays/);
@@ -91,11 +85,8 @@ scene('confirm at reception with long content', async ({ app }) => {
   await openConfirmation(app);
 });
 
-scene('confirm busy with a cancelled credit', async ({ app }) => {
-  await app.respondTo(
-    GET_OPTIONS,
-    buildMoveOptions({ currentClass: { ...currentClass, voidedCreditCount: 1 } }),
-  );
+scene('confirm busy', async ({ app }) => {
+  await app.respondTo(GET_OPTIONS, buildMoveOptions());
   await app.stall(POST_MOVE);
   await openConfirmation(app);
   await app.tap(/^Pay £/);
@@ -121,7 +112,8 @@ scene('declined', ({ app }) => payDifference(app, 'failed'));
 scene('conflict', async ({ app }) => {
   await app.failWith(POST_MOVE, 'class_full', 409);
   await openConfirmation(app);
-  await app.tap(/Confirm move|and move$/);
+  await app.editResponse(GET_OPTIONS, (move) => ({ ...move, options: move.options.slice(-1) }));
+  await app.tap('Confirm move');
 });
 
 scene('payment in progress', async ({ app }) => {
@@ -136,6 +128,11 @@ scene('overdue', async ({ app }) => {
 
 scene('no options', async ({ app }) => {
   await app.editResponse(GET_OPTIONS, (move) => ({ ...move, options: [] }));
+  await openOptions(app);
+});
+
+scene('not movable', async ({ app }) => {
+  await app.failWith(GET_OPTIONS, 'enrolment_not_movable', 409);
   await openOptions(app);
 });
 

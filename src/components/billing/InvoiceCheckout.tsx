@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useBeginPayment, usePayInvoices } from '../../hooks/usePayments';
+import { useSavedCardChoice } from '../../hooks/useSavedCardChoice';
 import type { Schema } from '../../services/apiTypes';
 import { PriceSummary } from '../booking/PriceSummary';
 import { Button } from '../buttons/Button';
@@ -15,7 +15,7 @@ import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { ListGroup } from '../lists/ListGroup';
 import { InvoiceRow } from './InvoiceRow';
-import { canChargeSavedCard, PaymentMethodChoice } from './PaymentMethodChoice';
+import { PaymentMethodChoice } from './PaymentMethodChoice';
 import { PendingPaymentNotice } from './PendingPaymentNotice';
 import { ReceptionNotice } from './ReceptionNotice';
 
@@ -35,9 +35,8 @@ export function InvoiceCheckout({ title, invoices, amount, checkout }: InvoiceCh
   const isOnline = useIsOnline();
   const payMutation = usePayInvoices();
   const beginPayment = useBeginPayment();
-  const [prefersSavedCard, setPrefersSavedCard] = useState(true);
+  const { useSavedCard, setUseSavedCard } = useSavedCardChoice(checkout);
 
-  const useSavedCard = prefersSavedCard && canChargeSavedCard(checkout);
   const pendingPaymentId = invoices.find((invoice) => invoice.pendingPaymentId)?.pendingPaymentId;
   const canPayByCard = checkout.method !== 'reception' && !pendingPaymentId;
   const header = <StackHeader title={title} />;
@@ -103,7 +102,7 @@ export function InvoiceCheckout({ title, invoices, amount, checkout }: InvoiceCh
         <PaymentMethodChoice
           checkout={checkout}
           useSavedCard={useSavedCard}
-          onChange={setPrefersSavedCard}
+          onChange={setUseSavedCard}
         />
       )}
     </Screen>

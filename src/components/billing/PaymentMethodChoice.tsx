@@ -6,8 +6,6 @@ import { Notice } from '../feedback/Notice';
 import { ChoiceCard } from '../inputs/ChoiceCard';
 import { Text } from '../text/Text';
 
-export const canChargeSavedCard = ({ method }: Schema<'Checkout'>) => method === 'saved_card';
-
 interface PaymentMethodChoiceProps {
   checkout: Schema<'Checkout'>;
   useSavedCard: boolean;
@@ -20,8 +18,8 @@ export function PaymentMethodChoice({
   onChange,
 }: PaymentMethodChoiceProps) {
   const { t } = useTranslation('billing');
-  const { card } = checkout;
-  if (!card || !canChargeSavedCard(checkout)) {
+  const { card, method } = checkout;
+  if (!card || method !== 'saved_card') {
     return (
       <Notice
         tone="primary"

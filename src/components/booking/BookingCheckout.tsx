@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canChargeSavedCard, PaymentMethodChoice } from '../billing/PaymentMethodChoice';
+import { PaymentMethodChoice } from '../billing/PaymentMethodChoice';
 import { BookingStep } from './BookingStep';
 import { BookingSummary } from './BookingSummary';
 import { PriceSummary } from './PriceSummary';
@@ -14,6 +14,7 @@ import { useCreateBooking } from '../../hooks/useBooking';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useBeginPayment } from '../../hooks/usePayments';
+import { useSavedCardChoice } from '../../hooks/useSavedCardChoice';
 import { useMembership } from '../../providers/MembershipContext';
 import type { BookingDraft, MemberParamList } from '../../routes/paramLists';
 import { ApiError, type ApiErrorCode, isConflict } from '../../services/ApiError';
@@ -44,7 +45,7 @@ export function BookingCheckout({
   const { formatPriceBreakdown } = useBookingOptionFormat();
   const bookingMutation = useCreateBooking();
   const beginPayment = useBeginPayment();
-  const [useSavedCard, setUseSavedCard] = useState(canChargeSavedCard(checkout));
+  const { useSavedCard, setUseSavedCard } = useSavedCardChoice(checkout);
 
   const amount = formatMoney(option.amount);
   const isFree = isZeroAmount(option.amount);

@@ -25,7 +25,7 @@ export function BookingOptionCard({
   onSelect,
 }: BookingOptionCardProps) {
   const { t } = useTranslation('booking');
-  const { formatMoney } = useCentreFormat();
+  const { formatMoney, formatLocalDate } = useCentreFormat();
   const { formatSchedule } = useBookingOptionFormat();
   const { conflict, availableSpotCount } = option;
   return (
@@ -34,7 +34,11 @@ export function BookingOptionCard({
         <Text variant="itemTitle" color={conflict ? 'textMuted' : 'text'} className="shrink">
           {formatSchedule(option)}
         </Text>
-        {!conflict && <Text variant="itemTitle">{priceLabel ?? formatMoney(option.amount)}</Text>}
+        {!conflict && (
+          <Text variant="itemTitle" color="primary">
+            {priceLabel ?? formatMoney(option.amount)}
+          </Text>
+        )}
       </View>
       <Text variant="caption" color="textMuted">
         {`${option.venue} · ${option.instructor}`}
@@ -52,9 +56,10 @@ export function BookingOptionCard({
         {!conflict && (
           <Text variant="caption" color="textMuted">
             {option.type === 'upfront'
-              ? [t('lessonCount', { count: option.sessionCount }), option.termName]
-                  .filter(Boolean)
-                  .join(' · ')
+              ? t('options.lessonsFrom', {
+                  count: option.sessionCount,
+                  date: formatLocalDate(option.firstStartsAt, 'short'),
+                })
               : t('duration', { minutes: option.durationMin })}
           </Text>
         )}

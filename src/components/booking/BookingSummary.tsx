@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BookingDraft } from '../../routes/paramLists';
 import { ACTIVITY_ICONS } from '../icons/activityIcons';
 import { Icon } from '../icons/Icon';
@@ -13,6 +14,7 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
   const { t } = useTranslation('booking');
   const { formatLocalDate } = useCentreFormat();
   const { formatSchedule } = useBookingOptionFormat();
+  const isLargeText = useIsLargeText();
   const { student, program, levelName, option } = draft;
   const duration = t('duration', { minutes: option.durationMin });
   const dateRange = t('dateRange', {
@@ -22,7 +24,7 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
   return (
     <HeroCard>
       <View className="mb-2 flex-row items-center gap-2.5">
-        <StudentAvatar student={student} />
+        {!isLargeText && <StudentAvatar student={student} />}
         <Text variant="bodyStrong" color="onHero" className="flex-1">
           {student.firstName}
         </Text>
@@ -32,10 +34,10 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
         {formatSchedule(option)}
       </Text>
       <Text variant="itemTitle" color="onHero">{`${program.name} · ${levelName}`}</Text>
-      <Text color="onHeroMuted">
-        {option.sessionCount > 1 ? `${dateRange} · ${duration}` : duration}
-      </Text>
-      <Text color="onHeroMuted">{`${option.venue} · ${option.instructor}`}</Text>
+      {option.sessionCount > 1 && (
+        <Text color="onHeroMuted">{[option.termName, dateRange].filter(Boolean).join(' · ')}</Text>
+      )}
+      <Text color="onHeroMuted">{`${duration} · ${option.venue} · ${option.instructor}`}</Text>
     </HeroCard>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useWaitingListFormat } from '../../hooks/useWaitingListFormat';
 import { useWaitingListEntries } from '../../hooks/useWaitingLists';
@@ -23,11 +22,7 @@ export function OfferNotices() {
               icon="party-popper"
               title={t('offer.title', { name: entry.student.firstName })}
               message={`${entry.programName} · ${formatWeeklyTime(entry)}\n${formatHeldUntil(entry.offerExpiresAt)}`}
-              action={
-                <View className="w-full">
-                  <ViewOfferButton entry={entry} />
-                </View>
-              }
+              action={<ViewOfferButton entry={entry} />}
             />
           ),
       )}

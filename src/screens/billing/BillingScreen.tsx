@@ -40,7 +40,7 @@ export function BillingScreen() {
               <Text variant="captionStrong" color="onHeroMuted">
                 {t('balance.title')}
               </Text>
-              <Text variant="screenTitle" color="onHero">
+              <Text variant="price" color="onHero">
                 {formatMoney(balanceDue)}
               </Text>
               <Text color="onHeroMuted">

@@ -67,7 +67,7 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
               <Text variant="captionStrong" color="onHeroMuted">
                 {t('invoice.number', { number: invoice.number })}
               </Text>
-              <Text variant="screenTitle" color="onHero">
+              <Text variant="price" color="onHero">
                 {formatMoney(invoice.amount)}
               </Text>
               <Text color="onHeroMuted">{invoice.description}</Text>

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { checkouts } from '../../../test/fixtures/billing';
 import { buildBookingOption } from '../../../test/fixtures/booking';
 import { mia } from '../../../test/fixtures/students';
 import {
@@ -61,6 +62,18 @@ it('shows the new amount when the price has changed', async () => {
   expect(screen.getByText(/The amount has changed/)).toBeOnTheScreen();
 });
 
+it('stops asking for the saved card once the reloaded offer has none', async () => {
+  const { api } = await renderOffer();
+  api.failWith('POST /v1/bookings', 'saved_card_unavailable', 409);
+  api.respondTo(OFFER_ENDPOINT, buildTermOffer({ checkout: checkouts.hostedPage }));
+  await pressButton('Pay £150.00');
+  await screen.findByText('Pay by card');
+
+  await pressButton('Pay £150.00');
+
+  expect(api.getInputs('POST /v1/bookings').at(-1)?.body.useSavedCard).toBe(false);
+});
+
 it('offers other classes once the spot has gone', async () => {
   await renderOffer(
     buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
@@ -104,7 +117,7 @@ it('releases next term’s spot after a confirmation', async () => {
   const { api } = await renderOffer(buildTermOffer(), buildPromptedHome({ renewals: [renewal] }));
 
   await pressButton('Not continuing in this class');
-  await pressButton('Yes, not continuing');
+  await pressButton('Yes, after this term');
 
   expect(api.getInputs('POST /v1/declined-renewals')).toEqual([{ body: params }]);
 });

@@ -78,6 +78,7 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
               <Notice
                 tone="blue"
                 icon="swap-horizontal"
+                title={t('offer.extraClassTitle')}
                 message={t('offer.moveInstead', { name: student.firstName })}
               />
             )}

@@ -90,3 +90,13 @@ it('explains an enrolment that can no longer be moved', async () => {
 
   expect(await screen.findByText(/can’t be moved/)).toBeOnTheScreen();
 });
+
+it('offers no Retry for an enrolment that can no longer be moved', async () => {
+  const services = createTestServices();
+  services.api.failWith(GET_OPTIONS, 'enrolment_not_movable', 409);
+
+  await renderScreen(MoveClassScreen, { services, params: { enrolmentId } });
+
+  await screen.findByText(/can’t be moved/);
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});

@@ -36,7 +36,7 @@ it('shows the last old date and the first new date', async () => {
 it('warns about a credit that the move cancels', async () => {
   await renderConfirmation({ currentClass: { ...currentClass, voidedCreditCount: 1 } });
 
-  expect(screen.getByText(/make-up credit .* will be cancelled/)).toBeOnTheScreen();
+  expect(screen.getByText('A make-up credit will be cancelled')).toBeOnTheScreen();
 });
 
 it.each([

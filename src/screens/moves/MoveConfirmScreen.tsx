@@ -1,9 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  canChargeSavedCard,
-  PaymentMethodChoice,
-} from '../../components/billing/PaymentMethodChoice';
+import { PaymentMethodChoice } from '../../components/billing/PaymentMethodChoice';
 import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { Notice } from '../../components/feedback/Notice';
@@ -20,6 +16,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoveFormat } from '../../hooks/useMoveFormat';
 import { useMoveEnrolment } from '../../hooks/useMoves';
 import { useBeginPayment } from '../../hooks/usePayments';
+import { useSavedCardChoice } from '../../hooks/useSavedCardChoice';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError, isConflict } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
@@ -36,7 +33,7 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
   const isOnline = useIsOnline();
   const moveMutation = useMoveEnrolment(enrolmentId);
   const beginPayment = useBeginPayment();
-  const [useSavedCard, setUseSavedCard] = useState(canChargeSavedCard(checkout));
+  const { useSavedCard, setUseSavedCard } = useSavedCardChoice(checkout);
 
   const { amountDue, difference } = option.price;
   const isPaidByCard = !isZeroAmount(amountDue) && checkout.method !== 'reception';
@@ -96,7 +93,8 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
         <Notice
           tone="warning"
           icon="ticket-confirmation-outline"
-          message={t('confirm.voidedCredits', { count: currentClass.voidedCreditCount })}
+          title={t('confirm.voidedCredits.title', { count: currentClass.voidedCreditCount })}
+          message={t('confirm.voidedCredits.message', { count: currentClass.voidedCreditCount })}
         />
       )}
       <MovePriceBreakdown draft={draft} />
@@ -111,12 +109,6 @@ export function MoveConfirmScreen({ navigation, route }: MemberScreenProps<'Move
           {formatOutcome(option)}
         </Text>
       )}
-      <Button
-        variant="plain"
-        label={t('confirm.chooseAnother')}
-        isDisabled={moveMutation.isPending}
-        onPress={() => navigation.goBack()}
-      />
     </Screen>
   );
 }

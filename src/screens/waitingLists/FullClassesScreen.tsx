@@ -11,6 +11,7 @@ import { PageTitle } from '../../components/text/PageTitle';
 import { FullClassCard } from '../../components/waitingLists/FullClassCard';
 import { useBookableClasses } from '../../hooks/useBooking';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MemberScreenProps } from '../../routes/paramLists';
 
 export function FullClassesScreen({ navigation, route }: MemberScreenProps<'FullClasses'>) {
@@ -18,10 +19,11 @@ export function FullClassesScreen({ navigation, route }: MemberScreenProps<'Full
   const { student, program } = route.params;
   const isOnline = useIsOnline();
   const classesQuery = useBookableClasses(student.id, program.id);
+  const pullToRefresh = usePullToRefresh(classesQuery.refetch);
   const level = classesQuery.data?.level;
 
   return (
-    <Screen header={<StackHeader title={t('title')} />}>
+    <Screen header={<StackHeader title={t('title')} />} pullToRefresh={pullToRefresh}>
       <PageTitle
         title={t('full.title', { name: student.firstName })}
         subtitle={level ? `${program.name} · ${level.name}` : program.name}
