@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 import type { Config } from './config.js';
 
 /** Query parameters and PostgreSQL's messages can quote personal data, so neither is logged. */
@@ -14,6 +14,8 @@ function serializeError(error: unknown): unknown {
   return error instanceof Error ? { type: error.name, stack: error.stack } : { type: typeof error };
 }
 
-export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+/** Lines are written in batches: at 4 KiB, each second, and when the process exits. */
+export function createLogger(level: Config['LOG_LEVEL']): Logger {
+  const output = destination({ sync: false, minLength: 4096, periodicFlush: 1000 });
+  return pino({ level, serializers: { err: serializeError } }, output);
 }

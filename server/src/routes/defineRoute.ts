@@ -60,6 +60,13 @@ type HandlerResult<Contract extends RouteContract> = Contract['response'] extend
     ? Download
     : unknown;
 
+/** A phone's HTTP cache must not keep medical notes or billing, so an ETag would have no use. */
+function sendJson(response: Response, body: unknown) {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Cache-Control', 'no-store');
+  response.end(JSON.stringify(body));
+}
+
 function sendDownload(response: Response, mediaType: string, { content, fileName }: Download) {
   if (fileName) {
     response.attachment(fileName);
@@ -89,7 +96,7 @@ export function defineRoute<const Contract extends RouteContract>(
       } as HandlerInput<Contract>);
 
       if (contract.response) {
-        response.json(contract.response.parse(result));
+        sendJson(response, contract.response.parse(result));
       } else if (contract.downloadType) {
         sendDownload(response, contract.downloadType, result as Download);
       } else {

@@ -1,13 +1,32 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz';
+import { LRUCache } from 'lru-cache';
+
+// Timezone conversions are slow, and the families of one centre all ask for the same few.
+
+/** The Swedish locale writes dates as `YYYY-MM-DD`. */
+const dateFormatsByTimezone = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+});
+
+const timestampsByLocalTime = new LRUCache<string, number, { localTime: string; timezone: string }>(
+  {
+    max: 10_000,
+    memoMethod: (_key, _staleValue, { context }) =>
+      fromZonedTime(context.localTime, context.timezone).getTime(),
+  },
+);
 
 /** The calendar date (`YYYY-MM-DD`) of `instant` in `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): string {
-  return formatInTimeZone(instant, timezone, 'yyyy-MM-dd');
+  return dateFormatsByTimezone.memo(timezone).format(instant);
 }
 
 /** The instant at which clocks in `timezone` show `time` (`HH:mm` or `HH:mm:ss`) on `date`. */
 export function getInstant(date: string, time: string, timezone: string): Date {
-  return fromZonedTime(`${date}T${time}`, timezone);
+  const localTime = `${date}T${time}`;
+  const context = { localTime, timezone };
+  return new Date(timestampsByLocalTime.memo(`${localTime} ${timezone}`, { context }));
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
