@@ -4,7 +4,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { Server as SocketServer } from 'socket.io';
-import { handleError } from './middleware/handleError.js';
+import { createJsonErrorHandler } from './middleware/handleError.js';
 import { logRequests } from './middleware/logRequests.js';
 import { AppError } from './models/AppError.js';
 import { createDatabase } from './models/database.js';
@@ -44,7 +44,7 @@ function createExpressApp(context: Context, io: SocketServer): Express {
   app.use((request) => {
     throw new AppError('not_found', `No route matches ${request.method} ${request.path}`);
   });
-  app.use(handleError);
+  app.use(createJsonErrorHandler(context.logger));
   return app;
 }
 

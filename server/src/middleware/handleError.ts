@@ -1,6 +1,8 @@
 import type { ErrorRequestHandler, Response } from 'express';
+import type { Logger } from 'pino';
 import { AppError } from '../models/AppError.js';
 import { STATUS_BY_ERROR_CODE } from '../models/errorCodes.js';
+import { REQUEST_ID_HEADER } from './logRequests.js';
 
 /** Express and its body parsers mark errors in the request with a 4xx `status`. */
 function isRequestError(error: unknown): error is Error & { status: number } {
@@ -26,21 +28,24 @@ function toAppError(error: unknown): AppError {
 }
 
 export function createErrorHandler(
+  logger: Logger,
   sendError: (response: Response, error: AppError, status: number) => void,
 ): ErrorRequestHandler {
-  return (error, request, response, next) => {
+  return (error, _request, response, next) => {
     if (response.headersSent) {
       next(error);
       return;
     }
     const appError = toAppError(error);
     if (appError.code === 'internal_error') {
-      request.log.error({ err: error }, 'Request failed');
+      logger.error({ reqId: response.get(REQUEST_ID_HEADER), err: error }, 'Request failed');
     }
     sendError(response, appError, STATUS_BY_ERROR_CODE[appError.code]);
   };
 }
 
-export const handleError = createErrorHandler((response, { code, message, fieldErrors }, status) =>
-  response.status(status).json({ code, message, fieldErrors }),
-);
+export function createJsonErrorHandler(logger: Logger): ErrorRequestHandler {
+  return createErrorHandler(logger, (response, { code, message, fieldErrors }, status) =>
+    response.status(status).json({ code, message, fieldErrors }),
+  );
+}

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
-const REQUEST_ID_HEADER = 'X-Request-Id';
+export const REQUEST_ID_HEADER = 'X-Request-Id';
 
 /** Keeps a proxy's id, so that its log and this one can be joined. */
 function assignRequestId(request: Request, response: Response): string {
@@ -22,18 +21,16 @@ export function describeRequest(request: Request, response: Response) {
 
 /** Logs the route pattern, never the URL or headers: those can hold tokens and search text. */
 export function logRequests(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    genReqId: assignRequestId,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    // pino-http binds the request to a logger even in quiet mode, which would serialize all of it.
-    serializers: { req: () => undefined },
-    customSuccessObject: (request, response, { responseTime }: { responseTime: number }) => ({
-      ...describeRequest(request, response),
-      responseTime,
-    }),
-    customErrorObject: describeRequest,
-  });
+  return (request, response, next) => {
+    const startTime = performance.now();
+    const reqId = assignRequestId(request, response);
+    response.once('close', () => {
+      const responseTime = Math.round(performance.now() - startTime);
+      logger.info(
+        { reqId, ...describeRequest(request, response), responseTime },
+        response.writableFinished ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }

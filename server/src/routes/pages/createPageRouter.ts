@@ -42,7 +42,7 @@ export function createPageRouter(context: Context): Router {
   router.use(createCredentialPageRouter(context));
   router.use(createDeletionPageRouter(context));
   router.use(
-    createErrorHandler((response, { code }, status) =>
+    createErrorHandler(context.logger, (response, { code }, status) =>
       sendPage(response, createErrorPage(code), status),
     ),
   );
