@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import { buildMessages } from '../../test/fixtures/messages';
+import { buildMessage, buildMessages } from '../../test/fixtures/messages';
 import { createCentre } from '../../test/stack/centres';
 import { registerHolder } from '../../test/stack/families';
 import type { PreviewApp } from './support/PreviewApp';
@@ -11,6 +11,10 @@ const PHOTO_PATH = path.resolve(__dirname, '../../assets/brand/icon.png');
 async function openMessages(app: PreviewApp, login?: Parameters<PreviewApp['signIn']>[0]) {
   await app.signIn(login);
   await app.tap(/^Messages/);
+}
+
+function fillDraft(page: Page, body: string) {
+  return page.getByLabel('Write a message').fill(body);
 }
 
 async function attachPhoto(app: PreviewApp, page: Page) {
@@ -25,7 +29,7 @@ scene('thread', ({ app }) => openMessages(app));
 scene('offline with a pending message', async ({ app, page }) => {
   await openMessages(app);
   await app.goOffline();
-  await page.getByPlaceholder('Write a message').fill('Brilliant, thank you. See you at 16:30.');
+  await fillDraft(page, 'Brilliant, thank you. See you at 16:30.');
   await app.tap('Send');
 });
 
@@ -47,10 +51,34 @@ scene('long thread', async ({ app, page }) => {
   await expect(page.getByText('Message 5000')).toBeInViewport();
 });
 
+scene('earlier messages offline', async ({ app }) => {
+  await app.respondTo('GET /v1/messages', { items: buildMessages(51, 52), hasMore: true });
+  await openMessages(app);
+  await app.goOffline();
+});
+
+scene('photo not loaded', async ({ app, page }) => {
+  const message = buildMessage(1, {
+    senderName: 'Anastasia Vasilyeva-Lindqvist',
+    body: 'Alexander and Alexandra after their performance. Congratulations!',
+    imageUrl: '/v1/messages/message-1/image',
+    imageSize: { width: 4, height: 3 },
+  });
+  await app.respondTo('GET /v1/messages', { items: [message], hasMore: false });
+  await app.failWith('GET /v1/messages/{messageId}/image');
+  await openMessages(app);
+  await page.getByText('Photo not loaded').waitFor();
+});
+
+scene('draft near the length limit', async ({ app, page }) => {
+  await openMessages(app);
+  await fillDraft(page, 'Mia has a question about her lesson. '.repeat(53));
+});
+
 scene('draft with a photo', async ({ app, page }) => {
   await openMessages(app);
   await attachPhoto(app, page);
-  await page.getByPlaceholder('Write a message').fill('Is this the badge she is working towards?');
+  await fillDraft(page, 'Is this the badge she is working towards?');
 });
 
 scene('rejected photo', async ({ app, page }) => {
@@ -63,7 +91,7 @@ scene('rejected photo', async ({ app, page }) => {
 scene('sent photo', async ({ app, page, preview }) => {
   await openMessages(app, await registerHolder(await createCentre(preview.stackUrls)));
   await attachPhoto(app, page);
-  await page.getByPlaceholder('Write a message').fill('Is this the badge?');
+  await fillDraft(page, 'Is this the badge?');
   await app.tap('Send');
   await page.getByRole('button', { name: 'Your photo' }).last().waitFor();
 });
@@ -78,7 +106,7 @@ scene('photo full screen', async ({ app, page, preview }) => {
 scene('sign out with an unsent message', async ({ app, page }) => {
   await openMessages(app);
   await app.goOffline();
-  await page.getByPlaceholder('Write a message').fill('Running late');
+  await fillDraft(page, 'Running late');
   await app.tap('Send');
   await app.tap('Account');
   await app.tap('Sign out');

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns';
 import type { Schema } from '../../src/services/apiTypes';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
@@ -19,6 +21,25 @@ function editEveryStudent(
   );
 }
 
+/** Reconnecting refetches the visible screen's queries. */
+async function reconnect(app: PreviewApp, page: Page) {
+  await app.goOffline();
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
+  await page.context().setOffline(false);
+}
+
+/** Leaves the award screen open on an award that the cached list lacks, as a notification can. */
+async function openUnlistedAward(app: PreviewApp, page: Page) {
+  await openProgress(app, 'large');
+  await app.tap('Perseverance award');
+  await app.respondTo('GET /v1/awards', []);
+  await reconnect(app, page);
+  await page.getByText('This award isn’t available').waitFor();
+}
+
 scene('progress', { tag: '@readme' }, ({ app }) => openProgress(app));
 
 scene('progress two pathways', async ({ app }) => {
@@ -27,6 +48,11 @@ scene('progress two pathways', async ({ app }) => {
 });
 
 scene('progress long pathway', ({ app }) => openProgress(app, 'large'));
+
+scene('progress level completed long name', async ({ app }) => {
+  await openProgress(app, 'large');
+  await app.tap('Bartholomew');
+});
 
 scene('progress level completed', async ({ app }) => {
   await editEveryStudent(app, ({ pathways }) => ({
@@ -42,8 +68,8 @@ scene('progress level completed', async ({ app }) => {
   await app.tap('Stage 2, completed');
 });
 
-scene('progress assessment', async ({ app }) => {
-  const createdAt = new Date().toISOString();
+scene('progress assessment', async ({ app, preview }) => {
+  const createdAt = preview.time;
   const request = { programId: 'program', createdAt, scheduledAt: null, venue: null };
   await app.respondTo('GET /v1/awards', []);
   await editEveryStudent(app, () => ({
@@ -55,7 +81,7 @@ scene('progress assessment', async ({ app }) => {
         id: 'scheduled',
         programName: 'Swimming',
         status: 'scheduled',
-        scheduledAt: createdAt,
+        scheduledAt: addDays(new Date(createdAt), 4).toISOString(),
         venue: 'Teaching Pool',
       },
     ],
@@ -103,10 +129,26 @@ scene('award detail', { tag: '@readme' }, async ({ app }) => {
   await app.tap('New Perseverance award');
 });
 
-scene('notification settings', async ({ app }) => {
-  await app.signIn('family');
-  await app.tap('Account');
-  await app.tap('Notifications');
+scene('award detail offline', async ({ app }) => {
+  await openProgress(app, 'large');
+  await app.tap('Perseverance award');
+  await app.goOffline();
+});
+
+scene('award detail missing', ({ app, page }) => openUnlistedAward(app, page));
+
+scene('award detail loading', async ({ app, page }) => {
+  await openUnlistedAward(app, page);
+  await app.stall('GET /v1/awards');
+  await reconnect(app, page);
+  await page.getByRole('progressbar').waitFor();
+});
+
+scene('award detail error', async ({ app, page }) => {
+  await openUnlistedAward(app, page);
+  await app.failWith('GET /v1/awards');
+  await reconnect(app, page);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
 scene('progress loading', async ({ app }) => {
@@ -117,20 +159,6 @@ scene('progress loading', async ({ app }) => {
 scene('progress error', async ({ app }) => {
   await app.failWith('GET /v1/progress');
   await openProgress(app);
-});
-
-scene('notification settings loading', async ({ app }) => {
-  await app.stall('GET /v1/notification-settings');
-  await app.signIn();
-  await app.tap('Account');
-  await app.tap('Notifications');
-});
-
-scene('notification settings error', async ({ app }) => {
-  await app.failWith('GET /v1/notification-settings');
-  await app.signIn();
-  await app.tap('Account');
-  await app.tap('Notifications');
 });
 
 scene('progress relative', ({ app }) => openProgress(app, 'relative'));

@@ -55,7 +55,7 @@ it('11. shows a message sent in airplane mode as pending, and delivers it once o
   await screen.findByText('Say hello');
   setAirplaneMode(true);
 
-  fireEvent.changeText(screen.getByPlaceholderText('Write a message'), 'Running late');
+  fireEvent.changeText(screen.getByLabelText('Write a message'), 'Running late');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await screen.findByText('Pending');

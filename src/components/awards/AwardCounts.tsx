@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { Text } from '../text/Text';
 import { AWARD_KINDS } from './awardKinds';
@@ -7,8 +9,14 @@ import { Medal } from './Medal';
 
 export function AwardCounts({ awards }: { awards: Schema<'Award'>[] }) {
   const { t } = useTranslation('progress');
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap justify-evenly gap-3 rounded-card bg-surface px-1 py-4">
+    <View
+      className={clsx(
+        'rounded-card bg-surface py-4',
+        isLargeText ? 'gap-2 px-3' : 'flex-row flex-wrap justify-evenly gap-y-3',
+      )}
+    >
       {AWARD_KINDS.map((kind) => {
         const count = awards.filter((award) => award.kind === kind).length;
         const kindName = t(`awards.kinds.${kind}`);
@@ -17,13 +25,13 @@ export function AwardCounts({ awards }: { awards: Schema<'Award'>[] }) {
             key={kind}
             accessible
             aria-label={t('awards.countLabel', { kind: kindName, count })}
-            className="items-center"
+            className={clsx('items-center', isLargeText && 'flex-row gap-2')}
           >
             <View style={{ opacity: count > 0 ? 1 : 0.35 }}>
-              <Medal kind={kind} size={44} />
+              <Medal kind={kind} size={isLargeText ? 36 : 44} />
             </View>
             <Text variant="itemTitle">{count}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" className="shrink">
               {kindName}
             </Text>
           </View>

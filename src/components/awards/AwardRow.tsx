@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
@@ -9,6 +10,7 @@ import { useAwardText } from './useAwardText';
 
 export function AwardRow({ award }: { award: Schema<'Award'> }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { kind, date, label } = useAwardText(award, 'long');
   return (
     <Pressable
@@ -17,9 +19,10 @@ export function AwardRow({ award }: { award: Schema<'Award'> }) {
       className="mt-3 flex-row items-center gap-3 rounded-card bg-surface p-3 active:opacity-70"
       onPress={() => navigation.navigate('AwardDetail', { awardId: award.id })}
     >
-      <Medal kind={award.kind} size={60} />
+      {!isLargeText && <Medal kind={award.kind} size={60} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
+          {isLargeText && <Medal kind={award.kind} size={36} />}
           <Text variant="itemTitle">{kind}</Text>
           {!award.seen && <NewAwardMark />}
         </View>
@@ -30,7 +33,7 @@ export function AwardRow({ award }: { award: Schema<'Award'> }) {
           {award.awardedBy} · {date}
         </Text>
       </View>
-      <Icon name="chevron-right" />
+      {!isLargeText && <Icon name="chevron-right" />}
     </Pressable>
   );
 }

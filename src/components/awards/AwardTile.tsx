@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { SpringIn } from '../illustrations/SpringIn';
 import { Text } from '../text/Text';
@@ -9,6 +10,7 @@ import { useAwardText } from './useAwardText';
 
 export function AwardTile({ award }: { award: Schema<'Award'> }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { kind, date, label } = useAwardText(award, 'short');
   return (
     <Pressable
@@ -27,7 +29,7 @@ export function AwardTile({ award }: { award: Schema<'Award'> }) {
         {date}
       </Text>
       {!award.seen && (
-        <View className="absolute right-1.5 top-1.5">
+        <View className={isLargeText ? 'mt-1' : 'absolute right-1.5 top-1.5'}>
           <NewAwardMark />
         </View>
       )}

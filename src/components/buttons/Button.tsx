@@ -43,7 +43,7 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-control py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         isCompact ? 'min-h-12' : 'min-h-[52px]',
         isCompact || isLargeText ? 'px-4' : 'px-6',
         isDisabled && variant !== 'plain'

@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={isLargeText ? 0 : 4}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'justify-center rounded-[10px] px-2 active:opacity-70',
+              'justify-center rounded-[10px] px-2 py-1 active:opacity-70',
               isLargeText ? 'min-h-12' : 'min-h-10 flex-1',
               isSelected ? 'bg-surfaceRaised' : 'bg-transparent',
             )}

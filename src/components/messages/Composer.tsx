@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useQueueMessage } from '../../hooks/useOutbox';
 import { useServices } from '../../providers/ServicesContext';
 import { ApiError } from '../../services/ApiError';
@@ -15,12 +16,14 @@ import { Text } from '../text/Text';
 
 const MAX_BODY_LENGTH = 2000;
 const LENGTH_WARNING_THRESHOLD = 100;
+const INPUT_STYLE = { maxHeight: 132, paddingHorizontal: 16, paddingTop: 13, paddingBottom: 13 };
 
 /** Holds the draft itself, so that typing re-renders nothing outside it. */
 export function Composer() {
   const { t } = useTranslation('messages', { keyPrefix: 'composer' });
   const { imagePicker } = useServices();
   const queueMessage = useQueueMessage();
+  const isLargeText = useIsLargeText();
   const [body, setBody] = useState('');
   const [image, setImage] = useState<LocalImage | null>(null);
   const canSend = body.trim() !== '' || image !== null;
@@ -76,14 +79,13 @@ export function Composer() {
         <View className="mr-2 min-h-12 flex-1 justify-center rounded-3xl bg-background">
           <TextInput
             multiline
-            maxFontSizeMultiplier={1.5}
             numberOfLines={body === '' ? 1 : undefined}
-            aria-label={t('placeholder')}
-            placeholder={t('placeholder')}
+            aria-label={t('label')}
+            placeholder={t(isLargeText ? 'shortLabel' : 'label')}
             maxLength={MAX_BODY_LENGTH}
             value={body}
             onChangeText={setBody}
-            style={{ maxHeight: 132, paddingHorizontal: 16, paddingTop: 13, paddingBottom: 13 }}
+            style={INPUT_STYLE}
           />
         </View>
         <Pressable

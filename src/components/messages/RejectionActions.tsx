@@ -15,7 +15,7 @@ export function RejectionActions({ clientId, errorCode }: RejectionActionsProps)
   const { t } = useTranslation(['messages', 'common']);
   const { outbox } = useServices();
   return (
-    <View className="max-w-[82%] items-end gap-2">
+    <View className="max-w-full items-end gap-2">
       <Text variant="caption" color="textMuted" className="px-1.5 text-right">
         {getErrorMessage(new ApiError(errorCode))}
       </Text>

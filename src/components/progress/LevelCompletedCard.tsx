@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecentCompletion } from '../../hooks/useRecentCompletion';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../providers/ServicesContext';
@@ -20,6 +21,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
   const { t } = useTranslation('progress');
   const completion = useRecentCompletion(student.id, pathway);
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   const title = completion
     ? t('levelCompleted.title', { name: student.firstName, level: completion.level.name })
     : undefined;
@@ -34,24 +36,27 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
     return null;
   }
   const { level, nextLevel, dismiss } = completion;
+  const text = (
+    <>
+      <Text variant="itemTitle" color="onHero" role="heading">
+        {title}
+      </Text>
+      <Text variant="caption" color="onHeroMuted">
+        {nextLevel
+          ? t('levelCompleted.nextLevel', { level: nextLevel.name })
+          : t('levelCompleted.lastLevel', { pathway: pathway.name })}
+      </Text>
+    </>
+  );
   return (
     <HeroCard>
-      <View className="-mr-3 flex-row items-center gap-3">
+      <View className="-mr-3 flex-row items-center">
         <SpringIn key={level.id}>
           <View className="h-14 w-14 items-center justify-center rounded-full bg-amberTint">
             <Icon name="trophy" color="amber" size={30} />
           </View>
         </SpringIn>
-        <View className="flex-1">
-          <Text variant="itemTitle" color="onHero" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="onHeroMuted">
-            {nextLevel
-              ? t('levelCompleted.nextLevel', { level: nextLevel.name })
-              : t('levelCompleted.lastLevel', { pathway: pathway.name })}
-          </Text>
-        </View>
+        <View className="flex-1 pl-3">{!isLargeText && text}</View>
         <IconButton
           icon="close"
           color="onHeroMuted"
@@ -59,6 +64,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
           onPress={dismiss}
         />
       </View>
+      {isLargeText && text}
     </HeroCard>
   );
 }

@@ -12,9 +12,11 @@ import { PathwayTrack } from './PathwayTrack';
 interface PathwayCardProps {
   student: Schema<'Student'>;
   pathway: Schema<'PathwayProgress'>;
+  /** Unset where a PathwayChoice above the card names the pathway. */
+  hasTitle: boolean;
 }
 
-export function PathwayCard({ student, pathway }: PathwayCardProps) {
+export function PathwayCard({ student, pathway, hasTitle }: PathwayCardProps) {
   const { t } = useTranslation(['progress', 'documents']);
   const { haptics } = useServices();
   const { getLocalDate, formatRelativeDate } = useCentreFormat();
@@ -26,6 +28,11 @@ export function PathwayCard({ student, pathway }: PathwayCardProps) {
 
   return (
     <View className="overflow-hidden rounded-card bg-surface pb-4 pt-3">
+      {hasTitle && (
+        <Text variant="captionStrong" color="textMuted" role="heading" className="px-4">
+          {pathway.name}
+        </Text>
+      )}
       <PathwayTrack
         key={reachedIndex}
         levels={pathway.levels}

@@ -1,18 +1,19 @@
 import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import type { Schema } from '../../services/apiTypes';
 import { useColors } from '../../theme/ColorSchemeContext';
+import { MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
 import { PAGE_MARGIN } from '../layout/Screen';
 import { LevelNode } from './LevelNode';
 import { getConnectorPath, getNodeCenterY, TRACK_HEIGHT } from './pathwayLayout';
 
 const MIN_COLUMN_WIDTH = 76;
-const MAX_FONT_SCALE = 2;
 
 interface PathwayTrackProps {
   levels: Schema<'LevelProgress'>[];
-  /** The level that the track centres when it opens. */
+  /** The level that the student has reached, which is drawn on the upper row. */
   anchorIndex: number;
   selectedIndex: number;
   onSelect: (index: number) => void;
@@ -20,16 +21,25 @@ interface PathwayTrackProps {
 
 export function PathwayTrack({ levels, anchorIndex, selectedIndex, onSelect }: PathwayTrackProps) {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const viewportWidth = windowWidth - 2 * PAGE_MARGIN;
   const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const columnWidth = Math.max(MIN_COLUMN_WIDTH * textScale, viewportWidth / levels.length);
 
-  function scrollToAnchor(contentWidth: number) {
-    const centredOffset = (anchorIndex + 0.5) * columnWidth - viewportWidth / 2;
-    const x = Math.max(0, Math.min(centredOffset, contentWidth - viewportWidth));
-    scrollViewRef.current?.scrollTo({ x, animated: false });
+  function scrollToLevel(index: number, animated: boolean) {
+    const centeredOffset = (index + 0.5) * columnWidth - viewportWidth / 2;
+    const maxOffset = levels.length * columnWidth - viewportWidth;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, Math.min(centeredOffset, maxOffset)),
+      animated,
+    });
+  }
+
+  function selectLevel(index: number) {
+    scrollToLevel(index, !isMotionReduced);
+    onSelect(index);
   }
 
   return (
@@ -37,7 +47,7 @@ export function PathwayTrack({ levels, anchorIndex, selectedIndex, onSelect }: P
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={scrollToAnchor}
+      onContentSizeChange={() => scrollToLevel(selectedIndex, false)}
     >
       <View role="tablist" className="flex-row">
         {levels.map(
@@ -69,7 +79,7 @@ export function PathwayTrack({ levels, anchorIndex, selectedIndex, onSelect }: P
             width={columnWidth}
             centerY={getNodeCenterY(index, anchorIndex)}
             isSelected={index === selectedIndex}
-            onPress={() => onSelect(index)}
+            onPress={() => selectLevel(index)}
           />
         ))}
       </View>

@@ -31,12 +31,12 @@ export function MessageImageScreen({ route }: MemberScreenProps<'MessageImage'>)
   const staffName = getStaffName(message);
   const title = staffName ? t('photo.label', { name: staffName }) : t('photo.ownLabel');
   const sentAt = (
-    <Text variant="captionStrong" color="textMuted">
+    <Text variant="captionStrong" color="textMuted" className="text-center">
       {formatRelativeDate(getLocalDate(message.sentAt), 'short')}, {formatTime(message.sentAt)}
     </Text>
   );
   return (
-    <Screen hasOwnScroll header={<StackHeader title={title} trailing={sentAt} />}>
+    <Screen hasOwnScroll header={<StackHeader title={title} />} footer={sentAt}>
       <ZoomableView>
         <RemoteImage path={message.imageUrl} contentFit="contain" label={title} />
       </ZoomableView>

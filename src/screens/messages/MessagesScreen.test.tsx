@@ -137,7 +137,7 @@ describe('render counts', () => {
     await renderThread(buildMessages(1, 10));
     const initialRenderCount = renderBubble.mock.calls.length;
 
-    fireEvent.changeText(screen.getByPlaceholderText('Write a message'), 'Hello');
+    fireEvent.changeText(screen.getByLabelText('Write a message'), 'Hello');
 
     expect(initialRenderCount).toBeGreaterThan(0);
     expect(renderBubble).toHaveBeenCalledTimes(initialRenderCount);

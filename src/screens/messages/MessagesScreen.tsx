@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { PinnedAnnouncementsLink } from '../../components/announcements/PinnedAnnouncementsLink';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -12,6 +12,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { Composer } from '../../components/messages/Composer';
 import { MessageList } from '../../components/messages/MessageList';
 import { listThreadItems } from '../../components/messages/threadItems';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
@@ -25,6 +26,8 @@ export function MessagesScreen() {
   const reloadThread = useReloadThread();
   const entries = useOutboxEntries();
   const items = useMemo(() => listThreadItems(thread ?? [], entries), [thread, entries]);
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useRefreshOnFocus(reloadThread);
   useMarkThreadRead(thread);
@@ -34,24 +37,29 @@ export function MessagesScreen() {
     }
   });
 
+  // In a short window, the header would push the composer behind the keyboard.
+  const header = !(isShortWindow && isKeyboardVisible) && (
+    <>
+      <TabHeader caption={centre.name} title={t('title')} updatedAt={dataUpdatedAt} />
+      <PinnedAnnouncementsLink />
+    </>
+  );
+
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen
-        hasOwnScroll
-        header={<TabHeader caption={centre.name} title={t('title')} updatedAt={dataUpdatedAt} />}
-      >
-        <PinnedAnnouncementsLink />
+      <Screen hasOwnScroll header={header}>
         {items.length > 0 ? (
           <MessageList items={items} />
         ) : (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1, padding: PAGE_MARGIN }}
+            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: PAGE_MARGIN }}
           >
             <QueryContent
               query={{ data: thread, error: failureReason, refetch: reloadThread }}
               skeleton={
-                <View className="w-4/5 grow justify-end">
+                <View className="w-4/5 grow justify-end py-4">
                   <Skeleton blockHeights={[62, 42, 62]} />
                 </View>
               }

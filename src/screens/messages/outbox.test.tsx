@@ -21,7 +21,7 @@ const pressButton = (name: string) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function sendText(body: string) {
-  fireEvent.changeText(screen.getByPlaceholderText('Write a message'), body);
+  fireEvent.changeText(screen.getByLabelText('Write a message'), body);
   await pressButton('Send');
 }
 

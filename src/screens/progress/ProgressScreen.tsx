@@ -1,8 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AwardsStrip } from '../../components/awards/AwardsStrip';
-import { SiblingAwards } from '../../components/awards/SiblingAwards';
+import { AwardsSection } from '../../components/awards/AwardsSection';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -68,24 +67,18 @@ export function ProgressScreen({
               <PathwayChoice pathways={pathways} selectedId={pathway.id} onSelect={setPathwayId} />
             )}
             <LevelCompletedCard student={student} pathway={pathway} />
-            <PathwayCard key={`${student.id}:${pathway.id}`} student={student} pathway={pathway} />
+            <PathwayCard
+              key={`${student.id}:${pathway.id}`}
+              student={student}
+              pathway={pathway}
+              hasTitle={pathways.length === 1}
+            />
           </>
         )}
         {!pathway && openAssessments.length === 0 && (
           <NoLevelCard studentName={student.firstName} />
         )}
-        <QueryContent query={awardsQuery} skeleton={<Skeleton blockHeights={[152]} />}>
-          {(awards) => (
-            <>
-              <AwardsStrip
-                key={student.id}
-                student={student}
-                awards={awards.filter((award) => award.student.id === student.id)}
-              />
-              <SiblingAwards awards={awards} selectedStudentId={student.id} />
-            </>
-          )}
-        </QueryContent>
+        <AwardsSection student={student} query={awardsQuery} />
         <PushPrompt />
       </>
     );
@@ -95,7 +88,7 @@ export function ProgressScreen({
     <Screen
       header={
         <TabHeader
-          caption={pathway?.name ?? centre.name}
+          caption={centre.name}
           title={t('title')}
           updatedAt={progressQuery.dataUpdatedAt}
         />
