@@ -6,6 +6,8 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { ProgressScreen } from './ProgressScreen';
 
+const PUSH_PROMPT_TITLE = 'Don’t miss a thing';
+
 async function renderProgress({
   progress = [buildProgress()],
   awards = [] as Schema<'Award'>[],
@@ -15,7 +17,7 @@ async function renderProgress({
   services.api.respondTo('GET /v1/awards', awards);
   const { onNavigate } = await renderScreen(ProgressScreen, { services });
   // The push prompt is the last part to load.
-  await screen.findByText(progress.length > 0 ? 'Don’t miss a thing' : 'Who’s learning?');
+  await screen.findByText(progress.length > 0 ? PUSH_PROMPT_TITLE : 'Who’s learning?');
   return { services, onNavigate };
 }
 
@@ -26,6 +28,12 @@ it("opens on the current level's skills", async () => {
     await screen.findByRole('tab', { name: 'Stage 2, current level, 1 of 2 skills' }),
   ).toBeSelected();
   expect(screen.getByLabelText('Push and glide, not yet achieved')).toBeOnTheScreen();
+});
+
+it("names a student's only pathway", async () => {
+  await renderProgress();
+
+  expect(screen.getByRole('heading', { name: 'Learn to Swim' })).toBeOnTheScreen();
 });
 
 it('shows the skills of a tapped level', async () => {
@@ -60,7 +68,7 @@ it('offers booking for a chosen student who has no level', async () => {
   expect(screen.getByRole('button', { name: 'Book a class' })).toBeOnTheScreen();
 });
 
-it('offers a relative no booking', async () => {
+it('offers no booking to a relative of a student who has no level', async () => {
   await renderProgress({
     progress: [buildProgress({ pathways: [] })],
     services: createTestServices({ role: 'relative' }),
@@ -157,4 +165,31 @@ it('offers Retry when progress fails to load', async () => {
   await renderScreen(ProgressScreen, { services });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+describe('when awards fail to load', () => {
+  async function renderWithoutAwards() {
+    const services = createTestServices();
+    services.api.respondTo('GET /v1/progress', [buildProgress()]);
+    services.api.failWith('GET /v1/awards', 'internal_error', 500);
+    await renderScreen(ProgressScreen, { services });
+    await screen.findByText('We couldn’t load awards');
+    await screen.findByText(PUSH_PROMPT_TITLE);
+    return services;
+  }
+
+  it('keeps the Awards heading above the error', async () => {
+    await renderWithoutAwards();
+
+    expect(screen.getByRole('heading', { name: 'Awards' })).toBeOnTheScreen();
+  });
+
+  it('loads them on Retry', async () => {
+    const { api } = await renderWithoutAwards();
+    api.respondTo('GET /v1/awards', [buildAward()]);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('button', { name: /Effort award/ })).toBeOnTheScreen();
+  });
 });
