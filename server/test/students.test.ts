@@ -73,6 +73,49 @@ describe('POST /v1/students', () => {
   });
 });
 
+describe('POST /v1/students with an idempotency key', () => {
+  it('adds one student when three requests race', async () => {
+    const family = await createFamily();
+
+    await Promise.all([1, 2, 3].map(() => addStudent(family, { idempotencyKey: 'key' })));
+
+    expect((await family.api.get('/v1/students')).body).toHaveLength(1);
+  });
+
+  it('returns the first student when the holder repeats adding themselves', async () => {
+    const family = await createFamily();
+    const input = { isAccountHolder: true, idempotencyKey: 'key' };
+    const first = await addStudent(family, input);
+
+    expect(await addStudent(family, input)).toEqual(first);
+  });
+
+  it('answers idempotency_key_reused when the key comes with other details', async () => {
+    const family = await createFamily();
+    await addStudent(family, { idempotencyKey: 'key' });
+
+    const { body } = await family.api
+      .post('/v1/students')
+      .send(buildNewStudent({ firstName: 'Leo', idempotencyKey: 'key' }))
+      .expect(409);
+
+    expect(body.code).toBe('idempotency_key_reused');
+  });
+
+  it('answers not_found to a repeat after the student was deleted', async () => {
+    const family = await createFamily();
+    const { id } = await addStudent(family, { idempotencyKey: 'key' });
+    await family.api.delete(`/v1/students/${id}`).expect(204);
+
+    const { body } = await family.api
+      .post('/v1/students')
+      .send(buildNewStudent({ idempotencyKey: 'key' }))
+      .expect(404);
+
+    expect(body.code).toBe('not_found');
+  });
+});
+
 describe('reading students', () => {
   it('lists no birth date or medical note', async () => {
     const family = await createFamily();
@@ -97,14 +140,24 @@ describe('reading students', () => {
 });
 
 describe('PUT /v1/students/{studentId}', () => {
-  it('replaces the details and clears a blank medical note', async () => {
+  it('stores a changed first name', async () => {
+    const family = await createFamily();
+    const path = `/v1/students/${(await addStudent(family)).id}`;
+
+    await family.api.put(path).send(buildNewStudent({ firstName: 'Amelia' }));
+
+    const { body } = await family.api.get(path).expect(200);
+    expect(body.firstName).toBe('Amelia');
+  });
+
+  it('clears the medical note when it is blank', async () => {
     const family = await createFamily();
     const path = `/v1/students/${(await addStudent(family, { medicalNote: 'Asthma' })).id}`;
 
-    await family.api.put(path).send(buildNewStudent({ firstName: 'Amelia', medicalNote: ' ' }));
+    await family.api.put(path).send(buildNewStudent({ medicalNote: ' ' }));
 
     const { body } = await family.api.get(path).expect(200);
-    expect(body).toMatchObject({ firstName: 'Amelia', medicalNote: null });
+    expect(body.medicalNote).toBeNull();
   });
 
   it('refuses a birth date in the future', async () => {

@@ -1,8 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../providers/ServicesContext';
+import { isConflict } from '../services/ApiError';
 import type { EndpointBody } from '../services/apiTypes';
 import { queryKeys } from './queryKeys';
 import { useInvalidate } from './useInvalidate';
+import { useIdempotencyKey } from './usePayments';
 
 export function useStudents() {
   const { api } = useServices();
@@ -33,10 +35,13 @@ function useReloadStudents() {
 
 export function useAddStudent() {
   const { api } = useServices();
+  const idempotencyKey = useIdempotencyKey();
+  const reloadStudents = useReloadStudents();
   return useMutation({
-    mutationFn: (body: EndpointBody<'POST /v1/students'>) =>
-      api.request('POST /v1/students', { body }),
-    onSuccess: useReloadStudents(),
+    mutationFn: (body: Omit<EndpointBody<'POST /v1/students'>, 'idempotencyKey'>) =>
+      api.request('POST /v1/students', { body: { ...body, idempotencyKey } }),
+    onSuccess: reloadStudents,
+    onError: (error) => isConflict(error) && reloadStudents(),
   });
 }
 

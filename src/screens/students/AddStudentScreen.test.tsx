@@ -66,3 +66,27 @@ it('disables saving while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Add student' })).toBeDisabled();
 });
+
+it('repeats the idempotency key when a failed request is retried', async () => {
+  const { api } = await renderAddStudent({ isAccountHolder: true });
+  api.failWith('POST /v1/students', 'internal_error', 500);
+  await submitWithBirthDate('1988-06-15');
+  await screen.findByText(/Something went wrong/);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add student' }));
+
+  await screen.findByText(/Something went wrong/);
+  const [first, second] = api.getInputs('POST /v1/students');
+  expect(first?.body.idempotencyKey).toEqual(expect.any(String));
+  expect(second?.body.idempotencyKey).toBe(first?.body.idempotencyKey);
+});
+
+it('leads to the student list when an earlier attempt was saved', async () => {
+  const { api, onNavigate } = await renderAddStudent({ isAccountHolder: true });
+  api.failWith('POST /v1/students', 'idempotency_key_reused', 409);
+  await submitWithBirthDate('1988-06-15');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Check students' }));
+
+  expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'Students' }));
+});

@@ -12,6 +12,8 @@ import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useAddStudent, useStudents } from '../../hooks/useStudents';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { hasErrorCode } from '../../services/ApiError';
+import { AlreadyAddedFooter } from './AlreadyAddedFooter';
 import { StudentFields } from './StudentFields';
 import { useStudentForm } from './useStudentForm';
 
@@ -30,6 +32,8 @@ export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {
   useGoBackWhen(addStudent.isSuccess);
 
   const isHolderAlreadyStudent = students?.some((student) => student.isAccountHolder);
+  // An earlier attempt was saved although its response was lost, and the form has changed since.
+  const isAlreadyAdded = hasErrorCode(addStudent.error, 'idempotency_key_reused');
 
   const changeIsAccountHolder = (value: boolean) => {
     setIsAccountHolder(value);
@@ -50,13 +54,17 @@ export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {
     <Screen
       header={<StackHeader title={t('add.title')} />}
       footer={
-        <SubmitFooter
-          label={t('add.submit')}
-          isBusy={addStudent.isPending || addStudent.isSuccess}
-          error={addStudent.error}
-          offlineMessage={t('form.offline')}
-          onSubmit={submitForm}
-        />
+        isAlreadyAdded ? (
+          <AlreadyAddedFooter />
+        ) : (
+          <SubmitFooter
+            label={t('add.submit')}
+            isBusy={addStudent.isPending || addStudent.isSuccess}
+            error={addStudent.error}
+            offlineMessage={t('form.offline')}
+            onSubmit={submitForm}
+          />
+        )
       }
     >
       {(isAccountHolder || !isHolderAlreadyStudent) && (
@@ -71,7 +79,9 @@ export function AddStudentScreen({ route }: MemberScreenProps<'AddStudent'>) {
         </ListGroup>
       )}
       <StudentFields form={form} isAccountHolder={isAccountHolder} />
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !addStudent.isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={form.formState.isDirty && !addStudent.isSuccess && !isAlreadyAdded}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idempotencyKeySchema } from './billing.js';
 import { calendarDateSchema, createTextSchema, idSchema, nameSchema } from './common.js';
 
 export const studentParamsSchema = z.object({ studentId: idSchema });
@@ -29,6 +30,9 @@ export const studentInputSchema = z.object({
 
 export const newStudentSchema = studentInputSchema.extend({
   isAccountHolder: z.boolean().default(false).describe('True for at most one student per account'),
+  idempotencyKey: idempotencyKeySchema
+    .optional()
+    .describe('Repeating the request with the same key returns the student that it first added'),
 });
 
 export type StudentInput = z.output<typeof studentInputSchema>;

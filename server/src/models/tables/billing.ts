@@ -147,7 +147,7 @@ export const idempotencyKeys = pgTable(
     accountId: accountIdColumn(),
     key: text().notNull(),
     requestHash: text().notNull(),
-    /** The enrolment, payment or refund that the first request created. */
+    /** The enrolment, payment, refund or student that the first request created. */
     resultId: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.key] })],

@@ -35,7 +35,12 @@ export const studentRoutes = [
       access: 'holder',
       body: newStudentSchema,
       response: studentDetailSchema,
-      errors: ['student_limit_reached', 'holder_already_student'],
+      errors: [
+        'student_limit_reached',
+        'holder_already_student',
+        'idempotency_key_reused',
+        'not_found',
+      ],
     },
     ({ context, actor, body }) => addStudent(context, actor, body),
   ),
