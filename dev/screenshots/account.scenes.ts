@@ -1,10 +1,5 @@
-import type { PreviewApp } from './support/PreviewApp';
+import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';
-
-async function openAccount(app: PreviewApp, login: Parameters<PreviewApp['signIn']>[0]) {
-  await app.signIn(login);
-  await app.tap('Account');
-}
 
 scene('family', ({ app }) => openAccount(app, 'family'));
 
@@ -16,22 +11,21 @@ scene('unconfirmed email', ({ app }) => openAccount(app, 'new'));
 
 scene('relative', ({ app }) => openAccount(app, 'relative'));
 
-scene('appearance', async ({ app }) => {
-  await openAccount(app, 'family');
-  await app.tap('Appearance');
-});
+scene('sign out', ({ app }) => openAccount(app, 'family', 'Sign out'));
 
-scene('help', async ({ app }) => {
-  await openAccount(app, 'family');
-  await app.tap('Help and about');
-  await app.tap('can’t make a lesson');
-});
+scene('appearance', ({ app }) => openAccount(app, 'family', 'Appearance'));
 
-scene('licences', async ({ app }) => {
-  await openAccount(app, 'family');
-  await app.tap('Help and about');
-  await app.tap('Open-source licences');
-});
+scene('help', ({ app }) => openAccount(app, 'family', 'Help and about', 'can’t make a lesson'));
+
+scene('help for a relative', ({ app }) =>
+  openAccount(app, 'relative', 'Help and about', 'Can I book'),
+);
+
+scene('licences', ({ app }) => openAccount(app, 'family', 'Help and about', 'Licences'));
+
+scene('licence text', ({ app }) =>
+  openAccount(app, 'family', 'Help and about', 'Licences', '@hookform'),
+);
 
 for (const pageNumber of [1, 2, 3]) {
   scene(`introduction page ${pageNumber}`, async ({ app, page }) => {

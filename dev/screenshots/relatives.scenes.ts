@@ -1,38 +1,53 @@
-import { centre, user } from '../../test/fixtures/session';
-import type { PreviewApp } from './support/PreviewApp';
+import { centre } from '../../test/fixtures/session';
+import { fillFields } from './support/fillFields';
+import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';
 
-async function openAccountRow(
-  app: PreviewApp,
-  login: Parameters<PreviewApp['signIn']>[0],
-  rowName: string,
-) {
-  await app.signIn(login);
-  await app.tap('Account');
-  await app.tap(rowName);
-}
+scene('list', ({ app }) => openAccount(app, 'family', 'Relatives'));
 
-scene('list', ({ app }) => openAccountRow(app, 'family', 'Relatives'));
+scene('list empty', ({ app }) => openAccount(app, 'overdue', 'Relatives'));
 
-scene('list empty', ({ app }) => openAccountRow(app, 'overdue', 'Relatives'));
-
-scene('invite', async ({ app }) => {
-  await openAccountRow(app, 'family', 'Relatives');
-  await app.tap('Invite a relative');
+scene('list loading', async ({ app }) => {
+  await app.stall('GET /v1/relatives');
+  await openAccount(app, 'family', 'Relatives');
 });
 
-scene('invited relative', async ({ app }) => {
-  await openAccountRow(app, 'family', 'Relatives');
-  await app.tap('david@example.com');
+scene('list error', async ({ app }) => {
+  await app.failWith('GET /v1/relatives');
+  await openAccount(app, 'family', 'Relatives');
 });
 
-scene('revoke', async ({ app }) => {
-  await openAccountRow(app, 'family', 'Relatives');
-  await app.tap('Margaret');
-  await app.tap('Remove access');
+scene('list offline', async ({ app }) => {
+  await openAccount(app, 'family', 'Relatives');
+  await app.goOffline();
 });
 
-for (const acceptanceMethod of ['register', 'sign_in'] as const) {
+scene('invite', ({ app }) => openAccount(app, 'family', 'Relatives', 'Invite a relative'));
+
+scene('invite without students', ({ app }) =>
+  openAccount(app, 'new', 'Relatives', 'Invite a relative'),
+);
+
+scene('invite refused', async ({ app, page }) => {
+  await app.failWith('POST /v1/relatives', 'relative_already_added', 409);
+  await openAccount(app, 'large', 'Relatives', 'Invite a relative');
+  await fillFields(page, { 'Their email': 'david@example.com' });
+  await app.tap('Send invitation');
+});
+
+scene('invited relative', ({ app }) =>
+  openAccount(app, 'family', 'Relatives', 'david@example.com'),
+);
+
+scene('sharing edited', ({ app }) => openAccount(app, 'family', 'Relatives', 'Margaret', 'Leo'));
+
+scene('revoke', ({ app }) => openAccount(app, 'family', 'Relatives', 'Margaret', 'Remove access'));
+
+scene('cancel invitation', ({ app }) =>
+  openAccount(app, 'family', 'Relatives', 'david@example.com', 'Cancel invitation'),
+);
+
+for (const acceptanceMethod of ['register', 'sign_in', 'set_password'] as const) {
   scene(`invitation ${acceptanceMethod}`, async ({ app, page }) => {
     await app.respondTo('POST /v1/invitations/preview', {
       role: 'relative',
@@ -53,40 +68,12 @@ scene('invitation expired', async ({ app, page }) => {
   await page.getByText('This invitation has expired').waitFor();
 });
 
-scene('delete account', ({ app }) => openAccountRow(app, 'family', 'Delete'));
-
-scene('deletion scheduled', async ({ app }) => {
-  await app.respondTo('GET /v1/deletion-request', {
-    erasesAt: '2027-01-26T14:30:00Z',
-    withdrawalDays: 14,
-  });
-  await openAccountRow(app, 'family', 'Review');
+scene('invitation loading', async ({ app }) => {
+  await app.stall('POST /v1/invitations/preview');
+  await app.open('/invitation?token=scene');
 });
 
-scene('deletion reminder', async ({ app }) => {
-  await app.respondTo('GET /v1/deletion-request', {
-    erasesAt: '2027-01-26T14:30:00Z',
-    withdrawalDays: 14,
-  });
-  await app.signIn('family');
-  await app.tap('Account');
-});
-
-scene('delete login', ({ app }) => openAccountRow(app, 'relative', 'Delete'));
-
-scene('access ended', async ({ app, page }) => {
-  await app.signIn('relative');
-  await app.respondTo('GET /v1/profile', { user, memberships: [] });
-  await app.open('/');
-  await page.getByText('Delete my login').waitFor();
-});
-
-scene('list loading', async ({ app }) => {
-  await app.stall('GET /v1/relatives');
-  await openAccountRow(app, 'family', 'Relatives');
-});
-
-scene('list error', async ({ app }) => {
-  await app.failWith('GET /v1/relatives');
-  await openAccountRow(app, 'family', 'Relatives');
+scene('invitation error', async ({ app }) => {
+  await app.failWith('POST /v1/invitations/preview');
+  await app.open('/invitation?token=scene');
 });

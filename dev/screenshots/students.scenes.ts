@@ -1,54 +1,60 @@
-import type { PreviewApp } from './support/PreviewApp';
+import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';
 
-async function openStudents(app: PreviewApp, login: 'family' | 'new' | 'large' = 'family') {
-  await app.signIn(login);
-  await app.tap('Account');
-  await app.tap(/^Students/);
-}
+scene('list', ({ app }) => openAccount(app, 'family', /^Students/));
 
-scene('students', ({ app }) => openStudents(app));
+scene('list long names', ({ app }) => openAccount(app, 'large', /^Students/));
 
-scene('students long names', ({ app }) => openStudents(app, 'large'));
+scene('list empty', ({ app }) => openAccount(app, 'new', /^Students/));
 
-scene('students empty', ({ app }) => openStudents(app, 'new'));
+scene('list loading', async ({ app }) => {
+  await app.stall('GET /v1/students');
+  await openAccount(app, 'family', /^Students/);
+});
 
-scene('students offline', async ({ app }) => {
-  await openStudents(app);
+scene('list error', async ({ app }) => {
+  await app.failWith('GET /v1/students');
+  await openAccount(app, 'family', /^Students/);
+});
+
+scene('list offline', async ({ app }) => {
+  await openAccount(app, 'family', /^Students/);
   await app.goOffline();
 });
 
-scene('add myself', async ({ app }) => {
-  await openStudents(app, 'new');
-  await app.tap('Add myself');
-  await app.tap('Date of birth');
-});
+scene('add myself', ({ app }) =>
+  openAccount(app, 'new', /^Students/, 'Add myself', 'Date of birth'),
+);
 
-scene('add student invalid', async ({ app }) => {
-  await openStudents(app);
-  await app.tap('Add a student');
+scene('add invalid', ({ app }) =>
+  openAccount(app, 'family', /^Students/, 'Add a student', 'Add student'),
+);
+
+scene('add after a lost response', async ({ app, page }) => {
+  await app.failWith('POST /v1/students', 'idempotency_key_reused', 409);
+  await openAccount(app, 'new', /^Students/, 'Add myself', 'Date of birth');
+  await page.locator('input[type=date]').fill('1988-06-15');
   await app.tap('Add student');
 });
 
-scene('edit student', async ({ app }) => {
-  await openStudents(app);
-  await app.tap('Mia Clarke');
+scene('edit', ({ app }) => openAccount(app, 'family', /^Students/, 'Mia Clarke'));
+
+scene('edit loading', async ({ app }) => {
+  await app.stall('GET /v1/students/{studentId}');
+  await openAccount(app, 'family', /^Students/, 'Mia Clarke');
 });
 
-scene('delete student refused', async ({ app }) => {
+scene('edit error', async ({ app }) => {
+  await app.failWith('GET /v1/students/{studentId}');
+  await openAccount(app, 'family', /^Students/, 'Mia Clarke');
+});
+
+scene('edit offline', async ({ app }) => {
+  await openAccount(app, 'family', /^Students/, 'Mia Clarke');
+  await app.goOffline();
+});
+
+scene('delete refused', async ({ app }) => {
   await app.failWith('DELETE /v1/students/{studentId}', 'student_has_future_sessions', 409);
-  await openStudents(app);
-  await app.tap('Mia Clarke');
-  await app.tap('Delete Mia');
-  await app.tap('Delete student');
-});
-
-scene('students loading', async ({ app }) => {
-  await app.stall('GET /v1/students');
-  await openStudents(app);
-});
-
-scene('students error', async ({ app }) => {
-  await app.failWith('GET /v1/students');
-  await openStudents(app);
+  await openAccount(app, 'family', /^Students/, 'Mia Clarke', 'Delete Mia', 'Delete student');
 });
