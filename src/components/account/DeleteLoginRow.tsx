@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteLogin } from '../../hooks/useDeletion';
+import { formatEmail } from '../../utils/lineBreaks';
 import { ConfirmSheet } from '../feedback/ConfirmSheet';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
@@ -22,7 +23,7 @@ export function DeleteLoginRow({ email }: { email: string }) {
         isDestructive
         isVisible={isConfirming}
         title={t('confirmTitle')}
-        message={t('confirmMessage', { email })}
+        message={t('confirmMessage', { email: formatEmail(email) })}
         confirmLabel={t('confirm')}
         isBusy={deleteLogin.isPending}
         error={deleteLogin.error}

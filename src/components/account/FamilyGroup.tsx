@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBillingOverview } from '../../hooks/useBilling';
+import { useCredits } from '../../hooks/useCredits';
 import { useRelatives } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import { formatCard } from '../../utils/payments';
@@ -16,6 +17,8 @@ export function FamilyGroup() {
   const { data: students } = useStudents();
   const { data: billing } = useBillingOverview();
   const { data: relatives = [] } = useRelatives();
+  const { data: credits = [] } = useCredits();
+  const availableCreditCount = credits.filter(({ status }) => status === 'available').length;
   const invitedCount = relatives.filter(({ status }) => status === 'invited').length;
   const relativeCountLabel = relatives.length > 0 ? String(relatives.length) : undefined;
   const card = billing?.checkout.card;
@@ -38,6 +41,12 @@ export function FamilyGroup() {
           }
           leading={<IconTile name="account-heart-outline" tone="pink" />}
           onPress={() => navigation.navigate('Relatives')}
+        />
+        <ListRow
+          title={t('rows.credits')}
+          value={availableCreditCount > 0 ? String(availableCreditCount) : undefined}
+          leading={<IconTile name="ticket-confirmation-outline" tone="success" />}
+          onPress={() => navigation.navigate('Credits')}
         />
         <ListRow
           title={t('rows.billing')}

@@ -1,31 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { View } from 'react-native';
 import { useMembership } from '../../providers/MembershipContext';
+import { formatEmail } from '../../utils/lineBreaks';
 import { Pill } from '../feedback/Pill';
-import { Icon } from '../icons/Icon';
-import { Avatar } from '../students/Avatar';
+import { ListGroup } from '../lists/ListGroup';
 import { Text } from '../text/Text';
+import { PersonRow } from './PersonRow';
 
 export function ProfileCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { user, membership, isHolder } = useMembership();
-  const isLargeText = useIsLargeText();
   return (
-    <Pressable
-      role="button"
-      accessibilityHint={t('profile.hint')}
-      onPress={() => navigation.navigate('PersonalDetails')}
-      className="flex-row items-center gap-3 rounded-card bg-surface p-4 active:bg-surfaceMuted"
-    >
-      {!isLargeText && <Avatar name={user.firstName} tone="pink" size={48} />}
-      <View className="flex-1">
-        <Text variant="itemTitle">{`${user.firstName} ${user.lastName}`}</Text>
-        <Text variant="caption" color="textMuted">
-          {user.email}
-        </Text>
+    <ListGroup>
+      <PersonRow
+        name={`${user.firstName} ${user.lastName}`}
+        tone="pink"
+        subtitle={formatEmail(user.email)}
+        accessibilityHint={t('profile.hint')}
+        onPress={() => navigation.navigate('PersonalDetails')}
+      >
         {!isHolder && (
           <Text variant="caption" color="textMuted">
             {t('profile.sharedBy', { name: membership.holderName })}
@@ -36,8 +31,7 @@ export function ProfileCard() {
             <Pill tone="warning" label={t('profile.emailUnconfirmed')} />
           </View>
         )}
-      </View>
-      <Icon name="chevron-right" />
-    </Pressable>
+      </PersonRow>
+    </ListGroup>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCancelEmailChange, useResendConfirmationEmail } from '../../hooks/useProfile';
 import { useMembership } from '../../providers/MembershipContext';
+import { formatEmail } from '../../utils/lineBreaks';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 import { showErrorToast, showSuccessToast } from '../feedback/toasts';
@@ -18,7 +19,7 @@ export function EmailConfirmationCard() {
     return null;
   }
 
-  const email = user.pendingEmail ?? user.email;
+  const email = formatEmail(user.pendingEmail ?? user.email);
   const resendLink = () =>
     resendEmail.mutate(undefined, {
       onSuccess: () => showSuccessToast(t('confirmation.resent', { email })),

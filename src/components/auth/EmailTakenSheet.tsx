@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../utils/lineBreaks';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../text/Text';
@@ -26,7 +27,7 @@ export function EmailTakenSheet({ isVisible, email, onClose }: EmailTakenSheetPr
   return (
     <Sheet isVisible={isVisible} title={t('register.takenTitle')} onClose={onClose}>
       <Text color="textMuted" className="mb-2">
-        {t('register.takenMessage', { email })}
+        {t('register.takenMessage', { email: formatEmail(email) })}
       </Text>
       <Button label={t('signIn.submit')} onPress={openSignIn} />
       <Button

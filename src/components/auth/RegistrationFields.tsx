@@ -1,8 +1,12 @@
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useLinks } from '../../hooks/useLinks';
+import { useServices } from '../../providers/ServicesContext';
 import { MIN_PASSWORD_LENGTH, type RegistrationValues } from '../../utils/authSchemas';
+import { Button } from '../buttons/Button';
 import { inputPresets } from '../inputs/inputPresets';
 import { TextField } from '../inputs/TextField';
+import { LoginEmailField } from './LoginEmailField';
 import { PersonalDetailsFields } from './PersonalDetailsFields';
 
 interface RegistrationFieldsProps {
@@ -17,19 +21,12 @@ export function RegistrationFields({
   onSubmit,
 }: RegistrationFieldsProps) {
   const { t } = useTranslation('auth');
+  const { apiUrl } = useServices();
+  const { openWebPage } = useLinks();
   return (
     <FormProvider {...form}>
       <PersonalDetailsFields />
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        {...inputPresets.email}
-        textContentType="username"
-        readOnly={isEmailReadOnly}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <LoginEmailField isReadOnly={isEmailReadOnly} />
       <TextField
         control={form.control}
         name="password"
@@ -38,6 +35,12 @@ export function RegistrationFields({
         {...inputPresets.newPassword}
         returnKeyType="go"
         onSubmitEditing={onSubmit}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('register.privacy')}
+        onPress={() => openWebPage(`${apiUrl}/privacy`)}
       />
     </FormProvider>
   );

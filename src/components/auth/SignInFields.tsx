@@ -1,8 +1,9 @@
-import type { UseFormReturn } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SignInValues } from '../../utils/authSchemas';
 import { inputPresets } from '../inputs/inputPresets';
 import { TextField } from '../inputs/TextField';
+import { LoginEmailField } from './LoginEmailField';
 
 interface SignInFieldsProps {
   form: UseFormReturn<SignInValues>;
@@ -13,17 +14,8 @@ interface SignInFieldsProps {
 export function SignInFields({ form, isEmailReadOnly = false, onSubmit }: SignInFieldsProps) {
   const { t } = useTranslation('auth');
   return (
-    <>
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        {...inputPresets.email}
-        textContentType="username"
-        readOnly={isEmailReadOnly}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+    <FormProvider {...form}>
+      <LoginEmailField isReadOnly={isEmailReadOnly} />
       <TextField
         control={form.control}
         name="password"
@@ -32,6 +24,6 @@ export function SignInFields({ form, isEmailReadOnly = false, onSubmit }: SignIn
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />
-    </>
+    </FormProvider>
   );
 }

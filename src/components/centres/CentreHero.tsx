@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { Icon } from '../icons/Icon';
 import { Logo } from '../illustrations/Logo';
@@ -13,10 +14,11 @@ interface CentreHeroProps {
 
 export function CentreHero({ centre, onChange }: CentreHeroProps) {
   const { t } = useTranslation('auth');
+  const isLargeText = useIsLargeText();
   return (
     <HeroCard>
       <View className="mb-3 flex-row items-center justify-between gap-3">
-        <Logo size={40} />
+        {!isLargeText && <Logo size={40} />}
         <Pressable
           role="button"
           hitSlop={8}

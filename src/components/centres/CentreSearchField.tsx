@@ -26,7 +26,7 @@ export function CentreSearchField({ value, onChange }: CentreSearchFieldProps) {
       <Icon name="magnify" />
       <TextInput
         aria-label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={t('search.label')}
         className="min-w-0 flex-1 px-3 py-3.5"
         autoCorrect={false}
         autoComplete="off"

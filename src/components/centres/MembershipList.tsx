@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../providers/ServicesContext';
-import { Pill } from '../feedback/Pill';
 import { IconTile } from '../icons/IconTile';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
@@ -32,7 +31,7 @@ export function MembershipList() {
                 <IconTile name="account-heart-outline" tone="pink" />
               )
             }
-            trailing={isCurrent && <Pill tone="primary" label={t('switch.current')} />}
+            value={isCurrent ? t('switch.current') : undefined}
             onPress={isCurrent ? undefined : () => session.switchMembership(membership)}
           />
         );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useResolveQrCode } from '../../hooks/useCentres';
 import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
+import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -50,39 +51,41 @@ export function ScannerModal({ onResolve, onCameraError, onClose }: ScannerModal
       onRequestClose={onClose}
     >
       <ThemeScope>
-        <StatusBar style="light" />
-        <View
-          className="flex-1 bg-hero"
-          style={{ paddingTop: insets.top }}
-          onAccessibilityEscape={onClose}
-        >
-          <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-4">
-            <IconButton icon="close" color="onHero" label={t('common:close')} onPress={onClose} />
-            <Text variant="section" color="onHero" role="heading" className="flex-1">
-              {t('scan.title')}
-            </Text>
-          </View>
-          <View className="flex-1 overflow-hidden">
-            <qrScanner.Camera onScan={handleScan} onError={onCameraError} />
-            <ScanFrame />
-          </View>
+        <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
+          <StatusBar style="light" />
           <View
-            className="gap-2.5 bg-surface px-4 pt-4"
-            style={{ paddingBottom: 12 + insets.bottom }}
+            className="flex-1 bg-hero"
+            style={{ paddingTop: insets.top }}
+            onAccessibilityEscape={onClose}
           >
-            {resolveQrCode.isError ? (
-              <>
-                <ErrorNotice error={resolveQrCode.error} />
-                <Button label={t('scan.again')} onPress={resumeScanning} />
-              </>
-            ) : (
-              <Text variant="bodyStrong" aria-live="polite" className="py-1 text-center">
-                {t(resolveQrCode.isPending ? 'scan.checking' : 'scan.instruction')}
+            <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-4">
+              <IconButton icon="close" color="onHero" label={t('common:close')} onPress={onClose} />
+              <Text variant="section" color="onHero" role="heading" className="flex-1">
+                {t('scan.title')}
               </Text>
-            )}
-            <Button variant="plain" label={t('scan.search')} onPress={onClose} />
+            </View>
+            <View className="flex-1 overflow-hidden">
+              <qrScanner.Camera onScan={handleScan} onError={onCameraError} />
+              <ScanFrame />
+            </View>
+            <View
+              className="gap-2.5 bg-surface px-4 pt-4"
+              style={{ paddingBottom: 12 + insets.bottom }}
+            >
+              {resolveQrCode.isError ? (
+                <>
+                  <ErrorNotice error={resolveQrCode.error} />
+                  <Button label={t('scan.again')} onPress={resumeScanning} />
+                </>
+              ) : (
+                <Text variant="bodyStrong" aria-live="polite" className="py-1 text-center">
+                  {t(resolveQrCode.isPending ? 'scan.checking' : 'scan.instruction')}
+                </Text>
+              )}
+              <Button variant="plain" label={t('scan.search')} onPress={onClose} />
+            </View>
           </View>
-        </View>
+        </MaxFontScaleContext>
       </ThemeScope>
     </Modal>
   );

@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { buildCredit } from '../../../test/fixtures/absences';
 import { buildBillingOverview, overdueBalance } from '../../../test/fixtures/billing';
+import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { AccountScreen } from './AccountScreen';
@@ -11,6 +13,41 @@ it('shows the saved card on the Billing row', async () => {
   await renderScreen(AccountScreen, { services });
 
   expect(await screen.findByText('Visa ···· 4242')).toBeOnTheScreen();
+});
+
+it('opens the credits from their row when the holder has none', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/credits', []);
+  const { onNavigate } = await renderScreen(AccountScreen, { services });
+
+  await userEvent.press(screen.getByRole('button', { name: /Make-up credits/ }));
+
+  expect(onNavigate.mock.lastCall).toMatchObject([{ name: 'Credits' }]);
+});
+
+it('counts only available credits on their row', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/credits', [
+    buildCredit(),
+    buildCredit({ id: 'credit-2', status: 'expired' }),
+  ]);
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(await screen.findByRole('button', { name: /Make-up credits\s*1/ })).toBeOnTheScreen();
+});
+
+it('offers "Leave this family" to a relative who has another membership', async () => {
+  const services = createTestServices({ role: 'relative' });
+  const otherMembership = buildMembership({ id: 'membership-other', centre: otherCentre });
+  services.session.setProfile({
+    user,
+    memberships: [buildMembership({ role: 'relative' }), otherMembership],
+  });
+
+  await renderScreen(AccountScreen, { services });
+
+  expect(screen.getByRole('button', { name: /Leave this family/ })).toBeOnTheScreen();
 });
 
 it('leads from the overdue banner to paying', async () => {
@@ -34,11 +71,11 @@ it('marks an unconfirmed email address', async () => {
   expect(screen.getByText('Email not confirmed')).toBeOnTheScreen();
 });
 
-it('shows a relative no student, relative or billing row', async () => {
+it('shows a relative no student, relative, credit or billing row', async () => {
   await renderScreen(AccountScreen, { services: createTestServices({ role: 'relative' }) });
 
   expect(
-    screen.queryByRole('button', { name: /Students|Relatives|Billing/ }),
+    screen.queryByRole('button', { name: /Students|Relatives|Make-up credits|Billing/ }),
   ).not.toBeOnTheScreen();
 });
 

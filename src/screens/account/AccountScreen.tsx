@@ -11,12 +11,17 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { useIsLastMembership } from '../../hooks/useIsLastMembership';
 import { useMembership } from '../../providers/MembershipContext';
 
 export function AccountScreen() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'deletion']);
   const navigation = useNavigation();
   const { isHolder } = useMembership();
+  const isLastMembership = useIsLastMembership();
+  const deletionTitle = isHolder
+    ? t('deletion:holder.title')
+    : t('deletion:relative.title', { context: isLastMembership ? undefined : 'leave' });
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <ProfileCard />
@@ -27,7 +32,7 @@ export function AccountScreen() {
         <SignOutRow />
         <ListRow
           isDestructive
-          title={t('rows.deleteAccount')}
+          title={deletionTitle}
           leading={<IconTile name="trash-can-outline" tone="danger" />}
           onPress={() => navigation.navigate('DeleteAccount')}
         />

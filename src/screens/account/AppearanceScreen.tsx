@@ -6,6 +6,7 @@ import { ChoiceCard } from '../../components/inputs/ChoiceCard';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Text } from '../../components/text/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../providers/ServicesContext';
 import type { Appearance } from '../../stores/preferencesStore';
 
@@ -15,6 +16,7 @@ export function AppearanceScreen() {
   const { t } = useTranslation('account');
   const { preferencesStore } = useServices();
   const selectedAppearance = useStore(preferencesStore, (state) => state.appearance);
+  const isLargeText = useIsLargeText();
   return (
     <Screen header={<StackHeader title={t('appearance.title')} />}>
       <View role="radiogroup" aria-label={t('appearance.title')} className="gap-3">
@@ -31,16 +33,21 @@ export function AppearanceScreen() {
                   {t(`appearance.${appearance}.description`)}
                 </Text>
               </View>
-              <View
-                aria-hidden
-                className="flex-row overflow-hidden rounded-control border border-border"
-              >
-                <ThemePreview colorScheme={appearance === 'dark' ? 'dark' : 'light'} half="left" />
-                <ThemePreview
-                  colorScheme={appearance === 'light' ? 'light' : 'dark'}
-                  half="right"
-                />
-              </View>
+              {!isLargeText && (
+                <View
+                  aria-hidden
+                  className="flex-row overflow-hidden rounded-control border border-border"
+                >
+                  <ThemePreview
+                    colorScheme={appearance === 'dark' ? 'dark' : 'light'}
+                    half="left"
+                  />
+                  <ThemePreview
+                    colorScheme={appearance === 'light' ? 'light' : 'dark'}
+                    half="right"
+                  />
+                </View>
+              )}
             </View>
           </ChoiceCard>
         ))}

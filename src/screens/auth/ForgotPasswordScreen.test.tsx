@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { fillFields } from '../../../test/support/fillFields';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { formatEmail } from '../../utils/lineBreaks';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 
 it('confirms the request without saying whether the email has a login', async () => {
@@ -12,5 +13,6 @@ it('confirms the request without saying whether the email has a login', async ()
   await fillFields({ Email: 'anna@example.com ' });
   await userEvent.press(screen.getByRole('button', { name: 'Send link' }));
 
-  expect(await screen.findByText(/^If anna@example.com has a Lapwing login/)).toBeOnTheScreen();
+  const expectedText = new RegExp(`^If ${formatEmail('anna@example.com')} has a Lapwing login`);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

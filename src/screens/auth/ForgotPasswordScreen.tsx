@@ -15,6 +15,7 @@ import { useRequestPasswordReset } from '../../hooks/useAuth';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { AuthScreenProps } from '../../routes/paramLists';
 import { emailSchema } from '../../utils/fieldSchemas';
+import { formatEmail } from '../../utils/lineBreaks';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -43,7 +44,7 @@ export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'For
         <EmptyState
           illustration={<IconIllustration icon="email-fast-outline" />}
           title={t('forgot.sentTitle')}
-          message={t('forgot.sentMessage', { email: requestReset.variables.email })}
+          message={t('forgot.sentMessage', { email: formatEmail(requestReset.variables.email) })}
         />
       </Screen>
     );

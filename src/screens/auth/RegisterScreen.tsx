@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmailTakenSheet } from '../../components/auth/EmailTakenSheet';
 import { RegistrationFields } from '../../components/auth/RegistrationFields';
-import { Button } from '../../components/buttons/Button';
 import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { Screen } from '../../components/layout/Screen';
@@ -9,16 +8,12 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { PageTitle } from '../../components/text/PageTitle';
 import { useRegister } from '../../hooks/useAuth';
 import { useRegistrationForm } from '../../hooks/useAuthForms';
-import { useLinks } from '../../hooks/useLinks';
-import { useServices } from '../../providers/ServicesContext';
 import type { AuthScreenProps } from '../../routes/paramLists';
 import { hasErrorCode } from '../../services/ApiError';
 
 export function RegisterScreen({ route }: AuthScreenProps<'Register'>) {
   const { t } = useTranslation('auth');
   const { centre, email } = route.params;
-  const { apiUrl } = useServices();
-  const { openWebPage } = useLinks();
   const form = useRegistrationForm({ email });
   const register = useRegister();
   const isEmailTaken = hasErrorCode(register.error, 'email_taken');
@@ -43,12 +38,6 @@ export function RegisterScreen({ route }: AuthScreenProps<'Register'>) {
         subtitle={t('register.subtitle', { centre: centre.name })}
       />
       <RegistrationFields form={form} onSubmit={submitForm} />
-      <Button
-        isCompact
-        variant="plain"
-        label={t('register.privacy')}
-        onPress={() => openWebPage(`${apiUrl}/privacy`)}
-      />
       <EmailTakenSheet
         isVisible={isEmailTaken}
         email={register.variables?.email ?? ''}

@@ -33,6 +33,20 @@ it('explains wrong credentials and keeps the email', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('anna@example.com');
 });
 
+it('sends a second attempt after only the email was corrected', async () => {
+  const { api } = await renderSignInScreen();
+  api.failWith('POST /v1/auth/sign-in', 'credentials_incorrect', 403);
+  await fillFields({ Email: 'ana@example.com', Password: 'secret' });
+  await userEvent.press(getSubmitButton());
+  await screen.findByText(/That email and password don’t match/);
+
+  await fillFields({ Email: 'anna@example.com' });
+  await userEvent.press(getSubmitButton());
+
+  await screen.findByText(/That email and password don’t match/);
+  expect(api.getInputs('POST /v1/auth/sign-in')).toHaveLength(2);
+});
+
 it('disables Sign in while the phone has no connection', async () => {
   const { network } = await renderSignInScreen();
 

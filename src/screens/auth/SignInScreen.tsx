@@ -12,13 +12,24 @@ import { useSignIn } from '../../hooks/useAuth';
 import { useSignInForm } from '../../hooks/useAuthForms';
 import { useServices } from '../../providers/ServicesContext';
 import type { AuthScreenProps } from '../../routes/paramLists';
+import { hasErrorCode } from '../../services/ApiError';
+import { getErrorMessage } from '../../services/getErrorMessage';
 
 export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { centre, signOutReason } = useStore(useServices().sessionStore);
   const form = useSignInForm(route.params?.email);
   const signIn = useSignIn();
-  const submitForm = form.handleSubmit((values) => signIn.mutate(values));
+
+  const moveErrorToField = (error: Error) => {
+    if (hasErrorCode(error, 'credentials_incorrect')) {
+      form.setError('password', { message: getErrorMessage(error) }, { shouldFocus: true });
+      signIn.reset();
+    }
+  };
+  const submitForm = form.handleSubmit((values) =>
+    signIn.mutate(values, { onError: moveErrorToField }),
+  );
   const registerButton = centre && (
     <Button
       isCompact

@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useServices } from '../../providers/ServicesContext';
+import { formatEmail } from '../../utils/lineBreaks';
 
 /** For a signed-in user who has no membership at the chosen centre, or whose access has ended. */
 export function NoMembershipScreen() {
@@ -45,7 +46,7 @@ export function NoMembershipScreen() {
           leading={<IconTile name="magnify" tone="blue" />}
           onPress={() => navigation.navigate('FindCentre')}
         />
-        <SignOutRow subtitle={profile?.user.email} />
+        <SignOutRow subtitle={profile ? formatEmail(profile.user.email) : undefined} />
         {profile?.memberships.length === 0 && <DeleteLoginRow email={profile.user.email} />}
       </ListGroup>
     </Screen>

@@ -9,6 +9,7 @@ import { Logo } from '../../components/illustrations/Logo';
 import { Waves } from '../../components/illustrations/Waves';
 import { PAGE_MARGIN } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
 
@@ -21,6 +22,7 @@ export function ConnectScreen() {
   const { sessionStore } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
 
   const selectCentre = (centre: Schema<'Centre'>) => {
     sessionStore.setState({ centre });
@@ -51,11 +53,11 @@ export function ConnectScreen() {
               color="onHero"
               role="heading"
               maxFontSizeMultiplier={1.3}
-              className="max-w-52"
+              className={isLargeText ? undefined : 'max-w-52'}
             >
               {t('title')}
             </Text>
-            <Text color="onHeroMuted">{t('tagline')}</Text>
+            {!isLargeText && <Text color="onHeroMuted">{t('tagline')}</Text>}
           </View>
         </View>
         <View className="grow px-4 pt-5">

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -8,16 +7,13 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useLeaveAccount } from '../../hooks/useDeletion';
+import { useIsLastMembership } from '../../hooks/useIsLastMembership';
 import { useMembership } from '../../providers/MembershipContext';
-import { useServices } from '../../providers/ServicesContext';
 
 export function RelativeDeletion() {
   const { t } = useTranslation('deletion', { keyPrefix: 'relative' });
   const { user, membership } = useMembership();
-  const isLastMembership = useStore(
-    useServices().sessionStore,
-    ({ profile }) => profile?.memberships.length === 1,
-  );
+  const isLastMembership = useIsLastMembership();
   const leaveAccount = useLeaveAccount(isLastMembership);
   const [isConfirming, setIsConfirming] = useState(false);
   const context = isLastMembership ? undefined : 'leave';

@@ -12,6 +12,7 @@ import { Text } from '../../components/text/Text';
 import { useLinks } from '../../hooks/useLinks';
 import { useMembership } from '../../providers/MembershipContext';
 import { useServices } from '../../providers/ServicesContext';
+import { formatEmail } from '../../utils/lineBreaks';
 
 export function HelpScreen() {
   const { t } = useTranslation('help');
@@ -38,7 +39,7 @@ export function HelpScreen() {
         />
         <ListRow
           title={t('email')}
-          subtitle={centre.email}
+          subtitle={formatEmail(centre.email)}
           leading={<IconTile name="email-outline" tone="blue" />}
           onPress={() => composeEmail(centre.email)}
         />

@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { Text } from '../../components/text/Text';
+import { formatPackageName } from '../../utils/lineBreaks';
 
 export function LicencesScreen() {
   const { t } = useTranslation('help');
@@ -15,7 +16,7 @@ export function LicencesScreen() {
         {licences.packages.map(({ name, licence, paragraphIndexes }) => (
           <DisclosureRow
             key={name}
-            title={name}
+            title={formatPackageName(name)}
             subtitle={licence}
             body={paragraphIndexes.map((index) => licences.paragraphs[index]).join('\n\n')}
           />

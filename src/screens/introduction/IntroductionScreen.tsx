@@ -14,17 +14,23 @@ import { Text } from '../../components/text/Text';
 import { useServices } from '../../providers/ServicesContext';
 
 const TOPICS: IntroductionTopic[] = ['schedule', 'makeups', 'progress'];
-const TEXT_AND_CONTROLS_HEIGHT = 410;
+const CONTROLS_HEIGHT = 240;
+const TEXT_HEIGHT = 170;
+const MIN_ILLUSTRATION_SIZE = 96;
+const MAX_ILLUSTRATION_SIZE = 300;
 
 export function IntroductionScreen() {
   const { t } = useTranslation(['help', 'common']);
   const { preferencesStore } = useServices();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === TOPICS.length - 1;
-  const illustrationSize = Math.max(120, Math.min(300, height - TEXT_AND_CONTROLS_HEIGHT));
+  const illustrationSize = Math.min(
+    MAX_ILLUSTRATION_SIZE,
+    height - CONTROLS_HEIGHT - TEXT_HEIGHT * fontScale,
+  );
 
   // The navigator drops this screen once the preference is set.
   const finishIntroduction = () => preferencesStore.setState({ hasSeenIntroduction: true });
@@ -68,9 +74,13 @@ export function IntroductionScreen() {
       >
         {TOPICS.map((topic) => (
           <View key={topic} className="h-full" style={{ width }}>
-            <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-6 py-2">
-              <IntroductionIllustration topic={topic} size={illustrationSize} />
-              <Text variant="screenTitle" role="heading" className="mt-4 text-center">
+            <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-4 py-2">
+              {illustrationSize >= MIN_ILLUSTRATION_SIZE && (
+                <View className="mb-4">
+                  <IntroductionIllustration topic={topic} size={illustrationSize} />
+                </View>
+              )}
+              <Text variant="screenTitle" role="heading" className="text-center">
                 {t(`introduction.${topic}.title`)}
               </Text>
               <Text color="textMuted" className="max-w-80 text-center">

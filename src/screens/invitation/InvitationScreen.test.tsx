@@ -28,6 +28,14 @@ it('fills in the invited email for registration', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('joan@example.com');
 });
 
+it('offers the privacy notice before an invitee registers', async () => {
+  const { linkOpener } = await renderInvitation('register');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Read the privacy notice' }));
+
+  expect(linkOpener.openWebPage).toHaveBeenCalledWith('https://api.test/privacy');
+});
+
 it('accepts with only a password for an existing login', async () => {
   const { api } = await renderInvitation('sign_in');
 
@@ -43,7 +51,7 @@ it.each([
   ['invitation_expired', 'This invitation has expired'],
   ['invitation_used', 'This invitation has been used'],
   ['invitation_revoked', 'This invitation was withdrawn'],
-] as const)('explains %s', async (code, title) => {
+] as const)('explains why the link is unusable when the server answers %s', async (code, title) => {
   const services = createTestServices({ role: null });
   services.api.failWith('POST /v1/invitations/preview', code, 410);
 

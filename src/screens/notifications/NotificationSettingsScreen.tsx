@@ -14,6 +14,7 @@ import {
   useUpdateNotificationSetting,
 } from '../../hooks/useNotificationSettings';
 import { useMembership } from '../../providers/MembershipContext';
+import { formatEmail } from '../../utils/lineBreaks';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
@@ -24,7 +25,9 @@ export function NotificationSettingsScreen() {
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <Text color="textMuted">{t('introduction', { centre: centre.name, email: user.email })}</Text>
+      <Text color="textMuted">
+        {t('introduction', { centre: centre.name, email: formatEmail(user.email) })}
+      </Text>
       <PushPermissionNotice />
       <QueryContent query={settingsQuery} skeleton={<Skeleton blockHeights={[172, 172, 116]} />}>
         {(settings) => (

@@ -18,6 +18,7 @@ import { hasErrorCode } from '../../services/ApiError';
 import { getErrorMessage } from '../../services/getErrorMessage';
 import { currentPasswordSchema } from '../../utils/authSchemas';
 import { emailSchema } from '../../utils/fieldSchemas';
+import { formatEmail } from '../../utils/lineBreaks';
 
 export function ChangeEmailScreen() {
   const { t } = useTranslation('auth');
@@ -45,7 +46,8 @@ export function ChangeEmailScreen() {
   };
   const submitForm = form.handleSubmit((values) =>
     requestChange.mutate(values, {
-      onSuccess: () => showSuccessToast(t('confirmation.resent', { email: values.email })),
+      onSuccess: () =>
+        showSuccessToast(t('confirmation.resent', { email: formatEmail(values.email) })),
       onError: moveErrorToField,
     }),
   );
@@ -63,7 +65,7 @@ export function ChangeEmailScreen() {
       }
     >
       <Text color="textMuted" className="mb-1">
-        {t('changeEmail.intro', { email: user.email })}
+        {t('changeEmail.intro', { email: formatEmail(user.email) })}
       </Text>
       <TextField
         control={form.control}

@@ -73,6 +73,7 @@ export function ChangePasswordScreen() {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
+      <ForgotPasswordLink getEmail={() => user.email} />
       <TextField
         control={form.control}
         name="newPassword"
@@ -82,7 +83,6 @@ export function ChangePasswordScreen() {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <ForgotPasswordLink getEmail={() => user.email} />
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !changePassword.isSuccess} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { createTestServices } from '../../../test/support/createTestServices';
 import { fillFields } from '../../../test/support/fillFields';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
+import { formatEmail } from '../../utils/lineBreaks';
 import { PersonalDetailsScreen } from './PersonalDetailsScreen';
 
 function buildProfile(overrides: Partial<Schema<'User'>> = {}): Schema<'Profile'> {
@@ -43,7 +44,9 @@ it('resends the link to an unconfirmed email', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Resend link' }));
 
-  expect(await screen.findByText('Link sent to anna@example.com')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`Link sent to ${formatEmail('anna@example.com')}`),
+  ).toBeOnTheScreen();
 });
 
 it('cancels a pending email change', async () => {

@@ -16,6 +16,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useUpdatePersonalDetails } from '../../hooks/useProfile';
 import { useMembership } from '../../providers/MembershipContext';
 import { personalDetailsSchema } from '../../utils/authSchemas';
+import { formatEmail } from '../../utils/lineBreaks';
 
 export function PersonalDetailsScreen() {
   const { t } = useTranslation(['auth', 'common']);
@@ -56,7 +57,7 @@ export function PersonalDetailsScreen() {
       <ListGroup title={t('details.signInGroup')}>
         <ListRow
           title={t('changeEmail.title')}
-          subtitle={email}
+          subtitle={formatEmail(email)}
           leading={<IconTile name="email-outline" tone="blue" />}
           onPress={() => navigation.navigate('ChangeEmail')}
         />

@@ -6,6 +6,7 @@ import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useResendInvitation } from '../../hooks/useRelatives';
 import type { Schema } from '../../services/apiTypes';
+import { formatEmail } from '../../utils/lineBreaks';
 
 /** Shows nothing once the relative has accepted. */
 export function InvitationNotice({ relative }: { relative: Schema<'Relative'> }) {
@@ -19,7 +20,8 @@ export function InvitationNotice({ relative }: { relative: Schema<'Relative'> })
 
   const resendLink = () =>
     resendInvitation.mutate(undefined, {
-      onSuccess: ({ email }) => showSuccessToast(t('invite.success', { email })),
+      onSuccess: ({ email }) =>
+        showSuccessToast(t('invite.success', { email: formatEmail(email) })),
       onError: showErrorToast,
     });
 

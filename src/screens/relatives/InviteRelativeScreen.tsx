@@ -19,6 +19,7 @@ import { useInviteRelative } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { emailSchema } from '../../utils/fieldSchemas';
+import { formatEmail } from '../../utils/lineBreaks';
 import { SharedStudentsField } from './SharedStudentsField';
 
 const formSchema = z.object({ email: emailSchema });
@@ -38,7 +39,7 @@ export function InviteRelativeScreen({ navigation }: MemberScreenProps<'InviteRe
     if (studentIds.length > 0) {
       inviteRelative.mutate(
         { email, studentIds },
-        { onSuccess: () => showSuccessToast(t('invite.success', { email })) },
+        { onSuccess: () => showSuccessToast(t('invite.success', { email: formatEmail(email) })) },
       );
     }
   });

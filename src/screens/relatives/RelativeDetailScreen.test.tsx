@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { activeRelative, expiredRelative } from '../../../test/fixtures/relatives';
 import { leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -9,9 +9,12 @@ async function renderRelative(relativeId: string) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/students', [mia, leo]);
   services.api.respondTo('GET /v1/relatives', [activeRelative, expiredRelative]);
-  await renderScreen(RelativeDetailScreen, { services, params: { relativeId } });
+  const { onNavigate } = await renderScreen(RelativeDetailScreen, {
+    services,
+    params: { relativeId },
+  });
   await screen.findByRole('checkbox', { name: /Leo/ });
-  return services;
+  return { ...services, onNavigate };
 }
 
 it('saves a change of shared students', async () => {
@@ -42,4 +45,23 @@ it('names the relative before revoking their access', async () => {
 
   expect(screen.getByRole('heading', { name: 'Remove Joan Clarke?' })).toBeOnTheScreen();
   expect(api.getInputs('DELETE /v1/relatives/{relativeId}')).toEqual([]);
+});
+
+it('hides Save when a change of shared students is undone', async () => {
+  await renderRelative(activeRelative.id);
+
+  await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
+  await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
+
+  expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+});
+
+it('goes back after a confirmed revocation', async () => {
+  const { api, onNavigate } = await renderRelative(expiredRelative.id);
+  api.respondTo('DELETE /v1/relatives/{relativeId}', undefined);
+  await userEvent.press(screen.getByRole('button', { name: /Cancel invitation/ }));
+
+  await userEvent.press(screen.getByLabelText('Cancel invitation'));
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith({ type: 'GO_BACK' }));
 });

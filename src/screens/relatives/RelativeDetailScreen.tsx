@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PersonRow } from '../../components/account/PersonRow';
 import { SubmitFooter } from '../../components/buttons/SubmitFooter';
+import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -8,16 +11,21 @@ import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { Card } from '../../components/lists/Card';
-import { Avatar } from '../../components/students/Avatar';
-import { Text } from '../../components/text/Text';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useRelatives, useShareStudents } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { formatEmail } from '../../utils/lineBreaks';
+import { getRelativeName } from './getRelativeName';
 import { InvitationNotice } from './InvitationNotice';
 import { RelativeStatusPill } from './RelativeStatusPill';
 import { RevokeRelativeRow } from './RevokeRelativeRow';
 import { SharedStudentsField } from './SharedStudentsField';
+
+function hasSameItems(left: string[], right: string[]): boolean {
+  return left.length === right.length && left.every((item) => right.includes(item));
+}
 
 export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'RelativeDetail'>) {
   const { t } = useTranslation(['relatives', 'common']);
@@ -26,14 +34,20 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
   const studentsQuery = useStudents();
   const shareStudents = useShareStudents(relativeId);
   const [editedIds, setEditedIds] = useState<string[]>();
+  const [isRevoked, setIsRevoked] = useState(false);
+  useGoBackWhen(isRevoked);
   const relative = relativesQuery.data?.find(({ id }) => id === relativeId);
+  const hasUnsavedChanges =
+    relative !== undefined &&
+    editedIds !== undefined &&
+    !hasSameItems(editedIds, relative.studentIds);
 
   const handleSaved = () => {
     setEditedIds(undefined);
     showSuccessToast(t('detail.saved'));
   };
 
-  const footer = relative && editedIds && editedIds.length > 0 && (
+  const footer = hasUnsavedChanges && editedIds.length > 0 && (
     <SubmitFooter
       label={t('common:save')}
       isBusy={shareStudents.isPending}
@@ -47,26 +61,21 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
       header={<StackHeader title={t('detail.title')} updatedAt={relativesQuery.dataUpdatedAt} />}
       footer={footer}
     >
-      <QueryContent query={relativesQuery} skeleton={<Skeleton blockHeights={[168, 64, 64]} />}>
+      <QueryContent query={relativesQuery} skeleton={<Skeleton blockHeights={[92, 64, 64]} />}>
         {() =>
           relative ? (
             <>
-              <Card className="items-center gap-2">
-                <Avatar name={relative.name ?? relative.email} tone="pink" size={64} />
-                <Text variant="section" className="max-w-full text-center">
-                  {relative.name ?? relative.email}
-                </Text>
-                {relative.name !== null && (
-                  <Text
-                    variant="caption"
-                    color="textMuted"
-                    className="-mt-2 max-w-full text-center"
-                  >
-                    {relative.email}
-                  </Text>
-                )}
-                <RelativeStatusPill status={relative.status} />
-              </Card>
+              <ListGroup>
+                <PersonRow
+                  name={getRelativeName(relative)}
+                  tone={relative.status === 'active' ? 'pink' : 'amber'}
+                  subtitle={relative.name === null ? undefined : formatEmail(relative.email)}
+                >
+                  <View className="mt-1.5">
+                    <RelativeStatusPill status={relative.status} />
+                  </View>
+                </PersonRow>
+              </ListGroup>
               <InvitationNotice relative={relative} />
               <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[64, 64]} />}>
                 {(students) => (
@@ -77,7 +86,7 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
                   />
                 )}
               </QueryContent>
-              <RevokeRelativeRow relative={relative} onRevoked={() => navigation.goBack()} />
+              <RevokeRelativeRow relative={relative} onRevoked={() => setIsRevoked(true)} />
             </>
           ) : (
             <EmptyState
@@ -89,6 +98,7 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
           )
         }
       </QueryContent>
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges && !isRevoked} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { PersonRow } from '../../components/account/PersonRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -7,14 +8,13 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
-import { Avatar } from '../../components/students/Avatar';
 import { Text } from '../../components/text/Text';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRelatives } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
+import { getRelativeName } from './getRelativeName';
 
 export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) {
   const { t } = useTranslation('relatives');
@@ -56,17 +56,11 @@ export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) 
               <Text color="textMuted">{t('list.intro')}</Text>
               <ListGroup>
                 {relatives.map((relative) => (
-                  <ListRow
+                  <PersonRow
                     key={relative.id}
-                    title={relative.name ?? relative.email}
+                    name={getRelativeName(relative)}
                     subtitle={describeRelative(relative)}
-                    leading={
-                      <Avatar
-                        name={relative.name ?? relative.email}
-                        tone={relative.status === 'active' ? 'pink' : 'amber'}
-                        size={44}
-                      />
-                    }
+                    tone={relative.status === 'active' ? 'pink' : 'amber'}
                     onPress={() =>
                       navigation.navigate('RelativeDetail', { relativeId: relative.id })
                     }

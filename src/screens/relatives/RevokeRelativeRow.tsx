@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useRevokeRelative } from '../../hooks/useRelatives';
 import type { Schema } from '../../services/apiTypes';
+import { getRelativeName } from './getRelativeName';
 
 interface RevokeRelativeRowProps {
   relative: Schema<'Relative'>;
@@ -17,12 +18,12 @@ export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProp
   const { t } = useTranslation('relatives');
   const [isConfirming, setIsConfirming] = useState(false);
   const revokeRelative = useRevokeRelative(relative.id);
-  const name = relative.name ?? relative.email;
+  const name = getRelativeName(relative);
   const context = relative.status === 'active' ? undefined : 'invited';
 
   const handleSuccess = () => {
     setIsConfirming(false);
-    showSuccessToast(t('revoke.success', { name }));
+    showSuccessToast(t('revoke.success', { name, context }));
     onRevoked();
   };
 
@@ -39,10 +40,10 @@ export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProp
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
-        title={t('revoke.title', { name })}
+        title={t('revoke.title', { name, context })}
         message={t('revoke.message', { name, context })}
         confirmLabel={t('revoke.action', { context })}
-        cancelLabel={t('revoke.keep')}
+        cancelLabel={t('revoke.keep', { context })}
         isBusy={revokeRelative.isPending}
         error={revokeRelative.error}
         onConfirm={() => revokeRelative.mutate(undefined, { onSuccess: handleSuccess })}

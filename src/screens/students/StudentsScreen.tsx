@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { PersonRow } from '../../components/account/PersonRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineCaption } from '../../components/feedback/OfflineCaption';
@@ -8,13 +9,12 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
-import { StudentAvatar } from '../../components/students/StudentAvatar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStudents } from '../../hooks/useStudents';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { getStudentTone } from '../../theme/colors';
 
 export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
   const { t } = useTranslation('students');
@@ -49,7 +49,7 @@ export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
       footer={footer}
       pullToRefresh={pullToRefresh}
     >
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[64, 64]} />}>
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[206]} />}>
         {(students) =>
           students.length === 0 ? (
             <EmptyState
@@ -60,11 +60,11 @@ export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
           ) : (
             <ListGroup>
               {students.map((student) => (
-                <ListRow
+                <PersonRow
                   key={student.id}
-                  title={`${student.firstName} ${student.lastName}`}
-                  value={isHolder && student.isAccountHolder ? t('list.you') : undefined}
-                  leading={<StudentAvatar student={student} size={44} />}
+                  name={`${student.firstName} ${student.lastName}`}
+                  subtitle={isHolder && student.isAccountHolder ? t('list.you') : undefined}
+                  tone={getStudentTone(student.colorIndex)}
                   onPress={
                     isHolder
                       ? () => navigation.navigate('EditStudent', { studentId: student.id })

@@ -1,0 +1,62 @@
+import { type PropsWithChildren, useContext } from 'react';
+import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { Tone } from '../../theme/colors';
+import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
+import { hasLongWord } from '../../utils/lineBreaks';
+import { Icon } from '../icons/Icon';
+import { Avatar } from '../students/Avatar';
+import { Text } from '../text/Text';
+
+interface PersonRowProps extends PropsWithChildren {
+  name: string;
+  tone: Tone;
+  subtitle?: string;
+  accessibilityHint?: string;
+  onPress?: () => void;
+}
+
+const ROW_CLASS_NAME = 'flex-row items-center gap-3 px-4 py-3';
+
+/** A ListGroup row. With large text a long `name` gets the full width and stops at 150%, to stay unbroken. */
+export function PersonRow({
+  name,
+  tone,
+  subtitle,
+  accessibilityHint,
+  onPress,
+  children,
+}: PersonRowProps) {
+  const isLargeText = useIsLargeText();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const needsFullWidth = isLargeText && hasLongWord(name);
+  const content = (
+    <MaxFontScaleContext value={needsFullWidth ? REDUCED_MAX_FONT_SCALE : maxFontScale}>
+      {!isLargeText && <Avatar name={name} tone={tone} size={44} />}
+      <View className="flex-1">
+        <Text variant="itemTitle">{name}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+    </MaxFontScaleContext>
+  );
+
+  if (!onPress) {
+    return <View className={ROW_CLASS_NAME}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS_NAME} active:bg-surfaceMuted`}
+    >
+      {content}
+      {!needsFullWidth && <Icon name="chevron-right" />}
+    </Pressable>
+  );
+}
