@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { buildCredit } from '../../../test/fixtures/absences';
 import { buildBillingOverview, overdueBalance } from '../../../test/fixtures/billing';
 import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
@@ -34,7 +34,8 @@ it('counts only available credits on their row', async () => {
 
   await renderScreen(AccountScreen, { services });
 
-  expect(await screen.findByRole('button', { name: /Make-up credits\s*1/ })).toBeOnTheScreen();
+  const row = screen.getByRole('button', { name: /Make-up credits/ });
+  expect(await within(row).findByText('1')).toBeOnTheScreen();
 });
 
 it('offers "Leave this family" to a relative who has another membership', async () => {
