@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { idempotencyKeys } from '../src/models/tables/billing.js';
 import { enqueueDueErasures } from '../src/services/deletion/eraseDeletedAccounts.js';
 import { createBookingFamily, createBookingScenario } from './fixtures/bookingScenario.js';
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
@@ -12,6 +14,7 @@ import {
 } from './fixtures/families.js';
 import { sendStaffReply } from './fixtures/messages.js';
 import { acceptInvitation, addRelative } from './fixtures/relatives.js';
+import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -90,6 +93,19 @@ describe('erasure', () => {
 
     const { body } = await centre.staff.get(`/v1/staff/accounts/${family.accountId}`).expect(200);
     expect(body).toMatchObject({ status: 'erased', holder: null, students: [] });
+  });
+
+  it("clears the request hash that covers a student's details", async () => {
+    const family = await registerFamily(server, await createTestCentre(server));
+    await addStudent(family, { idempotencyKey: 'key' });
+
+    await deleteAccount(family);
+
+    const rows = await server.context.db
+      .select()
+      .from(idempotencyKeys)
+      .where(eq(idempotencyKeys.accountId, family.accountId));
+    expect(rows).toMatchObject([{ requestHash: '' }]);
   });
 
   it('frees the spots of future sessions', async () => {

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type PropsWithChildren, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -16,9 +17,7 @@ interface PersonRowProps extends PropsWithChildren {
   onPress?: () => void;
 }
 
-const ROW_CLASS_NAME = 'flex-row items-center gap-3 px-4 py-3';
-
-/** A ListGroup row. With large text a long `name` gets the full width and stops at 150%, to stay unbroken. */
+/** A ListGroup row. With large text a long `name` gets the full width and stops at 150%. */
 export function PersonRow({
   name,
   tone,
@@ -30,6 +29,7 @@ export function PersonRow({
   const isLargeText = useIsLargeText();
   const maxFontScale = useContext(MaxFontScaleContext);
   const needsFullWidth = isLargeText && hasLongWord(name);
+  const rowClassName = clsx('flex-row items-center py-3 pl-4', isLargeText ? 'pr-1' : 'gap-3 pr-4');
   const content = (
     <MaxFontScaleContext value={needsFullWidth ? REDUCED_MAX_FONT_SCALE : maxFontScale}>
       {!isLargeText && <Avatar name={name} tone={tone} size={44} />}
@@ -46,14 +46,14 @@ export function PersonRow({
   );
 
   if (!onPress) {
-    return <View className={ROW_CLASS_NAME}>{content}</View>;
+    return <View className={rowClassName}>{content}</View>;
   }
   return (
     <Pressable
       role="button"
       accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
-      className={`${ROW_CLASS_NAME} active:bg-surfaceMuted`}
+      className={clsx(rowClassName, 'active:bg-surfaceMuted')}
     >
       {content}
       {!needsFullWidth && <Icon name="chevron-right" />}

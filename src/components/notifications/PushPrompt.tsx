@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { useServices } from '../../providers/ServicesContext';
 import { Button } from '../buttons/Button';
@@ -14,6 +15,7 @@ export function PushPrompt() {
   const { preferencesStore } = useServices();
   const { permission, requestPermission } = usePushPermission();
   const hasAnswered = useStore(preferencesStore, (state) => state.hasAnsweredPushPrompt);
+  const isLargeText = useIsLargeText();
   if (permission !== 'undetermined' || hasAnswered) {
     return null;
   }
@@ -22,7 +24,7 @@ export function PushPrompt() {
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
-        <IconTile name="bell-ring-outline" />
+        {!isLargeText && <IconTile name="bell-ring-outline" />}
         <View className="flex-1">
           <Text variant="itemTitle" role="heading">
             {t('permission.title')}
@@ -32,7 +34,9 @@ export function PushPrompt() {
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <View
+        className={isLargeText ? 'flex-col-reverse gap-2' : 'flex-row flex-wrap justify-end gap-2'}
+      >
         <Button isCompact variant="plain" label={t('permission.dismiss')} onPress={dismissPrompt} />
         <Button
           isCompact

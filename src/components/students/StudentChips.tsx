@@ -1,5 +1,7 @@
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../inputs/Chip';
 import { StudentAvatar, type StudentIdentity } from './StudentAvatar';
 
@@ -14,8 +16,26 @@ interface StudentChipsProps {
 
 export function StudentChips({ students, selectedId, onSelect, onSelectAll }: StudentChipsProps) {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const [centerXById, setCenterXById] = useState<Record<string, number>>({});
+  const selectedCenterX = selectedId === null ? undefined : centerXById[selectedId];
+
+  // A notification can select a student whose chip is off screen.
+  useEffect(() => {
+    if (selectedCenterX !== undefined) {
+      const x = Math.max(0, selectedCenterX - windowWidth / 2);
+      scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    }
+  }, [selectedCenterX, windowWidth, isMotionReduced]);
+
+  const storeCenterX = (studentId: string, { x, width }: LayoutRectangle) =>
+    setCenterXById((previous) => ({ ...previous, [studentId]: x + width / 2 }));
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-4 -my-1 shrink-0 grow-0"
@@ -26,13 +46,17 @@ export function StudentChips({ students, selectedId, onSelect, onSelectAll }: St
           <Chip label={t('allStudents')} isSelected={selectedId === null} onPress={onSelectAll} />
         )}
         {students.map((student) => (
-          <Chip
+          <View
             key={student.id}
-            label={student.firstName}
-            leading={<StudentAvatar student={student} size={28} />}
-            isSelected={student.id === selectedId}
-            onPress={() => onSelect(student.id)}
-          />
+            onLayout={({ nativeEvent }) => storeCenterX(student.id, nativeEvent.layout)}
+          >
+            <Chip
+              label={student.firstName}
+              leading={<StudentAvatar student={student} size={28} />}
+              isSelected={student.id === selectedId}
+              onPress={() => onSelect(student.id)}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>

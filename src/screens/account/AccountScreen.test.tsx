@@ -80,7 +80,7 @@ it('shows a relative no student, relative, credit or billing row', async () => {
   ).not.toBeOnTheScreen();
 });
 
-it('stores the crash reports switch', async () => {
+it('disables crash reporting when its switch is turned off', async () => {
   const services = createTestServices();
   await renderScreen(AccountScreen, { services });
 

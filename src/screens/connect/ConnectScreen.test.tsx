@@ -38,7 +38,7 @@ describe('search', () => {
     expect(api.getInputs('GET /v1/centres')).toEqual([]);
   });
 
-  it('says so when no centre matches', async () => {
+  it('names the search text when no centre matches', async () => {
     const { api } = await renderConnectScreen();
     api.respondTo('GET /v1/centres', []);
 

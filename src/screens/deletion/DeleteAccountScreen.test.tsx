@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -41,4 +42,22 @@ it('signs a relative out after deleting their login', async () => {
   await pressButton('Yes, delete it');
 
   await waitFor(() => expect(services.sessionStore.getState().profile).toBeNull());
+});
+
+it('keeps a relative signed in when they leave one of two memberships', async () => {
+  const services = createTestServices({ role: 'relative' });
+  const otherMembership = buildMembership({ id: 'membership-other', centre: otherCentre });
+  services.session.setProfile({
+    user,
+    memberships: [buildMembership({ role: 'relative' }), otherMembership],
+  });
+  services.api.respondTo('DELETE /v1/membership', undefined);
+  await renderScreen(DeleteAccountScreen, { services });
+
+  await pressButton('Leave this family');
+  await pressButton('Yes, leave');
+
+  await waitFor(() =>
+    expect(services.sessionStore.getState().profile?.memberships).toEqual([otherMembership]),
+  );
 });

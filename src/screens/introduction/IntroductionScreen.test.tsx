@@ -4,7 +4,7 @@ import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { IntroductionScreen } from './IntroductionScreen';
 
-it('is marked as seen after Skip', async () => {
+it('stores hasSeenIntroduction when Skip is pressed', async () => {
   const services = createTestServices({ role: null });
   await renderScreen(IntroductionScreen, { services });
 
@@ -13,7 +13,7 @@ it('is marked as seen after Skip', async () => {
   expect(services.preferencesStore.getState().hasSeenIntroduction).toBe(true);
 });
 
-it('is marked as seen after the last page', async () => {
+it('stores hasSeenIntroduction when the last page is finished', async () => {
   const services = createTestServices({ role: null });
   await renderScreen(IntroductionScreen, { services });
   fireEvent.scroll(screen.getByText('Cheer on every step'), {

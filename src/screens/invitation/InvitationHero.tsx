@@ -6,6 +6,7 @@ import type { Schema } from '../../services/apiTypes';
 export function InvitationHero({ invitation }: { invitation: Schema<'InvitationPreview'> }) {
   const { t } = useTranslation('invitation');
   const { role, centre, holderFirstName, studentNames } = invitation;
+  const earlierNames = studentNames.slice(0, -1).join(', ');
   return (
     <HeroCard>
       <Text variant="captionStrong" color="onHeroMuted">
@@ -15,7 +16,13 @@ export function InvitationHero({ invitation }: { invitation: Schema<'InvitationP
         {t(`heading.${role}`, { holder: holderFirstName })}
       </Text>
       {studentNames.length > 0 && (
-        <Text color="onHeroMuted">{t('students', { names: studentNames.join(', ') })}</Text>
+        <Text color="onHeroMuted">
+          {t('students', {
+            count: studentNames.length,
+            earlierNames,
+            finalName: studentNames.at(-1),
+          })}
+        </Text>
       )}
     </HeroCard>
   );

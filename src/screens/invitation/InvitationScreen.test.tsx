@@ -13,7 +13,7 @@ async function renderInvitation(acceptanceMethod: Schema<'InvitationPreview'>['a
     role: 'relative',
     centre,
     holderFirstName: 'Anna',
-    studentNames: ['Mia'],
+    studentNames: ['Mia', 'Leo', 'Ava'],
     invitee: { email: 'joan@example.com', firstName: '', lastName: '', phone: '' },
     acceptanceMethod,
   });
@@ -21,6 +21,12 @@ async function renderInvitation(acceptanceMethod: Schema<'InvitationPreview'>['a
   await screen.findByText('Anna has invited you');
   return services;
 }
+
+it('names every shared student', async () => {
+  await renderInvitation('register');
+
+  expect(screen.getByText(/for Mia, Leo and Ava$/)).toBeOnTheScreen();
+});
 
 it('fills in the invited email for registration', async () => {
   await renderInvitation('register');

@@ -27,7 +27,7 @@ it('saves the switch that was changed', async () => {
   ]);
 });
 
-it('moves the switch back and says so when the save fails', async () => {
+it('reverts the switch after showing the error of a failed save', async () => {
   const { services, emailSwitch } = await renderSettings();
   services.api.failWith(UPDATE_SETTING, 'internal_error', 500);
 

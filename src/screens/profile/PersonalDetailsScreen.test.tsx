@@ -49,7 +49,7 @@ it('resends the link to an unconfirmed email', async () => {
   ).toBeOnTheScreen();
 });
 
-it('cancels a pending email change', async () => {
+it('clears the pending email when the change is cancelled', async () => {
   const { api, sessionStore } = await renderDetailsScreen({ pendingEmail: 'new@example.com' });
   api.respondTo('DELETE /v1/profile/pending-email', buildProfile());
 

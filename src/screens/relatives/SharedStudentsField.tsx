@@ -4,6 +4,7 @@ import { ChoiceCard } from '../../components/inputs/ChoiceCard';
 import { StudentAvatar } from '../../components/students/StudentAvatar';
 import { SectionHeader } from '../../components/text/SectionHeader';
 import { Text } from '../../components/text/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
 
@@ -15,6 +16,7 @@ interface SharedStudentsFieldProps {
 
 export function SharedStudentsField({ students, selectedIds, onChange }: SharedStudentsFieldProps) {
   const { t } = useTranslation('relatives');
+  const isLargeText = useIsLargeText();
   const error = selectedIds.length === 0 ? t('sharing.required') : undefined;
   useScreenReaderAnnouncement(error);
 
@@ -39,7 +41,7 @@ export function SharedStudentsField({ students, selectedIds, onChange }: SharedS
             <Text variant="itemTitle" className="flex-1">
               {student.firstName}
             </Text>
-            <StudentAvatar student={student} />
+            {!isLargeText && <StudentAvatar student={student} />}
           </View>
         </ChoiceCard>
       ))}

@@ -17,7 +17,7 @@ async function submitWithBirthDate(birthDate: string) {
   await userEvent.press(screen.getByRole('button', { name: 'Add student' }));
 }
 
-it('sends the entered details and goes back', async () => {
+it('sends the entered details when the form is submitted', async () => {
   const { api, onNavigate } = await renderAddStudent();
 
   await userEvent.type(screen.getByLabelText('First name'), 'Mia');

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { accounts, memberships } from '../../models/tables/accounts.js';
-import { payments } from '../../models/tables/billing.js';
+import { idempotencyKeys, payments } from '../../models/tables/billing.js';
 import { importedValues } from '../../models/tables/imports.js';
 import { messages } from '../../models/tables/messages.js';
 import { students } from '../../models/tables/students.js';
@@ -27,6 +27,11 @@ export async function eraseAccountData(
   await tx.delete(messages).where(eq(messages.accountId, accountId));
   await tx.delete(importedValues).where(eq(importedValues.accountId, accountId));
   await deleteSavedCard(tx, accountId);
+  // A hash can cover a student's details. The keys stay, so that a repeated refund is refused.
+  await tx
+    .update(idempotencyKeys)
+    .set({ requestHash: '' })
+    .where(eq(idempotencyKeys.accountId, accountId));
   await tx
     .update(payments)
     .set({ cardReference: null, cardBrand: null, cardLastFour: null })
