@@ -1,20 +1,13 @@
-import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import type { Centre } from '../models/schemas/centres.js';
-import { COLORS, type Document } from './drawing.js';
+import { COLORS, type Document, renderPdf, writeText } from './drawing.js';
 
-const getAssetPath = (path: string) =>
-  fileURLToPath(new URL(`../../assets/${path}`, import.meta.url));
-
-const BOLD_FONT = getAssetPath('fonts/PlusJakartaSans-Bold.ttf');
-const MEDIUM_FONT = getAssetPath('fonts/PlusJakartaSans-Medium.ttf');
-// Lengths are in PDF points, on an A4 page of 595 by 842.
+// An A4 page is 595 by 842.
 const MARGIN = 48;
 const CONTENT_WIDTH = 499;
 const CENTER_X = MARGIN + CONTENT_WIDTH / 2;
 const QR_SIZE = 236;
+const HEADER_TEXT = { x: MARGIN + 28, width: CONTENT_WIDTH - 56, align: 'center' } as const;
 
 const STEPS = [
   { title: 'Get the app', body: 'Install Lapwing on your iPhone or Android phone.' },
@@ -22,31 +15,31 @@ const STEPS = [
   { title: 'You’re in', body: 'Sign in or register, then book your first class.' },
 ];
 
-/** Writes one centred line, at `maxFontSize` or as much smaller as `width` requires. */
-function writeFittedLine(
-  document: Document,
-  text: string,
-  y: number,
-  maxFontSize: number,
-  width = CONTENT_WIDTH - 56,
-) {
-  const scale = Math.min(1, width / document.fontSize(maxFontSize).widthOfString(text));
-  document.fontSize(maxFontSize * scale);
-  document.text(text, CENTER_X - document.widthOfString(text) / 2, y, {
-    lineBreak: false,
-    baseline: 'middle',
-  });
-}
-
 function drawHeader(document: Document, centre: Centre) {
   document.roundedRect(24, 24, CONTENT_WIDTH + 48, 396, 28).fill(COLORS.hero);
-  document.font(BOLD_FONT).fillColor(COLORS.onHeroMuted);
-  writeFittedLine(document, centre.name, 80, 22);
-  document.fillColor(COLORS.surface);
-  writeFittedLine(document, 'Your classes,', 138, 48);
-  writeFittedLine(document, 'in your pocket', 192, 48);
-  document.font(MEDIUM_FONT).fillColor(COLORS.onHeroMuted);
-  writeFittedLine(document, 'Book lessons, follow progress and message our team.', 246, 15);
+  const muted = { ...HEADER_TEXT, color: COLORS.onHeroMuted };
+  const headline = {
+    ...HEADER_TEXT,
+    height: 64,
+    maxFontSize: 48,
+    weight: 'bold',
+    color: COLORS.surface,
+  } as const;
+  writeText(document, centre.name, {
+    ...muted,
+    y: 52,
+    height: 52,
+    maxFontSize: 22,
+    weight: 'bold',
+  });
+  writeText(document, 'Your classes,', { ...headline, y: 104 });
+  writeText(document, 'in your pocket', { ...headline, y: 158 });
+  writeText(document, 'Book lessons, follow progress and message our team.', {
+    ...muted,
+    y: 234,
+    height: 24,
+    maxFontSize: 15,
+  });
 }
 
 /** One vector path, so that it prints sharply at any size and has no seams between modules. */
@@ -66,47 +59,59 @@ function drawQrCard(document: Document, url: string, code: string) {
     }
   });
   document.fill(COLORS.text).restore();
-  document.font(BOLD_FONT).fillColor(COLORS.primary);
-  writeFittedLine(document, code, 595, 15, QR_SIZE);
+  writeText(document, code, {
+    x: CENTER_X - QR_SIZE / 2,
+    y: 583,
+    width: QR_SIZE,
+    height: 24,
+    maxFontSize: 15,
+    weight: 'bold',
+    color: COLORS.primary,
+    align: 'center',
+  });
 }
 
 function drawSteps(document: Document) {
   const columnWidth = CONTENT_WIDTH / STEPS.length;
   STEPS.forEach(({ title, body }, index) => {
-    const x = MARGIN + index * columnWidth + 8;
-    const options = { width: columnWidth - 16, align: 'center' } as const;
-    document.circle(x + options.width / 2, 668, 16).fill(COLORS.primaryTint);
-    document.font(BOLD_FONT).fontSize(15).fillColor(COLORS.primary);
-    document.text(String(index + 1), x, 657.5, options);
-    document.fillColor(COLORS.text).text(title, x, 693, options);
-    document.font(MEDIUM_FONT).fontSize(11).fillColor(COLORS.textMuted).text(body, x, 716, options);
+    const column = {
+      x: MARGIN + index * columnWidth + 8,
+      width: columnWidth - 16,
+      align: 'center',
+    } as const;
+    const heading = { ...column, height: 22, maxFontSize: 15, weight: 'bold' } as const;
+    document.circle(column.x + column.width / 2, 668, 16).fill(COLORS.primaryTint);
+    writeText(document, String(index + 1), { ...heading, y: 656, color: COLORS.primary });
+    writeText(document, title, { ...heading, y: 692 });
+    writeText(document, body, {
+      ...column,
+      y: 715,
+      height: 30,
+      maxFontSize: 11,
+      color: COLORS.textMuted,
+    });
   });
 }
 
 function drawFooter(document: Document, centre: Centre) {
   document.rect(MARGIN, 772, CONTENT_WIDTH, 1).fill(COLORS.primaryTint);
-  document.font(MEDIUM_FONT).fillColor(COLORS.textMuted);
-  writeFittedLine(
-    document,
-    `Need a hand? Ask at reception  ·  ${centre.phone}  ·  ${centre.email}`,
-    796,
-    11,
-    CONTENT_WIDTH,
-  );
+  writeText(document, `Need a hand? Ask at reception · ${centre.phone} · ${centre.email}`, {
+    x: MARGIN,
+    y: 780,
+    width: CONTENT_WIDTH,
+    height: 32,
+    maxFontSize: 11,
+    color: COLORS.textMuted,
+    align: 'center',
+  });
 }
 
 /** A one-page A4 PDF whose QR code holds `url`. */
 export function renderPoster(centre: Centre, url: string): Promise<Buffer> {
-  const document = new PDFDocument({
-    size: 'A4',
-    margin: 0,
-    lang: 'en-GB',
-    info: { Title: `${centre.name} on Lapwing` },
+  return renderPdf(`${centre.name} on Lapwing`, 'portrait', (document) => {
+    drawHeader(document, centre);
+    drawQrCard(document, url, centre.code);
+    drawSteps(document);
+    drawFooter(document, centre);
   });
-  drawHeader(document, centre);
-  drawQrCard(document, url, centre.code);
-  drawSteps(document);
-  drawFooter(document, centre);
-  document.end();
-  return buffer(document);
 }
