@@ -1,10 +1,9 @@
-import { subHours } from 'date-fns';
 import { and, eq, isNull, lte, ne, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { enrolments } from '../../models/tables/enrolments.js';
 import { students } from '../../models/tables/students.js';
-import { DELETION_WITHDRAWAL_DAYS } from '../../rules/deletion.js';
+import { calculateDueRequestTime } from '../../rules/deletion.js';
 import { cancelEnrolment } from '../booking/cancelEnrolment.js';
 import { lockClasses } from '../capacity/locks.js';
 import type { Context } from '../context.js';
@@ -15,7 +14,7 @@ import { eraseAccountData } from './eraseAccountData.js';
 function isDueForErasure(now: Date): SQL | undefined {
   return and(
     isNull(accounts.erasedAt),
-    lte(accounts.deletionRequestedAt, subHours(now, DELETION_WITHDRAWAL_DAYS * 24)),
+    lte(accounts.deletionRequestedAt, calculateDueRequestTime(now)),
   );
 }
 
