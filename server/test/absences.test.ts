@@ -6,7 +6,7 @@ import {
   enrolFamily,
   markAttendance,
 } from './fixtures/absenceScenario.js';
-import { raiseInvoice } from './fixtures/bookings.js';
+import { cancelEnrolment, raiseInvoice } from './fixtures/bookings.js';
 import { addRelative } from './fixtures/relatives.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -16,8 +16,8 @@ describe.each([
   ['Europe/London', 2, '2027-02-09', '16:00', '2027-02-08T16:00:00+00:00'],
   ['Europe/London', 7, '2027-03-28', '09:00', '2027-03-27T08:00:00+00:00'],
   ['Australia/Sydney', 7, '2027-04-04', '09:00', '2027-04-03T10:00:00+11:00'],
-])('the cutoff in %s (weekday %i, %s %s)', (timezone, weekday, date, startTime, lastInstant) => {
-  async function reportAt(instant: Date) {
+])('the cutoff in %s (weekday %i, %s %s)', (timezone, weekday, date, startTime, cutoffTime) => {
+  async function reportAbsenceAt(instant: Date) {
     const mia = await createAbsenceScenario(server, {
       centre: { timezone },
       term: { endDate: '2027-04-30' },
@@ -27,15 +27,15 @@ describe.each([
     return mia.reportAbsence(mia.timetable.getSession(date));
   }
 
-  it(`issues a credit at ${lastInstant}`, async () => {
-    expect(await reportAt(new Date(lastInstant))).toMatchObject({
+  it(`issues a credit at ${cutoffTime}`, async () => {
+    expect(await reportAbsenceAt(new Date(cutoffTime))).toMatchObject({
       state: 'absent_notified',
       credit: { status: 'available' },
     });
   });
 
   it('records the absence without a credit one second later', async () => {
-    expect(await reportAt(addSeconds(lastInstant, 1))).toMatchObject({
+    expect(await reportAbsenceAt(addSeconds(cutoffTime, 1))).toMatchObject({
       state: 'absent_notified',
       credit: null,
     });
@@ -126,9 +126,7 @@ describe('PUT /v1/attendances/{attendanceId}/absence', () => {
   it('answers not_found after the enrolment is cancelled', async () => {
     const mia = await createAbsenceScenario(server);
     const path = await mia.getAttendancePath(mia.session);
-    await mia.centre.staff
-      .post(`/v1/staff/enrolments/${mia.booking.enrolmentId}/cancel`)
-      .expect(200);
+    await cancelEnrolment(mia.centre, mia.booking);
 
     const { body } = await mia.family.api.put(`${path}/absence`).send({});
 
@@ -137,10 +135,10 @@ describe('PUT /v1/attendances/{attendanceId}/absence', () => {
 
   it("answers not_found for another family's attendance", async () => {
     const mia = await createAbsenceScenario(server);
-    const other = await enrolFamily(server, mia.centre, mia.timetable);
+    const zara = await enrolFamily(server, mia.centre, mia.timetable);
     const path = await mia.getAttendancePath(mia.session);
 
-    const { body } = await other.family.api.put(`${path}/absence`).send({});
+    const { body } = await zara.family.api.put(`${path}/absence`).send({});
 
     expect(body.code).toBe('not_found');
   });

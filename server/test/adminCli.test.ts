@@ -68,7 +68,7 @@ describe('admin CLI', () => {
     expect((await getCentreWithKey(stdout.trim())).body).toMatchObject({ code });
   });
 
-  it('revokes a key', async () => {
+  it('makes the API refuse a key that it revoked', async () => {
     const centre = await createTestCentre(server);
     const { id, key } = await issueStaffKey(server.context, centre.id, 'Reception');
 
@@ -103,7 +103,7 @@ describe('admin CLI', () => {
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('PUBLIC_URL') });
   });
 
-  it('reports that an import has nothing to change', async () => {
+  it('reports nothing to change when an import is repeated', async () => {
     const { code } = await createCentreWithTimetable(server);
 
     const result = await runAdmin([

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createAbsenceScenario } from './fixtures/absenceScenario.js';
 import {
@@ -7,6 +6,8 @@ import {
   withdrawAnnouncement,
 } from './fixtures/announcements.js';
 import { registerFamily } from './fixtures/families.js';
+import { disableNotifications, listEmails, registerPushToken } from './fixtures/notifications.js';
+import { connectSocket, waitForEvent } from './support/connectSocket.js';
 import { startPushRelay } from './support/startPushRelay.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -17,12 +18,11 @@ const server = await startTestServer({
 });
 
 /** `family` is booked into the class, and `otherFamily` has no bookings. */
-async function createScenario() {
+async function createAudienceScenario() {
   const { centre, family, timetable } = await createAbsenceScenario(server);
   const otherFamily = await registerFamily(server, centre);
-  for (const { api } of [family, otherFamily]) {
-    await api.put('/v1/push-token').send({ token: randomUUID(), platform: 'ios' }).expect(204);
-  }
+  await registerPushToken(family);
+  await registerPushToken(otherFamily);
   return { centre, family, otherFamily, classId: timetable.classOffering.id };
 }
 
@@ -32,7 +32,7 @@ async function listPushes() {
 }
 
 it('notifies the audience with a target that opens the announcement', async () => {
-  const { centre, family, classId } = await createScenario();
+  const { centre, family, classId } = await createAudienceScenario();
 
   const { id } = await publishAnnouncement(centre, { classId });
 
@@ -45,7 +45,7 @@ it('notifies the audience with a target that opens the announcement', async () =
 });
 
 it('does not notify again after a correction', async () => {
-  const { centre, classId } = await createScenario();
+  const { centre, classId } = await createAudienceScenario();
   await publishAnnouncement(centre, { classId });
   await server.runQueuedJobs();
 
@@ -55,7 +55,7 @@ it('does not notify again after a correction', async () => {
 });
 
 it('notifies only the added members when the audience widens', async () => {
-  const { centre, family, otherFamily, classId } = await createScenario();
+  const { centre, family, otherFamily, classId } = await createAudienceScenario();
   await publishAnnouncement(centre, { classId });
   await server.runQueuedJobs();
 
@@ -68,19 +68,16 @@ it('notifies only the added members when the audience widens', async () => {
 });
 
 it('skips a member who has switched announcements off', async () => {
-  const { centre, family, classId } = await createScenario();
-  await family.api
-    .patch('/v1/notification-settings')
-    .send({ kind: 'announcements', channel: 'push', isEnabled: false })
-    .expect(204);
+  const { centre, family, classId } = await createAudienceScenario();
+  await disableNotifications(family, 'announcements', 'push');
 
   await publishAnnouncement(centre, { classId });
 
   expect(await listPushes()).toEqual([]);
 });
 
-it('sends nothing when it is withdrawn before delivery', async () => {
-  const { centre } = await createScenario();
+it('sends nothing when the announcement is withdrawn before delivery', async () => {
+  const { centre } = await createAudienceScenario();
   await publishAnnouncement(centre);
 
   await withdrawAnnouncement(centre).expect(204);
@@ -89,9 +86,32 @@ it('sends nothing when it is withdrawn before delivery', async () => {
 });
 
 it('truncates a long body in the push', async () => {
-  const { centre, classId } = await createScenario();
+  const { centre, classId } = await createAudienceScenario();
 
   await publishAnnouncement(centre, { classId, body: '🏊'.repeat(300) });
 
   expect(await listPushes()).toMatchObject([{ body: `${'🏊'.repeat(200)}…` }]);
+});
+
+it('sends a long body in full in the email', async () => {
+  const { centre, family } = await createAudienceScenario();
+  const body = 'x'.repeat(300);
+
+  await publishAnnouncement(centre, { body });
+
+  expect(await listEmails(server, family, ANNOUNCEMENT_INPUT.title)).toMatchObject([
+    { text: expect.stringContaining(body) },
+  ]);
+});
+
+it('emits data:changed to an open app after a correction', async () => {
+  const { centre, family } = await createAudienceScenario();
+  await publishAnnouncement(centre);
+  await server.runQueuedJobs();
+  const event = waitForEvent(await connectSocket(server, family), 'data:changed');
+
+  await publishAnnouncement(centre, { title: 'Car park open' });
+  await server.runQueuedJobs();
+
+  expect(await event).toEqual({ resource: 'announcements' });
 });

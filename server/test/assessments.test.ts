@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily } from './fixtures/families.js';
 import { setLevel } from './fixtures/levels.js';
+import { listEmails } from './fixtures/notifications.js';
 import { createProgressScenario } from './fixtures/progressScenario.js';
 import { addRelative } from './fixtures/relatives.js';
 import { publishTimetable } from './fixtures/timetable.js';
@@ -11,7 +12,7 @@ const server = await startTestServer();
 
 const SCHEDULE = { scheduledAt: '2027-01-09T10:00:00.000Z', venue: 'Teaching pool' };
 
-async function createScenario() {
+async function createLevelCheckScenario() {
   const scenario = await createProgressScenario(server);
   const input = { studentId: scenario.mia.id, programId: scenario.timetable.program.id };
   const checkLevel = (member: Pick<typeof scenario.family, 'api'> = scenario.family) =>
@@ -19,8 +20,8 @@ async function createScenario() {
   return { ...scenario, checkLevel };
 }
 
-async function createScenarioWithRequest() {
-  const scenario = await createScenario();
+async function createAssessmentScenario() {
+  const scenario = await createLevelCheckScenario();
   const { body } = await scenario.checkLevel().expect(200);
   const path = `/v1/staff/assessments/${body.assessment.id}`;
   const putResult = (levelId: string) =>
@@ -30,7 +31,7 @@ async function createScenarioWithRequest() {
 
 describe('level check', () => {
   it('returns the level of a student who has one', async () => {
-    const { centre, mia, timetable, checkLevel } = await createScenario();
+    const { centre, mia, timetable, checkLevel } = await createLevelCheckScenario();
     await setLevel(centre, mia.id, timetable.level.id);
 
     const { body } = await checkLevel().expect(200);
@@ -39,7 +40,7 @@ describe('level check', () => {
   });
 
   it('creates one request however often a student without a level is checked', async () => {
-    const { centre, checkLevel } = await createScenario();
+    const { centre, checkLevel } = await createLevelCheckScenario();
 
     await Promise.all([1, 2, 3].map(() => checkLevel().expect(200)));
 
@@ -48,13 +49,13 @@ describe('level check', () => {
   });
 
   it('refuses a relative', async () => {
-    const { family, mia, checkLevel } = await createScenario();
+    const { family, mia, checkLevel } = await createLevelCheckScenario();
 
     await checkLevel(await addRelative(server, family, [mia.id])).expect(403);
   });
 
   it("answers not_found for another family's student", async () => {
-    const { centre, checkLevel } = await createScenario();
+    const { centre, checkLevel } = await createLevelCheckScenario();
 
     await checkLevel(await registerFamily(server, centre)).expect(404);
   });
@@ -62,7 +63,7 @@ describe('level check', () => {
 
 describe('staff assessments', () => {
   it('shows the family the scheduled time and venue', async () => {
-    const { centre, path, getProgress } = await createScenarioWithRequest();
+    const { centre, path, getProgress } = await createAssessmentScenario();
 
     await centre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(200);
 
@@ -71,16 +72,19 @@ describe('staff assessments', () => {
     ]);
   });
 
-  it('filters the list by status', async () => {
-    const { centre } = await createScenarioWithRequest();
+  it.each([
+    ['requested', 1],
+    ['scheduled', 0],
+  ])('with status=%s lists %i unscheduled requests', async (status, expectedCount) => {
+    const { centre } = await createAssessmentScenario();
 
-    const { body } = await centre.staff.get('/v1/staff/assessments?status=scheduled').expect(200);
+    const { body } = await centre.staff.get('/v1/staff/assessments').query({ status }).expect(200);
 
-    expect(body.items).toEqual([]);
+    expect(body.items).toHaveLength(expectedCount);
   });
 
   it("makes the result the student's level", async () => {
-    const { timetable, putResult, checkLevel } = await createScenarioWithRequest();
+    const { timetable, putResult, checkLevel } = await createAssessmentScenario();
 
     await putResult(timetable.getLevel(3).id).expect(200);
 
@@ -88,7 +92,7 @@ describe('staff assessments', () => {
   });
 
   it('keeps a later promotion when the result is repeated', async () => {
-    const { centre, mia, timetable, putResult, checkLevel } = await createScenarioWithRequest();
+    const { centre, mia, timetable, putResult, checkLevel } = await createAssessmentScenario();
     await putResult(timetable.getLevel(1).id).expect(200);
     await setLevel(centre, mia.id, timetable.getLevel(2).id);
 
@@ -97,8 +101,17 @@ describe('staff assessments', () => {
     expect((await checkLevel()).body.level.name).toBe('Stage 2');
   });
 
+  it('answers assessment_done for a different second result', async () => {
+    const { timetable, putResult } = await createAssessmentScenario();
+    await putResult(timetable.getLevel(1).id).expect(200);
+
+    const { body } = await putResult(timetable.getLevel(2).id).expect(409);
+
+    expect(body.code).toBe('assessment_done');
+  });
+
   it('closes the request when staff set a level directly', async () => {
-    const { centre, mia, timetable, getProgress } = await createScenarioWithRequest();
+    const { centre, mia, timetable, getProgress } = await createAssessmentScenario();
 
     await setLevel(centre, mia.id, timetable.level.id);
 
@@ -106,7 +119,7 @@ describe('staff assessments', () => {
   });
 
   it('refuses a result from another pathway', async () => {
-    const { centre, putResult } = await createScenarioWithRequest();
+    const { centre, putResult } = await createAssessmentScenario();
     const otherTimetable = await publishTimetable(centre);
 
     const { body } = await putResult(otherTimetable.level.id).expect(409);
@@ -115,7 +128,7 @@ describe('staff assessments', () => {
   });
 
   it('refuses to schedule an assessment that has a result', async () => {
-    const { centre, path, timetable, putResult } = await createScenarioWithRequest();
+    const { centre, path, timetable, putResult } = await createAssessmentScenario();
     await putResult(timetable.level.id).expect(200);
 
     const { body } = await centre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(409);
@@ -124,7 +137,7 @@ describe('staff assessments', () => {
   });
 
   it("answers not_found for another centre's assessment", async () => {
-    const { path } = await createScenarioWithRequest();
+    const { path } = await createAssessmentScenario();
     const otherCentre = await createTestCentre(server);
 
     await otherCentre.staff.put(`${path}/schedule`).send(SCHEDULE).expect(404);
@@ -133,14 +146,12 @@ describe('staff assessments', () => {
 
 describe('the notification of a scheduled assessment', () => {
   async function listEmailsAfterScheduling(schedules: (typeof SCHEDULE)[]) {
-    const { centre, family, path } = await createScenarioWithRequest();
+    const { centre, family, path } = await createAssessmentScenario();
     for (const schedule of schedules) {
       await centre.staff.put(`${path}/schedule`).send(schedule).expect(200);
       await server.runQueuedJobs();
     }
-    return server.sentEmails.filter(
-      ({ to, subject }) => to === family.email && subject === 'Swimming assessment booked for Mia',
-    );
+    return listEmails(server, family, 'Swimming assessment booked for Mia');
   }
 
   it('gives the time and venue', async () => {

@@ -1,11 +1,13 @@
+import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import type { TokenPair } from '../src/models/schemas/auth.js';
 import { authSessions, users } from '../src/models/tables/users.js';
 import { deleteExpiredTokens } from '../src/services/auth/deleteExpiredTokens.js';
 import { createTestCentre } from './fixtures/centres.js';
-import { postRefresh, postSignIn } from './fixtures/credentials.js';
+import { postRefresh, postSignIn, signOut } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
+import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -102,11 +104,25 @@ describe('POST /v1/auth/refresh', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
 
-  it('rejects a token after 180 days', async () => {
+  it.each([
+    [179, '2027-07-02T09:00:00Z', 200],
+    [180, '2027-07-03T09:00:00Z', 401],
+  ])('after %i days, at %s, answers %i', async (_dayCount, time, expectedStatus) => {
     const { tokens } = await registerFamily(server, centre);
-    server.clock.setTime('2027-07-04T09:00:00Z');
+    server.clock.setTime(time);
 
-    await postRefresh(server, tokens).expect(401);
+    await postRefresh(server, tokens).expect(expectedStatus);
+  });
+
+  it('stores the issued token as its SHA-256 hash', async () => {
+    const { tokens } = await registerFamily(server, centre);
+
+    const { refreshToken } = await refreshTokens(tokens);
+
+    const { rows } = await server.context.pool.query('select token_hash from refresh_tokens');
+    expect(rows).toContainEqual({
+      token_hash: createHash('sha256').update(refreshToken).digest('hex'),
+    });
   });
 });
 
@@ -114,17 +130,26 @@ describe('POST /v1/auth/sign-out', () => {
   it('revokes the access token and the refresh token', async () => {
     const { tokens } = await registerFamily(server, centre);
 
-    await server.api.post('/v1/auth/sign-out').send(tokens).expect(204);
+    await signOut(server, tokens);
 
     await getProfile(tokens).expect(401);
     await postRefresh(server, tokens).expect(401);
+  });
+
+  it("closes the auth session's socket", async () => {
+    const family = await registerFamily(server, centre);
+    const disconnection = waitForDisconnect(await connectSocket(server, family));
+
+    await signOut(server, family.tokens);
+
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   it("keeps the user's other auth sessions", async () => {
     const family = await registerFamily(server, centre);
     const { body } = await postSignIn(server, family).expect(200);
 
-    await server.api.post('/v1/auth/sign-out').send(family.tokens).expect(204);
+    await signOut(server, family.tokens);
 
     await getProfile(body.tokens).expect(200);
   });

@@ -122,6 +122,17 @@ describe('reporting a period', () => {
     });
   });
 
+  it('leaves a session in the period that was not previewed', async () => {
+    const { getPreview, requestReport, leo } = await createAwayScenario();
+
+    await requestReport(await getPreview({ studentIds: [leo.id] })).expect(200);
+
+    expect(await getPreview()).toMatchObject([
+      { student: { firstName: 'Mia' } },
+      { student: { firstName: 'Mia' } },
+    ]);
+  });
+
   it('gives simultaneous retries the same result', async () => {
     const { getPreview, requestReport } = await createAwayScenario();
     const preview = await getPreview();

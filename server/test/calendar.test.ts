@@ -1,11 +1,13 @@
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
-import { enqueueDueErasures } from '../src/services/deletion/eraseDeletedAccounts.js';
+import { authenticateMember } from '../src/services/auth/authenticate.js';
+import { getCalendarSubscription } from '../src/services/calendar/calendarSubscriptions.js';
 import { cancelSession, createAbsenceScenario } from './fixtures/absenceScenario.js';
 import { bookUpfront } from './fixtures/bookings.js';
-import { requestResetToken } from './fixtures/credentials.js';
+import { putPassword, resetPassword, signOut } from './fixtures/credentials.js';
+import { deleteAccount } from './fixtures/deletion.js';
 import type { MemberClient } from './fixtures/families.js';
-import { addRelative } from './fixtures/relatives.js';
+import { addRelative, revokeRelative } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -25,9 +27,19 @@ async function listEvents(feedPath: string) {
   return ICAL.Component.fromString(text)
     .getAllSubcomponents('vevent')
     .map((component) => {
-      const { uid, summary, location, startDate, endDate } = new ICAL.Event(component);
+      const { uid, summary, description, location, startDate, endDate } = new ICAL.Event(component);
       const status = component.getFirstPropertyValue('status');
-      return { uid, summary, location, status, start: String(startDate), end: String(endDate) };
+      const transparency = component.getFirstPropertyValue('transp');
+      return {
+        uid,
+        summary,
+        description,
+        location,
+        status,
+        transparency,
+        start: String(startDate),
+        end: String(endDate),
+      };
     });
 }
 
@@ -45,7 +57,9 @@ describe('the calendar feed', () => {
 
     expect(await findEvent()).toMatchObject({
       summary: 'Mia – Swimming',
+      description: 'Stage 2 with Sam Okafor',
       status: 'CONFIRMED',
+      transparency: 'OPAQUE',
       start: '2027-02-09T16:00:00Z',
       end: '2027-02-09T16:30:00Z',
     });
@@ -66,25 +80,53 @@ describe('the calendar feed', () => {
     });
   });
 
-  it('marks a cancelled session', async () => {
+  it('shows a cancelled session as free time, with its reason', async () => {
     const { centre, session, findEvent } = await createSubscribedFamily();
 
-    await cancelSession(centre, session).expect(200);
+    await cancelSession(centre, session, 'Gala').expect(200);
 
     expect(await findEvent()).toMatchObject({
       summary: 'Cancelled: Mia – Swimming',
+      description: 'Stage 2 with Sam Okafor\nGala',
       status: 'CANCELLED',
+      transparency: 'TRANSPARENT',
     });
   });
 
-  it('marks an absence without giving its reason', async () => {
-    const { session, reportAbsence, feedPath } = await createSubscribedFamily();
+  it('shows a reported absence as free time', async () => {
+    const { session, reportAbsence, findEvent } = await createSubscribedFamily();
 
+    await reportAbsence(session);
+
+    expect(await findEvent()).toMatchObject({
+      summary: 'Absent: Mia – Swimming',
+      transparency: 'TRANSPARENT',
+    });
+  });
+
+  it('holds no surname or absence reason', async () => {
+    const { session, reportAbsence, feedPath } = await createSubscribedFamily();
     await reportAbsence(session, 'Chickenpox');
 
     const { text } = await server.api.get(feedPath).expect(200);
+
     expect(text).toContain('Absent: Mia');
-    expect(text).not.toContain('Chickenpox');
+    expect(text).not.toMatch(/Chickenpox|Taylor/);
+  });
+
+  it('omits sessions from over 90 days ago', async () => {
+    const { feedPath } = await createSubscribedFamily();
+
+    // 89 days after the last session, and 96 after the one before it.
+    server.clock.setTime('2027-06-20T16:00:00Z');
+
+    expect(await listEvents(feedPath)).toMatchObject([{ start: '2027-03-23T16:00:00Z' }]);
+  });
+
+  it('asks to be refreshed hourly', async () => {
+    const { feedPath } = await createSubscribedFamily();
+
+    expect((await server.api.get(feedPath)).text).toContain('X-PUBLISHED-TTL:PT1H');
   });
 
   it('shows a relative only the shared students', async () => {
@@ -110,6 +152,7 @@ describe('a calendar link', () => {
 
     const { rows } = await server.context.pool.query('select * from calendar_subscriptions');
 
+    expect(rows).not.toEqual([]);
     expect(JSON.stringify(rows)).not.toContain(feedPath.split('/')[3]);
   });
 
@@ -136,30 +179,53 @@ describe('a calendar link', () => {
     const relative = await addRelative(server, family, [student.id]);
     const feedPath = await enableFeed(relative);
 
-    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+    await revokeRelative(family, relative);
 
     await server.api.get(feedPath).expect(404);
   });
 
   it('ends when the password is reset', async () => {
     const { family, feedPath } = await createSubscribedFamily();
-    const token = await requestResetToken(server, family.email);
 
-    await server.api
-      .post('/v1/auth/reset-password')
-      .send({ token, password: 'a new password' })
-      .expect(200);
+    await resetPassword(server, family.email);
 
     await server.api.get(feedPath).expect(404);
   });
 
+  it('ends when the password is changed', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+
+    await putPassword(family).expect(200);
+
+    await server.api.get(feedPath).expect(404);
+  });
+
+  it('still works after sign-out', async () => {
+    const { family, feedPath } = await createSubscribedFamily();
+
+    await signOut(server, family.tokens);
+
+    await server.api.get(feedPath).expect(200);
+  });
+
+  it('is no longer shown after ACCESS_TOKEN_SECRET changes', async () => {
+    const { family } = await createSubscribedFamily();
+    const member = await authenticateMember(
+      server.context,
+      family.accessToken,
+      family.membershipId,
+    );
+    const config = { ...server.context.config, ACCESS_TOKEN_SECRET: 'test-only-rotated-secret' };
+
+    const subscription = await getCalendarSubscription({ ...server.context, config }, member);
+
+    expect(subscription).toEqual({ isEnabled: true, url: null });
+  });
+
   it('ends when the account is erased', async () => {
     const { family, feedPath } = await createSubscribedFamily();
-    const { body } = await family.api.post('/v1/deletion-request').expect(200);
 
-    server.clock.setTime(body.erasesAt);
-    await enqueueDueErasures(server.context);
-    await server.runQueuedJobs();
+    await deleteAccount(server, family);
 
     await server.api.get(feedPath).expect(404);
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { bookUpfront, fillClass } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
+import { listEmails } from './fixtures/notifications.js';
 import { createEnrolledFamily, getSchedule } from './fixtures/schedule.js';
 import {
   listClassSessions,
@@ -80,11 +81,8 @@ describe('changing the day or time of a class', () => {
     const { family, editClass } = await createBookedClass();
 
     await editClass({ startTime: '17:30' }).expect(200);
-    await server.runQueuedJobs();
 
-    const emails = server.sentEmails.filter(
-      ({ to, subject }) => to === family.email && subject.includes('has changed'),
-    );
+    const emails = await listEmails(server, family, 'has changed');
     expect(emails).toMatchObject([{ text: expect.stringContaining('5 January at 17:30') }]);
   });
 });

@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { cancelSession, createAbsenceScenario } from './fixtures/absenceScenario.js';
-import { fillClass, raiseInvoice } from './fixtures/bookings.js';
+import { cancelSession, createAbsenceScenario, enrolFamily } from './fixtures/absenceScenario.js';
+import { cancelEnrolment, fillClass, raiseInvoice } from './fixtures/bookings.js';
+import { createTestCentre } from './fixtures/centres.js';
+import { registerFamily } from './fixtures/families.js';
 import { setLevel } from './fixtures/levels.js';
 import { addRelative } from './fixtures/relatives.js';
-import { publishClass } from './fixtures/timetable.js';
+import { addStudent } from './fixtures/students.js';
+import { publishClass, publishTimetable } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -24,9 +27,7 @@ describe('GET /v1/credits', () => {
     const mia = await createAbsenceScenario(server);
     await mia.reportAbsence(mia.session);
 
-    await mia.centre.staff
-      .post(`/v1/staff/enrolments/${mia.booking.enrolmentId}/cancel`)
-      .expect(200);
+    await cancelEnrolment(mia.centre, mia.booking);
 
     expect(await mia.listCredits()).toEqual([]);
   });
@@ -44,11 +45,11 @@ describe('GET /v1/credits/{creditId}/makeup-options', () => {
   async function createOptionScenario() {
     const mia = await createAbsenceScenario(server);
     const credit = await mia.earnCredit(mia.session);
-    const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
+    const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
     server.clock.setTime('2027-03-01T09:00:00Z');
     const listOptionDates = async () =>
       (await mia.listOptions(credit)).options.map(({ startsAt }) => startsAt.slice(0, 10));
-    return { ...mia, credit, thursdays, listOptionDates };
+    return { ...mia, credit, thursdayClass, listOptionDates };
   }
 
   it('lists future sessions up to the expiry date, without those already booked', async () => {
@@ -58,18 +59,18 @@ describe('GET /v1/credits/{creditId}/makeup-options', () => {
   });
 
   it('omits a full session', async () => {
-    const { centre, thursdays, listOptionDates } = await createOptionScenario();
-    const sessionId = thursdays.getSession('2027-03-04').id;
+    const { centre, thursdayClass, listOptionDates } = await createOptionScenario();
+    const sessionId = thursdayClass.getSession('2027-03-04').id;
 
-    await fillClass(server, centre, thursdays.classOffering, { sessionId });
+    await fillClass(server, centre, thursdayClass.classOffering, { sessionId });
 
     expect(await listOptionDates()).toEqual(['2027-03-11']);
   });
 
   it('omits a cancelled session', async () => {
-    const { centre, thursdays, listOptionDates } = await createOptionScenario();
+    const { centre, thursdayClass, listOptionDates } = await createOptionScenario();
 
-    await cancelSession(centre, thursdays.getSession('2027-03-04')).expect(200);
+    await cancelSession(centre, thursdayClass.getSession('2027-03-04')).expect(200);
 
     expect(await listOptionDates()).toEqual(['2027-03-11']);
   });
@@ -90,6 +91,24 @@ describe('GET /v1/credits/{creditId}/makeup-options', () => {
     await setLevel(centre, student.id, levelId);
 
     expect(await listOptionDates()).toEqual(['2027-03-06']);
+  });
+
+  it("uses the missed class's level for a student who has no level", async () => {
+    const centre = await createTestCentre(server);
+    const timetable = await publishTimetable(centre);
+    const thursdayClass = await publishClass(centre, timetable, { weekday: 4 });
+    const family = await registerFamily(server, centre);
+    const { id: studentId } = await addStudent(family);
+    await centre.staff
+      .post('/v1/staff/enrolments')
+      .send({ studentId, classId: timetable.classOffering.id, isInvoiced: false })
+      .expect(200);
+    await cancelSession(centre, timetable.getSession('2027-02-09')).expect(200);
+    const [credit] = (await family.api.get('/v1/credits').expect(200)).body;
+
+    const { body } = await family.api.get(`/v1/credits/${credit.id}/makeup-options`).expect(200);
+
+    expect(body.options[0].sessionId).toBe(thursdayClass.getSession('2027-01-07').id);
   });
 
   it('states the amount that blocks an overdue account', async () => {
@@ -114,6 +133,19 @@ describe('GET /v1/staff/credits', () => {
     const listedIds = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
     expect(listedIds).toEqual(credits.map(({ id }) => id).sort());
     expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it('omits the credits of other students when studentId is set', async () => {
+    const mia = await createAbsenceScenario(server);
+    const zara = await enrolFamily(server, mia.centre, mia.timetable);
+    await zara.earnCredit(mia.session);
+    const { id } = await mia.earnCredit(mia.session);
+
+    const { body } = await mia.centre.staff
+      .get('/v1/staff/credits')
+      .query({ studentId: mia.student.id });
+
+    expect(body.items).toMatchObject([{ id }]);
   });
 
   it("omits another centre's credits", async () => {

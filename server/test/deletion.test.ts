@@ -1,17 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { idempotencyKeys } from '../src/models/tables/billing.js';
-import { enqueueDueErasures } from '../src/services/deletion/eraseDeletedAccounts.js';
 import { createBookingFamily, createBookingScenario } from './fixtures/bookingScenario.js';
 import { bookUpfront, raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { getEmailedToken, postSignIn } from './fixtures/credentials.js';
-import {
-  createMemberClient,
-  type MemberClient,
-  registerFamily,
-  TEST_PASSWORD,
-} from './fixtures/families.js';
+import { deleteAccount, runErasureJob } from './fixtures/deletion.js';
+import { createMemberClient, registerFamily } from './fixtures/families.js';
 import { sendStaffReply } from './fixtures/messages.js';
 import { acceptInvitation, addRelative } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
@@ -21,17 +16,6 @@ const server = await startTestServer();
 
 /** 14 days after the default time. */
 const ERASURE_TIME = '2027-01-18T09:00:00.000Z';
-
-async function runErasureJob(time = ERASURE_TIME) {
-  server.clock.setTime(time);
-  await enqueueDueErasures(server.context);
-  await server.runQueuedJobs();
-}
-
-async function deleteAccount(holder: MemberClient) {
-  await holder.api.post('/v1/deletion-request').expect(200);
-  await runErasureJob();
-}
 
 describe('a deletion request', () => {
   it('is accepted from an account with debt and future sessions', async () => {
@@ -58,7 +42,7 @@ describe('a deletion request', () => {
     const { family } = await createBookingScenario(server);
     await family.api.post('/v1/deletion-request').expect(200);
 
-    await runErasureJob('2027-01-18T08:59:59Z');
+    await runErasureJob(server, '2027-01-18T08:59:59Z');
 
     expect((await family.api.get('/v1/students')).body).toHaveLength(1);
   });
@@ -68,7 +52,7 @@ describe('a deletion request', () => {
     await family.api.post('/v1/deletion-request').expect(200);
     await family.api.delete('/v1/deletion-request').expect(200);
 
-    await runErasureJob();
+    await runErasureJob(server, ERASURE_TIME);
 
     expect((await family.api.get('/v1/students')).body).toHaveLength(1);
   });
@@ -89,7 +73,7 @@ describe('erasure', () => {
   it('removes the holder and the students from the account', async () => {
     const { centre, family } = await createBookingScenario(server);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const { body } = await centre.staff.get(`/v1/staff/accounts/${family.accountId}`).expect(200);
     expect(body).toMatchObject({ status: 'erased', holder: null, students: [] });
@@ -99,7 +83,7 @@ describe('erasure', () => {
     const family = await registerFamily(server, await createTestCentre(server));
     await addStudent(family, { idempotencyKey: 'key' });
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const rows = await server.context.db
       .select()
@@ -114,7 +98,7 @@ describe('erasure', () => {
     });
     await book();
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const nextFamily = await createBookingFamily(server, centre, timetable);
     expect((await nextFamily.requestBooking({ expectedAmount: '150.00' })).status).toBe(200);
@@ -124,7 +108,7 @@ describe('erasure', () => {
     const { centre, timetable, family, student } = await createBookingScenario(server);
     await bookUpfront(centre, family, student.id, timetable.classOffering);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const { body } = await centre.staff.get('/v1/staff/invoices').expect(200);
     expect(body.items).toMatchObject([
@@ -132,11 +116,23 @@ describe('erasure', () => {
     ]);
   });
 
+  it('keeps payments, and no name on them or on invoices', async () => {
+    const { centre, timetable, family, student } = await createBookingScenario(server);
+    await bookUpfront(centre, family, student.id, timetable.classOffering);
+
+    await deleteAccount(server, family);
+
+    const payments = await centre.staff.get('/v1/staff/payments').expect(200);
+    const invoices = await centre.staff.get('/v1/staff/invoices').expect(200);
+    expect(payments.body.items).toMatchObject([{ amount: '180.00' }]);
+    expect(payments.text + invoices.text).not.toMatch(/Mia|Taylor/);
+  });
+
   it('refunds the sessions that had not started', async () => {
     const { centre, timetable, family, student } = await createBookingScenario(server);
     await bookUpfront(centre, family, student.id, timetable.classOffering);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const { body } = await centre.staff.get('/v1/staff/refunds').expect(200);
     expect(body.items).toMatchObject([{ amount: '150.00' }]);
@@ -146,7 +142,7 @@ describe('erasure', () => {
     const { centre, family } = await createBookingScenario(server);
     await sendStaffReply(centre, family, 'Welcome');
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     expect((await centre.staff.get('/v1/staff/threads')).body.items).toEqual([]);
   });
@@ -155,7 +151,7 @@ describe('erasure', () => {
     const { family, student } = await createBookingScenario(server);
     const relative = await addRelative(server, family, [student.id]);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     expect((await relative.api.get('/v1/students')).body.code).toBe('membership_inactive');
   });
@@ -163,7 +159,7 @@ describe('erasure', () => {
   it('deletes a user with no other membership', async () => {
     const { family } = await createBookingScenario(server);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     expect((await postSignIn(server, family)).body.code).toBe('credentials_incorrect');
   });
@@ -173,7 +169,7 @@ describe('erasure', () => {
     const otherCentre = await createTestCentre(server);
     await family.api.post('/v1/profile/memberships').send({ centreId: otherCentre.id }).expect(200);
 
-    await deleteAccount(family);
+    await deleteAccount(server, family);
 
     const { body } = await postSignIn(server, family).expect(200);
     expect(body.profile.memberships).toMatchObject([{ centre: { id: otherCentre.id } }]);
@@ -196,28 +192,8 @@ describe('erasure', () => {
       await getEmailedToken(server, holder.email, '/invitation'),
     );
 
-    await deleteAccount(await createMemberClient(server, acceptance.body));
+    await deleteAccount(server, await createMemberClient(server, acceptance.body));
 
     expect((await upsertAccount()).body.code).toBe('account_erased');
-  });
-});
-
-describe('DELETE /v1/membership', () => {
-  it("deletes a relative's login with their last membership", async () => {
-    const { family, student } = await createBookingScenario(server);
-    const relative = await addRelative(server, family, [student.id]);
-
-    await relative.api.delete('/v1/membership').expect(204);
-
-    const { body } = await postSignIn(server, { email: relative.email, password: TEST_PASSWORD });
-    expect(body.code).toBe('credentials_incorrect');
-  });
-
-  it('refuses a holder', async () => {
-    const { family } = await createBookingScenario(server);
-
-    const { body } = await family.api.delete('/v1/membership').expect(403);
-
-    expect(body.code).toBe('relative_required');
   });
 });

@@ -96,7 +96,7 @@ describe('an award certificate', () => {
 });
 
 describe('a level certificate', () => {
-  async function startLevel() {
+  async function createLevelScenario() {
     const scenario = await createProgressScenario(server);
     const { centre, mia, timetable } = scenario;
     await setLevel(centre, mia.id, timetable.level.id);
@@ -106,7 +106,7 @@ describe('a level certificate', () => {
   }
 
   it('names the student, the level and its skills', async () => {
-    const { family, timetable, completeLevel, path } = await startLevel();
+    const { family, timetable, completeLevel, path } = await createLevelScenario();
     await completeLevel();
 
     const { text } = await readPdf(family, path);
@@ -116,13 +116,13 @@ describe('a level certificate', () => {
   });
 
   it('is not found before the level is completed', async () => {
-    const { family, path } = await startLevel();
+    const { family, path } = await createLevelScenario();
 
     await family.api.get(path).expect(404);
   });
 
   it('is not found by a relative who sees only a sibling', async () => {
-    const { family, completeLevel, path } = await startLevel();
+    const { family, completeLevel, path } = await createLevelScenario();
     await completeLevel();
     const leo = await addStudent(family, { firstName: 'Leo' });
     const relative = await addRelative(server, family, [leo.id]);

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { sendExpiryReminders } from '../src/services/credits/sendExpiryReminders.js';
 import { createAbsenceScenario } from './fixtures/absenceScenario.js';
+import { disableNotifications, listEmails } from './fixtures/notifications.js';
 import { publishClass } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -10,15 +11,11 @@ const server = await startTestServer();
 async function createReminderScenario(timezone = 'Europe/London') {
   const mia = await createAbsenceScenario(server, { centre: { timezone } });
   const credit = await mia.earnCredit(mia.session);
-  const { body: profile } = await mia.family.api.get('/v1/profile').expect(200);
 
   async function countRemindersAt(isoTime: string) {
     server.clock.setTime(isoTime);
     await sendExpiryReminders(server.context);
-    await server.runQueuedJobs();
-    return server.sentEmails.filter(
-      ({ to, subject }) => to === profile.user.email && subject.includes('runs out soon'),
-    ).length;
+    return (await listEmails(server, mia.family, 'runs out soon')).length;
   }
   return { mia, credit, countRemindersAt };
 }
@@ -37,7 +34,7 @@ it.each([
   expect(await countRemindersAt(isoTime)).toBe(expectedCount);
 });
 
-it('sends no second reminder', async () => {
+it('sends no second reminder on the next day', async () => {
   const { countRemindersAt } = await createReminderScenario();
   await countRemindersAt('2027-03-04T09:00:00Z');
 
@@ -46,16 +43,16 @@ it('sends no second reminder', async () => {
 
 it('sends no reminder for a used credit', async () => {
   const { mia, credit, countRemindersAt } = await createReminderScenario();
-  const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
-  await mia.requestMakeup(credit, thursdays.getSession('2027-03-11')).expect(200);
+  const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
+  await mia.requestMakeup(credit, thursdayClass.getSession('2027-03-11')).expect(200);
 
   expect(await countRemindersAt('2027-03-04T09:00:00Z')).toBe(0);
 });
 
 it('sends no reminder on the day that the credit was issued', async () => {
   const { mia, credit, countRemindersAt } = await createReminderScenario();
-  const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
-  const makeupSession = thursdays.getSession('2027-03-11');
+  const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
+  const makeupSession = thursdayClass.getSession('2027-03-11');
   await mia.requestMakeup(credit, makeupSession).expect(200);
   server.clock.setTime('2027-03-08T10:00:00Z');
   await mia.earnCredit(makeupSession);
@@ -65,10 +62,7 @@ it('sends no reminder on the day that the credit was issued', async () => {
 
 it('sends no email when the member has switched it off', async () => {
   const { mia, countRemindersAt } = await createReminderScenario();
-  await mia.family.api
-    .patch('/v1/notification-settings')
-    .send({ kind: 'makeups', channel: 'email', isEnabled: false })
-    .expect(204);
+  await disableNotifications(mia.family, 'makeups', 'email');
 
   expect(await countRemindersAt('2027-03-04T09:00:00Z')).toBe(0);
 });

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
-import { registerFamily } from './fixtures/families.js';
+import { postSignIn, getEmailedToken } from './fixtures/credentials.js';
+import { buildNewUser, registerFamily } from './fixtures/families.js';
+import { sendStaffReply } from './fixtures/messages.js';
 import { acceptInvitation, addRelative, inviteRelative } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
@@ -76,11 +79,11 @@ describe('POST /v1/invitations/accept', () => {
 
   it('treats "Gran@Example.com " invited and "gran@example.com" registered as one user', async () => {
     const { centre, token } = await createInvitation('Gran@Example.com ');
-    const gran = await registerFamily(server, centre, { email: 'gran@example.com' });
+    const registeredUser = await registerFamily(server, centre, { email: 'gran@example.com' });
 
     const { body } = await acceptInvitation(server, token).expect(200);
 
-    expect(body.profile.user.id).toBe(gran.userId);
+    expect(body.profile.user.id).toBe(registeredUser.userId);
   });
 
   it('ends the auth sessions of a user whose email was never confirmed', async () => {
@@ -98,7 +101,7 @@ describe('POST /v1/invitations/accept', () => {
 
     await acceptInvitation(server, token, { password: 'a different password' }).expect(200);
 
-    const { body } = await server.api.post('/v1/auth/sign-in').send({ email, password });
+    const { body } = await postSignIn(server, { email, password });
     expect(body.code).toBe('credentials_incorrect');
   });
 
@@ -151,4 +154,32 @@ describe('POST /v1/invitations/accept', () => {
       expect(body.code).toBe(expectedCode);
     },
   );
+});
+
+describe("a holder's invitation, when they have registered an account meanwhile", () => {
+  async function createRegisteredInvitee() {
+    const centre = await createTestCentre(server);
+    const { email, firstName, lastName, phone } = buildNewUser();
+    const { body: account } = await centre.staff
+      .put('/v1/staff/accounts/external/A1')
+      .send({ holder: { email, firstName, lastName, phone }, students: [] })
+      .expect(200);
+    await centre.staff.post(`/v1/staff/accounts/${account.id}/invitation`).expect(200);
+    const token = await getEmailedToken(server, email, '/invitation');
+    return { centre, token, family: await registerFamily(server, centre, { email }) };
+  }
+
+  it('answers account_conflict when that account has an invoice', async () => {
+    const { centre, family, token } = await createRegisteredInvitee();
+    await raiseInvoice(centre, family.accountId);
+
+    expect((await acceptInvitation(server, token)).body.code).toBe('account_conflict');
+  });
+
+  it('answers account_conflict when that account has a message', async () => {
+    const { centre, family, token } = await createRegisteredInvitee();
+    await sendStaffReply(centre, family, 'Welcome');
+
+    expect((await acceptInvitation(server, token)).body.code).toBe('account_conflict');
+  });
 });

@@ -6,83 +6,82 @@ import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-/** Mia holds the credit for 9 February, valid until 11 March. `target` is Thursday 11 February. */
+/** Mia holds the credit for 9 February, valid until 11 March. `makeupSession` is Thursday 11 February. */
 async function createMakeupScenario(capacity = 8) {
   const mia = await createAbsenceScenario(server);
   const credit = await mia.earnCredit(mia.session);
-  const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4, capacity });
-  return { mia, credit, thursdays, target: thursdays.getSession('2027-02-11') };
+  const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4, capacity });
+  return { mia, credit, thursdayClass, makeupSession: thursdayClass.getSession('2027-02-11') };
 }
 
 describe('booking a make-up', () => {
   it('uses the credit and adds the session to the schedule', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
+    const { mia, credit, makeupSession } = await createMakeupScenario();
 
-    await mia.requestMakeup(credit, target).expect(200);
+    await mia.requestMakeup(credit, makeupSession).expect(200);
 
     expect(await mia.listCredits()).toMatchObject([
-      { status: 'used', makeup: { startsAt: target.startsAt } },
+      { status: 'used', makeup: { startsAt: makeupSession.startsAt } },
     ]);
-    expect(await mia.getDetail(target)).toMatchObject({ state: 'makeup', isMakeup: true });
+    expect(await mia.getDetail(makeupSession)).toMatchObject({ state: 'makeup', isMakeup: true });
   });
 
   it('accepts a session before the missed one', async () => {
-    const { mia, credit, thursdays } = await createMakeupScenario();
+    const { mia, credit, thursdayClass } = await createMakeupScenario();
 
-    expect((await mia.requestMakeup(credit, thursdays.getSession('2027-01-07'))).status).toBe(200);
+    expect((await mia.requestMakeup(credit, thursdayClass.getSession('2027-01-07'))).status).toBe(
+      200,
+    );
   });
 
   it('spends one credit on simultaneous retries', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
+    const { mia, credit, makeupSession } = await createMakeupScenario();
     await mia.reportAbsence(mia.timetable.getSession('2027-02-02'));
 
-    await Promise.all([1, 2, 3].map(() => mia.requestMakeup(credit, target).expect(200)));
+    await Promise.all([1, 2, 3].map(() => mia.requestMakeup(credit, makeupSession).expect(200)));
 
     expect((await mia.listCredits()).map(({ status }) => status)).toEqual(['used', 'available']);
   });
 
   it('spends the credit that expires first', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
+    const { mia, credit, makeupSession } = await createMakeupScenario();
     const earlierCredit = await mia.earnCredit(mia.timetable.getSession('2027-02-02'));
 
-    expect((await mia.requestMakeup(credit, target)).body.id).toBe(earlierCredit.id);
+    expect((await mia.requestMakeup(credit, makeupSession)).body.id).toBe(earlierCredit.id);
   });
 
   it('skips an earlier credit that expires before the session', async () => {
-    const { mia, credit, thursdays } = await createMakeupScenario();
+    const { mia, credit, thursdayClass } = await createMakeupScenario();
     await mia.earnCredit(mia.timetable.getSession('2027-02-02'));
 
-    const { body } = await mia.requestMakeup(credit, thursdays.getSession('2027-03-11'));
+    const { body } = await mia.requestMakeup(credit, thursdayClass.getSession('2027-03-11'));
 
     expect(body.id).toBe(credit.id);
   });
 
   it.each([
-    [1, '2027-04-12', '18:00', { status: 'used' }],
-    [2, '2027-04-13', '09:00', { code: 'credit_expired' }],
-  ])(
-    'in Sydney after missing 13 March, answers weekday %i, %s %s with %o',
-    async (weekday, date, startTime, expectedBody) => {
-      const mia = await createAbsenceScenario(server, {
-        centre: { timezone: 'Australia/Sydney' },
-        term: { endDate: '2027-04-30' },
-        classOffering: { weekday: 6, startTime: '09:00' },
-      });
-      const credit = await mia.earnCredit(mia.timetable.getSession('2027-03-13'));
-      const otherClass = await publishClass(mia.centre, mia.timetable, { weekday, startTime });
+    ['accepts the evening of', 1, '2027-04-12', '18:00', { status: 'used' }],
+    ['refuses the morning after', 2, '2027-04-13', '09:00', { code: 'credit_expired' }],
+  ])('%s the expiry date in Sydney', async (_outcome, weekday, date, startTime, expectedBody) => {
+    const mia = await createAbsenceScenario(server, {
+      centre: { timezone: 'Australia/Sydney' },
+      term: { endDate: '2027-04-30' },
+      classOffering: { weekday: 6, startTime: '09:00' },
+    });
+    const credit = await mia.earnCredit(mia.timetable.getSession('2027-03-13'));
+    const otherClass = await publishClass(mia.centre, mia.timetable, { weekday, startTime });
 
-      const { body } = await mia.requestMakeup(credit, otherClass.getSession(date));
+    const { body } = await mia.requestMakeup(credit, otherClass.getSession(date));
 
-      expect(body).toMatchObject(expectedBody);
-    },
-  );
+    expect(body).toMatchObject(expectedBody);
+  });
 
   it('issues a new credit with the original expiry for an absence from the make-up', async () => {
-    const { mia, credit, thursdays } = await createMakeupScenario();
-    const target = thursdays.getSession('2027-02-25');
-    await mia.requestMakeup(credit, target).expect(200);
+    const { mia, credit, thursdayClass } = await createMakeupScenario();
+    const makeupSession = thursdayClass.getSession('2027-02-25');
+    await mia.requestMakeup(credit, makeupSession).expect(200);
 
-    const newCredit = await mia.earnCredit(target);
+    const newCredit = await mia.earnCredit(makeupSession);
 
     expect(newCredit).toMatchObject({ status: 'available', expiresOn: credit.expiresOn });
     expect((await mia.getDetail(mia.session)).credit?.status).toBe('used');
@@ -102,25 +101,27 @@ describe('space for a make-up', () => {
   });
 
   it('gives the last spot to one of two families', async () => {
-    const { mia, credit, target } = await createMakeupScenario(1);
+    const { mia, credit, makeupSession } = await createMakeupScenario(1);
     const zara = await enrolFamily(server, mia.centre, mia.timetable);
     const otherCredit = await zara.earnCredit(mia.session);
 
     const responses = await Promise.all([
-      mia.requestMakeup(credit, target),
-      zara.requestMakeup(otherCredit, target),
+      mia.requestMakeup(credit, makeupSession),
+      zara.requestMakeup(otherCredit, makeupSession),
     ]);
 
     expect(responses.map(({ body }) => body.code).sort()).toEqual(['class_full', undefined]);
   });
 });
 
-describe('refusals', () => {
+describe('a refused make-up', () => {
   it('answers credit_used to one of two sessions requested with one credit', async () => {
-    const { mia, credit, thursdays, target } = await createMakeupScenario();
-    const sessions = [target, thursdays.getSession('2027-02-18')];
+    const { mia, credit, thursdayClass, makeupSession } = await createMakeupScenario();
+    const sessions = [makeupSession, thursdayClass.getSession('2027-02-18')];
 
-    const responses = await Promise.all(sessions.map((each) => mia.requestMakeup(credit, each)));
+    const responses = await Promise.all(
+      sessions.map((session) => mia.requestMakeup(credit, session)),
+    );
 
     expect(responses.map(({ body }) => body.code).sort()).toEqual(['credit_used', undefined]);
   });
@@ -135,18 +136,18 @@ describe('refusals', () => {
     expect(body.code).toBe('level_mismatch');
   });
 
-  it('answers session_started at the start', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
-    server.clock.setTime(target.startsAt);
+  it('answers session_started once the session has started', async () => {
+    const { mia, credit, makeupSession } = await createMakeupScenario();
+    server.clock.setTime(makeupSession.startsAt);
 
-    expect((await mia.requestMakeup(credit, target)).body.code).toBe('session_started');
+    expect((await mia.requestMakeup(credit, makeupSession)).body.code).toBe('session_started');
   });
 
   it('answers session_cancelled for a cancelled session', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
-    await cancelSession(mia.centre, target).expect(200);
+    const { mia, credit, makeupSession } = await createMakeupScenario();
+    await cancelSession(mia.centre, makeupSession).expect(200);
 
-    expect((await mia.requestMakeup(credit, target)).body.code).toBe('session_cancelled');
+    expect((await mia.requestMakeup(credit, makeupSession)).body.code).toBe('session_cancelled');
   });
 
   it('answers already_booked for the missed session itself', async () => {
@@ -165,17 +166,17 @@ describe('refusals', () => {
   });
 
   it('answers account_overdue while a payment is overdue', async () => {
-    const { mia, credit, target } = await createMakeupScenario();
+    const { mia, credit, makeupSession } = await createMakeupScenario();
     await raiseInvoice(mia.centre, mia.family.accountId);
 
-    expect((await mia.requestMakeup(credit, target)).body.code).toBe('account_overdue');
+    expect((await mia.requestMakeup(credit, makeupSession)).body.code).toBe('account_overdue');
   });
 
   it("answers not_found for another family's credit", async () => {
-    const { mia, credit, target } = await createMakeupScenario();
+    const { mia, credit, makeupSession } = await createMakeupScenario();
     const zara = await enrolFamily(server, mia.centre, mia.timetable);
 
-    expect((await zara.requestMakeup(credit, target)).body.code).toBe('not_found');
+    expect((await zara.requestMakeup(credit, makeupSession)).body.code).toBe('not_found');
   });
 
   it("answers not_found for another centre's session", async () => {

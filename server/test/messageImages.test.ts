@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
-import { registerFamily, type TestFamily } from './fixtures/families.js';
+import { registerFamily } from './fixtures/families.js';
+import { uploadImage } from './fixtures/messages.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -11,16 +12,9 @@ const centre = await createTestCentre(server);
 const createImage = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
-const photo = await createImage(40, 20).jpeg().toBuffer();
+const jpegImage = await createImage(40, 20).jpeg().toBuffer();
 
-function uploadImage(family: Pick<TestFamily, 'api'>, image: Buffer, clientId = randomUUID()) {
-  return family.api
-    .post('/v1/image-messages')
-    .field('clientId', clientId)
-    .attach('image', image, 'photo.jpg');
-}
-
-async function uploadAndDownload(image: Buffer) {
+async function getStoredMetadata(image: Buffer) {
   const family = await registerFamily(server, centre);
   const { body: message } = await uploadImage(family, image).expect(200);
   const download = await family.api.get(message.imageUrl).expect('Content-Type', 'image/jpeg');
@@ -31,7 +25,7 @@ describe('uploading', () => {
   it('turns a rotated photo upright', async () => {
     const image = await createImage(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer();
 
-    expect(await uploadAndDownload(image)).toMatchObject({ width: 20, height: 40 });
+    expect(await getStoredMetadata(image)).toMatchObject({ width: 20, height: 40 });
   });
 
   it('strips the location and other metadata', async () => {
@@ -40,20 +34,26 @@ describe('uploading', () => {
       .jpeg()
       .toBuffer();
 
-    expect((await uploadAndDownload(image)).exif).toBeUndefined();
+    expect((await getStoredMetadata(image)).exif).toBeUndefined();
   });
 
   it('scales a large image down to 1600 pixels', async () => {
     const image = await createImage(3200, 800).png().toBuffer();
 
-    expect(await uploadAndDownload(image)).toMatchObject({ width: 1600, height: 400 });
+    expect(await getStoredMetadata(image)).toMatchObject({ width: 1600, height: 400 });
+  });
+
+  it('stores a WebP image as a JPEG', async () => {
+    const image = await createImage(40, 20).webp().toBuffer();
+
+    expect((await getStoredMetadata(image)).format).toBe('jpeg');
   });
 
   it('stores one message when a client id is repeated', async () => {
     const family = await registerFamily(server, centre);
     const clientId = randomUUID();
-    await uploadImage(family, photo, clientId).expect(200);
-    await uploadImage(family, photo, clientId).expect(200);
+    await uploadImage(family, jpegImage, clientId).expect(200);
+    await uploadImage(family, jpegImage, clientId).expect(200);
 
     const { body } = await family.api.get('/v1/messages');
 
@@ -63,7 +63,7 @@ describe('uploading', () => {
   it.each([
     ['text', Buffer.from('not an image')],
     ['an empty file', Buffer.alloc(0)],
-    ['a truncated JPEG', photo.subarray(0, -10)],
+    ['a truncated JPEG', jpegImage.subarray(0, -10)],
     ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
   ])('answers image_unreadable to %s', async (_description, file) => {
     const { body } = await uploadImage(await registerFamily(server, centre), file).expect(415);
@@ -80,7 +80,7 @@ describe('uploading', () => {
   });
 
   it('refuses a small file that declares enormous dimensions', async () => {
-    const image = Buffer.from(photo);
+    const image = Buffer.from(jpegImage);
     const frameHeaderOffset = image.indexOf(Buffer.from([0xff, 0xc0]));
     image.writeUInt16BE(60_000, frameHeaderOffset + 5);
     image.writeUInt16BE(60_000, frameHeaderOffset + 7);
@@ -118,12 +118,12 @@ describe('downloading', () => {
     const { body } = await centre.staff
       .post(`/v1/staff/threads/${family.accountId}/image-messages`)
       .field({ clientId: randomUUID(), senderName: 'Priya' })
-      .attach('image', photo, 'photo.jpg')
+      .attach('image', jpegImage, 'photo.jpg')
       .expect(200);
     return body;
   }
 
-  it("serves the account's centre", async () => {
+  it("sends the image to the staff of the account's centre", async () => {
     const { imageUrl } = await createImageMessage();
 
     expect((await centre.staff.get(imageUrl)).type).toBe('image/jpeg');

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { Message } from '../src/models/schemas/messages.js';
+import { raiseInvoice } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily, type TestFamily } from './fixtures/families.js';
 import { emitMessage, sendStaffReply } from './fixtures/messages.js';
+import { listEmails } from './fixtures/notifications.js';
 import { connectSocket, waitForEvent } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -33,13 +35,45 @@ describe('sending', () => {
     const { family, socket } = await createThread();
     const clientId = randomUUID();
 
-    const [first, second] = await Promise.all([
+    const [firstResult, secondResult] = await Promise.all([
       emitMessage(socket, 'Hello', clientId),
       emitMessage(socket, 'Hello', clientId),
     ]);
 
-    expect(second).toEqual(first);
-    expect(await listMessages(family)).toEqual([first.data]);
+    expect(secondResult).toEqual(firstResult);
+    expect(await listMessages(family)).toEqual([firstResult.data]);
+  });
+
+  it('emits no event when a client id is repeated', async () => {
+    const { centre, family, socket } = await createThread();
+    const clientId = randomUUID();
+    await emitMessage(socket, 'Hello', clientId);
+    const nextEvent = waitForEvent(await connectSocket(server, family), 'message:new');
+
+    await emitMessage(socket, 'Hello', clientId);
+    await sendStaffReply(centre, family, 'Answer');
+
+    expect(await nextEvent).toMatchObject({ body: 'Answer' });
+  });
+
+  it.each([
+    [2000, undefined],
+    [2001, 'invalid_input'],
+  ])('answers a body of %i characters with error code %s', async (length, expectedCode) => {
+    const { socket } = await createThread();
+
+    const { error } = await emitMessage(socket, 'a'.repeat(length));
+
+    expect(error?.code).toBe(expectedCode);
+  });
+
+  it('accepts a message while the account is overdue', async () => {
+    const { centre, family, socket } = await createThread();
+    await raiseInvoice(centre, family.accountId);
+
+    const { data } = await emitMessage(socket, 'About my invoice');
+
+    expect(data?.body).toBe('About my invoice');
   });
 
   it('numbers concurrent messages of both sides without gaps', async () => {
@@ -77,14 +111,11 @@ describe('sending', () => {
   it('emails an unread reply once when staff repeat its client id', async () => {
     const { centre, family } = await createThread();
     const clientId = randomUUID();
-    await server.runQueuedJobs();
-    server.sentEmails.length = 0;
 
     await sendStaffReply(centre, family, 'See you at 4', clientId);
     await sendStaffReply(centre, family, 'See you at 4', clientId);
-    await server.runQueuedJobs();
 
-    expect(server.sentEmails.filter(({ to }) => to === family.email)).toHaveLength(1);
+    expect(await listEmails(server, family, 'New message')).toHaveLength(1);
   });
 });
 
@@ -129,7 +160,17 @@ describe('read marks', () => {
     expect(readTimes).toEqual([null, '2027-01-04T09:00:00.000Z', null]);
   });
 
-  it('tells the holder when staff read', async () => {
+  it('leaves a message unread when staff list the thread and reply', async () => {
+    const { centre, family, socket } = await createThread();
+    await emitMessage(socket, 'Question');
+
+    await centre.staff.get(`/v1/staff/threads/${family.accountId}/messages`).expect(200);
+    await sendStaffReply(centre, family, 'Answer');
+
+    expect(await listMessages(family)).toMatchObject([{ readAt: null }, { readAt: null }]);
+  });
+
+  it('emits message:read to the holder when staff read', async () => {
     const { centre, family, socket } = await createThread();
     await emitMessage(socket, 'Question');
     const event = waitForEvent(socket, 'message:read');

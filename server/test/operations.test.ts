@@ -21,8 +21,8 @@ describe('probes', () => {
   });
 
   it('only /ready fails while the database does not answer', async ({ onTestFinished }) => {
-    const query = vi.spyOn(server.context.pool, 'query').mockRejectedValue(new Error('Offline'));
-    onTestFinished(() => query.mockRestore());
+    const querySpy = vi.spyOn(server.context.pool, 'query').mockRejectedValue(new Error('Offline'));
+    onTestFinished(() => querySpy.mockRestore());
 
     await server.api.get('/ready').expect(503);
     await server.api.get('/health').expect(200);

@@ -2,21 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
 import {
   getEmailedToken,
+  NEW_PASSWORD,
+  postPasswordReset,
   postRefresh,
   postSignIn,
   requestResetToken,
+  resetPassword,
 } from './fixtures/credentials.js';
 import { registerFamily } from './fixtures/families.js';
+import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 const centre = await createTestCentre(server);
-
-const NEW_PASSWORD = 'a brand new password';
-
-function postReset(token: string) {
-  return server.api.post('/v1/auth/reset-password').send({ token, password: NEW_PASSWORD });
-}
 
 describe('POST /v1/auth/forgot-password', () => {
   it('answers 204 and sends nothing when no user has the email', async () => {
@@ -33,27 +31,43 @@ describe('POST /v1/auth/reset-password', () => {
   it('replaces the password', async () => {
     const family = await registerFamily(server, centre);
 
-    await postReset(await requestResetToken(server, family.email)).expect(200);
+    await resetPassword(server, family.email);
 
     await postSignIn(server, family).expect(403);
     await postSignIn(server, { email: family.email, password: NEW_PASSWORD }).expect(200);
   });
 
-  it('signs in and ends the earlier auth sessions', async () => {
+  it('signs the user in', async () => {
     const family = await registerFamily(server, centre);
 
-    const { body } = await postReset(await requestResetToken(server, family.email)).expect(200);
+    const { tokens } = await resetPassword(server, family.email);
 
-    await postRefresh(server, body.tokens).expect(200);
+    await postRefresh(server, tokens).expect(200);
+  });
+
+  it('ends the earlier auth sessions', async () => {
+    const family = await registerFamily(server, centre);
+
+    await resetPassword(server, family.email);
+
     await family.api.get('/v1/profile').expect(401);
+  });
+
+  it('closes the sockets of the earlier auth sessions', async () => {
+    const family = await registerFamily(server, centre);
+    const disconnection = waitForDisconnect(await connectSocket(server, family));
+
+    await resetPassword(server, family.email);
+
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   it('confirms the email', async () => {
     const family = await registerFamily(server, centre);
 
-    const { body } = await postReset(await requestResetToken(server, family.email)).expect(200);
+    const { profile } = await resetPassword(server, family.email);
 
-    expect(body.profile.user.isEmailConfirmed).toBe(true);
+    expect(profile.user.isEmailConfirmed).toBe(true);
   });
 
   it('cancels a pending email change', async () => {
@@ -63,16 +77,19 @@ describe('POST /v1/auth/reset-password', () => {
       .send({ email: 'pending@example.com', currentPassword: family.password })
       .expect(200);
 
-    const { body } = await postReset(await requestResetToken(server, family.email)).expect(200);
+    const { profile } = await resetPassword(server, family.email);
 
-    expect(body.profile.user.pendingEmail).toBeNull();
+    expect(profile.user.pendingEmail).toBeNull();
   });
 
-  it('accepts a token once when it arrives twice together', async () => {
+  it('accepts a token once when it is sent twice concurrently', async () => {
     const family = await registerFamily(server, centre);
     const token = await requestResetToken(server, family.email);
 
-    const responses = await Promise.all([postReset(token), postReset(token)]);
+    const responses = await Promise.all([
+      postPasswordReset(server, token),
+      postPasswordReset(server, token),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
   });
@@ -81,9 +98,9 @@ describe('POST /v1/auth/reset-password', () => {
     const family = await registerFamily(server, centre);
     const earlierToken = await requestResetToken(server, family.email);
 
-    await postReset(await requestResetToken(server, family.email)).expect(200);
+    await resetPassword(server, family.email);
 
-    await postReset(earlierToken).expect(410);
+    await postPasswordReset(server, earlierToken).expect(410);
   });
 
   it('answers link_invalid after one hour', async () => {
@@ -91,7 +108,7 @@ describe('POST /v1/auth/reset-password', () => {
     const token = await requestResetToken(server, family.email);
     server.clock.setTime('2027-01-04T10:00:00Z');
 
-    const { body } = await postReset(token).expect(410);
+    const { body } = await postPasswordReset(server, token).expect(410);
 
     expect(body.code).toBe('link_invalid');
   });
@@ -99,6 +116,9 @@ describe('POST /v1/auth/reset-password', () => {
   it('rejects a confirmation token', async () => {
     const family = await registerFamily(server, centre);
 
-    await postReset(await getEmailedToken(server, family.email, '/confirm-email')).expect(410);
+    await postPasswordReset(
+      server,
+      await getEmailedToken(server, family.email, '/confirm-email'),
+    ).expect(410);
   });
 });

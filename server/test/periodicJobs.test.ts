@@ -29,7 +29,7 @@ async function createDueWork(): Promise<void> {
   server.clock.setTime('2027-01-25T12:00:00Z');
 }
 
-async function getState() {
+async function getDatabaseSnapshot() {
   const { rows } = await server.context.pool.query(
     "select table_name, query_to_xml(format('select * from %I t order by t', table_name), false, false, '') " +
       "from information_schema.tables where table_schema = 'public' order by table_name",
@@ -41,14 +41,14 @@ it.each(JOB_NAMES)('%s changes nothing when repeated', async (name) => {
   async function runJob() {
     await periodicJobs[name]?.run(server.context);
     await server.runQueuedJobs();
-    return getState();
+    return getDatabaseSnapshot();
   }
   await createDueWork();
-  const initialState = await getState();
+  const initialSnapshot = await getDatabaseSnapshot();
 
-  const firstState = await runJob();
-  const secondState = await runJob();
+  const firstSnapshot = await runJob();
+  const secondSnapshot = await runJob();
 
-  expect(firstState).not.toEqual(initialState);
-  expect(secondState).toEqual(firstState);
+  expect(firstSnapshot).not.toEqual(initialSnapshot);
+  expect(secondSnapshot).toEqual(firstSnapshot);
 });

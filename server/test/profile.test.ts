@@ -3,11 +3,21 @@ import { confirmEmail } from '../src/services/auth/confirmEmail.js';
 import { createTestCentre } from './fixtures/centres.js';
 import {
   getEmailedToken,
+  NEW_PASSWORD,
+  postPasswordReset,
   postRefresh,
   postSignIn,
+  putPassword,
   requestResetToken,
 } from './fixtures/credentials.js';
-import { buildNewUser, registerFamily, type TestFamily } from './fixtures/families.js';
+import {
+  buildNewUser,
+  createMemberClient,
+  registerFamily,
+  type TestFamily,
+} from './fixtures/families.js';
+import { listEmails } from './fixtures/notifications.js';
+import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -52,12 +62,20 @@ describe('email confirmation', () => {
     expect((await getUser(family)).isEmailConfirmed).toBe(true);
   });
 
-  it('sends a working link on request after the first has expired', async () => {
+  it('refuses the registration link after 7 days', async () => {
     const family = await registerFamily(server, centre);
+
     server.clock.setTime('2027-01-11T09:00:00Z');
+
     await expect(openConfirmationLink(family.email)).rejects.toMatchObject({
       code: 'link_invalid',
     });
+  });
+
+  it('sends a working link on request after the first has expired', async () => {
+    const family = await registerFamily(server, centre);
+    await server.runQueuedJobs();
+    server.clock.setTime('2027-01-11T09:00:00Z');
 
     await family.api.post('/v1/profile/confirmation-email').expect(204);
 
@@ -81,16 +99,19 @@ describe('email change', () => {
     await postSignIn(server, family).expect(403);
   });
 
-  it('warns the current email when it is confirmed', async () => {
+  it('warns the current email if it is confirmed', async () => {
     const family = await registerFamily(server, centre);
     await openConfirmationLink(family.email);
 
     await putPendingEmail(family, buildNewUser().email).expect(200);
-    await server.runQueuedJobs();
 
-    expect(server.sentEmails).toContainEqual(
-      expect.objectContaining({ to: family.email, subject: 'Your Lapwing email is changing' }),
-    );
+    expect(await listEmails(server, family, 'Your Lapwing email is changing')).toHaveLength(1);
+  });
+
+  it('does not warn the current email if it is unconfirmed', async () => {
+    const { family } = await registerWithPendingEmail();
+
+    expect(await listEmails(server, family, 'Your Lapwing email is changing')).toEqual([]);
   });
 
   it('voids reset links that were sent to the previous email', async () => {
@@ -99,10 +120,7 @@ describe('email change', () => {
 
     await openConfirmationLink(newEmail);
 
-    await server.api
-      .post('/v1/auth/reset-password')
-      .send({ token, password: 'long enough' })
-      .expect(410);
+    await postPasswordReset(server, token).expect(410);
   });
 
   it('voids the link when the change is cancelled', async () => {
@@ -125,7 +143,9 @@ describe('email change', () => {
     const family = await registerFamily(server, centre);
     const otherFamily = await registerFamily(server, centre);
 
-    await putPendingEmail(family, otherFamily.email.toUpperCase()).expect(409);
+    const { body } = await putPendingEmail(family, otherFamily.email.toUpperCase()).expect(409);
+
+    expect(body.code).toBe('email_taken');
   });
 
   it('fails with email_taken when the email is registered before it is confirmed', async () => {
@@ -140,18 +160,12 @@ describe('email change', () => {
 });
 
 describe('PUT /v1/profile/password', () => {
-  const newPassword = 'a brand new password';
-
-  function putPassword(family: TestFamily, currentPassword = family.password) {
-    return family.api.put('/v1/profile/password').send({ currentPassword, newPassword });
-  }
-
   it('replaces the password', async () => {
     const family = await registerFamily(server, centre);
 
     await putPassword(family).expect(200);
 
-    await postSignIn(server, { ...family, password: newPassword }).expect(200);
+    await postSignIn(server, { ...family, password: NEW_PASSWORD }).expect(200);
   });
 
   it('ends every auth session but the current one', async () => {
@@ -162,6 +176,17 @@ describe('PUT /v1/profile/password', () => {
 
     await postRefresh(server, family.tokens).expect(200);
     await postRefresh(server, otherDevice.body.tokens).expect(401);
+  });
+
+  it('closes the socket of another auth session', async () => {
+    const family = await registerFamily(server, centre);
+    const { body } = await postSignIn(server, family).expect(200);
+    const socket = await connectSocket(server, await createMemberClient(server, body));
+    const disconnection = waitForDisconnect(socket);
+
+    await putPassword(family).expect(200);
+
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   it('keeps the password when the current password is wrong', async () => {

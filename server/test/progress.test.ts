@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { bookUpfront } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { setLevel } from './fixtures/levels.js';
 import { createProgressScenario } from './fixtures/progressScenario.js';
 import { addRelative } from './fixtures/relatives.js';
+import { getSchedule } from './fixtures/schedule.js';
 import { addStudent } from './fixtures/students.js';
-import { publishTimetable } from './fixtures/timetable.js';
+import { publishTimetable, republishRow } from './fixtures/timetable.js';
 import { connectSocket, waitForEvent } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -24,16 +26,33 @@ async function createScenarioAtLevel(order: number) {
         .patch(`${levelPath}/skills`)
         .send({ skillIds: skillIndexes.map((index) => level.skills[index]?.id), isDone }),
     completeLevel: () => centre.staff.put(`${levelPath}/completion`),
-    getStates: async () => (await getLevels()).map(({ state }) => state),
-    getTicks: async () => (await getLevels())[order - 1]?.skills.map(({ isDone }) => isDone),
+    listLevelStates: async () => (await getLevels()).map(({ state }) => state),
+    listSkillTicks: async () => (await getLevels())[order - 1]?.skills.map(({ isDone }) => isDone),
   };
 }
 
 describe('reading progress', () => {
   it('shows levels below the current one as done and those above as locked', async () => {
-    const { getStates } = await createScenarioAtLevel(2);
+    const { listLevelStates } = await createScenarioAtLevel(2);
 
-    expect(await getStates()).toEqual(['done', 'current', 'locked', 'locked']);
+    expect(await listLevelStates()).toEqual(['done', 'current', 'locked', 'locked']);
+  });
+
+  it('shows every skill of a level below the current one as done', async () => {
+    const { getLevels } = await createScenarioAtLevel(2);
+
+    const [lowerLevel] = await getLevels();
+
+    expect(lowerLevel?.skills.map(({ isDone }) => isDone)).toEqual([true, true, true]);
+  });
+
+  it('keeps updatedAt when staff set the same level again', async () => {
+    const { centre, mia, level, getProgress } = await createScenarioAtLevel(2);
+    server.clock.setTime('2027-01-12T17:00:00Z');
+
+    await setLevel(centre, mia.id, level.id);
+
+    expect((await getProgress()).pathways[0]?.updatedAt).toBe('2027-01-04T09:00:00.000Z');
   });
 
   it('lists a student who has no level with no pathways', async () => {
@@ -89,20 +108,56 @@ describe('reading progress', () => {
 
 describe('ticking skills', () => {
   it('keeps every tick of concurrent requests', async () => {
-    const { updateSkills, getTicks } = await createScenarioAtLevel(2);
+    const { updateSkills, listSkillTicks } = await createScenarioAtLevel(2);
 
     await Promise.all([updateSkills([0]).expect(204), updateSkills([2]).expect(204)]);
 
-    expect(await getTicks()).toEqual([true, false, true]);
+    expect(await listSkillTicks()).toEqual([true, false, true]);
   });
 
   it('unticks only the named skill', async () => {
-    const { updateSkills, getTicks } = await createScenarioAtLevel(2);
+    const { updateSkills, listSkillTicks } = await createScenarioAtLevel(2);
     await updateSkills([0, 1]).expect(204);
 
     await updateSkills([0], false).expect(204);
 
-    expect(await getTicks()).toEqual([false, true, false]);
+    expect(await listSkillTicks()).toEqual([false, true, false]);
+  });
+
+  it('keeps the tick of a skill that is renamed', async () => {
+    const { centre, timetable, updateSkills, getLevels } = await createScenarioAtLevel(2);
+    await updateSkills([0]).expect(204);
+    const levels = timetable.pathway.levels.map((level) => ({
+      ...level,
+      skills: level.skills.map((skill) => ({ ...skill, name: `New ${skill.name}` })),
+    }));
+
+    await republishRow(centre, 'pathways', timetable.pathway, { levels }).expect(200);
+
+    expect((await getLevels())[1]?.skills[0]).toMatchObject({
+      name: 'New Float on the back',
+      isDone: true,
+    });
+  });
+
+  it('ticks a skill of a locked level', async () => {
+    const { centre, mia, timetable, updateSkills, listSkillTicks } = await createScenarioAtLevel(3);
+    await setLevel(centre, mia.id, timetable.getLevel(1).id);
+
+    await updateSkills([0]).expect(204);
+
+    expect(await listSkillTicks()).toEqual([true, false, false]);
+  });
+
+  it('answers level_mismatch when the student has no level in the pathway', async () => {
+    const { centre, mia, timetable } = await createProgressScenario(server);
+    const { id, skills } = timetable.level;
+
+    const { body } = await centre.staff
+      .patch(`/v1/staff/students/${mia.id}/levels/${id}/skills`)
+      .send({ skillIds: [skills[0]?.id] });
+
+    expect(body.code).toBe('level_mismatch');
   });
 
   it('dates the pathway by the last change, not by a repeat', async () => {
@@ -125,7 +180,7 @@ describe('ticking skills', () => {
       .expect(404);
   });
 
-  it("tells the family's open app", async () => {
+  it("emits data:changed to the family's open app", async () => {
     const { family, updateSkills } = await createScenarioAtLevel(2);
     const event = waitForEvent(await connectSocket(server, family), 'data:changed');
 
@@ -146,19 +201,28 @@ describe('completing a level', () => {
   });
 
   it('promotes once when the request is repeated', async () => {
-    const { completeLevel, getStates } = await createScenarioAtLevel(2);
+    const { completeLevel, listLevelStates } = await createScenarioAtLevel(2);
 
     await Promise.all([completeLevel().expect(204), completeLevel().expect(204)]);
 
-    expect(await getStates()).toEqual(['done', 'done', 'current', 'locked']);
+    expect(await listLevelStates()).toEqual(['done', 'done', 'current', 'locked']);
   });
 
-  it('shows the whole pathway as done after the last level', async () => {
-    const { completeLevel, getStates } = await createScenarioAtLevel(4);
+  it("keeps the student's enrolment at the completed level", async () => {
+    const { centre, family, mia, timetable, completeLevel } = await createScenarioAtLevel(2);
+    await bookUpfront(centre, family, mia.id, timetable.classOffering);
 
     await completeLevel().expect(204);
 
-    expect(await getStates()).toEqual(['done', 'done', 'done', 'done']);
+    expect(await getSchedule(family)).toHaveLength(12);
+  });
+
+  it('shows the whole pathway as done after the last level', async () => {
+    const { completeLevel, listLevelStates } = await createScenarioAtLevel(4);
+
+    await completeLevel().expect(204);
+
+    expect(await listLevelStates()).toEqual(['done', 'done', 'done', 'done']);
   });
 
   it('refuses a level that is not the current one', async () => {
@@ -171,11 +235,11 @@ describe('completing a level', () => {
   });
 
   it('reopens the level when staff move the student back to it', async () => {
-    const { centre, mia, level, completeLevel, getStates } = await createScenarioAtLevel(2);
+    const { centre, mia, level, completeLevel, listLevelStates } = await createScenarioAtLevel(2);
     await completeLevel().expect(204);
 
     await setLevel(centre, mia.id, level.id);
 
-    expect(await getStates()).toEqual(['done', 'current', 'locked', 'locked']);
+    expect(await listLevelStates()).toEqual(['done', 'current', 'locked', 'locked']);
   });
 });

@@ -111,10 +111,10 @@ describe('PUT /v1/staff/classes/{externalId}', () => {
     "answers not_found for another centre's %s",
     async (field) => {
       const { centre, classOffering } = await createPublishedCentre();
-      const other = await createPublishedCentre();
+      const { classOffering: otherClass } = await createPublishedCentre();
 
       const { body } = await republishRow(centre, 'classes', classOffering, {
-        [field]: other.classOffering[field],
+        [field]: otherClass[field],
       });
 
       expect(body.code).toBe('not_found');
@@ -126,9 +126,10 @@ describe('the lists of published rows', () => {
   it.each(['pathways', 'programs', 'terms', 'holidays', 'classes'])(
     "hold only the centre's own %s",
     async (collection) => {
-      const [{ centre }, other] = [await createPublishedCentre(), await createPublishedCentre()];
+      const { centre } = await createPublishedCentre();
+      const { centre: otherCentre } = await createPublishedCentre();
       await publishHalfTerm(centre).expect(200);
-      await publishHalfTerm(other.centre).expect(200);
+      await publishHalfTerm(otherCentre).expect(200);
 
       const { body } = await centre.staff.get(`/v1/staff/${collection}`).expect(200);
 

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { grantAward } from './fixtures/awards.js';
 import { createTestCentre } from './fixtures/centres.js';
-import { requestResetToken } from './fixtures/credentials.js';
-import { type MemberClient, registerFamily } from './fixtures/families.js';
-import { addRelative } from './fixtures/relatives.js';
+import { resetPassword, signOut } from './fixtures/credentials.js';
+import { registerFamily } from './fixtures/families.js';
+import { disableNotifications, registerPushToken } from './fixtures/notifications.js';
+import { addRelative, revokeRelative } from './fixtures/relatives.js';
 import { addStudent } from './fixtures/students.js';
 import { startPushRelay } from './support/startPushRelay.js';
 import { startTestServer } from './support/testServer.js';
@@ -19,12 +19,7 @@ const server = await startTestServer({
   LOG_LEVEL: 'silent',
 });
 
-async function registerPushToken(member: MemberClient, token: string = randomUUID()) {
-  await member.api.put('/v1/push-token').send({ token, platform: 'ios' }).expect(204);
-  return token;
-}
-
-async function createScenario() {
+async function createPushScenario() {
   const centre = await createTestCentre(server);
   const family = await registerFamily(server, centre);
   const mia = await addStudent(family);
@@ -43,7 +38,7 @@ const listNotifiedTokens = () =>
   relay.requests.flatMap(({ devices }) => devices.map(({ token }) => token));
 
 it('posts an award with its target and the device tokens', async () => {
-  const { family, token, deliverAward } = await createScenario();
+  const { family, token, deliverAward } = await createPushScenario();
 
   const award = await deliverAward();
 
@@ -60,7 +55,7 @@ it('posts an award with its target and the device tokens', async () => {
 });
 
 it('retries with the same id after the relay fails', async () => {
-  const { deliverAward } = await createScenario();
+  const { deliverAward } = await createPushScenario();
   relay.response.status = 503;
   await deliverAward();
 
@@ -71,8 +66,18 @@ it('retries with the same id after the relay fails', async () => {
   expect(relay.requests).toEqual([firstAttempt, firstAttempt]);
 });
 
+it('posts once when an award is granted twice with one externalId', async () => {
+  const { centre, mia, deliverAward } = await createPushScenario();
+  const { externalId } = await deliverAward();
+
+  await grantAward(centre, mia.id, { externalId });
+  await server.runQueuedJobs();
+
+  expect(relay.requests).toHaveLength(1);
+});
+
 it('drops a token that the relay reports as invalid', async () => {
-  const { token, deliverAward } = await createScenario();
+  const { token, deliverAward } = await createPushScenario();
   relay.response.body = { invalidTokens: [token] };
   await deliverAward();
 
@@ -82,7 +87,7 @@ it('drops a token that the relay reports as invalid', async () => {
 });
 
 it('uses only the latest token of a sign-in', async () => {
-  const { family, deliverAward } = await createScenario();
+  const { family, deliverAward } = await createPushScenario();
   const rotatedToken = await registerPushToken(family);
 
   await deliverAward();
@@ -91,7 +96,7 @@ it('uses only the latest token of a sign-in', async () => {
 });
 
 it("stops notifying a user once another user registers the phone's token", async () => {
-  const { centre, token, deliverAward } = await createScenario();
+  const { centre, token, deliverAward } = await createPushScenario();
   await registerPushToken(await registerFamily(server, centre), token);
 
   await deliverAward();
@@ -100,11 +105,8 @@ it("stops notifying a user once another user registers the phone's token", async
 });
 
 it('posts nothing after sign-out', async () => {
-  const { family, deliverAward } = await createScenario();
-  await server.api
-    .post('/v1/auth/sign-out')
-    .send({ refreshToken: family.tokens.refreshToken })
-    .expect(204);
+  const { family, deliverAward } = await createPushScenario();
+  await signOut(server, family.tokens);
 
   await deliverAward();
 
@@ -112,12 +114,8 @@ it('posts nothing after sign-out', async () => {
 });
 
 it('posts nothing to an earlier sign-in after a password reset', async () => {
-  const { family, deliverAward } = await createScenario();
-  const token = await requestResetToken(server, family.email);
-  await server.api
-    .post('/v1/auth/reset-password')
-    .send({ token, password: 'a different passphrase' })
-    .expect(200);
+  const { family, deliverAward } = await createPushScenario();
+  await resetPassword(server, family.email);
 
   await deliverAward();
 
@@ -125,7 +123,7 @@ it('posts nothing to an earlier sign-in after a password reset', async () => {
 });
 
 it('notifies a relative of a shared student', async () => {
-  const { family, mia, deliverAward } = await createScenario();
+  const { family, mia, deliverAward } = await createPushScenario();
   const relativeToken = await registerPushToken(await addRelative(server, family, [mia.id]));
 
   await deliverAward();
@@ -134,10 +132,10 @@ it('notifies a relative of a shared student', async () => {
 });
 
 it('does not notify a revoked relative', async () => {
-  const { family, mia, token, deliverAward } = await createScenario();
-  await registerPushToken(await addRelative(server, family, [mia.id]));
-  const { body: relatives } = await family.api.get('/v1/relatives').expect(200);
-  await family.api.delete(`/v1/relatives/${relatives[0].id}`).expect(204);
+  const { family, mia, token, deliverAward } = await createPushScenario();
+  const relative = await addRelative(server, family, [mia.id]);
+  await registerPushToken(relative);
+  await revokeRelative(family, relative);
 
   await deliverAward();
 
@@ -145,11 +143,8 @@ it('does not notify a revoked relative', async () => {
 });
 
 it('posts nothing once the member has switched awards off', async () => {
-  const { family, deliverAward } = await createScenario();
-  await family.api
-    .patch('/v1/notification-settings')
-    .send({ kind: 'awards', channel: 'push', isEnabled: false })
-    .expect(204);
+  const { family, deliverAward } = await createPushScenario();
+  await disableNotifications(family, 'awards', 'push');
 
   await deliverAward();
 

@@ -33,7 +33,7 @@ describe('POST /v1/auth/register', () => {
     expect(body.code).toBe('email_taken');
   });
 
-  it('creates one user when two registrations of an email arrive together', async () => {
+  it('creates one user when two registrations of an email are concurrent', async () => {
     const { email } = buildNewUser();
 
     const responses = await Promise.all([postRegistration({ email }), postRegistration({ email })]);
@@ -51,6 +51,12 @@ describe('POST /v1/auth/register', () => {
 
   it('accepts a phone number with spaces, brackets, dashes and a plus', async () => {
     await postRegistration({ phone: '+44 (0)7700-900123' }).expect(200);
+  });
+
+  it('answers 400 when the password has 129 characters', async () => {
+    const { body } = await postRegistration({ password: 'x'.repeat(129) }).expect(400);
+
+    expect(body.fieldErrors).toMatchObject([{ path: 'password' }]);
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createBookingScenario } from './fixtures/bookingScenario.js';
 import { raiseInvoice } from './fixtures/bookings.js';
+import type { MemberClient } from './fixtures/families.js';
 import { sendStaffReply } from './fixtures/messages.js';
 import { addRelative } from './fixtures/relatives.js';
 import { addStudent, buildNewStudent } from './fixtures/students.js';
@@ -8,8 +9,15 @@ import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-/** Every response that a relative can read, for a family that has one of each withheld value. */
-async function readAsRelative(): Promise<string> {
+async function getResponseText(member: MemberClient, paths: string[]): Promise<string> {
+  const responses = await Promise.all(
+    paths.map((path) => member.api.get(`/v1/${path}`).expect(200)),
+  );
+  return responses.map(({ text }) => text).join('\n');
+}
+
+/** What the holder and a relative can read, in a family that has one of each withheld value. */
+async function getTextByRole() {
   const { centre, family, student, book } = await createBookingScenario(server);
   await book();
   await addStudent(family, { firstName: 'Unshared' });
@@ -35,11 +43,13 @@ async function readAsRelative(): Promise<string> {
     'awards',
     `attendances/${attendanceId}`,
   ];
-  const responses = await Promise.all(
-    paths.map((path) => relative.api.get(`/v1/${path}`).expect(200)),
-  );
-  return responses.map(({ text }) => text).join('\n');
+  return {
+    holderText: await getResponseText(family, [...paths, `students/${student.id}`]),
+    relativeText: await getResponseText(relative, paths),
+  };
 }
+
+const { holderText, relativeText } = await getTextByRole();
 
 it.each([
   ['a medical note', 'Carries an inhaler'],
@@ -49,6 +59,7 @@ it.each([
   ['an overdue amount', '45.67'],
   ['an unread message count', '"unreadMessageCount":1'],
   ['an unshared student', 'Unshared'],
-])('withholds %s from a relative', async (_field, value) => {
-  expect(await readAsRelative()).not.toContain(value);
+])('withholds %s from a relative', (_field, value) => {
+  expect(holderText).toContain(value);
+  expect(relativeText).not.toContain(value);
 });

@@ -1,25 +1,25 @@
 import { describe, expect, it } from 'vitest';
-import { createTestCentre } from './fixtures/centres.js';
 import { getEmailedToken } from './fixtures/credentials.js';
-import { registerFamily } from './fixtures/families.js';
-import { acceptInvitation, addRelative, inviteRelative } from './fixtures/relatives.js';
-import { addStudent } from './fixtures/students.js';
+import { type MemberClient, registerFamily } from './fixtures/families.js';
+import { createFamilyScenario } from './fixtures/familyScenario.js';
+import {
+  acceptInvitation,
+  addRelative,
+  inviteRelative,
+  revokeRelative,
+} from './fixtures/relatives.js';
 import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-async function createFamily() {
-  const centre = await createTestCentre(server);
-  const family = await registerFamily(server, centre);
-  const mia = await addStudent(family, { firstName: 'Mia' });
-  const leo = await addStudent(family, { firstName: 'Leo' });
-  return { centre, family, mia, leo };
+function postRelative(member: MemberClient, email: string, studentId: string) {
+  return member.api.post('/v1/relatives').send({ email, studentIds: [studentId] });
 }
 
 describe('POST /v1/relatives', () => {
   it('lists the relative as invited for 168 hours', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
 
     const { id, email } = await inviteRelative(server, family, [mia.id]);
 
@@ -37,7 +37,7 @@ describe('POST /v1/relatives', () => {
   });
 
   it('lists the relative as expired after 168 hours', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     await inviteRelative(server, family, [mia.id]);
 
     server.clock.setTime('2027-01-11T09:00:00Z');
@@ -47,70 +47,53 @@ describe('POST /v1/relatives', () => {
   });
 
   it('keeps the token out of the response', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const email = 'no-token@example.com';
 
-    const { text } = await family.api
-      .post('/v1/relatives')
-      .send({ email, studentIds: [mia.id] })
-      .expect(200);
+    const { text } = await postRelative(family, email, mia.id).expect(200);
 
     expect(text).not.toContain(await getEmailedToken(server, email, '/invitation'));
   });
 
   it('refuses an email that is already invited, in any case', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     await inviteRelative(server, family, [mia.id], 'twice@example.com');
 
-    const { body } = await family.api
-      .post('/v1/relatives')
-      .send({ email: 'TWICE@example.com', studentIds: [mia.id] })
-      .expect(409);
+    const { body } = await postRelative(family, 'TWICE@example.com', mia.id).expect(409);
 
     expect(body.code).toBe('relative_already_added');
   });
 
   it("refuses the holder's own email", async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
 
-    const { body } = await family.api
-      .post('/v1/relatives')
-      .send({ email: family.email, studentIds: [mia.id] })
-      .expect(409);
+    const { body } = await postRelative(family, family.email, mia.id).expect(409);
 
     expect(body.code).toBe('relative_already_added');
   });
 
   it("refuses to share another family's student", async () => {
-    const { centre, mia } = await createFamily();
+    const { centre, mia } = await createFamilyScenario(server);
     const otherFamily = await registerFamily(server, centre);
 
-    await otherFamily.api
-      .post('/v1/relatives')
-      .send({ email: 'gran@example.com', studentIds: [mia.id] })
-      .expect(404);
+    await postRelative(otherFamily, 'gran@example.com', mia.id).expect(404);
 
     expect((await otherFamily.api.get('/v1/relatives')).body).toEqual([]);
   });
 
   it('refuses an invitation from a relative', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const relative = await addRelative(server, family, [mia.id]);
 
-    const { body } = await relative.api
-      .post('/v1/relatives')
-      .send({ email: 'uncle@example.com', studentIds: [mia.id] })
-      .expect(403);
+    const { body } = await postRelative(relative, 'uncle@example.com', mia.id).expect(403);
 
     expect(body.code).toBe('holder_required');
   });
 
   it('refuses an 11th relative', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const requestInvitation = (index: number) =>
-      family.api
-        .post('/v1/relatives')
-        .send({ email: `relative${index}@example.com`, studentIds: [mia.id] });
+      postRelative(family, `relative${index}@example.com`, mia.id);
     await Promise.all(
       Array.from({ length: 10 }, (_, index) => requestInvitation(index).expect(200)),
     );
@@ -123,7 +106,7 @@ describe('POST /v1/relatives', () => {
 
 describe('POST /v1/relatives/{relativeId}/invitation', () => {
   it('voids the earlier link', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const { id, token } = await inviteRelative(server, family, [mia.id]);
 
     await family.api.post(`/v1/relatives/${id}/invitation`).expect(200);
@@ -133,7 +116,7 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
   });
 
   it('sends a link that works after the first has expired', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const { id, email } = await inviteRelative(server, family, [mia.id]);
     server.clock.setTime('2027-02-01T09:00:00Z');
 
@@ -147,7 +130,7 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
   });
 
   it('refuses the 21st invitation in 24 hours', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const { id } = await inviteRelative(server, family, [mia.id]);
     const resendInvitation = () => family.api.post(`/v1/relatives/${id}/invitation`);
     await Promise.all(Array.from({ length: 19 }, () => resendInvitation().expect(200)));
@@ -156,11 +139,22 @@ describe('POST /v1/relatives/{relativeId}/invitation', () => {
 
     expect(body.code).toBe('invitation_limit_reached');
   });
+
+  it('accepts a 21st invitation after 24 hours', async () => {
+    const { family, mia } = await createFamilyScenario(server);
+    const { id } = await inviteRelative(server, family, [mia.id]);
+    const resendInvitation = () => family.api.post(`/v1/relatives/${id}/invitation`);
+    await Promise.all(Array.from({ length: 19 }, () => resendInvitation().expect(200)));
+
+    server.clock.setTime('2027-01-05T09:00:00Z');
+
+    await resendInvitation().expect(200);
+  });
 });
 
 describe('PUT /v1/relatives/{relativeId}/students', () => {
   it('replaces the students that the relative sees', async () => {
-    const { family, mia, leo } = await createFamily();
+    const { family, mia, leo } = await createFamilyScenario(server);
     const relative = await addRelative(server, family, [mia.id]);
 
     await family.api
@@ -175,27 +169,27 @@ describe('PUT /v1/relatives/{relativeId}/students', () => {
 
 describe('DELETE /v1/relatives/{relativeId}', () => {
   it("refuses the relative's next request", async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const relative = await addRelative(server, family, [mia.id]);
 
-    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+    await revokeRelative(family, relative);
 
     const { body } = await relative.api.get('/v1/students').expect(403);
     expect(body.code).toBe('membership_inactive');
   });
 
   it("closes the relative's open socket", async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const relative = await addRelative(server, family, [mia.id]);
     const disconnectReason = waitForDisconnect(await connectSocket(server, relative));
 
-    await family.api.delete(`/v1/relatives/${relative.membershipId}`).expect(204);
+    await revokeRelative(family, relative);
 
     expect(await disconnectReason).toBe('io server disconnect');
   });
 
   it('voids a link that was not yet used', async () => {
-    const { family, mia } = await createFamily();
+    const { family, mia } = await createFamilyScenario(server);
     const { id, token } = await inviteRelative(server, family, [mia.id]);
 
     await family.api.delete(`/v1/relatives/${id}`).expect(204);
@@ -205,7 +199,7 @@ describe('DELETE /v1/relatives/{relativeId}', () => {
   });
 
   it("answers not_found for the holder's own membership", async () => {
-    const { family } = await createFamily();
+    const { family } = await createFamilyScenario(server);
 
     const { body } = await family.api.delete(`/v1/relatives/${family.membershipId}`).expect(404);
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { bookUpfront } from './fixtures/bookings.js';
+import { cancelSession } from './fixtures/absenceScenario.js';
+import { bookUpfront, cancelEnrolment } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily } from './fixtures/families.js';
 import { addRelative } from './fixtures/relatives.js';
@@ -11,7 +12,7 @@ import { startTestServer } from './support/testServer.js';
 const server = await startTestServer();
 
 describe('GET /v1/schedule', () => {
-  it('describes a booked session', async () => {
+  it('gives every field of a booked session', async () => {
     const { family, student, timetable } = await createEnrolledFamily(server);
 
     const [entry] = await getSchedule(family);
@@ -75,10 +76,7 @@ describe('GET /v1/schedule', () => {
 
   it('keeps a cancelled session, with the reason', async () => {
     const { centre, family, timetable } = await createEnrolledFamily(server);
-    await centre.staff
-      .post(`/v1/staff/sessions/${timetable.getSession('2027-01-05').id}/cancel`)
-      .send({ reason: 'Pool closed' })
-      .expect(200);
+    await cancelSession(centre, timetable.getSession('2027-01-05'), 'Pool closed').expect(200);
 
     const [entry] = await getSchedule(family);
 
@@ -86,9 +84,8 @@ describe('GET /v1/schedule', () => {
   });
 
   it('leaves out the sessions of a cancelled enrolment', async () => {
-    const { centre, family } = await createEnrolledFamily(server);
-    const [enrolment] = (await centre.staff.get('/v1/staff/enrolments')).body.items;
-    await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/cancel`).expect(200);
+    const { centre, family, booking } = await createEnrolledFamily(server);
+    await cancelEnrolment(centre, booking);
 
     expect(await getSchedule(family)).toEqual([]);
   });

@@ -37,21 +37,21 @@ describe('sibling hints in the class list', () => {
     ['16:45', 'straight_before'],
     ['15:30', 'straight_after'],
     ['15:15', 'straight_after'],
-  ])('with a sibling at %s is %s', async (startTime, timing) => {
+  ])('with a sibling at %s have timing %s', async (startTime, timing) => {
     const { enrolSibling, getUpfrontHint } = await createSiblingScenario(startTime);
     await enrolSibling();
 
     expect(await getUpfrontHint()).toEqual({ timing, firstName: 'Leo' });
   });
 
-  it.each(['16:46', '15:14'])('with a sibling at %s is null', async (startTime) => {
+  it.each(['16:46', '15:14'])('with a sibling at %s are null', async (startTime) => {
     const { enrolSibling, getUpfrontHint } = await createSiblingScenario(startTime);
     await enrolSibling();
 
     expect(await getUpfrontHint()).toBeNull();
   });
 
-  it("marks the date of a sibling's single booking, and not the term", async () => {
+  it("mark the date of a sibling's single booking, and not the term", async () => {
     const { centre, family, leo, siblingClass, getUpfrontHint, getFirstSingleHint } =
       await createSiblingScenario();
     const { classOffering, getSession } = siblingClass;
@@ -61,7 +61,7 @@ describe('sibling hints in the class list', () => {
     expect(await getUpfrontHint()).toBeNull();
   });
 
-  it('ignores a cancelled session', async () => {
+  it('ignore a cancelled session', async () => {
     const { centre, siblingClass, enrolSibling, getFirstSingleHint } =
       await createSiblingScenario();
     await enrolSibling();
@@ -70,7 +70,7 @@ describe('sibling hints in the class list', () => {
     expect(await getFirstSingleHint()).toBeNull();
   });
 
-  it('ignores a session that the sibling will miss', async () => {
+  it('ignore a session that the sibling will miss', async () => {
     const { family, enrolSibling, getFirstSingleHint } = await createSiblingScenario();
     await enrolSibling();
     const [entry] = await getSchedule(family);
@@ -79,21 +79,21 @@ describe('sibling hints in the class list', () => {
     expect(await getFirstSingleHint()).toBeNull();
   });
 
-  it("ignores the student's own sessions", async () => {
+  it("ignore the student's own sessions", async () => {
     const { book, getUpfrontHint } = await createSiblingScenario();
     await book();
 
     expect(await getUpfrontHint()).toBeNull();
   });
 
-  it("ignores another family's students", async () => {
+  it("ignore another family's students", async () => {
     const { centre, siblingClass, getUpfrontHint } = await createSiblingScenario();
     await fillClass(server, centre, siblingClass.classOffering, { count: 1 });
 
     expect(await getUpfrontHint()).toBeNull();
   });
 
-  it('runs as many statements for three siblings as for one', async () => {
+  it('run as many statements for three siblings as for one', async () => {
     const { family, enrolSibling, listClasses } = await createSiblingScenario();
     async function countStatements() {
       const querySpy = vi.spyOn(pg.Pool.prototype, 'query');
@@ -114,7 +114,7 @@ describe('sibling hints in the class list', () => {
 });
 
 describe('sibling hints in the make-up list', () => {
-  it("marks a session that follows a sibling's", async () => {
+  it("mark a session that follows a sibling's", async () => {
     const { centre, family, timetable, session, earnCredit, listOptions } =
       await createAbsenceScenario(server);
     await publishClass(centre, timetable, { weekday: 4, startTime: '16:30' });

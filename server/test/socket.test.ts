@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { createTestCentre } from './fixtures/centres.js';
 import { registerFamily } from './fixtures/families.js';
 import { emitMessage, sendStaffReply } from './fixtures/messages.js';
 import { addRelative } from './fixtures/relatives.js';
+import { addStudent } from './fixtures/students.js';
 import { connectSocket, waitForDisconnect } from './support/connectSocket.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -45,9 +47,9 @@ describe('an open socket', () => {
     ['message:new', null],
     ['message:new', 'text'],
     ['message:new', { clientId: 'not-a-uuid', body: 'Hello' }],
-    ['message:new', { clientId: crypto.randomUUID(), body: '   ' }],
-    ['message:new', { clientId: crypto.randomUUID(), body: 'a\0b' }],
-    ['message:new', { clientId: crypto.randomUUID(), body: 'a'.repeat(200_000) }],
+    ['message:new', { clientId: randomUUID(), body: '   ' }],
+    ['message:new', { clientId: randomUUID(), body: 'a\0b' }],
+    ['message:new', { clientId: randomUUID(), body: 'a'.repeat(200_000) }],
     ['message:read', { sequence: 2 ** 31 }],
     ['message:read', { sequence: '1' }],
   ])('acknowledges malformed %s payload %# with invalid_input', async (eventName, payload) => {
@@ -79,9 +81,7 @@ describe('an open socket', () => {
 describe("a relative's socket", () => {
   async function connectRelative() {
     const family = await registerFamily(server, centre);
-    const { body: student } = await family.api
-      .post('/v1/students')
-      .send({ firstName: 'Mia', lastName: 'Taylor', birthDate: '2017-03-02' });
+    const student = await addStudent(family);
     const relative = await addRelative(server, family, [student.id]);
     return { family, socket: await connectSocket(server, relative) };
   }

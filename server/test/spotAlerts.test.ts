@@ -1,29 +1,23 @@
 import { expect, it } from 'vitest';
 import { checkSpotAlerts } from '../src/services/credits/spotAlerts.js';
 import { createAbsenceScenario, enrolFamily } from './fixtures/absenceScenario.js';
+import { listEmails } from './fixtures/notifications.js';
 import { publishClass, republishRow } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-/** Mia's credit lasts until 11 March and has an alert. A classmate fills the Thursday class. */
+/** Mia's credit lasts until 11 March and has an alert. Zara fills the Thursday class. */
 async function createAlertScenario() {
   const mia = await createAbsenceScenario(server);
   const credit = await mia.earnCredit(mia.session);
-  const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4, capacity: 1 });
-  const classmate = await enrolFamily(server, mia.centre, thursdays);
+  const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4, capacity: 1 });
+  const zara = await enrolFamily(server, mia.centre, thursdayClass);
   const getAlertPath = ({ id }: { id: string } = credit) => `/v1/credits/${id}/spot-alert`;
   await mia.family.api.put(getAlertPath()).expect(204);
-  const { body: profile } = await mia.family.api.get('/v1/profile').expect(200);
-
-  async function listAlertEmails() {
-    await server.runQueuedJobs();
-    return server.sentEmails.filter(
-      ({ to, subject }) => to === profile.user.email && subject.includes('spot has opened'),
-    );
-  }
-  const freeSpot = (date = '2027-02-11') => classmate.reportAbsence(thursdays.getSession(date));
-  return { mia, credit, thursdays, classmate, getAlertPath, listAlertEmails, freeSpot };
+  const listAlertEmails = () => listEmails(server, mia.family, 'spot has opened');
+  const freeSpot = (date = '2027-02-11') => zara.reportAbsence(thursdayClass.getSession(date));
+  return { mia, credit, thursdayClass, zara, getAlertPath, listAlertEmails, freeSpot };
 }
 
 it('keeps the alert and sends nothing while no session has space', async () => {
@@ -46,8 +40,10 @@ it('notifies when an absence frees a spot, without the periodic job', async () =
 });
 
 it('notifies when staff raise the capacity', async () => {
-  const { mia, thursdays, listAlertEmails } = await createAlertScenario();
-  await republishRow(mia.centre, 'classes', thursdays.classOffering, { capacity: 2 }).expect(200);
+  const { mia, thursdayClass, listAlertEmails } = await createAlertScenario();
+  await republishRow(mia.centre, 'classes', thursdayClass.classOffering, { capacity: 2 }).expect(
+    200,
+  );
 
   await checkSpotAlerts(server.context);
 
@@ -94,6 +90,17 @@ it('notifies once for two credits of one student', async () => {
   expect(await listAlertEmails()).toHaveLength(1);
 });
 
+it('notifies every family that has an alert', async () => {
+  const { mia, freeSpot, getAlertPath, listAlertEmails } = await createAlertScenario();
+  const kofi = await enrolFamily(server, mia.centre, mia.timetable);
+  await kofi.family.api.put(getAlertPath(await kofi.earnCredit(mia.session))).expect(204);
+
+  await freeSpot();
+
+  expect(await listAlertEmails()).toHaveLength(1);
+  expect(await listEmails(server, kofi.family, 'spot has opened')).toHaveLength(1);
+});
+
 it('sends nothing after the alert is turned off', async () => {
   const { mia, freeSpot, getAlertPath, listAlertEmails } = await createAlertScenario();
   await mia.family.api.delete(getAlertPath()).expect(204);
@@ -105,7 +112,7 @@ it('sends nothing after the alert is turned off', async () => {
 
 it('sends nothing for a voided credit', async () => {
   const { mia, freeSpot, listAlertEmails } = await createAlertScenario();
-  await mia.requestWithdrawal(mia.session);
+  expect((await mia.requestWithdrawal(mia.session)).status).toBe(200);
 
   await freeSpot();
 
@@ -120,7 +127,7 @@ it('refuses an alert for an expired credit', async () => {
 });
 
 it("answers not_found for another family's credit", async () => {
-  const { classmate, getAlertPath } = await createAlertScenario();
+  const { zara, getAlertPath } = await createAlertScenario();
 
-  expect((await classmate.family.api.put(getAlertPath())).body.code).toBe('not_found');
+  expect((await zara.family.api.put(getAlertPath())).body.code).toBe('not_found');
 });

@@ -6,6 +6,7 @@ import {
 } from './fixtures/absenceScenario.js';
 import { fillClass } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
+import { listEmails } from './fixtures/notifications.js';
 import { addStudent } from './fixtures/students.js';
 import { listClassSessions, publishClass } from './fixtures/timetable.js';
 import { startTestServer } from './support/testServer.js';
@@ -14,8 +15,8 @@ const server = await startTestServer();
 
 async function createScenarioWithMakeup() {
   const mia = await createAbsenceScenario(server);
-  const thursdays = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
-  const makeupSession = thursdays.getSession('2027-02-11');
+  const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4 });
+  const makeupSession = thursdayClass.getSession('2027-02-11');
   await mia.requestMakeup(await mia.earnCredit(mia.session), makeupSession).expect(200);
   return { mia, makeupSession };
 }
@@ -89,12 +90,8 @@ describe('POST /v1/staff/sessions/{sessionId}/cancel', () => {
 
     await cancelSession(mia.centre, mia.session).expect(200);
     await cancelSession(mia.centre, mia.session).expect(200);
-    await server.runQueuedJobs();
 
-    const emails = server.sentEmails.filter(
-      ({ to, subject }) => to === mia.family.email && subject.includes('cancelled'),
-    );
-    expect(emails).toHaveLength(1);
+    expect(await listEmails(server, mia.family, 'cancelled')).toHaveLength(1);
   });
 
   it("answers not_found for another centre's session", async () => {
@@ -155,6 +152,23 @@ describe('PUT /v1/staff/sessions/{sessionId}/attendance', () => {
     const { body } = await markAttendance(centre, session, await addStudent(family), 'attended');
 
     expect(body.code).toBe('not_found');
+  });
+
+  it('marks nobody when one of the students is not booked', async () => {
+    const { centre, session, family, student, getDetail } = await createAbsenceScenario(server);
+    const unbookedStudent = await addStudent(family, { firstName: 'Leo' });
+    const marks = [student, unbookedStudent].map(({ id }) => ({
+      studentId: id,
+      state: 'attended',
+    }));
+    server.clock.setTime(SESSION_DAY_START);
+
+    await centre.staff
+      .put(`/v1/staff/sessions/${session.id}/attendance`)
+      .send({ marks })
+      .expect(404);
+
+    expect((await getDetail(session)).state).toBe('booked');
   });
 
   it('answers attendance_not_open before the day of the session', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { bookUpfront } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
+import { listEmails } from './fixtures/notifications.js';
 import { createEnrolledFamily, getSchedule } from './fixtures/schedule.js';
 import { addStudent } from './fixtures/students.js';
 import { startTestServer } from './support/testServer.js';
@@ -16,12 +17,6 @@ async function createBookedSession() {
     path,
     changeSession: (change: object) => centre.staff.patch(path).send(change),
     getEntry: async () => (await getSchedule(family))[0],
-    async listEmailSubjects() {
-      await server.runQueuedJobs();
-      return server.sentEmails
-        .filter(({ to }) => to === family.email)
-        .map(({ subject }) => subject);
-    },
   };
 }
 
@@ -57,12 +52,12 @@ describe('PATCH /v1/staff/sessions/{sessionId}', () => {
     [{ venue: 'Main pool' }, 'Swimming has moved for Mia'],
     [{ instructor: 'Priya Nair' }, 'A different Swimming instructor for Mia'],
   ])('notifies the family once when %o is sent twice', async (change, subject) => {
-    const { changeSession, listEmailSubjects } = await createBookedSession();
+    const { changeSession, family } = await createBookedSession();
 
     await changeSession(change).expect(200);
     await changeSession(change).expect(200);
 
-    expect((await listEmailSubjects()).filter((sent) => sent.includes(subject))).toHaveLength(1);
+    expect(await listEmails(server, family, subject)).toHaveLength(1);
   });
 
   it.each([

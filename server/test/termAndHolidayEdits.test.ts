@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { cancelSession } from './fixtures/absenceScenario.js';
 import { createBookingScenario } from './fixtures/bookingScenario.js';
+import { cancelEnrolment } from './fixtures/bookings.js';
 import { createTestCentre } from './fixtures/centres.js';
 import { createEnrolledFamily, getSchedule } from './fixtures/schedule.js';
 import {
@@ -63,8 +65,7 @@ describe('publishing a holiday', () => {
 
   it('succeeds once the booked session is cancelled, and keeps it in the schedule', async () => {
     const { centre, timetable, family } = await createEnrolledFamily(server);
-    const { id } = timetable.getSession('2027-02-16');
-    await centre.staff.post(`/v1/staff/sessions/${id}/cancel`).send({}).expect(200);
+    await cancelSession(centre, timetable.getSession('2027-02-16')).expect(200);
 
     await publishHalfTerm(centre).expect(200);
 
@@ -74,9 +75,8 @@ describe('publishing a holiday', () => {
   });
 
   it('cancels a session whose only booking was cancelled, rather than deleting it', async () => {
-    const { centre, timetable } = await createEnrolledFamily(server);
-    const [enrolment] = (await centre.staff.get('/v1/staff/enrolments')).body.items;
-    await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/cancel`).expect(200);
+    const { centre, timetable, booking } = await createEnrolledFamily(server);
+    await cancelEnrolment(centre, booking);
 
     await publishHalfTerm(centre).expect(200);
 

@@ -2,7 +2,7 @@ import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { MEMBERSHIP_HEADER } from '../../src/middleware/authenticateRequest.js';
 import { registerFamily } from '../fixtures/families.js';
-import { addRelative } from '../fixtures/relatives.js';
+import { addRelative, revokeRelative } from '../fixtures/relatives.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 import { createAccessScenario } from './accessScenario.js';
 import { filterOperations, type Operation } from './operations.js';
@@ -33,11 +33,7 @@ const otherFamily = await registerFamily(server, centre);
 const relative = await addRelative(server, family, [familyIds.studentId]);
 const siblingRelative = await addRelative(server, family, [sibling.id]);
 const revokedRelative = await addRelative(server, family, [familyIds.studentId]);
-const { body: relatives } = await family.api.get('/v1/relatives').expect(200);
-const revokedId = relatives.find(
-  ({ email }: { email: string }) => email === revokedRelative.email,
-).id;
-await family.api.delete(`/v1/relatives/${revokedId}`).expect(204);
+await revokeRelative(family, revokedRelative);
 
 const protectedOperations = filterOperations('user', 'member', 'holder', 'staff');
 
@@ -162,10 +158,15 @@ describe('as the owner', () => {
 
   // The control: it shows that the refusals above come from access control, not from the input.
   it.each(protectedOperations)('$operationId accepts the same input', async (operation) => {
-    const target = operation.method === 'get' ? scenario : await createAccessScenario(server);
-    const input = buildInput(operation, target);
+    const targetScenario =
+      operation.method === 'get' ? scenario : await createAccessScenario(server);
+    const input = buildInput(operation, targetScenario);
 
-    const { status, text } = await sendRequest(getOwnerClient(operation, target), operation, input);
+    const { status, text } = await sendRequest(
+      getOwnerClient(operation, targetScenario),
+      operation,
+      input,
+    );
 
     expect(
       operation.operationId === 'leaveAccount' ? [403] : [200, 204, 409],

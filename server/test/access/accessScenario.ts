@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import type { Test } from 'supertest';
 import { publishAnnouncement } from '../fixtures/announcements.js';
 import { grantAward } from '../fixtures/awards.js';
 import { payAtReception, raiseInvoice } from '../fixtures/bookings.js';
@@ -10,11 +9,8 @@ import { setLevel } from '../fixtures/levels.js';
 import { inviteRelative } from '../fixtures/relatives.js';
 import { addStudent } from '../fixtures/students.js';
 import { publishClass, publishHalfTerm, publishTimetable } from '../fixtures/timetable.js';
+import { getBody } from '../support/getBody.js';
 import type { TestServer } from '../support/testServer.js';
-
-async function getBody(request: Test) {
-  return (await request.expect(200)).body;
-}
 
 /** A centre and a family that own one row of every kind. `server` needs a payment gateway. */
 export async function createAccessScenario(server: TestServer) {
@@ -25,7 +21,8 @@ export async function createAccessScenario(server: TestServer) {
   const announcement = await publishAnnouncement(centre);
   await publishHalfTerm(centre).expect(200);
   const family = await registerFamily(server, centre);
-  const [{ staff }, { api, accountId }] = [centre, family];
+  const { staff } = centre;
+  const { api, accountId } = family;
   const { id: studentId } = await addStudent(family);
   const sibling = await addStudent(family, { firstName: 'Leo' });
   const image = await sharp({ create: { width: 1, height: 1, channels: 3, background: 'white' } })

@@ -18,14 +18,18 @@ const { server } = await startGatewayServer();
 const scenario = await createAccessScenario(server);
 
 /** Sends every variant of the operation's input as its owner. */
-async function sendVariants(operation: Operation, listValues: ListValues, target = scenario) {
+async function sendVariants(
+  operation: Operation,
+  listValues: ListValues,
+  targetScenario = scenario,
+) {
   const results = [];
   for (const [part, schema] of Object.entries(operation.schemas)) {
     const isJson = part === 'body' && operation.mediaType === 'application/json';
-    const input = buildInput(operation, target);
+    const input = buildInput(operation, targetScenario);
     const validValue = input[part as keyof typeof input];
     for (const variant of listVariants(schema, validValue, (field) => listValues(field, isJson))) {
-      const client = getOwnerClient(operation, target);
+      const client = getOwnerClient(operation, targetScenario);
       const { status } = await sendRequest(client, operation, { ...input, [part]: variant.value });
       results.push({ input: `${part}${variant.label}`, status });
     }
@@ -55,9 +59,10 @@ describe('an operation', () => {
   );
 
   it.each(operations)('$operationId answers extreme values with no 5xx', async (operation) => {
-    const target = operation.method === 'get' ? scenario : await createAccessScenario(server);
+    const targetScenario =
+      operation.method === 'get' ? scenario : await createAccessScenario(server);
 
-    const results = await sendVariants(operation, listExtremeValues, target);
+    const results = await sendVariants(operation, listExtremeValues, targetScenario);
 
     expect(results.filter(({ status }) => status >= 500)).toEqual([]);
   });
