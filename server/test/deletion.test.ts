@@ -44,7 +44,7 @@ describe('a deletion request', () => {
 
     await runErasureJob(server, '2027-01-18T08:59:59Z');
 
-    expect((await family.api.get('/v1/students')).body).toHaveLength(1);
+    expect((await family.api.get('/v1/students').expect(200)).body).toHaveLength(1);
   });
 
   it('erases nothing once withdrawn', async () => {
@@ -54,7 +54,7 @@ describe('a deletion request', () => {
 
     await runErasureJob(server, ERASURE_TIME);
 
-    expect((await family.api.get('/v1/students')).body).toHaveLength(1);
+    expect((await family.api.get('/v1/students').expect(200)).body).toHaveLength(1);
   });
 
   it('is listed for staff', async () => {

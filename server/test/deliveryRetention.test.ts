@@ -11,9 +11,9 @@ import { startTestServer } from './support/testServer.js';
 const server = await startTestServer();
 
 it.each([
-  { outcome: 'keeps', ageInDays: 29, expectedCount: 1 },
-  { outcome: 'deletes', ageInDays: 31, expectedCount: 0 },
-])('$outcome a delivery record after $ageInDays days', async ({ ageInDays, expectedCount }) => {
+  ['keeps', 29, 1],
+  ['deletes', 31, 0],
+])('%s a delivery record after %i days', async (_outcome, ageInDays, expectedCount) => {
   const centre = await createTestCentre(server);
   const family = await registerFamily(server, centre);
   await sendStaffReply(centre, family, 'Welcome');

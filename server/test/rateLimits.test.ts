@@ -46,6 +46,16 @@ describe('the limit on wrong passwords', () => {
     await postSignIn(server, { email: 'nobody@example.com', password: 'wrong' }).expect(429);
   });
 
+  it('ends 15 minutes after the first wrong one', async () => {
+    await failSignIns('window@example.com');
+
+    const { body } = await postSignIn(server, { email: 'window@example.com', password: 'wrong' });
+
+    // The limiter reads the real clock, so allow a minute for the requests above.
+    const remainingSeconds = Number(/resets in (\d+) seconds/.exec(body.message)?.[1]);
+    expect(Math.ceil(remainingSeconds / 60)).toBe(15);
+  });
+
   it('does not affect another user at the same client address', async () => {
     await failSignIns('neighbour@example.com');
 

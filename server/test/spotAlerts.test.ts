@@ -94,6 +94,8 @@ it('notifies every family that has an alert', async () => {
   const { mia, freeSpot, getAlertPath, listAlertEmails } = await createAlertScenario();
   const kofi = await enrolFamily(server, mia.centre, mia.timetable);
   await kofi.family.api.put(getAlertPath(await kofi.earnCredit(mia.session))).expect(204);
+  // Each earlier report queued a check, which could otherwise notify one family each.
+  await server.runQueuedJobs();
 
   await freeSpot();
 
