@@ -3,6 +3,7 @@ import { fireEvent, render, screen, within } from '@testing-library/react-native
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { ErrorNotice } from '../../src/components/feedback/ErrorNotice';
 import { Screen } from '../../src/components/layout/Screen';
 import { Text } from '../../src/components/text/Text';
 import { setWindowDimensions } from '../support/setWindowDimensions';
@@ -71,6 +72,20 @@ it('scrolls the footer with the content at 200% text on a small phone', () => {
   renderWithInsets(<Screen footer={footer} />);
 
   expect(queryScrollingFooter()).toBeOnTheScreen();
+});
+
+it('scrolls to the footer when an error appears in it at 200% text', () => {
+  setWindowDimensions({ fontScale: 2 });
+  renderWithInsets(
+    <Screen footer={<ErrorNotice error={new Error('Request failed')} title="Not saved" />} />,
+  );
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  const inlineFooter = scrollView.find((node) => node.props.style?.marginTop === 'auto');
+  fireEvent(inlineFooter, 'layout', { nativeEvent: { layout: { y: 900 } } });
+
+  fireEvent(screen.getByText('Not saved'), 'layout');
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 900, animated: false });
 });
 
 it('lets a price in the footer grow to 200%', () => {

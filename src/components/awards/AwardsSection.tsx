@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { useAwards } from '../../hooks/useAwards';
 import type { Schema } from '../../services/apiTypes';
-import { Button } from '../buttons/Button';
-import { ErrorNotice } from '../feedback/ErrorNotice';
+import { RetryNotice } from '../feedback/RetryNotice';
 import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../text/SectionHeader';
 import { AwardsStrip } from './AwardsStrip';
@@ -16,23 +15,19 @@ interface AwardsSectionProps {
 }
 
 export function AwardsSection({ student, query }: AwardsSectionProps) {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation('progress');
   const navigation = useNavigation();
 
   if (!query.data) {
-    const retryButton = (
-      <Button
-        isCompact
-        variant="danger"
-        label={t('common:retry')}
-        onPress={() => void query.refetch()}
-      />
-    );
     return (
       <>
         <SectionHeader title={t('awards.title')} />
         {query.error ? (
-          <ErrorNotice error={query.error} title={t('awards.loadFailed')} action={retryButton} />
+          <RetryNotice
+            title={t('awards.loadFailed')}
+            error={query.error}
+            onRetry={() => void query.refetch()}
+          />
         ) : (
           <Skeleton blockHeights={[122]} />
         )}

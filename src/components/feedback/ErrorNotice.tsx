@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { getErrorMessage } from '../../services/getErrorMessage';
+import { ScrollToFooterContext } from '../layout/ScrollToFooterContext';
 import { Notice } from './Notice';
 
 interface ErrorNoticeProps {
@@ -13,7 +15,11 @@ interface ErrorNoticeProps {
 export function ErrorNotice({ error, ...noticeProps }: ErrorNoticeProps) {
   const message = error ? getErrorMessage(error) : undefined;
   useScreenReaderAnnouncement(message);
+  // A form that was submitted from the keyboard may have its footer below the visible content.
+  const scrollToFooter = useContext(ScrollToFooterContext);
   return message ? (
-    <Notice tone="danger" icon="alert-circle-outline" message={message} {...noticeProps} />
+    <View onLayout={scrollToFooter}>
+      <Notice tone="danger" icon="alert-circle-outline" message={message} {...noticeProps} />
+    </View>
   ) : null;
 }

@@ -1,12 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, useContext, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useContext, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { PullToRefresh } from '../../hooks/usePullToRefresh';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
+import { ScrollToFooterContext } from './ScrollToFooterContext';
 
 export const PAGE_MARGIN = 16;
 const CARD_GAP = 12;
@@ -39,6 +44,10 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const isFooterInline = useIsShortWindow() && !hasOwnScroll;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const footerOffsetRef = useRef(0);
+  const scrollToFooter = () =>
+    scrollViewRef.current?.scrollTo({ y: footerOffsetRef.current, animated: false });
 
   const footerBar = footer ? (
     <View
@@ -57,6 +66,7 @@ export function Screen({
         <View className="flex-1">{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           bottomOffset={(isFooterInline ? 0 : footerHeight) + FIELD_MESSAGE_HEIGHT}
@@ -71,7 +81,14 @@ export function Screen({
           }}
         >
           {children}
-          {footerBar && isFooterInline && <View style={INLINE_FOOTER_STYLE}>{footerBar}</View>}
+          {footerBar && isFooterInline && (
+            <View
+              style={INLINE_FOOTER_STYLE}
+              onLayout={(event) => (footerOffsetRef.current = event.nativeEvent.layout.y)}
+            >
+              <ScrollToFooterContext value={scrollToFooter}>{footerBar}</ScrollToFooterContext>
+            </View>
+          )}
         </KeyboardAwareScrollView>
       )}
       {footerBar && !isFooterInline && (

@@ -17,7 +17,7 @@ export function MessageBubble({ item }: { item: ThreadItem }) {
         'overflow-hidden rounded-[18px]',
         isLargeText ? 'max-w-[96%]' : 'max-w-[82%]',
         staffName ? 'rounded-bl-md bg-surface' : 'rounded-br-md bg-primary',
-        item.imageSize && 'w-60',
+        item.imageSize && (isLargeText ? 'w-full' : 'w-60'),
       )}
     >
       {item.imageSize && (

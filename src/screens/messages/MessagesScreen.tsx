@@ -1,17 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { PinnedAnnouncementsLink } from '../../components/announcements/PinnedAnnouncementsLink';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
-import { IconIllustration } from '../../components/illustrations/IconIllustration';
-import { PAGE_MARGIN, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { Composer } from '../../components/messages/Composer';
 import { MessageList } from '../../components/messages/MessageList';
 import { listThreadItems } from '../../components/messages/threadItems';
+import { ThreadPlaceholder } from '../../components/messages/ThreadPlaceholder';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
@@ -51,28 +48,11 @@ export function MessagesScreen() {
         {items.length > 0 ? (
           <MessageList items={items} />
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1, paddingHorizontal: PAGE_MARGIN }}
-          >
-            <QueryContent
-              query={{ data: thread, error: failureReason, refetch: reloadThread }}
-              skeleton={
-                <View className="w-4/5 grow justify-end py-4">
-                  <Skeleton blockHeights={[62, 42, 62]} />
-                </View>
-              }
-            >
-              {() => (
-                <EmptyState
-                  illustration={<IconIllustration icon="chat-outline" />}
-                  title={t('empty.title')}
-                  message={t('empty.message', { centreName: centre.name })}
-                />
-              )}
-            </QueryContent>
-          </ScrollView>
+          <ThreadPlaceholder
+            isLoaded={thread !== undefined}
+            error={failureReason}
+            onRetry={() => void reloadThread()}
+          />
         )}
         <Composer />
       </Screen>
