@@ -21,6 +21,12 @@ function editEveryStudent(
   );
 }
 
+function scrollToAwards(page: Page) {
+  return page
+    .getByRole('heading', { name: 'Awards' })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
 /** Reconnecting refetches the visible screen's queries. */
 async function reconnect(app: PreviewApp, page: Page) {
   await app.goOffline();
@@ -112,14 +118,13 @@ scene('all awards', async ({ app }) => {
 scene('awards loading', async ({ app, page }) => {
   await app.stall('GET /v1/awards');
   await openProgress(app);
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 5000);
+  await scrollToAwards(page);
 });
 
 scene('awards error', async ({ app, page }) => {
   await app.failWith('GET /v1/awards');
   await openProgress(app);
-  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await scrollToAwards(page);
 });
 
 scene('award detail', { tag: '@readme' }, async ({ app }) => {

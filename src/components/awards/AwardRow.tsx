@@ -30,7 +30,7 @@ export function AwardRow({ award }: { award: Schema<'Award'> }) {
           {award.note}
         </Text>
         <Text variant="caption" color="textMuted">
-          {award.awardedBy} · {date}
+          {date} · {award.awardedBy}
         </Text>
       </View>
       {!isLargeText && <Icon name="chevron-right" />}

@@ -29,7 +29,7 @@ export function PathwayCard({ student, pathway, hasTitle }: PathwayCardProps) {
   return (
     <View className="overflow-hidden rounded-card bg-surface pb-4 pt-3">
       {hasTitle && (
-        <Text variant="captionStrong" color="textMuted" role="heading" className="px-4">
+        <Text variant="captionStrong" color="textMuted" role="heading" className="px-4 pb-1.5">
           {pathway.name}
         </Text>
       )}
