@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
 import { seededEmails } from '../../test/browser/support/seededLogins';
+import { emulateFontScale } from './support/emulateFontScale';
+import { smallPhone } from './support/phones';
 import { scene } from './support/scene';
 
 scene('crash fallback', async ({ app, page }) => {
@@ -16,4 +19,17 @@ scene('discard sheet', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'First name' }).fill('Annabel');
   await app.tap('Back');
   await page.getByRole('button', { name: 'Keep editing' }).waitFor();
+});
+
+scene('footer error with large text', async ({ app, page }) => {
+  await app.failWith('PUT /v1/profile/details');
+  await app.signIn();
+  await app.tap('Account');
+  await app.tap(/anna/i);
+  await page.setViewportSize(smallPhone.viewport);
+  await emulateFontScale(page, 2);
+  await page.getByRole('textbox', { name: 'First name' }).fill('Annabel');
+  // Unlike a tap, this submits without scrolling to the footer, as the keyboard's return key does.
+  await page.getByRole('button', { name: 'Save' }).dispatchEvent('click');
+  await expect(page.getByText('Something went wrong')).toBeInViewport({ ratio: 0.9 });
 });

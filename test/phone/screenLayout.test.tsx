@@ -74,6 +74,15 @@ it('scrolls the footer with the content at 200% text on a small phone', () => {
   expect(queryScrollingFooter()).toBeOnTheScreen();
 });
 
+it('keeps a pinned footer out of the scrolling content at 200% text', () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  renderWithInsets(<Screen isFooterPinned footer={footer} />);
+
+  expect(screen.getByTestId('footer')).toBeOnTheScreen();
+  expect(queryScrollingFooter()).toBeNull();
+});
+
 it('scrolls to the footer when an error appears in it at 200% text', () => {
   setWindowDimensions({ fontScale: 2 });
   renderWithInsets(

@@ -6,6 +6,7 @@ import type { PreviewApp } from './PreviewApp';
 import type { Screenshot } from './saveContactSheet';
 
 const MAX_FULL_LENGTH_HEIGHT = 3 * largePhone.viewport.height;
+const MEASUREMENT_PASS_COUNT = 2;
 
 /** Emulates a phone, and saves what the page shows on it. */
 export class ScreenshotRecorder {
@@ -36,10 +37,16 @@ export class ScreenshotRecorder {
   /** Lengthens the viewport to show what is below the fold. Saves nothing if the content fits. */
   async saveFullLengthScreenshot(variantSuffix: string): Promise<void> {
     const phoneViewport = this.viewport;
-    const overflow = await measureScrollOverflow(this.page);
-    if (overflow > 0) {
-      const height = Math.min(phoneViewport.height + overflow, MAX_FULL_LENGTH_HEIGHT);
-      await this.setViewport({ ...phoneViewport, height });
+    // A longer window can change the layout, as in `useIsShortWindow`, so it is measured again.
+    for (let passIndex = 0; passIndex < MEASUREMENT_PASS_COUNT; passIndex++) {
+      const overflow = await measureScrollOverflow(this.page);
+      if (overflow > 0) {
+        const height = Math.min(this.viewport.height + overflow, MAX_FULL_LENGTH_HEIGHT);
+        await this.setViewport({ ...phoneViewport, height });
+        await this.app.waitUntilIdle();
+      }
+    }
+    if (this.viewport !== phoneViewport) {
       await this.saveScreenshot(`${variantSuffix}-full-length`);
       await this.setViewport(phoneViewport);
     }

@@ -8,8 +8,6 @@ interface Fiber {
 
 /** Runs in the page, so it cannot refer to this module's other values. */
 function scaleText(fontScale: number): void {
-  const scaledElements = new WeakSet<Element>();
-
   // react-native-web leaves the scaling props out of the DOM, so they are read from React's tree.
   function getMultiplier(element: HTMLElement): number {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
@@ -25,21 +23,25 @@ function scaleText(fontScale: number): void {
     return fontScale;
   }
 
-  function scaleNewElements(): void {
-    const elements = Array.from(document.body.querySelectorAll<HTMLElement>('[dir], span, input'));
-    for (const element of elements.filter((candidate) => !scaledElements.has(candidate))) {
-      scaledElements.add(element);
+  // The dataset records each scaled size, so that a size that React has written since is detected.
+  function scaleElements(): void {
+    document.body.querySelectorAll<HTMLElement>('[dir], span, input').forEach((element) => {
       for (const property of ['fontSize', 'lineHeight'] as const) {
         const size = element.style[property];
-        if (size.endsWith('px')) {
+        if (size.endsWith('px') && size !== element.dataset[property]) {
           element.style[property] = `${parseFloat(size) * getMultiplier(element)}px`;
+          element.dataset[property] = element.style[property];
         }
       }
-    }
+    });
   }
 
-  scaleNewElements();
-  new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
+  scaleElements();
+  new MutationObserver(scaleElements).observe(document.body, {
+    childList: true,
+    subtree: true,
+    attributeFilter: ['style'],
+  });
   document.documentElement.dataset.fontScale = String(fontScale);
   window.visualViewport?.dispatchEvent(new Event('resize'));
 }

@@ -19,7 +19,13 @@ export function ErrorNotice({ error, ...noticeProps }: ErrorNoticeProps) {
   const scrollToFooter = useContext(ScrollToFooterContext);
   return message ? (
     <View onLayout={scrollToFooter}>
-      <Notice tone="danger" icon="alert-circle-outline" message={message} {...noticeProps} />
+      <Notice
+        isActionBelow
+        tone="danger"
+        icon="alert-circle-outline"
+        message={message}
+        {...noticeProps}
+      />
     </View>
   ) : null;
 }

@@ -15,9 +15,11 @@ interface NoticeProps {
   message: string;
   /** A compact Button. When the row is too narrow, it fills a row of its own below the text. */
   action?: ReactNode;
+  /** Gives the action its own row at any width, for a long message. */
+  isActionBelow?: boolean;
 }
 
-export function Notice({ tone, icon, title, message, action }: NoticeProps) {
+export function Notice({ tone, icon, title, message, action, isActionBelow = false }: NoticeProps) {
   const colors = useColors();
   const isLargeText = useIsLargeText();
   return (
@@ -28,7 +30,7 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps) {
       <View
         accessible
         className="shrink grow-[100] flex-row gap-3"
-        style={{ flexBasis: isLargeText ? '100%' : MIN_TEXT_WIDTH }}
+        style={{ flexBasis: isLargeText || isActionBelow ? '100%' : MIN_TEXT_WIDTH }}
       >
         {!isLargeText && <Icon name={icon} color={tone} size={24} />}
         <View className="flex-1 justify-center gap-0.5">

@@ -26,6 +26,8 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** The main actions. They stay above the keyboard, or follow the content in a short window. */
   footer?: ReactNode;
+  /** Keeps a short footer fixed in a short window too, where it confirms a choice in a long list. */
+  isFooterPinned?: boolean;
   pullToRefresh?: PullToRefresh;
   /** Set when the content is a list that scrolls itself and sets its own margins. */
   hasOwnScroll?: boolean;
@@ -34,6 +36,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
+  isFooterPinned = false,
   pullToRefresh,
   hasOwnScroll = false,
   children,
@@ -43,7 +46,7 @@ export function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterInline = useIsShortWindow() && !hasOwnScroll;
+  const isFooterInline = useIsShortWindow() && !hasOwnScroll && !isFooterPinned;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const footerOffsetRef = useRef(0);
   const scrollToFooter = () =>
