@@ -102,6 +102,15 @@ scene('payment received', async ({ app }) => {
 
 scene('empty', ({ app }) => openBilling(app, 'new'));
 
+scene('card refused with no payments', async ({ app }) => {
+  const cardSetup = { id: 'setup-1', status: 'failed', checkoutUrl: null } as const;
+  await app.respondTo('POST /v1/card-setups', cardSetup);
+  await app.respondTo('GET /v1/card-setups/{setupId}', cardSetup);
+  await openBilling(app, 'new');
+  await app.tap('Payments');
+  await app.tap('Add a card');
+});
+
 scene('remove card', async ({ app }) => {
   await openBilling(app, 'family');
   await app.tap('Remove');

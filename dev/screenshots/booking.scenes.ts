@@ -101,6 +101,10 @@ scene('processing offline', async ({ app }) => {
 
 scene('declined', ({ app }) => payForBooking(app, { status: 'failed', failureReason: 'declined' }));
 
+scene('payment cancelled', ({ app }) =>
+  payForBooking(app, { status: 'failed', failureReason: 'cancelled' }),
+);
+
 scene('refunded', ({ app }) =>
   payForBooking(app, { status: 'succeeded', refunds: [buildRefund()] }),
 );

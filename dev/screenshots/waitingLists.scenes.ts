@@ -1,21 +1,20 @@
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
 
+const CLASSES_ENDPOINT = 'GET /v1/students/{studentId}/programs/{programId}/classes';
 const OFFER_ENDPOINT = 'GET /v1/students/{studentId}/classes/{classId}/offer';
 
-async function openFullClasses(app: PreviewApp) {
+async function openClassList(app: PreviewApp) {
   await app.signIn('family');
   await app.tap('Book a class');
-  for (const name of [
-    /^Mia/,
-    'Continue',
-    /^Swimming/,
-    'Continue',
-    'Continue',
-    'Join a waiting list',
-  ]) {
+  for (const name of [/^Mia/, 'Continue', /^Swimming/, 'Continue', 'Continue']) {
     await app.tap(name);
   }
+}
+
+async function openFullClasses(app: PreviewApp) {
+  await openClassList(app);
+  await app.tap('Join a waiting list');
 }
 
 async function tapFromHome(app: PreviewApp, ...names: string[]) {
@@ -38,11 +37,27 @@ scene('full classes busy', async ({ app }) => {
   await app.tap('Join waiting list');
 });
 
+scene('full classes empty', async ({ app }) => {
+  await openClassList(app);
+  await app.editResponse(CLASSES_ENDPOINT, (classes) => ({ ...classes, fullOptions: [] }));
+  await app.tap('Join a waiting list');
+});
+
 scene('home', ({ app }) => tapFromHome(app));
 
 scene('entries', ({ app }) => tapFromHome(app, 'in line'));
 
 scene('leave', ({ app }) => tapFromHome(app, 'in line', 'Leave the list'));
+
+scene('entries empty', async ({ app }) => {
+  await tapFromHome(app, 'in line', 'Leave the list');
+  await app.respondTo('DELETE /v1/waiting-list-entries/{entryId}', undefined);
+  await app.editResponse('GET /v1/home', (home) => ({
+    ...home,
+    bookingPrompts: { ...home.bookingPrompts, waitingListEntries: [] },
+  }));
+  await app.tap('Yes, leave the list');
+});
 
 scene('entries offline', async ({ app }) => {
   await tapFromHome(app, 'in line');

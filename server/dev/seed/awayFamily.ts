@@ -8,7 +8,7 @@ import { addStudent, registerHolder, type Student } from './members.js';
 import { setLevel } from './progress.js';
 import { ENROLMENT_DAYS_AGO, getRequired, type Timetable } from './publishTimetable.js';
 
-async function reportPastHoliday(seeder: Seeder, { id, holder }: Student) {
+async function reportPastAwayPeriod(seeder: Seeder, { id, holder }: Student) {
   seeder.stack.clock.freezeAt(subDays(seeder.now, 35));
   const period = { studentIds: [id], from: seeder.getDate(-28), to: seeder.getDate(-15) };
   const preview = await holder.api.post<AwaySession[]>('/absences/preview', period);
@@ -29,7 +29,7 @@ export async function seedAwayFamily(seeder: Seeder, timetable: Timetable): Prom
   }
   await bookTerm(timetable, eli, 'stage5Thursday');
   await bookTerm(timetable, ada, 'stage5Monday');
-  await reportPastHoliday(seeder, eli);
+  await reportPastAwayPeriod(seeder, eli);
   await markPastAttendance(seeder, holder);
 
   const credits = await holder.api.get<Credit[]>('/credits');

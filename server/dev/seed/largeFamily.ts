@@ -28,12 +28,10 @@ const STUDENTS = [
 
 async function grantAwards(seeder: Seeder, student: Student): Promise<void> {
   const awardedBy = 'Anastasia Vasilyeva-Lindqvist';
-  let weekCount = AWARD_ROUND_COUNT * NOTES_BY_AWARD_KIND.length;
-  while (weekCount > 0) {
-    for (const [kind, note] of NOTES_BY_AWARD_KIND) {
-      seeder.setClockDaysAgo(7 * weekCount--);
-      await grantSeenAward(seeder, student, { kind, note, awardedBy });
-    }
+  const awards = Array.from({ length: AWARD_ROUND_COUNT }, () => NOTES_BY_AWARD_KIND).flat();
+  for (const [index, [kind, note]] of awards.entries()) {
+    seeder.setClockDaysAgo(7 * (awards.length - index));
+    await grantSeenAward(seeder, student, { kind, note, awardedBy });
   }
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, inject, it, onTestFinished, vi } from 'vitest';
+import { MEMBERSHIP_HEADER } from '../../src/middleware/authenticateRequest.js';
 import type { AuthResponse } from '../../src/models/schemas/auth.js';
 import type { Credit } from '../../src/models/schemas/credits.js';
 import { centres } from '../../src/models/tables/centres.js';
@@ -32,7 +33,7 @@ async function listClarkeCreditStatuses({ urls }: Stack): Promise<string[]> {
   );
   const credits = await createApiClient(urls.apiUrl, () => ({
     Authorization: `Bearer ${tokens.accessToken}`,
-    'X-Membership-Id': String(profile.memberships[0]?.id),
+    [MEMBERSHIP_HEADER]: String(profile.memberships[0]?.id),
   })).get<Credit[]>('/v1/credits');
   return credits.map(({ status }) => status).sort();
 }

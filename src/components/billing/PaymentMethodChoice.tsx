@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../services/apiTypes';
 import { formatCard, formatCardExpiry } from '../../utils/payments';
-import { Notice } from '../feedback/Notice';
+import { IconTile } from '../icons/IconTile';
 import { ChoiceCard } from '../inputs/ChoiceCard';
+import { ListGroup } from '../lists/ListGroup';
+import { ListRow } from '../lists/ListRow';
 import { Text } from '../text/Text';
 
 interface PaymentMethodChoiceProps {
@@ -21,12 +23,13 @@ export function PaymentMethodChoice({
   const { card, method } = checkout;
   if (!card || method !== 'saved_card') {
     return (
-      <Notice
-        tone="primary"
-        icon="lock-outline"
-        title={t('method.card')}
-        message={t('method.hostedPage')}
-      />
+      <ListGroup>
+        <ListRow
+          title={t('method.card')}
+          subtitle={t('method.hostedPage')}
+          leading={<IconTile name="credit-card-lock-outline" />}
+        />
+      </ListGroup>
     );
   }
   return (

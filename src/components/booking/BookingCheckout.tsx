@@ -24,7 +24,7 @@ import { isZeroAmount } from '../../utils/money';
 interface BookingCheckoutProps extends PropsWithChildren {
   draft: BookingDraft;
   stepNumber?: number;
-  /** Shown under the title. */
+  /** Shown under the summary. */
   notice?: ReactNode;
   /** Without it, a 409 is shown like any other error. */
   onConflict?: (code: ApiErrorCode) => void;
@@ -97,8 +97,8 @@ export function BookingCheckout({
       onContinue={submitBooking}
     >
       <PageTitle title={t(isPaidByCard ? 'confirm.payTitle' : 'confirm.bookTitle')} />
-      {notice}
       <BookingSummary draft={draft} />
+      {notice}
       {isPaidByCard && (
         <PaymentMethodChoice
           checkout={checkout}

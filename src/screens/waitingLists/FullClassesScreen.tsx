@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Notice } from '../../components/feedback/Notice';
 import { OfflineNotice } from '../../components/feedback/OfflineNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { PageTitle } from '../../components/text/PageTitle';
 import { FullClassCard } from '../../components/waitingLists/FullClassCard';
+import { WaitingListExplanation } from '../../components/waitingLists/WaitingListExplanation';
 import { useBookableClasses } from '../../hooks/useBooking';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -43,7 +43,7 @@ export function FullClassesScreen({ navigation, route }: MemberScreenProps<'Full
               {fullOptions.map((option) => (
                 <FullClassCard key={option.classId} student={student} option={option} />
               ))}
-              <Notice tone="primary" icon="timer-sand" message={t('explanation')} />
+              <WaitingListExplanation />
             </>
           )
         }

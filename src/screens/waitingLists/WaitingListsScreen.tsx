@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineCaption } from '../../components/feedback/OfflineCaption';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { Text } from '../../components/text/Text';
 import { EntryCard } from '../../components/waitingLists/EntryCard';
+import { WaitingListExplanation } from '../../components/waitingLists/WaitingListExplanation';
 import { useHome } from '../../hooks/useHome';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -25,7 +26,7 @@ export function WaitingListsScreen({ navigation }: MemberScreenProps<'WaitingLis
       pullToRefresh={pullToRefresh}
       header={<StackHeader title={t('title')} updatedAt={homeQuery.dataUpdatedAt} />}
     >
-      <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[40, 150, 150]} />}>
+      <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[150, 150]} />}>
         {() =>
           entries.length === 0 ? (
             <EmptyState
@@ -36,10 +37,10 @@ export function WaitingListsScreen({ navigation }: MemberScreenProps<'WaitingLis
             />
           ) : (
             <>
-              <Text color="textMuted">{t(isOnline ? 'explanation' : 'offline')}</Text>
               {entries.map((entry) => (
                 <EntryCard key={entry.id} entry={entry} />
               ))}
+              {isOnline ? <WaitingListExplanation /> : <OfflineCaption message={t('offline')} />}
             </>
           )
         }
