@@ -25,7 +25,7 @@ scene('footer error with large text', async ({ app, page }) => {
   await app.failWith('PUT /v1/profile/details');
   await app.signIn();
   await app.tap('Account');
-  await app.tap(/anna/i);
+  await app.tap(seededEmails.family);
   await page.setViewportSize(smallPhone.viewport);
   await emulateFontScale(page, 2);
   await page.getByRole('textbox', { name: 'First name' }).fill('Annabel');
