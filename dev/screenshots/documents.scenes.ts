@@ -25,6 +25,12 @@ scene('share award refused', async ({ app, page }) => {
   await page.getByText(/can’t print/).waitFor();
 });
 
+scene('share award busy', async ({ app }) => {
+  await app.stall('GET /v1/awards/{awardId}/certificate');
+  await openAward(app);
+  await app.tap('Share');
+});
+
 scene('share award offline', async ({ app }) => {
   await openAward(app);
   await app.goOffline();

@@ -74,12 +74,18 @@ export function InvoiceCheckout({ title, invoices, amount, checkout }: InvoiceCh
         <>
           <ErrorNotice error={payMutation.error} />
           <PriceSummary label={t('checkout.total')} amount={amount} />
-          {canPayByCard && (
+          {canPayByCard ? (
             <Button
               label={t('checkout.pay', { amount: formatMoney(amount) })}
               isDisabled={!isOnline}
               isBusy={payMutation.isPending}
               onPress={submitPayment}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              label={t('common:close')}
+              onPress={() => navigation.goBack()}
             />
           )}
         </>

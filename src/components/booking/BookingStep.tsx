@@ -14,7 +14,7 @@ import { StepHeader } from './StepHeader';
 interface BookingStepProps extends PropsWithChildren {
   /** Undefined for a booking that skips the earlier steps. */
   stepNumber?: number;
-  /** Shown above the button. */
+  /** Shown above the button. A footer without it is short enough to stay pinned with large text. */
   summary?: ReactNode;
   continueLabel?: string;
   isBusy?: boolean;
@@ -43,6 +43,7 @@ export function BookingStep({
   const pendingPayment = billing?.pendingPayments.find(({ purpose }) => purpose === 'booking');
   return (
     <Screen
+      isFooterPinned={!summary}
       header={
         stepNumber ? <StepHeader stepNumber={stepNumber} /> : <StackHeader title={t('title')} />
       }

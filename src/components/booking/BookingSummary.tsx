@@ -16,6 +16,7 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
   const { formatSchedule } = useBookingOptionFormat();
   const isLargeText = useIsLargeText();
   const { student, program, levelName, option } = draft;
+  const separator = isLargeText ? '\n' : ' · ';
   const duration = t('duration', { minutes: option.durationMin });
   const dateRange = t('dateRange', {
     first: formatLocalDate(option.firstStartsAt, 'short'),
@@ -35,9 +36,11 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
       </Text>
       <Text variant="itemTitle" color="onHero">{`${program.name} · ${levelName}`}</Text>
       {option.sessionCount > 1 && (
-        <Text color="onHeroMuted">{[option.termName, dateRange].filter(Boolean).join(' · ')}</Text>
+        <Text color="onHeroMuted">
+          {[option.termName, dateRange].filter(Boolean).join(separator)}
+        </Text>
       )}
-      <Text color="onHeroMuted">{`${duration} · ${option.venue} · ${option.instructor}`}</Text>
+      <Text color="onHeroMuted">{[duration, option.venue, option.instructor].join(separator)}</Text>
     </HeroCard>
   );
 }

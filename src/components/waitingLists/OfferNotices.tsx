@@ -18,6 +18,7 @@ export function OfferNotices() {
           entry.offerExpiresAt && (
             <Notice
               key={entry.id}
+              isActionBelow
               tone="success"
               icon="party-popper"
               title={t('offer.title', { name: entry.student.firstName })}

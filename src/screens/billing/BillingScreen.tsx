@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { AmountHero } from '../../components/billing/AmountHero';
 import { BillingHistory } from '../../components/billing/BillingHistory';
 import { OverdueBanner } from '../../components/billing/OverdueBanner';
 import { PendingPaymentNotice } from '../../components/billing/PendingPaymentNotice';
@@ -7,10 +8,8 @@ import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
 import { SavedCardSection } from '../../components/billing/SavedCardSection';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { HeroCard } from '../../components/layout/HeroCard';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { Text } from '../../components/text/Text';
 import { useBillingOverview } from '../../hooks/useBilling';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useInvalidate } from '../../hooks/useInvalidate';
@@ -36,17 +35,11 @@ export function BillingScreen() {
       >
         {({ balanceDue, overdueAmount, overdueSince, pendingPayments, checkout }) => (
           <>
-            <HeroCard>
-              <Text variant="captionStrong" color="onHeroMuted">
-                {t('balance.title')}
-              </Text>
-              <Text variant="price" color="onHero">
-                {formatMoney(balanceDue)}
-              </Text>
-              <Text color="onHeroMuted">
-                {t(isZeroAmount(balanceDue) ? 'balance.settled' : 'balance.unpaid')}
-              </Text>
-            </HeroCard>
+            <AmountHero
+              label={t('balance.title')}
+              amount={balanceDue}
+              description={t(isZeroAmount(balanceDue) ? 'balance.settled' : 'balance.unpaid')}
+            />
             {overdueSince !== null && <OverdueBanner amount={overdueAmount} />}
             {pendingPayments.map(({ id, amount, description }) => (
               <PendingPaymentNotice

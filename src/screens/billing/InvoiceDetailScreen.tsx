@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AmountHero } from '../../components/billing/AmountHero';
 import { PaymentList } from '../../components/billing/PaymentList';
 import { ReceptionNotice } from '../../components/billing/ReceptionNotice';
 import { getInvoicePill } from '../../components/billing/statusPills';
@@ -7,12 +8,10 @@ import { SharePdfButton } from '../../components/documents/SharePdfButton';
 import { Pill } from '../../components/feedback/Pill';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { HeroCard } from '../../components/layout/HeroCard';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { DetailRow } from '../../components/lists/DetailRow';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { Text } from '../../components/text/Text';
 import { useBillingOverview, useInvoice } from '../../hooks/useBilling';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -22,7 +21,7 @@ import { formatDate } from '../../utils/dates';
 export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'InvoiceDetail'>) {
   const { t } = useTranslation(['billing', 'documents']);
   const { invoiceId } = route.params;
-  const { formatMoney, formatLocalDate } = useCentreFormat();
+  const { formatLocalDate } = useCentreFormat();
   const invoiceQuery = useInvoice(invoiceId);
   const pullToRefresh = usePullToRefresh(invoiceQuery.refetch);
   const isPaidAtReception = useBillingOverview().data?.checkout.method === 'reception';
@@ -63,15 +62,11 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
       <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 170]} />}>
         {(invoice) => (
           <>
-            <HeroCard>
-              <Text variant="captionStrong" color="onHeroMuted">
-                {t('invoice.number', { number: invoice.number })}
-              </Text>
-              <Text variant="price" color="onHero">
-                {formatMoney(invoice.amount)}
-              </Text>
-              <Text color="onHeroMuted">{invoice.description}</Text>
-            </HeroCard>
+            <AmountHero
+              label={t('invoice.number', { number: invoice.number })}
+              amount={invoice.amount}
+              description={invoice.description}
+            />
             <ListGroup>
               <DetailRow
                 icon="receipt-text-outline"

@@ -74,3 +74,9 @@ it('points to reception without a gateway', async () => {
   expect(screen.getByText('Pay at reception')).toBeOnTheScreen();
   expect(screen.queryByRole('button', PAY_BUTTON)).not.toBeOnTheScreen();
 });
+
+it('offers Close in place of paying without a gateway', async () => {
+  await renderCheckout([buildInvoice()], checkouts.reception);
+
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { PageTitle } from '../../components/text/PageTitle';
 import { useBookableClasses } from '../../hooks/useBooking';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
@@ -35,6 +36,7 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
   const { t } = useTranslation('booking');
   const { student, program, attemptedOptionId, conflictCode } = route.params;
   const { formatPriceBreakdown } = useBookingOptionFormat();
+  const isShortWindow = useIsShortWindow();
   const classesQuery = useBookableClasses(student.id, program.id);
   const [chosenType, setChosenType] = useState<BookingType>();
   const [selectedId, setSelectedId] = useState<string>();
@@ -60,7 +62,10 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
       stepNumber={4}
       hasFooter={options.length > 0}
       summary={
-        option && <PriceSummary label={formatPriceBreakdown(option)} amount={option.amount} />
+        option &&
+        !isShortWindow && (
+          <PriceSummary label={formatPriceBreakdown(option)} amount={option.amount} />
+        )
       }
       onContinue={
         draft &&

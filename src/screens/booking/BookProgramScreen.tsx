@@ -28,10 +28,12 @@ export function BookProgramScreen({ navigation, route }: MemberScreenProps<'Book
         (() => navigation.navigate('BookLevel', { student, program: selectedProgram }))
       }
     >
-      <PageTitle
-        title={t('programs.title', { studentName: student.firstName })}
-        subtitle={t('programs.subtitle')}
-      />
+      {programsQuery.data?.length !== 0 && (
+        <PageTitle
+          title={t('programs.title', { studentName: student.firstName })}
+          subtitle={t('programs.subtitle')}
+        />
+      )}
       <QueryContent query={programsQuery} skeleton={<Skeleton blockHeights={[72, 72, 72]} />}>
         {(programs) =>
           programs.length === 0 ? (

@@ -32,7 +32,7 @@ export function BookStudentScreen() {
         selectedStudent && (() => navigation.navigate('BookProgram', { student: selectedStudent }))
       }
     >
-      <PageTitle title={t('students.title')} />
+      {studentsQuery.data?.length !== 0 && <PageTitle title={t('students.title')} />}
       <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[76, 76]} />}>
         {(students) =>
           students.length === 0 ? (

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { checkouts } from '../../../test/fixtures/billing';
 import { buildBookingOption } from '../../../test/fixtures/booking';
 import { mia } from '../../../test/fixtures/students';
@@ -23,14 +23,24 @@ async function renderOffer(
   services.api.respondTo(OFFER_ENDPOINT, offer);
   services.api.respondTo('GET /v1/home', home);
   await renderScreen(TermOfferScreen, { services, params });
-  await screen.findByRole('button', { name: /^Pay |See other classes/ });
-  await waitFor(() => expect(services.api.getInputs('GET /v1/home')).toHaveLength(1));
-  await act(async () => {});
+  // This button appears once both the offer and Home have loaded.
+  await screen.findByRole('button', { name: /Decline this spot|Not continuing/ });
   return services;
 }
 
 const pressButton = async (name: string) =>
   userEvent.press(await screen.findByRole('button', { name }));
+
+async function payForEndedOffer() {
+  const { api } = await renderOffer();
+  api.failWith('POST /v1/bookings', 'class_full', 409);
+  api.respondTo(
+    OFFER_ENDPOINT,
+    buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
+  );
+  await pressButton('Pay £150.00');
+  await screen.findByText('This spot can’t be booked');
+}
 
 it('says until when the spot is held', async () => {
   await renderOffer();
@@ -75,17 +85,13 @@ it('stops asking for the saved card once the reloaded offer has none', async () 
 });
 
 it('offers other classes once the spot has gone', async () => {
-  await renderOffer(
-    buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
-  );
+  await payForEndedOffer();
 
   expect(screen.getByRole('button', { name: 'See other classes' })).toBeOnTheScreen();
 });
 
 it('has no decline button once the offer has ended', async () => {
-  await renderOffer(
-    buildTermOffer({ heldUntil: null, option: buildBookingOption({ availableSpotCount: 0 }) }),
-  );
+  await payForEndedOffer();
 
   expect(screen.queryByRole('button', { name: 'Decline this spot' })).not.toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
   if (!offerQuery.data) {
     return (
       <Screen header={<StackHeader title={t('booking:title')} />}>
-        <QueryContent query={offerQuery} skeleton={<Skeleton blockHeights={[32, 76, 190, 72]} />}>
+        <QueryContent query={offerQuery} skeleton={<Skeleton blockHeights={[32, 186, 76, 60]} />}>
           {() => null}
         </QueryContent>
       </Screen>

@@ -69,6 +69,7 @@ export function MoveClassScreen({ navigation, route }: MemberScreenProps<'MoveCl
     <Screen
       // Remounting scrolls to the top, where the conflict is explained.
       key={conflictCode}
+      isFooterPinned
       header={header}
       footer={
         openOptions.length > 0 && (
