@@ -9,42 +9,43 @@ async function openList(app: PreviewApp) {
   await app.tap(/new announcements/);
 }
 
-scene('announcement on home', ({ app }) => app.signIn('family'));
+scene('list', ({ app }) => openList(app));
 
-scene('announcements link for a relative', async ({ app }) => {
-  await app.signIn('relative');
-  await app.tap('Account');
+scene('long titles', async ({ app }) => {
+  const title = 'Changes to the changing rooms and car park during the half-term refurbishment';
+  await app.editResponse(GET_LIST, (announcements) =>
+    announcements.map((announcement, index) => ({ ...announcement, title, isRead: index > 0 })),
+  );
+  await openList(app);
 });
 
-scene('announcements list', ({ app }) => openList(app));
-
-scene('announcements offline', async ({ app }) => {
+scene('offline', async ({ app }) => {
   await openList(app);
   await app.goOffline();
 });
 
-scene('announcements empty', async ({ app }) => {
+scene('empty', async ({ app }) => {
   await app.respondTo(GET_LIST, []);
   await openList(app);
 });
 
-scene('announcements loading', async ({ app }) => {
+scene('loading', async ({ app }) => {
   await app.stall(GET_LIST);
   await openList(app);
 });
 
-scene('announcements error', async ({ app, page }) => {
+scene('error', async ({ app, page }) => {
   await app.failWith(GET_LIST);
   await openList(app);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
-scene('announcement detail', async ({ app }) => {
+scene('detail', async ({ app }) => {
   await openList(app);
   await app.tap(/Bring pyjamas/);
 });
 
-scene('announcement withdrawn', async ({ app }) => {
+scene('withdrawn', async ({ app }) => {
   await openList(app);
   await app.respondTo(GET_LIST, []);
   await app.tap(/Bring pyjamas/);

@@ -7,35 +7,54 @@ const POST_REPORT = 'POST /v1/absences';
 async function openAway(app: PreviewApp, login: 'family' | 'large' = 'family') {
   await app.signIn(login);
   await app.tap('Schedule');
-  await app.tap('Away for a while?');
+  await app.tap('Going away?');
 }
 
-scene('away form', ({ app }) => openAway(app));
+scene('form', ({ app }) => openAway(app));
 
-scene('away large family', ({ app }) => openAway(app, 'large'));
+scene('large family', ({ app }) => openAway(app, 'large'));
 
-scene('away empty', async ({ app, page }) => {
+scene('empty', async ({ app }) => {
   await app.respondTo(POST_PREVIEW, []);
   await openAway(app);
-  await page.getByText('No lessons to report').scrollIntoViewIfNeeded();
 });
 
-scene('away offline', async ({ app }) => {
+scene('nobody selected', async ({ app }) => {
+  await openAway(app);
+  for (const name of [/^Mia$/, /^Leo$/, /^Anna$/]) {
+    await app.tap(name);
+  }
+});
+
+scene('loading', async ({ app }) => {
+  await app.stall(POST_PREVIEW);
+  await openAway(app);
+});
+
+scene('error', async ({ app, page }) => {
+  await app.failWith(POST_PREVIEW);
+  await openAway(app);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
+scene('busy', async ({ app }) => {
+  await app.stall(POST_REPORT);
+  await openAway(app);
+  await app.tap(/^Report \d/);
+});
+
+scene('offline', async ({ app }) => {
   await openAway(app);
   await app.goOffline();
 });
 
-scene('away conflict', async ({ app, page }) => {
+scene('conflict', async ({ app }) => {
   await app.failWith(POST_REPORT, 'absence_preview_changed', 409);
   await openAway(app);
   await app.tap(/^Report \d/);
-  await page
-    .getByText(/^Credit until/)
-    .last()
-    .scrollIntoViewIfNeeded();
 });
 
-scene('away reported', async ({ app }) => {
+scene('reported', async ({ app }) => {
   await app.respondTo(POST_REPORT, { absenceCount: 4, creditCount: 3 });
   await openAway(app);
   await app.tap(/^Report \d/);

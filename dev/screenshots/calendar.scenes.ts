@@ -10,21 +10,49 @@ async function openCalendar(app: PreviewApp) {
   await app.tap(/Calendar and reminders/);
 }
 
-scene('calendar off', ({ app }) => openCalendar(app));
+scene('off', ({ app }) => openCalendar(app));
 
-scene('calendar on with reminders', async ({ app, page }) => {
+scene('on with reminders', async ({ app, page }) => {
   await app.respondTo(GET_SUBSCRIPTION, ENABLED);
   await openCalendar(app);
   await page.getByRole('switch', { name: 'Remind me before lessons' }).click();
 });
 
-scene('calendar replace', async ({ app }) => {
+scene('replace', async ({ app }) => {
   await app.respondTo(GET_SUBSCRIPTION, ENABLED);
   await openCalendar(app);
   await app.tap(/Replace the link/);
 });
 
-scene('calendar error', async ({ app, page }) => {
+scene('turn off', async ({ app }) => {
+  await app.respondTo(GET_SUBSCRIPTION, ENABLED);
+  await openCalendar(app);
+  await app.tap(/Turn off the link/);
+});
+
+scene('link hidden', async ({ app }) => {
+  await app.respondTo(GET_SUBSCRIPTION, { isEnabled: true, url: null });
+  await openCalendar(app);
+});
+
+scene('busy', async ({ app }) => {
+  await app.stall('PUT /v1/calendar-subscription');
+  await openCalendar(app);
+  await app.tap('Create my calendar link');
+});
+
+scene('offline', async ({ app }) => {
+  await app.respondTo(GET_SUBSCRIPTION, ENABLED);
+  await openCalendar(app);
+  await app.goOffline();
+});
+
+scene('loading', async ({ app }) => {
+  await app.stall(GET_SUBSCRIPTION);
+  await openCalendar(app);
+});
+
+scene('error', async ({ app, page }) => {
   await app.failWith(GET_SUBSCRIPTION);
   await openCalendar(app);
   await page.getByRole('button', { name: 'Retry' }).waitFor();

@@ -19,6 +19,18 @@ scene('one student in a later week', async ({ app }) => {
   await app.tap('Later week');
 });
 
+scene('relative on Saturday', async ({ app }) => {
+  await app.signIn('relative');
+  await app.tap('Schedule');
+  await app.tap(/^Saturday/);
+});
+
+scene('relative with nothing booked', async ({ app }) => {
+  await app.respondTo('GET /v1/schedule', []);
+  await app.signIn('relative');
+  await app.tap('Schedule');
+});
+
 scene('loading', async ({ app }) => {
   await app.stall('GET /v1/schedule');
   await app.signIn();
@@ -35,6 +47,13 @@ scene('history', async ({ app }) => {
   await app.signIn();
   await app.tap('Schedule');
   await app.tap('History');
+});
+
+scene('history offline', async ({ app }) => {
+  await app.signIn();
+  await app.tap('Schedule');
+  await app.tap('History');
+  await app.goOffline();
 });
 
 scene('history loading', async ({ app }) => {
