@@ -41,6 +41,10 @@ export function isSameYear(firstDate: string, secondDate: string): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }
 
+export function isSameMonth(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
+}
+
 export function addCalendarDays(calendarDate: string, dayCount: number): string {
   return format(addDays(parseISO(calendarDate), dayCount), 'yyyy-MM-dd');
 }

@@ -2,8 +2,10 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
+import { formatClassName } from '../../utils/formatClassName';
 import { Button } from '../buttons/Button';
 import { Pill } from '../feedback/Pill';
 import { Icon } from '../icons/Icon';
@@ -19,9 +21,17 @@ interface CreditCardProps {
 export function CreditCard({ credit, isBookingDisabled, onBook }: CreditCardProps) {
   const { t } = useTranslation('absences');
   const { formatLocalDate } = useCentreFormat();
+  const isLargeText = useIsLargeText();
   const { status, student, missedSession, makeup } = credit;
   const isExpired = status === 'expired';
-  const expiryDate = formatDate(credit.expiresOn, 'long');
+  const expiryDate = formatDate(credit.expiresOn, isLargeText ? 'short' : 'long');
+  const leading = isExpired ? (
+    <View className="h-10 w-10 items-center justify-center">
+      <Icon name="timer-sand-complete" size={26} />
+    </View>
+  ) : (
+    <StudentAvatar student={student} size={40} />
+  );
 
   return (
     <View
@@ -31,16 +41,10 @@ export function CreditCard({ credit, isBookingDisabled, onBook }: CreditCardProp
       )}
     >
       <View accessible className="flex-row gap-3">
-        {isExpired ? (
-          <View className="h-10 w-10 items-center justify-center">
-            <Icon name="timer-sand-complete" size={26} />
-          </View>
-        ) : (
-          <StudentAvatar student={student} size={40} />
-        )}
+        {!isLargeText && leading}
         <View className="flex-1 gap-0.5">
           <Text variant="itemTitle" color={isExpired ? 'textMuted' : 'text'}>
-            {t('className', { program: credit.programName, level: credit.levelName })}
+            {formatClassName(credit.programName, credit.levelName)}
           </Text>
           <Text variant="caption" color="textMuted" className={isExpired ? undefined : 'mb-1.5'}>
             {t(missedSession.isCancelled ? 'credits.cancelled' : 'credits.missed', {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { MemberParamList } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 import { SuccessState } from '../feedback/SuccessState';
@@ -26,10 +27,7 @@ export function MakeupConfirmation({
   const navigation = useNavigation<StackNavigationProp<MemberParamList>>();
   const { formatLocalDate, formatTime } = useCentreFormat();
   const name = spentCredit.student.firstName;
-  const className = t('className', {
-    program: spentCredit.programName,
-    level: spentCredit.levelName,
-  });
+  const className = formatClassName(spentCredit.programName, spentCredit.levelName);
 
   return (
     <Screen

@@ -1,6 +1,8 @@
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMembership } from '../../providers/MembershipContext';
 import type { Schema } from '../../services/apiTypes';
 import { groupEntriesByDate } from '../../utils/scheduleEntries';
@@ -12,14 +14,22 @@ import { Text } from '../text/Text';
 interface MakeupOptionListProps {
   options: Schema<'MakeupOption'>[];
   selectedSessionId: string | undefined;
+  /** Shown directly below the selected option. */
+  selectionFooter: ReactNode;
   onSelect: (sessionId: string) => void;
 }
 
 /** `options` are in start order. They are grouped by day in the centre's timezone. */
-export function MakeupOptionList({ options, selectedSessionId, onSelect }: MakeupOptionListProps) {
+export function MakeupOptionList({
+  options,
+  selectedSessionId,
+  selectionFooter,
+  onSelect,
+}: MakeupOptionListProps) {
   const { t } = useTranslation('absences');
   const { timezone } = useMembership().centre;
   const { formatRelativeDate, formatTime } = useCentreFormat();
+  const dateStyle = useIsLargeText() ? 'weekdayShort' : 'weekdayLong';
   const optionsByDate = groupEntriesByDate(options, timezone);
 
   return (
@@ -27,26 +37,28 @@ export function MakeupOptionList({ options, selectedSessionId, onSelect }: Makeu
       {[...optionsByDate].map(([date, dayOptions]) => (
         <View key={date} className="gap-2">
           <Text variant="itemTitle" role="heading">
-            {formatRelativeDate(date, 'weekdayLong')}
+            {formatRelativeDate(date, dateStyle)}
           </Text>
           {dayOptions.map(({ sessionId, startsAt, makeupSpotCount, ...option }) => (
-            <ChoiceCard
-              key={sessionId}
-              isSelected={sessionId === selectedSessionId}
-              onPress={() => onSelect(sessionId)}
-            >
-              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="itemTitle">{formatTime(startsAt)}</Text>
-                <Pill
-                  tone={makeupSpotCount === 1 ? 'warning' : 'success'}
-                  label={t('makeup.spotCount', { count: makeupSpotCount })}
-                />
-              </View>
-              <Text variant="caption" color="textMuted">
-                {t('makeup.optionDetails', option)}
-              </Text>
-              <SiblingHint hint={option.siblingHint} />
-            </ChoiceCard>
+            <Fragment key={sessionId}>
+              <ChoiceCard
+                isSelected={sessionId === selectedSessionId}
+                onPress={() => onSelect(sessionId)}
+              >
+                <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                  <Text variant="itemTitle">{formatTime(startsAt)}</Text>
+                  <Pill
+                    tone={makeupSpotCount === 1 ? 'warning' : 'success'}
+                    label={t('makeup.spotCount', { count: makeupSpotCount })}
+                  />
+                </View>
+                <Text variant="caption" color="textMuted">
+                  {t('makeup.optionDetails', option)}
+                </Text>
+                <SiblingHint hint={option.siblingHint} />
+              </ChoiceCard>
+              {sessionId === selectedSessionId && selectionFooter}
+            </Fragment>
           ))}
         </View>
       ))}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -81,7 +82,7 @@ export function ReportAbsenceSheet({
       <Text color="textMuted" className="-mt-2">
         {t('report.session', {
           program: entry.programName,
-          date: formatLocalDate(entry.startsAt, 'weekdayLong'),
+          date: formatLocalDate(entry.startsAt, 'weekdayShort'),
           time: formatTime(entry.startsAt),
         })}
       </Text>
@@ -101,13 +102,16 @@ export function ReportAbsenceSheet({
         isDisabled={!isOnline || (!outcome && !reportAbsence.isPending)}
         onPress={submitForm}
       />
-      <Button
-        label={t('away:sheetLink')}
-        variant="secondary"
-        isDisabled={!isOnline}
-        onPress={openAwayScreen}
-      />
-      <Button label={t('common:cancel')} variant="plain" onPress={onClose} />
+      <View className="flex-row flex-wrap justify-evenly">
+        <Button
+          isCompact
+          variant="plain"
+          label={t('away:sheetLink')}
+          isDisabled={!isOnline || reportAbsence.isPending}
+          onPress={openAwayScreen}
+        />
+        <Button isCompact variant="plain" label={t('common:cancel')} onPress={onClose} />
+      </View>
     </Sheet>
   );
 }

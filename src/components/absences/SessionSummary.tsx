@@ -2,7 +2,9 @@ import { addMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
 import { getEntryStatus } from '../../utils/scheduleEntries';
 import { Notice } from '../feedback/Notice';
 import { Pill } from '../feedback/Pill';
@@ -22,25 +24,31 @@ interface SessionSummaryProps {
 export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
   const { t } = useTranslation('absences');
   const { formatLocalDate, formatTime } = useCentreFormat();
+  const isLargeText = useIsLargeText();
   const { student, startsAt } = entry;
   const status = getEntryStatus(entry) ?? ({ name: 'booked', tone: 'primary' } as const);
   const endsAt = addMinutes(startsAt, entry.durationMin);
+  const timeRange = `${formatTime(startsAt)}–${formatTime(endsAt)}`;
 
   return (
     <>
       <HeroCard>
         <View className="mb-2 flex-row items-center gap-3">
-          <StudentAvatar student={student} />
+          {!isLargeText && <StudentAvatar student={student} />}
           <Text variant="bodyStrong" color="onHero" className="flex-1">
             {student.firstName}
           </Text>
-          <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
+          {!isLargeText && (
+            <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
+          )}
         </View>
         <Text variant="stepTitle" color="onHero" role="heading">
-          {t('className', { program: entry.programName, level: entry.levelName })}
+          {formatClassName(entry.programName, entry.levelName)}
         </Text>
         <Text color="onHeroMuted">
-          {`${formatLocalDate(startsAt, 'weekdayLong')} · ${formatTime(startsAt)}–${formatTime(endsAt)}`}
+          {isLargeText
+            ? `${formatLocalDate(startsAt, 'weekdayShort')}\n${timeRange}`
+            : `${formatLocalDate(startsAt, 'weekdayLong')} · ${timeRange}`}
         </Text>
       </HeroCard>
       {entry.isCancelled && (

@@ -7,9 +7,9 @@ import { formatDate } from '../../utils/dates';
 import { Button } from '../buttons/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorNotice } from '../feedback/ErrorNotice';
+import { OfflineCaption } from '../feedback/OfflineCaption';
 import { IconIllustration } from '../illustrations/IconIllustration';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
-import { Text } from '../text/Text';
 
 interface SpotAlertOfferProps {
   credit: Schema<'Credit'>;
@@ -38,12 +38,8 @@ export function SpotAlertOffer({ credit, onRefresh }: SpotAlertOfferProps) {
       />
       {hasSpotAlert && <PushPermissionNotice />}
       <ErrorNotice error={setSpotAlert.error} />
+      {!isOnline && <OfflineCaption message={t('alert.offline')} />}
       <View className="gap-1">
-        {!isOnline && (
-          <Text variant="caption" color="textMuted" className="mb-1 text-center">
-            {t('alert.offline')}
-          </Text>
-        )}
         <Button
           variant={hasSpotAlert ? 'secondary' : 'primary'}
           label={t(hasSpotAlert ? 'alert.turnOff' : 'alert.turnOn')}

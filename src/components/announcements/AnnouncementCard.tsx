@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { Pill } from '../feedback/Pill';
 import { Icon } from '../icons/Icon';
@@ -14,25 +16,34 @@ interface AnnouncementCardProps {
 export function AnnouncementCard({ announcement, onPress }: AnnouncementCardProps) {
   const { t } = useTranslation('announcements');
   const { audience, date } = useAnnouncementText(announcement);
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-card bg-surface p-4 active:opacity-70"
+      className="gap-1 rounded-card bg-surface p-4 active:opacity-70"
     >
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {!announcement.isRead && <Pill tone="blue" label={t('new')} />}
-          <Text variant="caption" color="textMuted" className="shrink">
-            {t('caption', { audience, date })}
-          </Text>
-        </View>
-        <Text variant="itemTitle">{announcement.title}</Text>
-        <Text color="textMuted" numberOfLines={2}>
-          {announcement.body.replace(/\s+/g, ' ')}
+      <View
+        className={clsx('gap-x-2 gap-y-1', !isLargeText && 'flex-row items-start justify-between')}
+      >
+        <Text variant="itemTitle" className="shrink">
+          {announcement.title}
         </Text>
+        {!announcement.isRead && (
+          <View>
+            <Pill tone="blue" label={t('new')} />
+          </View>
+        )}
       </View>
-      <Icon name="chevron-right" />
+      <Text color="textMuted" numberOfLines={isLargeText ? 3 : 2}>
+        {announcement.body.replace(/\s+/g, ' ')}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="captionStrong" color="textMuted" className="flex-1">
+          {t('caption', { audience, date })}
+        </Text>
+        <Icon name="chevron-right" />
+      </View>
     </Pressable>
   );
 }

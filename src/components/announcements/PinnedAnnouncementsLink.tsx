@@ -11,7 +11,7 @@ export function PinnedAnnouncementsLink() {
     return null;
   }
   return (
-    <View className="px-4 pb-2">
+    <View className="border-b border-border px-4 pb-3">
       <AnnouncementsLink />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
 
 export function useAnnouncementText({
   programName,
@@ -10,9 +11,10 @@ export function useAnnouncementText({
   const { t } = useTranslation('announcements');
   const { formatRelativeDate, formatTime, getLocalDate } = useCentreFormat();
   return {
-    audience: levelName
-      ? t('className', { program: programName, level: levelName })
-      : (programName ?? t('everyone')),
+    audience:
+      programName && levelName
+        ? formatClassName(programName, levelName)
+        : (programName ?? t('everyone')),
     date: formatRelativeDate(getLocalDate(publishedAt), 'long'),
     time: formatTime(publishedAt),
   };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
 import { Notice } from '../feedback/Notice';
@@ -12,6 +13,7 @@ import { Text } from '../text/Text';
 export function AwaySessionList({ sessions }: { sessions: Schema<'AwaySession'>[] }) {
   const { t } = useTranslation('away');
   const { formatLocalDate, formatTime } = useCentreFormat();
+  const isLargeText = useIsLargeText();
   if (sessions.length === 0) {
     return (
       <Notice
@@ -26,7 +28,7 @@ export function AwaySessionList({ sessions }: { sessions: Schema<'AwaySession'>[
     <ListGroup>
       {sessions.map(({ attendanceId, student, programName, startsAt, creditExpiresOn }) => (
         <View key={attendanceId} accessible className="flex-row items-center gap-3 px-4 py-3">
-          <StudentAvatar student={student} size={36} />
+          {!isLargeText && <StudentAvatar student={student} size={36} />}
           <View className="flex-1 gap-0.5">
             <Text variant="bodyStrong">
               {t('preview.session', { name: student.firstName, program: programName })}

@@ -11,6 +11,7 @@ import { showSuccessToast } from '../feedback/toasts';
 import { IconTile } from '../icons/IconTile';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
+import { Text } from '../text/Text';
 
 /** `url` is null for a link that still works but that the server can no longer show. */
 export function CalendarLinkActions({ url }: { url: string | null }) {
@@ -62,6 +63,9 @@ export function CalendarLinkActions({ url }: { url: string | null }) {
               void shareSheet.shareText(url).catch(() => Toast.error(t('link.shareFailed')))
             }
           />
+          <Text variant="caption" color="textMuted" className="px-1">
+            {t('link.shareHint')}
+          </Text>
         </>
       )}
       <ListGroup>

@@ -2,16 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
 import { getEntryStatus } from '../../utils/scheduleEntries';
 import { StudentAvatar } from '../students/StudentAvatar';
 import { Text } from '../text/Text';
+import { DateColumn } from './DateColumn';
 
 export function ComingUpRow({ entry }: { entry: Schema<'ScheduleEntry'> }) {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const { today, formatLocalDate, formatTime, getLocalDate } = useCentreFormat();
-  const isThisMonth = getLocalDate(entry.startsAt).slice(0, 7) === today.slice(0, 7);
+  const isLargeText = useIsLargeText();
+  const { today, formatRelativeDate, formatTime, getLocalDate } = useCentreFormat();
+  const date = getLocalDate(entry.startsAt);
+  const time = formatTime(entry.startsAt);
+  const className = formatClassName(entry.programName, entry.levelName);
   const status = getEntryStatus(entry);
 
   return (
@@ -20,25 +26,21 @@ export function ComingUpRow({ entry }: { entry: Schema<'ScheduleEntry'> }) {
       onPress={() => navigation.navigate('SessionDetail', { attendanceId: entry.attendanceId })}
       className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
     >
-      <View className="min-w-9 items-center">
-        <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
-          {formatLocalDate(entry.startsAt, 'weekdayAbbreviation')}
-        </Text>
-        <Text variant="section" maxFontSizeMultiplier={1.4}>
-          {formatLocalDate(entry.startsAt, 'dayOfMonth')}
-        </Text>
-        {!isThisMonth && (
-          <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
-            {formatLocalDate(entry.startsAt, 'monthAbbreviation')}
-          </Text>
-        )}
-      </View>
+      {!isLargeText && <DateColumn date={date} today={today} />}
       <View className="flex-1">
-        <Text variant="bodyStrong">
-          {t('className', { program: entry.programName, level: entry.levelName })}
-        </Text>
+        {isLargeText ? (
+          <>
+            <Text variant="bodyStrong">
+              {t('start', { date: formatRelativeDate(date, 'weekdayShort'), time })}
+            </Text>
+            <Text variant="caption">{className}</Text>
+          </>
+        ) : (
+          <Text variant="bodyStrong">{className}</Text>
+        )}
         <Text variant="caption" color="textMuted">
-          {formatTime(entry.startsAt)} · {entry.student.firstName} · {entry.venue}
+          {!isLargeText && `${time} · `}
+          {entry.student.firstName} · {entry.venue}
         </Text>
         {status && (
           <Text variant="captionStrong" color={status.tone}>
@@ -46,7 +48,7 @@ export function ComingUpRow({ entry }: { entry: Schema<'ScheduleEntry'> }) {
           </Text>
         )}
       </View>
-      <StudentAvatar student={entry.student} />
+      {!isLargeText && <StudentAvatar student={entry.student} />}
     </Pressable>
   );
 }

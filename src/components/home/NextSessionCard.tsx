@@ -4,8 +4,10 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { countDaysBetween } from '../../utils/dates';
+import { formatClassName } from '../../utils/formatClassName';
 import { getEntryStatus } from '../../utils/scheduleEntries';
 import { Pill } from '../feedback/Pill';
 import { ACTIVITY_ICONS } from '../icons/activityIcons';
@@ -16,7 +18,11 @@ import { Text } from '../text/Text';
 
 const MINUTES_PER_HOUR = 60;
 
-function formatCountdown(t: TFunction<'home'>, minuteCount: number, dayCount: number): string {
+function formatCountdown(
+  t: TFunction<['home', 'schedule']>,
+  minuteCount: number,
+  dayCount: number,
+): string {
   if (minuteCount <= 0) {
     return t('nextUp.onNow');
   }
@@ -35,9 +41,9 @@ interface NextSessionCardProps {
 }
 
 export function NextSessionCard({ entry, now }: NextSessionCardProps) {
-  const { t } = useTranslation('home');
-  const { t: translateSchedule } = useTranslation('schedule');
+  const { t } = useTranslation(['home', 'schedule']);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { today, getLocalDate, formatRelativeDate, formatTime } = useCentreFormat();
   const date = getLocalDate(entry.startsAt);
   const minuteCount = differenceInMinutes(entry.startsAt, now, { roundingMethod: 'ceil' });
@@ -54,29 +60,32 @@ export function NextSessionCard({ entry, now }: NextSessionCardProps) {
           <Text variant="captionStrong" color="onHeroMuted" className="shrink">
             {formatCountdown(t, minuteCount, countDaysBetween(today, date))}
           </Text>
-          <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
+          {!isLargeText && (
+            <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
+          )}
         </View>
         <Text variant="stepTitle" color="onHero">
-          {t('nextUp.start', {
+          {t('schedule:start', {
             date: formatRelativeDate(date, 'weekdayShort'),
             time: formatTime(entry.startsAt),
           })}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="itemTitle" color="onHero" className="shrink">
-            {translateSchedule('className', { program: entry.programName, level: entry.levelName })}
+            {formatClassName(entry.programName, entry.levelName)}
           </Text>
-          {status && <Pill label={translateSchedule(`status.${status.name}`)} tone={status.tone} />}
+          {status && <Pill label={t(`schedule:status.${status.name}`)} tone={status.tone} />}
         </View>
         <View className="mt-2 flex-row items-center gap-2">
-          <StudentAvatar student={entry.student} size={28} />
-          <Text variant="caption" color="onHeroMuted" className="flex-1">
-            {t('nextUp.details', {
-              name: entry.student.firstName,
-              venue: entry.venue,
-              instructor: entry.instructor,
-            })}
-          </Text>
+          {!isLargeText && <StudentAvatar student={entry.student} />}
+          <View className="flex-1">
+            <Text variant="captionStrong" color="onHero">
+              {entry.student.firstName}
+            </Text>
+            <Text variant="caption" color="onHeroMuted">
+              {entry.venue} · {entry.instructor}
+            </Text>
+          </View>
           <Icon name="chevron-right" color="onHero" />
         </View>
       </HeroCard>

@@ -14,14 +14,16 @@ export function DayHeading({ date, hasEntries }: DayHeadingProps) {
   const { today, formatRelativeDate } = useCentreFormat();
   const isNearToday = Math.abs(countDaysBetween(today, date)) <= 1;
   const isThisYear = isSameYear(date, today);
-  const distantStyle = isThisYear ? 'short' : 'full';
+  const distantStyle = isThisYear ? 'short' : 'shortWithYear';
+  const dateText = formatDate(date, isNearToday ? 'weekdayShort' : distantStyle);
 
   return (
     <View className="gap-1 py-2.5">
       <Text variant="itemTitle" role="heading">
         {formatRelativeDate(date, 'weekday')}
         <Text variant="captionStrong" color="textMuted">
-          {` · ${formatDate(date, isNearToday ? 'weekdayShort' : distantStyle)}`}
+          {/* No-break spaces, so that the date wraps as a whole. */}
+          {` · ${dateText.replace(/ /g, '\u00a0')}`}
         </Text>
       </Text>
       {!hasEntries && <Text color="textMuted">{t('freeDay')}</Text>}

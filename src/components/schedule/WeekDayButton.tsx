@@ -15,6 +15,7 @@ interface WeekDayButtonProps {
   today: string;
   entries: Schema<'ScheduleEntry'>[];
   isSelected: boolean;
+  horizontalHitSlop: number;
   onPress: () => void;
 }
 
@@ -25,7 +26,14 @@ function getNumberColor(date: string, today: string): ColorName {
   return date < today ? 'textMuted' : 'text';
 }
 
-export function WeekDayButton({ date, today, entries, isSelected, onPress }: WeekDayButtonProps) {
+export function WeekDayButton({
+  date,
+  today,
+  entries,
+  isSelected,
+  horizontalHitSlop,
+  onPress,
+}: WeekDayButtonProps) {
   const { t } = useTranslation('schedule');
   const colors = useColors();
   return (
@@ -34,38 +42,35 @@ export function WeekDayButton({ date, today, entries, isSelected, onPress }: Wee
       aria-label={t('week.day', { date: formatDate(date, 'weekdayLong'), count: entries.length })}
       aria-checked={isSelected}
       disabled={date < today}
+      hitSlop={{ left: horizontalHitSlop, right: horizontalHitSlop }}
       onPress={onPress}
-      className={clsx(
-        'flex-1 items-center rounded-xl py-1.5 active:opacity-70',
-        isSelected ? 'bg-primary' : 'bg-transparent',
-      )}
+      className="flex-1 px-0.5 active:opacity-70"
     >
-      <Text
-        variant="captionStrong"
-        color={isSelected ? 'onPrimary' : 'textMuted'}
-        maxFontSizeMultiplier={1.2}
+      <View
+        className={clsx(
+          'items-center rounded-xl py-1.5',
+          isSelected ? 'bg-primary' : 'bg-transparent',
+        )}
       >
-        {formatDate(date, 'weekdayAbbreviation')}
-      </Text>
-      <Text
-        variant="section"
-        color={isSelected ? 'onPrimary' : getNumberColor(date, today)}
-        maxFontSizeMultiplier={1.4}
-      >
-        {formatDate(date, 'dayOfMonth')}
-      </Text>
-      <View className="h-2 flex-row items-center gap-0.5">
-        {listEntryStudents(entries)
-          .slice(0, MAX_DOT_COUNT)
-          .map(({ id, colorIndex }) => (
-            <View
-              key={id}
-              className="h-1.5 w-1.5 rounded-full"
-              style={{
-                backgroundColor: colors[isSelected ? 'onPrimary' : getStudentTone(colorIndex)],
-              }}
-            />
-          ))}
+        <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'textMuted'}>
+          {formatDate(date, 'weekdayAbbreviation')}
+        </Text>
+        <Text variant="section" color={isSelected ? 'onPrimary' : getNumberColor(date, today)}>
+          {formatDate(date, 'dayOfMonth')}
+        </Text>
+        <View className="h-2 flex-row items-center gap-0.5">
+          {listEntryStudents(entries)
+            .slice(0, MAX_DOT_COUNT)
+            .map(({ id, colorIndex }) => (
+              <View
+                key={id}
+                className="h-1.5 w-1.5 rounded-full"
+                style={{
+                  backgroundColor: colors[isSelected ? 'onPrimary' : getStudentTone(colorIndex)],
+                }}
+              />
+            ))}
+        </View>
       </View>
     </Pressable>
   );

@@ -3,7 +3,8 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { addCalendarDays, formatDate, getWeekStart } from '../../utils/dates';
+import { MaxFontScaleContext } from '../../theme/MaxFontScaleContext';
+import { addCalendarDays, formatDate, getWeekStart, isSameMonth } from '../../utils/dates';
 import type { EntriesByDate } from '../../utils/scheduleEntries';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -15,6 +16,8 @@ const DAYS_PER_WEEK = 7;
 const MIN_SWIPE_DISTANCE = 24;
 const MIN_TARGET_WIDTH = 48;
 const MAX_ROW_PADDING = 8;
+/** The largest at which "Wed" fits a seventh of a 320-point screen. */
+const MAX_FONT_SCALE = 1.35;
 
 interface WeekSelectorProps {
   today: string;
@@ -28,10 +31,11 @@ export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: W
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  // On a narrow screen the day buttons take the card's padding, and then the page margins.
+  // On a narrow screen the day buttons take the card's padding, the page margins, then hit slop.
   const spareWidth = width - 2 * PAGE_MARGIN - DAYS_PER_WEEK * MIN_TARGET_WIDTH;
   const isFullWidth = spareWidth < 0;
   const rowPadding = isFullWidth ? 0 : Math.min(spareWidth / 2, MAX_ROW_PADDING);
+  const horizontalHitSlop = Math.max(0, (MIN_TARGET_WIDTH - width / DAYS_PER_WEEK) / 2);
   const weekStart = getWeekStart(selectedDate);
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
   const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
@@ -57,65 +61,63 @@ export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: W
     });
 
   const rangeLabel = t('week.range', {
-    start: formatDate(weekStart, 'short'),
+    start: formatDate(weekStart, isSameMonth(weekStart, weekEnd) ? 'dayOfMonth' : 'short'),
     end: formatDate(weekEnd, 'short'),
   });
 
   return (
-    <View className={clsx('bg-surface pb-2', isFullWidth ? '-mx-4' : 'rounded-card')}>
-      <View className="flex-row items-center">
-        <IconButton
-          icon="chevron-left"
-          label={t('week.previous')}
-          isDisabled={!hasEarlierWeek}
-          onPress={() => selectWeek(-1)}
-        />
-        <Text
-          variant="captionStrong"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
-          className="w-[108px] shrink text-center"
-        >
-          {hasEarlierWeek ? rangeLabel : t('week.current')}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('week.next')}
-          isDisabled={!hasLaterWeek}
-          onPress={() => selectWeek(1)}
-        />
-        <View className="grow items-end">
-          {selectedDate === today ? (
-            <Button
-              isCompact
-              variant="plain"
-              label={t('history.action')}
-              onPress={() => navigation.navigate('ScheduleHistory')}
-            />
-          ) : (
-            <Button
-              isCompact
-              variant="plain"
-              label={t('common:today')}
-              onPress={() => onSelect(today)}
-            />
-          )}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View className={clsx('bg-surface pb-2', isFullWidth ? '-mx-4' : 'rounded-card')}>
+        <View className="flex-row items-center">
+          <IconButton
+            icon="chevron-left"
+            label={t('week.previous')}
+            isDisabled={!hasEarlierWeek}
+            onPress={() => selectWeek(-1)}
+          />
+          <Text variant="captionStrong" aria-live="polite" className="w-[108px] shrink text-center">
+            {hasEarlierWeek ? rangeLabel : t('week.current')}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label={t('week.next')}
+            isDisabled={!hasLaterWeek}
+            onPress={() => selectWeek(1)}
+          />
+          <View className="grow items-end">
+            {selectedDate === today ? (
+              <Button
+                isCompact
+                variant="plain"
+                label={t('history.action')}
+                onPress={() => navigation.navigate('ScheduleHistory')}
+              />
+            ) : (
+              <Button
+                isCompact
+                variant="plain"
+                label={t('common:today')}
+                onPress={() => onSelect(today)}
+              />
+            )}
+          </View>
         </View>
+        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+          <View role="radiogroup" className="flex-row" style={{ paddingHorizontal: rowPadding }}>
+            {dates.map((date) => (
+              <WeekDayButton
+                key={date}
+                date={date}
+                today={today}
+                entries={entriesByDate.get(date) ?? []}
+                isSelected={date === selectedDate}
+                horizontalHitSlop={horizontalHitSlop}
+                onPress={() => onSelect(date)}
+              />
+            ))}
+          </View>
+        </GestureDetector>
       </View>
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View role="radiogroup" className="flex-row" style={{ paddingHorizontal: rowPadding }}>
-          {dates.map((date) => (
-            <WeekDayButton
-              key={date}
-              date={date}
-              today={today}
-              entries={entriesByDate.get(date) ?? []}
-              isSelected={date === selectedDate}
-              onPress={() => onSelect(date)}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -18,6 +18,7 @@ import { Text } from '../../components/text/Text';
 import { useAwayPreview, useReportAwayPeriod } from '../../hooks/useAwayPeriod';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../providers/ServicesContext';
 import type { MemberParamList } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
 import { addCalendarDays } from '../../utils/dates';
@@ -32,6 +33,7 @@ interface AwayFormProps {
 
 export function AwayForm({ params, students }: AwayFormProps) {
   const { t } = useTranslation(['away', 'absences']);
+  const { haptics } = useServices();
   const { today } = useCentreFormat();
   const isOnline = useIsOnline();
   const { form, from, adjustLastDate, period } = useAwayForm(
@@ -54,7 +56,7 @@ export function AwayForm({ params, students }: AwayFormProps) {
   const sessions = previewQuery.data ?? [];
   const creditCount = sessions.filter(({ creditExpiresOn }) => creditExpiresOn).length;
   const submitForm = form.handleSubmit(({ reason }) =>
-    reportAwayPeriod.mutate({ sessions, reason }),
+    reportAwayPeriod.mutate({ sessions, reason }, { onSuccess: () => haptics.playSuccess() }),
   );
   const dateFieldProps = {
     control: form.control,
@@ -109,7 +111,7 @@ export function AwayForm({ params, students }: AwayFormProps) {
         label={t('absences:report.reason')}
         returnKeyType="done"
       />
-      {period && isOnline && (
+      {period && (isOnline || previewQuery.data) && (
         <>
           <SectionHeader title={t('preview.heading')} />
           <QueryContent query={previewQuery} skeleton={<Skeleton blockHeights={[210]} />}>

@@ -29,7 +29,7 @@ async function chooseDate(label: string, date: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(`${label} picker`), date));
 }
 
-it('previews one week for every student at first', async () => {
+it('previews one week for every student by default', async () => {
   const { getLastPeriod } = await renderAway();
 
   expect(getLastPeriod()).toEqual({
@@ -100,15 +100,21 @@ it('names the students in the confirmation', async () => {
   expect(await screen.findByText(/not to expect Mia and Leo/)).toBeOnTheScreen();
 });
 
-it('shows the conflict and reloads the preview when an outcome has changed', async () => {
-  const { api } = await renderAway();
-  api.failWith(POST_REPORT, 'absence_preview_changed', 409);
-  api.respondTo(POST_PREVIEW, [lateSession]);
+describe('when an outcome has changed since the preview', () => {
+  beforeEach(async () => {
+    const { api } = await renderAway();
+    api.failWith(POST_REPORT, 'absence_preview_changed', 409);
+    api.respondTo(POST_PREVIEW, [lateSession]);
+    await userEvent.press(getReportButton());
+  });
 
-  await userEvent.press(getReportButton());
+  it('shows the conflict', async () => {
+    expect(await screen.findByText(/nothing was reported/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/nothing was reported/)).toBeOnTheScreen();
-  expect(screen.getByText('No make-up credits this time')).toBeOnTheScreen();
+  it('reloads the preview', async () => {
+    expect(await screen.findByText('No make-up credits this time')).toBeOnTheScreen();
+  });
 });
 
 it('disables the report when the period has no session', async () => {
@@ -123,4 +129,12 @@ it('disables the report while offline', async () => {
   await act(async () => network.setConnected(false));
 
   expect(getReportButton()).toBeDisabled();
+});
+
+it('keeps a loaded preview while offline', async () => {
+  const { network } = await renderAway();
+
+  await act(async () => network.setConnected(false));
+
+  expect(screen.getByText('Mia · Swimming')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildCredit, buildMakeupOption } from '../../../test/fixtures/absences';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import type { Schema } from '../../services/apiTypes';
 import { BookMakeupScreen } from './BookMakeupScreen';
 
@@ -22,6 +23,8 @@ function buildOptions(overrides: Partial<Schema<'MakeupOptions'>> = {}) {
     ...overrides,
   };
 }
+
+beforeEach(() => setWindowDimensions({ height: 844, fontScale: 1 }));
 
 async function renderMakeup(overrides?: Partial<Schema<'MakeupOptions'>>) {
   const services = createTestServices();
@@ -56,7 +59,7 @@ it('plays a haptic with the confirmation', async () => {
   expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
-it('says so when the server spent a credit that expires earlier', async () => {
+it('shows a notice when the server spent a credit that expires earlier', async () => {
   const { api } = await renderMakeup();
   api.respondTo(POST_MAKEUP, buildCredit({ id: 'credit-earlier', status: 'used' }));
 
@@ -71,16 +74,34 @@ it('preselects the only option', async () => {
   expect(await screen.findByRole('radio', { name: /17:15/ })).toBeChecked();
 });
 
-it('shows the conflict and reloads the list when the chosen session has filled up', async () => {
-  const { api } = await renderMakeup();
-  await findConfirmButton();
-  api.failWith(POST_MAKEUP, 'class_full', 409);
-  api.respondTo(GET_OPTIONS, buildOptions({ options: [thursday] }));
+describe('when the chosen session has filled up', () => {
+  beforeEach(async () => {
+    const { api } = await renderMakeup();
+    await findConfirmButton();
+    api.failWith(POST_MAKEUP, 'class_full', 409);
+    api.respondTo(GET_OPTIONS, buildOptions({ options: [thursday] }));
+    await bookSaturday();
+  });
 
-  await bookSaturday();
+  it('shows the conflict', async () => {
+    expect(await screen.findByText(/the last spot has just gone/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/the last spot has just gone/)).toBeOnTheScreen();
-  expect(screen.getByRole('radio')).not.toBeChecked();
+  it('reloads the list without preselecting the remaining option', async () => {
+    await screen.findByText(/the last spot has just gone/);
+
+    expect(screen.getByRole('radio')).not.toBeChecked();
+  });
+});
+
+it('puts Confirm below the selected option in a short window', async () => {
+  setWindowDimensions({ height: 568, fontScale: 2 });
+  await renderMakeup();
+
+  await userEvent.press(await screen.findByRole('radio', { name: /17:15/ }));
+
+  const labels = screen.getAllByText(/^(17:15|10:30|Confirm make-up)$/);
+  expect(labels.map(({ props }) => props.children)).toEqual(['17:15', 'Confirm make-up', '10:30']);
 });
 
 it('disables booking while the account is overdue', async () => {
@@ -101,5 +122,5 @@ it('disables booking while offline', async () => {
 it('shows the empty state when no session has space', async () => {
   await renderMakeup({ options: [] });
 
-  expect(await screen.findByText('No spaces just now')).toBeOnTheScreen();
+  expect(await screen.findByText('No spots just now')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { Button } from '../../components/buttons/Button';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
+import { showErrorToast } from '../../components/feedback/toasts';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { PageTitle } from '../../components/text/PageTitle';
@@ -15,11 +16,14 @@ import { Text } from '../../components/text/Text';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useBookMakeup, useMakeupOptions } from '../../hooks/useCredits';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useServices } from '../../providers/ServicesContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { isConflict } from '../../services/ApiError';
 import { formatDate } from '../../utils/dates';
+import { findSelectedItem } from '../../utils/findSelectedItem';
 
 export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookMakeup'>) {
   const { creditId } = route.params;
@@ -27,6 +31,7 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
   const { haptics } = useServices();
   const { formatLocalDate, formatTime } = useCentreFormat();
   const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
   const query = useMakeupOptions(creditId);
   const bookMakeup = useBookMakeup(creditId);
   const pullToRefresh = usePullToRefresh(query.refetch);
@@ -45,14 +50,19 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
 
   const options = query.data?.options ?? [];
   const overdueAmount = query.data?.overdueAmount;
-  // A sole option is preselected, but never in place of a chosen one that has filled up.
-  const selectedSessionId =
-    chosenSessionId ?? (options.length === 1 ? options[0]?.sessionId : undefined);
-  const selectedOption = options.find((option) => option.sessionId === selectedSessionId);
+  const selectedOption = findSelectedItem(options, chosenSessionId, ({ sessionId }) => sessionId);
 
   const selectSession = (sessionId: string) => {
     haptics.playSelection();
     setChosenSessionId(sessionId);
+  };
+
+  // A conflict reloads the list, and can remove the option beside which its notice would show.
+  const handleError = (error: Error) => {
+    if (isConflict(error)) {
+      showErrorToast(error);
+      bookMakeup.reset();
+    }
   };
 
   const getFooterText = () => {
@@ -70,6 +80,8 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
       : t('makeup.prompt');
   };
 
+  // A short window puts a Screen's footer after the whole list, many screens from the selection.
+  const isFooterBelowSelection = isShortWindow && selectedOption !== undefined;
   const footer = (
     <>
       <ErrorNotice error={bookMakeup.error} />
@@ -80,7 +92,9 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
         label={t('makeup.confirm')}
         isBusy={bookMakeup.isPending}
         isDisabled={!isOnline || !selectedOption || Boolean(overdueAmount)}
-        onPress={() => selectedOption && bookMakeup.mutate(selectedOption)}
+        onPress={() =>
+          selectedOption && bookMakeup.mutate(selectedOption, { onError: handleError })
+        }
       />
     </>
   );
@@ -88,21 +102,18 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
   return (
     <Screen
       header={<StackHeader title={t('makeup.title')} updatedAt={query.dataUpdatedAt} />}
-      footer={options.length > 0 && footer}
+      footer={options.length > 0 && !isFooterBelowSelection && footer}
       pullToRefresh={pullToRefresh}
     >
       {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
       <QueryContent query={query} skeleton={<Skeleton blockHeights={[56, 76, 76, 76]} />}>
         {({ credit }) =>
           options.length === 0 ? (
-            <>
-              <ErrorNotice error={bookMakeup.error} />
-              <NoMakeupOptions
-                credit={credit}
-                onRefresh={pullToRefresh.onRefresh}
-                onOpenCredits={() => navigation.popTo('Credits')}
-              />
-            </>
+            <NoMakeupOptions
+              credit={credit}
+              onRefresh={pullToRefresh.onRefresh}
+              onOpenCredits={() => navigation.popTo('Credits')}
+            />
           ) : (
             <>
               <PageTitle
@@ -115,7 +126,8 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
               />
               <MakeupOptionList
                 options={options}
-                selectedSessionId={selectedSessionId}
+                selectedSessionId={selectedOption?.sessionId}
+                selectionFooter={isFooterBelowSelection && footer}
                 onSelect={selectSession}
               />
             </>

@@ -6,6 +6,8 @@ import type { Schema } from '../../services/apiTypes';
 import { getPalette } from '../../theme/colors';
 import { CreditsScreen } from './CreditsScreen';
 
+const expiredCredit = buildCredit({ status: 'expired', expiresOn: '2027-01-03' });
+
 function renderCredits(credits: Schema<'Credit'>[]) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/credits', credits);
@@ -22,12 +24,18 @@ it('opens make-up booking for an available credit', async () => {
   );
 });
 
-it('greys out an expired credit and offers no booking', async () => {
-  await renderCredits([buildCredit({ status: 'expired', expiresOn: '2027-01-03' })]);
+it('greys out an expired credit', async () => {
+  await renderCredits([expiredCredit]);
 
   expect(await screen.findByText('Swimming · Stage 3')).toHaveStyle({
     color: getPalette('light').textMuted,
   });
+});
+
+it('offers no booking for an expired credit', async () => {
+  await renderCredits([expiredCredit]);
+  await screen.findByText('Swimming · Stage 3');
+
   expect(screen.queryByRole('button', { name: 'Book make-up' })).not.toBeOnTheScreen();
 });
 
@@ -39,8 +47,11 @@ it('names the session that a used credit booked', async () => {
   expect(await screen.findByText('Used for Thu 21 Jan')).toBeOnTheScreen();
 });
 
-it("states the centre's cutoff when there are no credits", async () => {
-  await renderCredits([]);
+it.each([
+  ['there are no credits', []],
+  ['no credit is available', [expiredCredit]],
+])("states the centre's cutoff when %s", async (_condition, credits) => {
+  await renderCredits(credits);
 
   expect(await screen.findByText(/at least 24 hours before a lesson/)).toBeOnTheScreen();
 });

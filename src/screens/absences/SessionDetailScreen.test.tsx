@@ -3,6 +3,7 @@ import { absentSessionDetail, buildSessionDetail } from '../../../test/fixtures/
 import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import { useHome } from '../../hooks/useHome';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { MemberScreenProps } from '../../routes/paramLists';
@@ -12,6 +13,8 @@ import { SessionDetailScreen } from './SessionDetailScreen';
 const GET_DETAIL = 'GET /v1/attendances/{attendanceId}';
 const PUT_ABSENCE = 'PUT /v1/attendances/{attendanceId}/absence';
 const params = { attendanceId: 'attendance-1' };
+
+beforeEach(() => setWindowDimensions({ fontScale: 1 }));
 
 async function renderDetail(detail: Schema<'SessionDetail'>, services = createTestServices()) {
   services.api.respondTo(GET_DETAIL, detail);
@@ -31,11 +34,19 @@ async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-it("shows the session's time range in the centre's timezone", async () => {
-  await renderDetail(buildSessionDetail({ startsAt: '2027-06-01T15:30:00.000Z' }));
+it.each([
+  [1, 'Tuesday 1 June · 16:30–17:00'],
+  [2, 'Tue 1 Jun 16:30–17:00'],
+])(
+  'at fontScale %i shows the time in the timezone of the centre as "%s"',
+  async (fontScale, text) => {
+    setWindowDimensions({ fontScale });
 
-  expect(screen.getByText('Tuesday 1 June · 16:30–17:00')).toBeOnTheScreen();
-});
+    await renderDetail(buildSessionDetail({ startsAt: '2027-06-01T15:30:00.000Z' }));
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
 
 it("shows Home's entry while the detail is loading", async () => {
   const services = createTestServices();
@@ -46,16 +57,22 @@ it("shows Home's entry while the detail is loading", async () => {
   expect(await screen.findByText('Priya Nair')).toBeOnTheScreen();
 });
 
-it("disables Report absence and offers the centre's phone number when offline", async () => {
-  const services = createTestServices();
-  services.api.respondTo('GET /v1/schedule', [buildScheduleEntry()]);
-  await renderScreen(SessionDetailAfterList, { services, params });
-  await screen.findByText('Priya Nair');
+describe('while offline', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    services.api.respondTo('GET /v1/schedule', [buildScheduleEntry()]);
+    await renderScreen(SessionDetailAfterList, { services, params });
+    await screen.findByText('Priya Nair');
+    await act(async () => services.network.setConnected(false));
+  });
 
-  await act(async () => services.network.setConnected(false));
+  it('disables Report absence', () => {
+    expect(screen.getByRole('button', { name: 'Report absence' })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Report absence' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Call 01632 960123' })).toBeEnabled();
+  it("offers the centre's phone number", () => {
+    expect(screen.getByRole('button', { name: 'Call 01632 960123' })).toBeEnabled();
+  });
 });
 
 it('replaces a cached entry with an error when the attendance was removed', async () => {
@@ -88,17 +105,34 @@ it('states that there is no credit when the cutoff has passed since the screen l
   expect(await screen.findByText('Mia won’t get a make-up credit')).toBeOnTheScreen();
 });
 
-it('sends the reason and then offers the make-up', async () => {
+it('sends the typed reason with the report', async () => {
+  const { api } = await renderDetail(buildSessionDetail());
+  await pressButton('Report absence');
+
+  await userEvent.type(screen.getByLabelText('Reason (optional)'), 'Earache');
+  await pressButton('Confirm absence');
+
+  expect(api.getInputs(PUT_ABSENCE)).toEqual([{ path: params, body: { reason: 'Earache' } }]);
+});
+
+it('offers the make-up after a report that earns a credit', async () => {
   const { api } = await renderDetail(buildSessionDetail());
   await pressButton('Report absence');
   api.respondTo(PUT_ABSENCE, absentSessionDetail);
   api.respondTo(GET_DETAIL, absentSessionDetail);
 
-  await userEvent.type(screen.getByLabelText('Reason (optional)'), 'Earache');
   await pressButton('Confirm absence');
 
   expect(await screen.findByRole('button', { name: 'Book make-up' })).toBeOnTheScreen();
-  expect(api.getInputs(PUT_ABSENCE)).toEqual([{ path: params, body: { reason: 'Earache' } }]);
+});
+
+it('disables "Away for longer?" while a report is pending', async () => {
+  await renderDetail(buildSessionDetail());
+  await pressButton('Report absence');
+
+  await pressButton('Confirm absence');
+
+  expect(screen.getByRole('button', { name: 'Away for longer?' })).toBeDisabled();
 });
 
 it('keeps the reason when the report fails', async () => {

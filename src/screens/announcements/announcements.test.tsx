@@ -67,7 +67,7 @@ describe('the list', () => {
   it('shows the empty state when there are none', async () => {
     await renderScreen(AnnouncementsScreen, { services: createServices([]) });
 
-    expect(await screen.findByText('No announcements')).toBeOnTheScreen();
+    expect(await screen.findByText('No news yet')).toBeOnTheScreen();
   });
 });
 
@@ -81,7 +81,7 @@ describe('the detail', () => {
     await waitFor(() => expect(services.api.getInputs(PUT_READ)).toEqual([{ path: params }]));
   });
 
-  it('says so when the announcement was withdrawn', async () => {
+  it('shows "No longer available" when the announcement was withdrawn', async () => {
     await renderScreen(AnnouncementDetailScreen, { services: createServices([]), params });
 
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ export function CalendarScreen() {
   return (
     <Screen header={<StackHeader title={t('title')} />}>
       <ReminderSettings />
-      <Text variant="captionStrong" color="textMuted" role="heading" className="mt-3 px-1">
+      <Text variant="captionStrong" color="textMuted" role="heading" className="-mb-1 mt-3 px-1">
         {t('heading')}
       </Text>
       <QueryContent query={subscriptionQuery} skeleton={<Skeleton blockHeights={[128, 52]} />}>

@@ -3,6 +3,7 @@ import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { leo } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import type { Schema } from '../../services/apiTypes';
 import { HomeScreen } from './HomeScreen';
 
@@ -14,6 +15,8 @@ const saturdayEntry = buildScheduleEntry({
   student: leo,
   startsAt: '2027-01-16T09:00:00.000Z',
 });
+
+beforeEach(() => setWindowDimensions({ fontScale: 1 }));
 
 async function renderHome(overrides: Partial<Schema<'Home'>>, services = createTestServices()) {
   services.api.respondTo('GET /v1/home', buildHome(overrides));
@@ -47,7 +50,12 @@ it('opens the next session when its card is pressed', async () => {
 it('features the following session when the first is cancelled', async () => {
   await renderHome({ nextSessions: [buildScheduleEntry({ isCancelled: true }), saturdayEntry] });
 
-  expect(screen.getByText('Sat 16 Jan, 09:00')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Next up/ })).toHaveTextContent(/Sat 16 Jan, 09:00/);
+});
+
+it('labels a cancelled session in Coming up', async () => {
+  await renderHome({ nextSessions: [buildScheduleEntry({ isCancelled: true }), saturdayEntry] });
+
   expect(screen.getByText('Cancelled by centre')).toBeOnTheScreen();
 });
 
@@ -91,6 +99,12 @@ it('leads a family with no students to Add student', async () => {
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'AddStudent' }));
 });
 
+it('puts the empty state above the counts', async () => {
+  await renderHome({ nextSessions: [] });
+
+  expect(screen.getAllByText(/No upcoming classes|awards/)[0]).toHaveTextContent(/No upcoming/);
+});
+
 it('shows a relative no booking or message control', async () => {
   await renderHome({}, createTestServices({ role: 'relative' }));
 
@@ -107,4 +121,22 @@ it('loads after Retry when the first request failed', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByText('Today, 16:30')).toBeOnTheScreen();
+});
+
+describe('with large text', () => {
+  const nextSessions = [buildScheduleEntry(), saturdayEntry];
+
+  beforeEach(() => setWindowDimensions({ fontScale: 2 }));
+
+  it('heads a Coming up row with its date and time', async () => {
+    await renderHome({ nextSessions });
+
+    expect(screen.getByRole('button', { name: /Leo/ })).toHaveTextContent(/^Sat 16 Jan, 09:00/);
+  });
+
+  it('puts Coming up above the counts', async () => {
+    await renderHome({ nextSessions });
+
+    expect(screen.getAllByText(/Coming up|awards/)[0]).toHaveTextContent('Coming up');
+  });
 });

@@ -27,7 +27,7 @@ export function HomeScreen() {
         />
       }
     >
-      <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[164, 62, 240]} />}>
+      <QueryContent query={homeQuery} skeleton={<Skeleton blockHeights={[172, 62, 240]} />}>
         {(home) => <HomeContent home={home} />}
       </QueryContent>
     </Screen>

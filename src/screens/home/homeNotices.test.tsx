@@ -15,26 +15,26 @@ import { HomeScreen } from './HomeScreen';
 // The navigator sets state from timers, which would otherwise fire outside act().
 jest.useFakeTimers();
 
-function renderNotice(prompts: Partial<Schema<'BookingPrompts'>>) {
+function renderPrompts(prompts: Partial<Schema<'BookingPrompts'>>) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/home', buildPromptedHome(prompts));
   return renderScreen(HomeScreen, { services });
 }
 
 it('gives the position on a single waiting list', async () => {
-  await renderNotice({ waitingListEntries: [waitingEntry] });
+  await renderPrompts({ waitingListEntries: [waitingEntry] });
 
   expect(await screen.findByText('Mia is 2nd in line')).toBeOnTheScreen();
 });
 
-it('counts several waiting lists', async () => {
-  await renderNotice({ waitingListEntries: [waitingEntry, { ...waitingEntry, id: 'entry-2' }] });
+it('gives the count of several waiting lists', async () => {
+  await renderPrompts({ waitingListEntries: [waitingEntry, { ...waitingEntry, id: 'entry-2' }] });
 
   expect(await screen.findByText('You’re on 2 waiting lists')).toBeOnTheScreen();
 });
 
-it('opens an offer', async () => {
-  const { onNavigate } = await renderNotice({ waitingListEntries: [offeredEntry] });
+it('opens the term offer when View offer is pressed', async () => {
+  const { onNavigate } = await renderPrompts({ waitingListEntries: [offeredEntry] });
 
   await userEvent.press(await screen.findByRole('button', { name: 'View offer' }));
 
@@ -44,7 +44,7 @@ it('opens an offer', async () => {
 });
 
 it("opens next term's confirmation in one tap", async () => {
-  const { onNavigate } = await renderNotice({ renewals: [renewal] });
+  const { onNavigate } = await renderPrompts({ renewals: [renewal] });
 
   await userEvent.press(await screen.findByRole('button', { name: /Book next term for Mia/ }));
 
@@ -68,13 +68,13 @@ describe('with five updates', () => {
   const renewals = [1, 2, 3, 4, 5].map((index) => ({ ...renewal, classId: `class-${index}` }));
 
   it('shows the first three', async () => {
-    await renderNotice({ renewals });
+    await renderPrompts({ renewals });
 
     expect(await screen.findAllByText('Book next term for Mia')).toHaveLength(3);
   });
 
   it('shows all of them on request', async () => {
-    await renderNotice({ renewals });
+    await renderPrompts({ renewals });
 
     await userEvent.press(await screen.findByRole('button', { name: 'Show 2 more' }));
 

@@ -36,7 +36,7 @@ it('lists the latest session first', async () => {
   expect(secondLabel).toHaveTextContent('Missed');
 });
 
-it("leaves out today's session until it has ended", async () => {
+it("omits today's session until it has ended", async () => {
   await renderHistory([buildScheduleEntry()]);
 
   expect(await screen.findByText('No past classes')).toBeOnTheScreen();

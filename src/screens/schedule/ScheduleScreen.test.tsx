@@ -3,6 +3,7 @@ import { buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { leo } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import type { Schema } from '../../services/apiTypes';
 import { addCalendarDays } from '../../utils/dates';
 import { ScheduleScreen } from './ScheduleScreen';
@@ -19,6 +20,8 @@ const leoNextWeek = buildScheduleEntry({
   student: leo,
   startsAt: '2027-01-20T17:00:00.000Z',
 });
+
+beforeEach(() => setWindowDimensions({ width: 390, fontScale: 1 }));
 
 async function renderSchedule(entries: Schema<'ScheduleEntry'>[], services = createTestServices()) {
   services.api.respondTo('GET /v1/schedule', entries);
@@ -63,7 +66,7 @@ it('lists only the chosen student', async () => {
   expect(screen.queryByText(MIA_ROW)).not.toBeOnTheScreen();
 });
 
-it('says so when the chosen day has no classes', async () => {
+it('shows "No classes on this day" when the chosen day has none', async () => {
   await renderSchedule([miaToday]);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Thursday 14 January, no classes' }));
@@ -89,20 +92,34 @@ it.each(['Earlier week', 'Today'])('returns to today when "%s" is pressed', asyn
   expect(screen.getByRole('radio', { name: 'Tuesday 12 January, 1 class' })).toBeChecked();
 });
 
+it('labels a later week with its range of dates', async () => {
+  await renderSchedule([miaToday, leoNextWeek]);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Later week' }));
+
+  expect(screen.getByText('18 – 24 Jan')).toBeOnTheScreen();
+});
+
 it('stops paging at the week of the last session', async () => {
   await renderSchedule([miaToday]);
 
   expect(screen.getByRole('button', { name: 'Later week' })).toBeDisabled();
 });
 
-it('offers booking from the empty state when every loaded session is on an earlier day', async () => {
-  const { onNavigate } = await renderSchedule([
-    buildScheduleEntry({ startsAt: '2027-01-11T16:30:00.000Z' }),
-  ]);
+it('shows the empty state when every loaded session is on an earlier day', async () => {
+  await renderSchedule([buildScheduleEntry({ startsAt: '2027-01-11T16:30:00.000Z' })]);
+
+  expect(screen.getByText('No upcoming classes – book one')).toBeOnTheScreen();
+});
+
+it.each([
+  ['sessions', [miaToday]],
+  ['no sessions', []],
+])('opens booking for a holder with %s', async (_condition, entries) => {
+  const { onNavigate } = await renderSchedule(entries);
 
   await userEvent.press(screen.getByRole('button', { name: 'Book a class' }));
 
-  expect(screen.getByText('No upcoming classes – book one')).toBeOnTheScreen();
   expect(onNavigate).toHaveBeenCalledWith(expect.objectContaining({ name: 'BookClass' }));
 });
 
@@ -135,4 +152,23 @@ it("mounts only the first rows of a year's schedule", async () => {
   await renderSchedule(entries);
 
   expect(screen.getAllByText(MIA_ROW).length).toBeLessThan(20);
+});
+
+it.each([1, 2])('gives the time, class and student in a row at fontScale %i', async (fontScale) => {
+  setWindowDimensions({ fontScale });
+
+  await renderSchedule([miaToday]);
+
+  expect(screen.getByRole('button', { name: /Swimming/ })).toHaveTextContent(
+    /^16:30.*Swimming · Stage 3.*Mia/,
+  );
+});
+
+it('extends a day button to 48 points with hit slop on a 320-point screen', async () => {
+  setWindowDimensions({ width: 320 });
+
+  await renderSchedule([miaToday]);
+
+  const { left, right } = screen.getByRole('radio', { name: /Saturday/ }).props.hitSlop;
+  expect(left + 320 / 7 + right).toBeCloseTo(48);
 });
