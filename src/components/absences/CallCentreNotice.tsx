@@ -15,7 +15,7 @@ export function CallCentreNotice() {
       <Button
         variant="secondary"
         icon="phone-outline"
-        label={t('session.call', { phone })}
+        label={t('session.call', { phone: phone.replace(/ /g, '\u00a0') })}
         onPress={() => callPhone(phone)}
       />
     </>

@@ -34,7 +34,7 @@ export function MakeupConfirmation({
       footer={
         <>
           <Button
-            label={t('makeup.viewSchedule')}
+            label={t('viewSchedule')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Schedule' })}
           />
           <Button variant="plain" label={t('common:done')} onPress={() => navigation.goBack()} />

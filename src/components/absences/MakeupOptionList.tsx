@@ -1,4 +1,3 @@
-import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
@@ -14,18 +13,11 @@ import { Text } from '../text/Text';
 interface MakeupOptionListProps {
   options: Schema<'MakeupOption'>[];
   selectedSessionId: string | undefined;
-  /** Shown directly below the selected option. */
-  selectionFooter: ReactNode;
   onSelect: (sessionId: string) => void;
 }
 
 /** `options` are in start order. They are grouped by day in the centre's timezone. */
-export function MakeupOptionList({
-  options,
-  selectedSessionId,
-  selectionFooter,
-  onSelect,
-}: MakeupOptionListProps) {
+export function MakeupOptionList({ options, selectedSessionId, onSelect }: MakeupOptionListProps) {
   const { t } = useTranslation('absences');
   const { timezone } = useMembership().centre;
   const { formatRelativeDate, formatTime } = useCentreFormat();
@@ -40,25 +32,23 @@ export function MakeupOptionList({
             {formatRelativeDate(date, dateStyle)}
           </Text>
           {dayOptions.map(({ sessionId, startsAt, makeupSpotCount, ...option }) => (
-            <Fragment key={sessionId}>
-              <ChoiceCard
-                isSelected={sessionId === selectedSessionId}
-                onPress={() => onSelect(sessionId)}
-              >
-                <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                  <Text variant="itemTitle">{formatTime(startsAt)}</Text>
-                  <Pill
-                    tone={makeupSpotCount === 1 ? 'warning' : 'success'}
-                    label={t('makeup.spotCount', { count: makeupSpotCount })}
-                  />
-                </View>
-                <Text variant="caption" color="textMuted">
-                  {t('makeup.optionDetails', option)}
-                </Text>
-                <SiblingHint hint={option.siblingHint} />
-              </ChoiceCard>
-              {sessionId === selectedSessionId && selectionFooter}
-            </Fragment>
+            <ChoiceCard
+              key={sessionId}
+              isSelected={sessionId === selectedSessionId}
+              onPress={() => onSelect(sessionId)}
+            >
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                <Text variant="itemTitle">{formatTime(startsAt)}</Text>
+                <Pill
+                  tone={makeupSpotCount === 1 ? 'warning' : 'success'}
+                  label={t('makeup.spotCount', { count: makeupSpotCount })}
+                />
+              </View>
+              <Text variant="caption" color="textMuted">
+                {t('makeup.optionDetails', option)}
+              </Text>
+              <SiblingHint hint={option.siblingHint} />
+            </ChoiceCard>
           ))}
         </View>
       ))}

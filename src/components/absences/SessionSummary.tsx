@@ -16,6 +16,9 @@ import { ListGroup } from '../lists/ListGroup';
 import { StudentAvatar } from '../students/StudentAvatar';
 import { Text } from '../text/Text';
 
+/** Lets a 12-letter word fit the card on a 320-point screen. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface SessionSummaryProps {
   entry: Schema<'ScheduleEntry'>;
   absenceReason?: string | null;
@@ -42,7 +45,12 @@ export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
             <Icon name={ACTIVITY_ICONS[entry.activity]} color="onHeroMuted" size={28} />
           )}
         </View>
-        <Text variant="stepTitle" color="onHero" role="heading">
+        <Text
+          variant="stepTitle"
+          color="onHero"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {formatClassName(entry.programName, entry.levelName)}
         </Text>
         <Text color="onHeroMuted">

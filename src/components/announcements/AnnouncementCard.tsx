@@ -42,7 +42,7 @@ export function AnnouncementCard({ announcement, onPress }: AnnouncementCardProp
         <Text variant="captionStrong" color="textMuted" className="flex-1">
           {t('caption', { audience, date })}
         </Text>
-        <Icon name="chevron-right" />
+        {!isLargeText && <Icon name="chevron-right" />}
       </View>
     </Pressable>
   );

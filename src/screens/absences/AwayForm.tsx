@@ -7,7 +7,7 @@ import { AwayStudentsField } from '../../components/away/AwayStudentsField';
 import { Button } from '../../components/buttons/Button';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
-import { QueryContent } from '../../components/feedback/QueryContent';
+import { RetryNotice } from '../../components/feedback/RetryNotice';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { DateField } from '../../components/inputs/DateField';
 import { TextField } from '../../components/inputs/TextField';
@@ -114,9 +114,15 @@ export function AwayForm({ params, students }: AwayFormProps) {
       {period && (isOnline || previewQuery.data) && (
         <>
           <SectionHeader title={t('preview.heading')} />
-          <QueryContent query={previewQuery} skeleton={<Skeleton blockHeights={[210]} />}>
-            {() => <AwaySessionList sessions={sessions} />}
-          </QueryContent>
+          {previewQuery.data && <AwaySessionList sessions={sessions} />}
+          {previewQuery.isPending && <Skeleton blockHeights={[210]} />}
+          {previewQuery.isLoadingError && (
+            <RetryNotice
+              title={t('preview.loadFailed')}
+              error={previewQuery.error}
+              onRetry={() => void previewQuery.refetch()}
+            />
+          )}
         </>
       )}
       <DiscardGuard hasUnsavedChanges={hasTypedReason} />

@@ -138,3 +138,15 @@ it('keeps a loaded preview while offline', async () => {
 
   expect(screen.getByText('Mia · Swimming')).toBeOnTheScreen();
 });
+
+it('loads the preview after Retry when its request failed', async () => {
+  const { api } = await renderAway();
+  api.failWith(POST_PREVIEW, 'rate_limited', 429);
+  await chooseDate('Last day away', '2027-01-20');
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.respondTo(POST_PREVIEW, [creditedSession]);
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('Leo · Swimming')).toBeOnTheScreen();
+});

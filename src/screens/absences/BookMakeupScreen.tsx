@@ -57,7 +57,7 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
     setChosenSessionId(sessionId);
   };
 
-  // A conflict reloads the list, and can remove the option beside which its notice would show.
+  // A conflict removes the selection from the list, so a notice in the footer would be left stale.
   const handleError = (error: Error) => {
     if (isConflict(error)) {
       showErrorToast(error);
@@ -80,14 +80,15 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
       : t('makeup.prompt');
   };
 
-  // A short window puts a Screen's footer after the whole list, many screens from the selection.
-  const isFooterBelowSelection = isShortWindow && selectedOption !== undefined;
   const footer = (
     <>
       <ErrorNotice error={bookMakeup.error} />
-      <Text color="textMuted" className="text-center">
-        {getFooterText()}
-      </Text>
+      {/* A short window needs the height for the list, which shows the same facts. */}
+      {!isShortWindow && (
+        <Text color="textMuted" className="text-center">
+          {getFooterText()}
+        </Text>
+      )}
       <Button
         label={t('makeup.confirm')}
         isBusy={bookMakeup.isPending}
@@ -102,7 +103,8 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
   return (
     <Screen
       header={<StackHeader title={t('makeup.title')} updatedAt={query.dataUpdatedAt} />}
-      footer={options.length > 0 && !isFooterBelowSelection && footer}
+      footer={options.length > 0 && footer}
+      isFooterPinned
       pullToRefresh={pullToRefresh}
     >
       {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
@@ -127,7 +129,6 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
               <MakeupOptionList
                 options={options}
                 selectedSessionId={selectedOption?.sessionId}
-                selectionFooter={isFooterBelowSelection && footer}
                 onSelect={selectSession}
               />
             </>

@@ -23,7 +23,7 @@ export function CreditsScreen({ navigation }: MemberScreenProps<'Credits'>) {
       title={t('credits.emptyTitle')}
       message={t('credits.explanation', { count: centre.absenceCutoffHours })}
       action={{
-        label: t('credits.emptyAction'),
+        label: t('viewSchedule'),
         onPress: () => navigation.popTo('Tabs', { screen: 'Schedule' }),
       }}
     />

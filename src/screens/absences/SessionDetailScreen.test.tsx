@@ -75,14 +75,14 @@ describe('while offline', () => {
   });
 });
 
-it('replaces a cached entry with an error when the attendance was removed', async () => {
+it('replaces a cached entry with "No longer booked" when the attendance was removed', async () => {
   const services = createTestServices();
   services.api.respondTo('GET /v1/home', buildHome());
   services.api.failWith(GET_DETAIL, 'not_found', 404);
 
   await renderScreen(SessionDetailAfterList, { services, params });
 
-  expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
+  expect(await screen.findByText('No longer booked')).toBeOnTheScreen();
   expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallCentreNotice } from '../../components/absences/CallCentreNotice';
+import { RemovedSession } from '../../components/absences/RemovedSession';
 import { ReportAbsenceSheet } from '../../components/absences/ReportAbsenceSheet';
 import { SessionCreditNotice } from '../../components/absences/SessionCreditNotice';
 import { SessionSummary } from '../../components/absences/SessionSummary';
@@ -20,6 +21,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSessionDetail } from '../../hooks/useSessionDetail';
 import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { hasErrorCode } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
 
 function isAwaitingAttendance({ state, isCancelled }: Schema<'ScheduleEntry'>): boolean {
@@ -34,6 +36,15 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [openSheet, setOpenSheet] = useState<'report' | 'withdraw' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+
+  const header = <StackHeader title={t('session.title')} updatedAt={updatedAt} />;
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={header}>
+        <RemovedSession />
+      </Screen>
+    );
+  }
 
   const detail = entry && query.data;
   const loadError = isOnline && !detail ? query.error : null;
@@ -82,7 +93,7 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
 
   return (
     <Screen
-      header={<StackHeader title={t('session.title')} updatedAt={updatedAt} />}
+      header={header}
       footer={entry && (loadError ? retryAction : hasActions && actions)}
       pullToRefresh={pullToRefresh}
     >

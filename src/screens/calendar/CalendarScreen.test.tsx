@@ -95,3 +95,15 @@ it('stores the chosen lead time', async () => {
 
   expect(preferencesStore.getState().reminderLeadMinutes).toBe(120);
 });
+
+it('loads the subscription after Retry when its request failed', async () => {
+  const services = createTestServices();
+  services.api.failWith('GET /v1/calendar-subscription', 'rate_limited', 429);
+  await renderScreen(CalendarScreen, { services });
+  await screen.findByText('We couldn’t load your link');
+  services.api.respondTo('GET /v1/calendar-subscription', ENABLED);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Your calendar link is on')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CalendarSubscriptionSection } from '../../components/calendar/CalendarSubscriptionSection';
 import { ReminderSettings } from '../../components/calendar/ReminderSettings';
-import { QueryContent } from '../../components/feedback/QueryContent';
+import { RetryNotice } from '../../components/feedback/RetryNotice';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -17,9 +17,15 @@ export function CalendarScreen() {
       <Text variant="captionStrong" color="textMuted" role="heading" className="-mb-1 mt-3 px-1">
         {t('heading')}
       </Text>
-      <QueryContent query={subscriptionQuery} skeleton={<Skeleton blockHeights={[128, 52]} />}>
-        {(subscription) => <CalendarSubscriptionSection {...subscription} />}
-      </QueryContent>
+      {subscriptionQuery.data && <CalendarSubscriptionSection {...subscriptionQuery.data} />}
+      {subscriptionQuery.isPending && <Skeleton blockHeights={[106, 52]} />}
+      {subscriptionQuery.isLoadingError && (
+        <RetryNotice
+          title={t('loadFailed')}
+          error={subscriptionQuery.error}
+          onRetry={() => void subscriptionQuery.refetch()}
+        />
+      )}
     </Screen>
   );
 }
