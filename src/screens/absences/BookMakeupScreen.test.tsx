@@ -101,7 +101,7 @@ it.each([
   setWindowDimensions({ fontScale });
 
   await renderMakeup({ options: [thursday] });
-  await findConfirmButton();
+  await screen.findByRole('radio');
 
   expect(screen.queryAllByText(/uses 1 credit/)).toHaveLength(expectedCount);
 });

@@ -24,6 +24,7 @@ import type { MemberScreenProps } from '../../routes/paramLists';
 import { isConflict } from '../../services/ApiError';
 import { formatDate } from '../../utils/dates';
 import { findSelectedItem } from '../../utils/findSelectedItem';
+import { formatClassName } from '../../utils/formatClassName';
 
 export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookMakeup'>) {
   const { creditId } = route.params;
@@ -90,7 +91,7 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
         </Text>
       )}
       <Button
-        label={t('makeup.confirm')}
+        label={t(isShortWindow ? 'makeup.shortConfirm' : 'makeup.confirm')}
         isBusy={bookMakeup.isPending}
         isDisabled={!isOnline || !selectedOption || Boolean(overdueAmount)}
         onPress={() =>
@@ -121,8 +122,7 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
               <PageTitle
                 title={t('makeup.heading', { name: credit.student.firstName })}
                 subtitle={t('makeup.subheading', {
-                  program: credit.programName,
-                  level: credit.levelName,
+                  className: formatClassName(credit.programName, credit.levelName),
                   date: formatDate(credit.expiresOn, 'long'),
                 })}
               />
