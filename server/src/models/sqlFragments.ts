@@ -14,6 +14,11 @@ export const INVOICE_REFUNDED_AMOUNT = sql<string>`(
   where ${refunds.invoiceId} = ${invoices.id}
 )`;
 
+/** `inArray` with one parameter, for a list that can exceed PostgreSQL's limit of 65,535. */
+export function isAnyOf(column: SQLWrapper, values: string[]): SQL {
+  return sql`${column} = any(${sql.param([...new Set(values)])})`;
+}
+
 /** The format of `Date.toISOString`, for an instant inside JSON that PostgreSQL builds. */
 export function formatIsoInstant(instant: SQLWrapper): SQL {
   return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,4 +1,4 @@
-import { addMinutes, areIntervalsOverlapping } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 export interface TimedSession {
   session: { id: string; startsAt: Date };
@@ -11,8 +11,14 @@ export interface BookedSession extends TimedSession {
 
 type ScheduleConflict = 'already_booked' | 'session_overlap';
 
-function getInterval({ session, classOffering }: TimedSession) {
-  return { start: session.startsAt, end: addMinutes(session.startsAt, classOffering.durationMin) };
+/**
+ * Minutes from the end of the earlier session to the start of the later, negative when they overlap.
+ * A class list compares thousands of pairs, so this allocates no `Date`.
+ */
+export function getGapMinutes(first: TimedSession, second: TimedSession): number {
+  const offsetMs = second.session.startsAt.getTime() - first.session.startsAt.getTime();
+  const earlier = offsetMs > 0 ? first : second;
+  return Math.abs(offsetMs) / millisecondsInMinute - earlier.classOffering.durationMin;
 }
 
 /** A session that starts at the minute when another ends does not overlap it. */
@@ -24,10 +30,9 @@ export function findScheduleConflict(
   if (candidates.some(({ session }) => bookedIds.has(session.id))) {
     return 'already_booked';
   }
-  const bookedIntervals = bookedSessions.map(getInterval);
-  const hasOverlap = candidates
-    .map(getInterval)
-    .some((interval) => bookedIntervals.some((other) => areIntervalsOverlapping(interval, other)));
+  const hasOverlap = candidates.some((candidate) =>
+    bookedSessions.some((bookedSession) => getGapMinutes(candidate, bookedSession) < 0),
+  );
   return hasOverlap ? 'session_overlap' : null;
 }
 

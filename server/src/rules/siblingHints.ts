@@ -1,5 +1,4 @@
-import { addMinutes, differenceInMinutes } from 'date-fns';
-import type { TimedSession } from './scheduleConflicts.js';
+import { getGapMinutes, type TimedSession } from './scheduleConflicts.js';
 
 /** In order of preference. Each describes the option relative to the sibling's session. */
 export const SIBLING_TIMINGS = ['same_time', 'straight_before', 'straight_after'] as const;
@@ -13,22 +12,15 @@ export interface SiblingSessions {
   sessions: TimedSession[];
 }
 
-function getGapMinutes(earlier: TimedSession, later: TimedSession): number {
-  const endsAt = addMinutes(earlier.session.startsAt, earlier.classOffering.durationMin);
-  return differenceInMinutes(later.session.startsAt, endsAt);
-}
-
 function getTiming(candidate: TimedSession, siblingSession: TimedSession): SiblingTiming | null {
-  const isBefore = candidate.session.startsAt < siblingSession.session.startsAt;
-  const gapMinutes = isBefore
-    ? getGapMinutes(candidate, siblingSession)
-    : getGapMinutes(siblingSession, candidate);
+  const gapMinutes = getGapMinutes(candidate, siblingSession);
   if (gapMinutes < 0) {
     return 'same_time';
   }
   if (gapMinutes > MAX_GAP_MINUTES) {
     return null;
   }
+  const isBefore = candidate.session.startsAt < siblingSession.session.startsAt;
   return isBefore ? 'straight_before' : 'straight_after';
 }
 

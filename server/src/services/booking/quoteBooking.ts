@@ -10,6 +10,7 @@ import { getLocalDate } from '../../rules/calendar.js';
 import { multiplyAmount } from '../../rules/money.js';
 import { omitMakeupSessions } from '../../rules/scheduleConflicts.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
+import { releaseExpiredReservations } from '../capacity/reservations.js';
 import { assertNoScheduleConflict, listBookedSessions } from '../capacity/scheduleConflicts.js';
 import { findCurrentLevel } from '../progress/studentLevels.js';
 import { type ClassDetails, getClassDetails, isUpcomingSessionOf } from './classQueries.js';
@@ -30,14 +31,13 @@ interface QuoteTarget extends BookingTarget {
   movedFromEnrolmentId?: string | null;
 }
 
-async function listCoveredSessions(
+async function listSessionsOnSale(
   tx: Transaction,
-  { studentId, classId, sessionId }: BookingTarget,
+  { classId, sessionId }: BookingTarget,
   now: Date,
 ): Promise<SessionOccupancy[]> {
   if (!sessionId) {
-    const onSale = await listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
-    return omitMakeupSessions(await listBookedSessions(tx, studentId, now), onSale);
+    return listSessionOccupancy(tx, isUpcomingSessionOf(classId, now), now);
   }
   const isThisSession = and(eq(sessions.classId, classId), eq(sessions.id, sessionId));
   const [row] = await listSessionOccupancy(tx, isThisSession, now);
@@ -80,19 +80,16 @@ export async function checkBookingTarget(
   const type: BookingType = target.sessionId ? 'single' : 'upfront';
   assertBookingType(details, type);
 
-  const coveredSessions = await listCoveredSessions(tx, target, now);
+  const { studentId, movedFromEnrolmentId } = target;
+  const onSale = await listSessionsOnSale(tx, target, now);
+  const bookedSessions = await listBookedSessions(tx, studentId, now, movedFromEnrolmentId);
+  const coveredSessions = omitMakeupSessions(bookedSessions, onSale);
   const firstStartsAt = coveredSessions.at(0)?.session.startsAt;
   if (!firstStartsAt) {
     throw new AppError('booking_closed', 'Every session of the booking has already started');
   }
-  await assertNoScheduleConflict(
-    tx,
-    target.studentId,
-    coveredSessions,
-    now,
-    target.movedFromEnrolmentId,
-  );
-  const spotCount = countBookableSpots(type, coveredSessions, target.studentId);
+  assertNoScheduleConflict(bookedSessions, coveredSessions);
+  const spotCount = countBookableSpots(type, coveredSessions, studentId);
   return { ...details, type, coveredSessions, firstStartsAt, spotCount };
 }
 
@@ -110,6 +107,7 @@ export async function quoteBooking(
   if (spotCount === 0) {
     throw new AppError('class_full', `Class ${classId} has no spot left`);
   }
+  await releaseExpiredReservations(tx, studentId, now);
 
   const period =
     term && type === 'upfront'

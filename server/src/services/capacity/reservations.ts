@@ -27,7 +27,7 @@ export async function releaseReservations(
     .where(inArray(attendances.enrolmentId, tx.select({ id: released.id }).from(released)));
 }
 
-/** An expired reservation holds no spot, but its rows would violate the unique attendance index. */
+/** Call it before inserting attendances, since an expired reservation's would violate the unique index. */
 export function releaseExpiredReservations(
   tx: Transaction,
   studentId: string,

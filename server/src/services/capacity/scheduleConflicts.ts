@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import { AppError } from '../../models/AppError.js';
-import type { Database, Transaction } from '../../models/database.js';
+import type { Database } from '../../models/database.js';
 import { attendances, enrolments } from '../../models/tables/enrolments.js';
 import { classOfferings, sessions } from '../../models/tables/timetable.js';
 import {
@@ -10,20 +10,15 @@ import {
   type TimedSession,
 } from '../../rules/scheduleConflicts.js';
 import { isOccupyingSpot } from './occupancy.js';
-import { releaseExpiredReservations } from './reservations.js';
 
 /**
- * The student's sessions that a future one could conflict with, for `findScheduleConflict`. A reported
- * absence still counts, since it can be withdrawn. The enrolment that a class move ends does not.
+ * The sessions that a future one could conflict with, for `findScheduleConflict`. A reported absence
+ * still counts, since it can be withdrawn. `filter` is a condition on `attendances` and `enrolments`.
  */
-export function listBookedSessions(
-  db: Database,
-  studentId: string,
-  now: Date,
-  movedFromEnrolmentId?: string | null,
-): Promise<BookedSession[]> {
+export function selectBookedSessions(db: Database, filter: SQL | undefined, now: Date) {
   return db
     .select({
+      studentId: attendances.studentId,
       session: { id: sessions.id, startsAt: sessions.startsAt },
       classOffering: { durationMin: classOfferings.durationMin },
       isMakeup: sql<boolean>`${attendances.makeupCreditId} is not null`,
@@ -34,32 +29,34 @@ export function listBookedSessions(
     .leftJoin(enrolments, eq(enrolments.id, attendances.enrolmentId))
     .where(
       and(
-        eq(attendances.studentId, studentId),
+        filter,
         isOccupyingSpot(now),
         isNull(sessions.cancelledAt),
         gt(sessions.startsAt, subDays(now, 1)),
-        movedFromEnrolmentId
-          ? sql`${enrolments.id} is distinct from ${movedFromEnrolmentId}`
-          : undefined,
       ),
     );
 }
 
-/**
- * Call this under the account lock before inserting attendances for `candidates`, which can be rows
- * of `listSessionOccupancy`. Throws `already_booked` or `session_overlap`.
- */
-export async function assertNoScheduleConflict(
-  tx: Transaction,
+/** `selectBookedSessions` for one student, without the enrolment that a class move ends. */
+export function listBookedSessions(
+  db: Database,
   studentId: string,
-  candidates: TimedSession[],
   now: Date,
   movedFromEnrolmentId?: string | null,
-): Promise<void> {
-  await releaseExpiredReservations(tx, studentId, now);
-  const bookedSessions = await listBookedSessions(tx, studentId, now, movedFromEnrolmentId);
+): Promise<BookedSession[]> {
+  const isRemaining = movedFromEnrolmentId
+    ? sql`${enrolments.id} is distinct from ${movedFromEnrolmentId}`
+    : undefined;
+  return selectBookedSessions(db, and(eq(attendances.studentId, studentId), isRemaining), now);
+}
+
+/** Throws `already_booked` or `session_overlap`. Read `bookedSessions` under the account lock. */
+export function assertNoScheduleConflict(
+  bookedSessions: TimedSession[],
+  candidates: TimedSession[],
+): void {
   const conflict = findScheduleConflict(bookedSessions, candidates);
   if (conflict) {
-    throw new AppError(conflict, `Student ${studentId} already has a session at that time`);
+    throw new AppError(conflict, 'The student already has a session at that time');
   }
 }

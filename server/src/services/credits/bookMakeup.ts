@@ -9,7 +9,8 @@ import type { MemberActor } from '../actors.js';
 import { assertNotOverdue } from '../billing/accountBalance.js';
 import { lockAccount } from '../capacity/locks.js';
 import { listSessionOccupancy, type SessionOccupancy } from '../capacity/occupancy.js';
-import { assertNoScheduleConflict } from '../capacity/scheduleConflicts.js';
+import { releaseExpiredReservations } from '../capacity/reservations.js';
+import { assertNoScheduleConflict, listBookedSessions } from '../capacity/scheduleConflicts.js';
 import type { Context } from '../context.js';
 import { type CreditRow, getAccountCreditRow, selectCreditRows, toCredit } from './creditRows.js';
 
@@ -112,7 +113,10 @@ export function bookMakeup(
       assertCreditCovers(requested, sessionDate);
       assertSessionOpen(occupancy, requested.level.id, now);
       await assertNotOverdue(tx, holder, now);
-      await assertNoScheduleConflict(tx, requested.student.id, [occupancy], now);
+      await releaseExpiredReservations(tx, requested.student.id, now);
+      assertNoScheduleConflict(await listBookedSessions(tx, requested.student.id, now), [
+        occupancy,
+      ]);
       assertMakeupSpot(occupancy);
       spentCreditId = await chooseCreditId(tx, requested, sessionDate);
       await spendCredit(tx, spentCreditId, sessionId, now);

@@ -7,7 +7,7 @@ import type { MemberActor } from '../actors.js';
 import type { Context } from '../context.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { type CreditRow, getAccountCreditRow, selectCreditRows } from './creditRows.js';
-import { listOpenSessions } from './listMakeupOptions.js';
+import { createOpenSessionFinder } from './openSessions.js';
 
 export async function setSpotAlert(
   { db, clock }: Context,
@@ -61,8 +61,12 @@ export async function checkSpotAlerts(
     ),
   ).orderBy(makeupCredits.spotAlertRequestedAt);
 
+  if (rows.length === 0) {
+    return;
+  }
+  const findOpenSessions = await createOpenSessionFinder(context.db, rows, now);
   for (const row of rows) {
-    const [firstOption] = await listOpenSessions(context.db, row, row.timezone, now);
+    const [firstOption] = findOpenSessions(row);
     if (firstOption) {
       await triggerSpotAlert(context, row, firstOption.session.id, now);
     }
