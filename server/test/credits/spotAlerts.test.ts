@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { expect, it, vi } from 'vitest';
 import { checkSpotAlerts } from '../../src/services/credits/spotAlerts.js';
 import { createAbsenceScenario, enrolFamily } from '../fixtures/absenceScenario.js';
 import { listEmails } from '../fixtures/notifications.js';
@@ -19,6 +20,35 @@ async function createAlertScenario() {
   const freeSpot = (date = '2027-02-11') => zara.reportAbsence(thursdayClass.getSession(date));
   return { mia, credit, thursdayClass, zara, getAlertPath, listAlertEmails, freeSpot };
 }
+
+async function countJobStatements(pathwayIds: string[]): Promise<number> {
+  const logQuery = vi.fn();
+  const db = drizzle({ client: server.context.pool, casing: 'snake_case', logger: { logQuery } });
+  await checkSpotAlerts({ ...server.context, db }, { pathwayIds });
+  return logQuery.mock.calls.length;
+}
+
+it('runs as many statements for two alerts without a spot as for one', async () => {
+  const scenarios = [await createAlertScenario(), await createAlertScenario()];
+  const pathwayIds = scenarios.map(({ mia }) => mia.timetable.pathway.id);
+
+  const singleAlertCount = await countJobStatements(pathwayIds.slice(0, 1));
+
+  expect(singleAlertCount).toBeGreaterThan(1);
+  expect(await countJobStatements(pathwayIds)).toBe(singleAlertCount);
+});
+
+it('keeps the alert of a credit that expires before the spot that triggers another', async () => {
+  const { mia, freeSpot, getAlertPath } = await createAlertScenario();
+  const earlierCredit = await mia.earnCredit(mia.timetable.getSession('2027-02-02'));
+  await mia.family.api.put(getAlertPath(earlierCredit)).expect(204);
+
+  await freeSpot('2027-03-11');
+  await server.runQueuedJobs();
+
+  const creditsWithAlert = (await mia.listCredits()).filter(({ hasSpotAlert }) => hasSpotAlert);
+  expect(creditsWithAlert).toMatchObject([{ id: earlierCredit.id }]);
+});
 
 it('keeps the alert and sends nothing while no session has space', async () => {
   const { mia, listAlertEmails } = await createAlertScenario();
