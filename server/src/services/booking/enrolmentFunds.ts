@@ -10,14 +10,15 @@ import { insertRefund } from '../payments/refunds.js';
 
 /** Condition on `enrolments`: this one, and each that it was moved from, back to the first. */
 function isInMoveChain(enrolmentId: string): SQL {
-  return sql`${enrolments.id} in (
+  // With `in`, the planner overestimates the chain and scans every centre's enrolments.
+  return sql`${enrolments.id} = any(array(
     with recursive chain (id) as (
       select ${enrolmentId}::uuid
       union all
       select moved.moved_from_enrolment_id from ${enrolments} moved join chain using (id)
     )
     select id from chain
-  )`;
+  ))`;
 }
 
 export async function getEnrolmentFunds(

@@ -2,7 +2,7 @@ import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { classOfferings, terms } from '../../models/tables/timetable.js';
 import { waitingListEntries } from '../../models/tables/waitingLists.js';
-import { selectRenewals } from './renewals.js';
+import { isSameSlot, selectRenewals } from './renewals.js';
 
 const { studentId, classId, offerExpiresAt } = waitingListEntries;
 
@@ -26,12 +26,9 @@ function selectPriorityHolds(now: Date): SQL {
   const priorityEndsAt = sql`(
     select ${terms.priorityEndsAt} from ${terms} where ${terms.id} = ${classOfferings.termId}
   )`;
-  const isSameSlot = sql`current_class.level_id = ${classOfferings.levelId}
-    and current_class.weekday = ${classOfferings.weekday}
-    and current_class.start_time = ${classOfferings.startTime}`;
   return sql`
     select renewal.student_id, 'priority', ${priorityEndsAt}
-    from (${selectRenewals(isSameSlot)}) renewal
+    from (${selectRenewals(isSameSlot(classOfferings))}) renewal
     where ${priorityEndsAt} > ${now} and renewal.class_id = ${classOfferings.id}`;
 }
 

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../models/database.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { classOfferings } from '../../models/tables/timetable.js';
@@ -15,12 +15,18 @@ export async function lockAccount(tx: Transaction, accountId: string): Promise<v
     .for('no key update');
 }
 
-/** Pass every class of the transaction in one call, so that all are locked in id order. */
-export async function lockClasses(tx: Transaction, classIds: string[]): Promise<void> {
-  await tx
+/** Locks in id order, so `filter` must match every class of the transaction. Returns their ids. */
+export async function lockMatchingClasses(tx: Transaction, filter: SQL | undefined) {
+  const rows = await tx
     .select({ id: classOfferings.id })
     .from(classOfferings)
-    .where(inArray(classOfferings.id, classIds))
+    .where(filter)
     .orderBy(classOfferings.id)
     .for('no key update');
+  return rows.map((row) => row.id);
+}
+
+/** Pass every class of the transaction in one call, so that all are locked in id order. */
+export async function lockClasses(tx: Transaction, classIds: string[]): Promise<void> {
+  await lockMatchingClasses(tx, inArray(classOfferings.id, classIds));
 }

@@ -7,6 +7,13 @@ import { classOfferings, terms } from '../../models/tables/timetable.js';
 /** Longer than a summer holiday. A class that resumes later than this starts with no students. */
 const MAX_TERM_GAP_DAYS = sql.raw('90');
 
+/** A filter of `selectRenewals`, for the classes that `nextClass`, a row or the table, can continue. */
+export function isSameSlot(nextClass: Record<'levelId' | 'weekday' | 'startTime', unknown>): SQL {
+  return sql`current_class.level_id = ${nextClass.levelId}
+    and current_class.weekday = ${nextClass.weekday}
+    and current_class.start_time = ${nextClass.startTime}`;
+}
+
 /**
  * Rows of `student_id` and `class_id`: an upfront student, and the class that continues theirs in a
  * later term and that they have neither booked nor declined. `filter` narrows `current_enrolment`

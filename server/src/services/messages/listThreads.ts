@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { createPage, isAfterCursor, type PageQuery } from '../../models/schemas/paging.js';
 import { accounts } from '../../models/tables/accounts.js';
 import { messages } from '../../models/tables/messages.js';
@@ -13,10 +13,14 @@ export async function listThreads(
   query: PageQuery & { unreadOnly: boolean },
 ) {
   const isInThread = eq(messages.accountId, accounts.id);
-  const lastSequence = db
-    .select({ sequence: max(messages.sequence) })
+  // With a limit, the planner expects one row an account and stops at the end of the page.
+  const latest = db
+    .select({ id: messages.id })
     .from(messages)
-    .where(isInThread);
+    .where(isInThread)
+    .orderBy(desc(messages.sequence))
+    .limit(1)
+    .as('latest');
   const unreadCount = db.$count(
     messages,
     and(isInThread, eq(messages.senderType, 'member'), isNull(messages.readAt)),
@@ -31,7 +35,8 @@ export async function listThreads(
       lastMessage: messages,
     })
     .from(accounts)
-    .innerJoin(messages, and(isInThread, eq(messages.sequence, lastSequence)))
+    .crossJoinLateral(latest)
+    .innerJoin(messages, eq(messages.id, latest.id))
     .leftJoin(users, eq(users.id, accounts.holderUserId))
     .where(
       and(

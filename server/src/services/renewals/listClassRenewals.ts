@@ -1,10 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { createPage, isAfterCursor } from '../../models/schemas/paging.js';
 import type { RenewalQuery } from '../../models/schemas/waitingLists.js';
 import { students } from '../../models/tables/students.js';
 import { classOfferings } from '../../models/tables/timetable.js';
 import type { StaffActor } from '../actors.js';
 import { getClassDetails } from '../booking/classQueries.js';
+import { isSameSlot } from '../capacity/renewals.js';
 import type { Context } from '../context.js';
 import { selectRenewalSummaries } from './renewalQueries.js';
 
@@ -14,17 +15,12 @@ export async function listClassRenewals(
   staff: StaffActor,
   query: RenewalQuery,
 ) {
-  const { level } = await getClassDetails(db, staff.centre.id, query.classId);
+  const { classOffering } = await getClassDetails(db, staff.centre.id, query.classId);
   const filter = and(
     eq(classOfferings.id, query.classId),
     isAfterCursor(students.id, query.cursor),
   );
-  const rows = await selectRenewalSummaries(
-    db,
-    sql`current_class.level_id = ${level.id}`,
-    filter,
-    clock.now(),
-  )
+  const rows = await selectRenewalSummaries(db, isSameSlot(classOffering), filter, clock.now())
     .orderBy(students.id)
     .limit(query.limit + 1);
   return createPage(

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Database } from '../../models/database.js';
 import type { PageQuery } from '../../models/schemas/paging.js';
 import type { StaffPathway } from '../../models/schemas/pathways.js';
@@ -16,11 +16,11 @@ export async function attachLevels(
     pathwayRows.map((pathway) => pathway.id),
   );
   const levelRows = await db.select().from(levels).where(isInPathways).orderBy(levels.order);
+  const levelIds = levelRows.map((level) => level.id);
   const skillRows = await db
-    .select({ skill: skills })
+    .select()
     .from(skills)
-    .innerJoin(levels, eq(levels.id, skills.levelId))
-    .where(isInPathways)
+    .where(inArray(skills.levelId, levelIds))
     .orderBy(skills.order);
 
   return pathwayRows.map((pathway) => ({
@@ -29,7 +29,7 @@ export async function attachLevels(
       .filter((level) => level.pathwayId === pathway.id)
       .map((level) => ({
         ...level,
-        skills: skillRows.map((row) => row.skill).filter((skill) => skill.levelId === level.id),
+        skills: skillRows.filter((skill) => skill.levelId === level.id),
       })),
   }));
 }

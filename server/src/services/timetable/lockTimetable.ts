@@ -3,7 +3,7 @@ import { getOnlyRow, type Transaction } from '../../models/database.js';
 import type { Centre } from '../../models/schemas/centres.js';
 import { centres } from '../../models/tables/centres.js';
 import { classOfferings } from '../../models/tables/timetable.js';
-import { lockClasses } from '../capacity/locks.js';
+import { lockMatchingClasses } from '../capacity/locks.js';
 
 /**
  * Serialises the timetable edits of one centre, so that a new class cannot miss a new holiday.
@@ -16,12 +16,6 @@ export async function lockTimetable(tx: Transaction, centreId: string): Promise<
 }
 
 /** Locks the centre's classes that match `filter`, or all of them, and returns their ids. */
-export async function lockCentreClasses(tx: Transaction, centre: Centre, filter?: SQL) {
-  const rows = await tx
-    .select({ id: classOfferings.id })
-    .from(classOfferings)
-    .where(and(eq(classOfferings.centreId, centre.id), filter));
-  const classIds = rows.map((row) => row.id);
-  await lockClasses(tx, classIds);
-  return classIds;
+export function lockCentreClasses(tx: Transaction, centre: Centre, filter?: SQL) {
+  return lockMatchingClasses(tx, and(eq(classOfferings.centreId, centre.id), filter));
 }
