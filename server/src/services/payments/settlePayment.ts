@@ -88,10 +88,12 @@ export function settlePayment(
     if (!payment || payment.status === 'pending') {
       return;
     }
-    await tx
-      .update(paymentInvoices)
-      .set({ isPending: false })
-      .where(eq(paymentInvoices.paymentId, id));
+    if (payment.purpose === 'invoices') {
+      await tx
+        .update(paymentInvoices)
+        .set({ isPending: false })
+        .where(eq(paymentInvoices.paymentId, id));
+    }
 
     if (payment.status === 'failed') {
       await applyFailure(context, tx, pending);
