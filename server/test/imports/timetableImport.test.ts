@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { getOnlyRow } from '../../src/models/database.js';
 import type { StaffPathway } from '../../src/models/schemas/pathways.js';
+import type { StaffClass, StaffTerm } from '../../src/models/schemas/timetable.js';
 import {
   buildRowMessage,
   createCentreWithMembers,
@@ -7,7 +9,7 @@ import {
   createImportCentre,
   TIMETABLE_SAMPLE,
 } from '../fixtures/imports.js';
-import { publishTimetable } from '../fixtures/timetable.js';
+import { listClassSessions, publishTimetable, republishRow } from '../fixtures/timetable.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -138,5 +140,70 @@ describe('timetable import', () => {
 
     expect(errors).toEqual([buildRowMessage(7, 'Class code', /booked/)]);
     expect(await centre.listItems('classes')).toEqual(previousClasses);
+  });
+});
+
+describe('a timetable import after edits through the staff API', () => {
+  const CLASS_ROW = 'TUE,Swim School,,Stage 1,1,,Tue,16:00,30,Pool,Ann,8,9.00';
+  const CONTENT = `${HEADER}\n${CLASS_ROW},Spring,2027-01-05,2027-03-23`;
+
+  async function createImportedClass() {
+    const centre = await createImportCentre(server);
+    await centre.importTimetable(CONTENT);
+    const classOffering = getOnlyRow(await centre.listItems<StaffClass>('classes'));
+    const term = getOnlyRow(await centre.listItems<StaffTerm>('terms'));
+    return { centre, classOffering, term };
+  }
+
+  it("keeps a class's term when the file has no Term column", async () => {
+    const { centre, term } = await createImportedClass();
+    const header = HEADER.slice(0, HEADER.indexOf(',Term'));
+
+    await centre.importTimetable(`${header}\n${CLASS_ROW.replace('9.00', '9.50')}`);
+
+    expect(await centre.listItems('classes')).toMatchObject([
+      { pricePerSession: '9.50', termId: term.id },
+    ]);
+  });
+
+  it("removes a class's term when its Term cell is empty", async () => {
+    const { centre } = await createImportedClass();
+
+    await centre.importTimetable(`${HEADER}\n${CLASS_ROW}`);
+
+    expect(await centre.listItems('classes')).toMatchObject([{ termId: null }]);
+  });
+
+  it("keeps a term's priority period and upfrontOnly when its dates change", async () => {
+    const { centre, term } = await createImportedClass();
+    const edits = { priorityEndsAt: '2027-01-04T20:00:00.000Z', upfrontOnly: true };
+    await republishRow(centre, 'terms', term, edits).expect(200);
+
+    await centre.importTimetable(CONTENT.replace('2027-03-23', '2027-03-30'));
+
+    expect(await centre.listItems('terms')).toMatchObject([{ ...edits, endDate: '2027-03-30' }]);
+  });
+
+  it("keeps one session's time and venue when those of its class change", async () => {
+    const { centre, classOffering } = await createImportedClass();
+    const [session] = await listClassSessions(centre, classOffering.id);
+    const edits = { startsAt: '2027-01-05T18:00:00.000Z', venue: 'Lido' };
+    await centre.staff.patch(`/v1/staff/sessions/${session?.id}`).send(edits).expect(200);
+
+    await centre.importTimetable(CONTENT.replace('16:00,30,Pool', '17:00,30,Hall'));
+
+    expect((await listClassSessions(centre, classOffering.id)).slice(0, 2)).toMatchObject([
+      edits,
+      { startsAt: '2027-01-12T17:00:00.000Z', venue: 'Hall' },
+    ]);
+  });
+
+  it('reports the field in which a row replaces an edit', async () => {
+    const { centre, classOffering } = await createImportedClass();
+    await republishRow(centre, 'classes', classOffering, { capacity: 10 }).expect(200);
+
+    const { changes } = await centre.importTimetable(CONTENT);
+
+    expect(changes).toEqual([{ rowNumber: 2, kind: 'Classes updated', subject: 'TUE (capacity)' }]);
   });
 });

@@ -19,7 +19,7 @@ export const accountInputSchema = z.object({
       'Each student needs a different externalId',
     )
     .describe(
-      "Students that are not listed stay on the account. An empty medical note keeps the stored one. One that is sent unchanged keeps the family's edits, and a deleted one is not restored",
+      "Students that are not listed stay on the account. An empty medical note keeps the stored one. A field that is sent unchanged keeps the family's edit, and a deleted student is not restored",
     ),
 });
 

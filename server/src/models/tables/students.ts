@@ -3,6 +3,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -11,6 +12,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import { accountIdColumn, membershipIdColumn } from './accounts.js';
 import { idColumn, instantColumn } from './columns.js';
+
+export type StudentFieldHashes = Record<
+  'firstName' | 'lastName' | 'birthDate' | 'medicalNote',
+  string
+>;
 
 export const students = pgTable(
   'students',
@@ -22,7 +28,9 @@ export const students = pgTable(
     lastName: text().notNull(),
     birthDate: date().notNull(),
     medicalNote: text(),
-    /** Of the details that staff last sent, which the family may have edited since. */
+    /** Of each detail that staff last sent, which the family may have edited since. */
+    staffFieldHashes: jsonb().$type<StudentFieldHashes>(),
+    /** One hash of all four details. No longer written, and read while `staffFieldHashes` is null. */
     staffInputHash: text(),
     isAccountHolder: boolean().notNull().default(false),
     /** Stored, so that a student keeps their colour when a sibling is deleted or not shared. */

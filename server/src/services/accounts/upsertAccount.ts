@@ -12,7 +12,7 @@ import type { Context } from '../context.js';
 import { createInvitedMembership, endInvitations } from '../invitations/invitationLifecycle.js';
 import { assertBirthDateNotInFuture } from '../students/assertBirthDateNotInFuture.js';
 import { getAccount, listAccountIdsByHolderEmail } from './listAccounts.js';
-import { hashStudentInput, selectChangedStudents } from './selectChangedStudents.js';
+import { mergeStudentInputs, type StudentValues, toStudentValues } from './mergeStudentInputs.js';
 
 type Account = typeof accounts.$inferSelect;
 
@@ -81,7 +81,7 @@ async function saveInvitedHolder(
 async function saveStudents(
   tx: Transaction,
   accountId: string,
-  inputs: AccountInput['students'],
+  inputs: StudentValues[],
   now: Date,
 ) {
   if (inputs.length === 0) {
@@ -100,8 +100,7 @@ async function saveStudents(
     if (!existingStudent) {
       colorIndexes.push(colorIndex);
     }
-    const staffInputHash = hashStudentInput(input);
-    return { ...input, accountId, colorIndex, staffInputHash, createdAt: now };
+    return { ...input, accountId, colorIndex, createdAt: now };
   });
   if (colorIndexes.length > MAX_STUDENTS_PER_ACCOUNT) {
     throw new AppError(
@@ -119,14 +118,14 @@ async function saveStudents(
         firstName: sql`excluded.first_name`,
         lastName: sql`excluded.last_name`,
         birthDate: sql`excluded.birth_date`,
-        medicalNote: sql`coalesce(excluded.medical_note, ${students.medicalNote})`,
-        staffInputHash: sql`excluded.staff_input_hash`,
+        medicalNote: sql`excluded.medical_note`,
+        staffFieldHashes: sql`excluded.staff_field_hashes`,
       },
     })
     .returning({ id: students.id, externalId: students.externalId });
 }
 
-/** Saves the holder and every student of `input`, without a savepoint. Takes the account lock. */
+/** Saves the holder and every field of each student, without a savepoint. Takes the account lock. */
 export async function saveAccount(
   tx: Transaction,
   centre: Centre,
@@ -138,7 +137,8 @@ export async function saveAccount(
   if (!account.holderUserId) {
     await saveInvitedHolder(tx, centre, account, input.holder, now);
   }
-  return { id: account.id, students: await saveStudents(tx, account.id, input.students, now) };
+  const values = input.students.map(toStudentValues);
+  return { id: account.id, students: await saveStudents(tx, account.id, values, now) };
 }
 
 export async function upsertAccount(
@@ -153,7 +153,7 @@ export async function upsertAccount(
   );
   return db.transaction(async (tx) => {
     const { id } = await saveAccount(tx, centre, externalId, { ...input, students: [] }, now);
-    await saveStudents(tx, id, await selectChangedStudents(tx, id, input.students), now);
+    await saveStudents(tx, id, await mergeStudentInputs(tx, id, input.students), now);
     return getAccount(tx, centre, id, now);
   });
 }

@@ -1,7 +1,7 @@
 import type { AppError } from '../../models/AppError.js';
 import type { StaffAccount } from '../../models/schemas/accounts.js';
-import { toAuthId } from '../auth/users.js';
 import { saveAccount } from '../accounts/upsertAccount.js';
+import { toAuthId } from '../auth/users.js';
 import { mergeFields, recordValue, warnOfKeptChange } from './importHistory.js';
 import { listChangedFields, recordUpsert } from './ImportReport.js';
 import type { FamilyImport, MembersImport } from './memberLookups.js';

@@ -13,6 +13,13 @@ export interface ImportHistory {
   newHashes: Set<string>;
 }
 
+export function createHistory(earlierValues: { valueHash: string }[] = []): ImportHistory {
+  return {
+    earlierHashes: new Set(earlierValues.map(({ valueHash }) => valueHash)),
+    newHashes: new Set(),
+  };
+}
+
 /** Adds the value that `parts` identify to `history`. Returns false if an earlier file held it. */
 export function recordValue(history: ImportHistory, ...parts: unknown[]): boolean {
   const valueHash = hashJson(parts);

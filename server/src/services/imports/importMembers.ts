@@ -11,7 +11,7 @@ import { getAccount } from '../accounts/listAccounts.js';
 import type { DataContext, LinkContext } from '../context.js';
 import { toNameKey } from './cells.js';
 import { importAccount } from './importAccount.js';
-import { type ImportHistory, saveHistories } from './importHistory.js';
+import { createHistory, type ImportHistory, saveHistories } from './importHistory.js';
 import { importLessons } from './importLessons.js';
 import { importOpeningBalance } from './importOpeningBalance.js';
 import type { ImportReport } from './ImportReport.js';
@@ -56,10 +56,7 @@ async function importFamily(step: MembersImport, family: Family) {
 
   const earlierValues =
     stored && !step.isOverwrite ? step.stored.valuesByAccountId.get(stored.id) : undefined;
-  const history = {
-    earlierHashes: new Set(earlierValues?.map(({ valueHash }) => valueHash)),
-    newHashes: new Set<string>(),
-  };
+  const history = createHistory(earlierValues);
   const familyStep: FamilyImport = { ...step, history };
   const account = await importAccount(familyStep, family, stored);
   for (const student of account?.students ?? []) {
@@ -95,11 +92,8 @@ export async function importMembers(
   const report: ImportReport = { changes: [], warnings: [], errors: [] };
   const reader = createRowReader(MEMBERS_FORMAT.headers, report);
   const schema = createMemberRowSchema(centre, options.dateOrder, context.clock.now());
-  const families = readFamilies(
-    reader,
-    schema,
-    readTable(content, options.encoding, MEMBERS_FORMAT, report),
-  );
+  const table = readTable(content, options.encoding, MEMBERS_FORMAT, report);
+  const families = readFamilies(reader, schema, table.rows);
 
   await runImport(context, centre, options, report, async (tx) => {
     const lookups = await lockAndLoadLookups(tx, centre, families);

@@ -11,13 +11,14 @@ import { findByName, toNameKey } from './cells.js';
 import { importProgram } from './importProgram.js';
 import { type ImportReport, listChangedFields, recordUpsert } from './ImportReport.js';
 import { importTerm } from './importTerm.js';
-import { readTable } from './readTable.js';
+import { readTable, type TableRow } from './readTable.js';
 import { createRowReader, groupRows } from './rows.js';
 import { catchRefusal, type ImportOptions, runImport, writeItems } from './runImport.js';
 import {
   CLASS_FIELDS,
   createTimetableSchemas,
   TIMETABLE_FORMAT,
+  type TimetableField,
   type TimetableImport,
   type TimetableRow,
 } from './timetableFormat.js';
@@ -29,8 +30,8 @@ interface ClassEntry {
 }
 
 function readRows(
-  { context, centre, report, reader }: TimetableImport,
-  content: Buffer,
+  { context, centre, reader }: TimetableImport,
+  tableRows: TableRow<TimetableField>[],
   options: ImportOptions,
 ): TimetableRow[] {
   const { levelRowSchema, classRowSchema } = createTimetableSchemas(
@@ -40,7 +41,7 @@ function readRows(
   );
   const rowNumbersByCode = new Map<string, number>();
 
-  return readTable(content, options.encoding, TIMETABLE_FORMAT, report).flatMap((tableRow) => {
+  return tableRows.flatMap((tableRow) => {
     const hasClass = CLASS_FIELDS.some((field) => tableRow.cells[field]);
     const classValues = hasClass ? reader.parseRow(classRowSchema, tableRow) : undefined;
     const row = reader.parseRow(levelRowSchema, tableRow);
@@ -126,7 +127,8 @@ export async function importTimetable(
 ): Promise<ImportReport> {
   const report: ImportReport = { changes: [], warnings: [], errors: [] };
   const reader = createRowReader(TIMETABLE_FORMAT.headers, report);
-  const rows = readRows({ context, centre, report, reader }, content, options);
+  const table = readTable(content, options.encoding, TIMETABLE_FORMAT, report);
+  const rows = readRows({ context, centre, report, reader }, table.rows, options);
   // Rows share terms and levels, so continuing without an invalid row would report false errors.
   if (report.errors.length > 0) {
     return report;
@@ -137,9 +139,12 @@ export async function importTimetable(
     await lockCentreClasses(tx, centre);
     const entries = await importReferences(step, rows);
     const classesByCode = await listClassesByCode(tx, centre);
-    await writeItems(tx, entries, [classOfferings, sessions], options, 'classes', (entry) =>
-      importClass(step, entry, classesByCode.get(toNameKey(entry.classCode))),
-    );
+    await writeItems(tx, entries, [classOfferings, sessions], options, 'classes', (entry) => {
+      const stored = classesByCode.get(toNameKey(entry.classCode));
+      // An empty Term cell removes a class's term, but a file without that column does not.
+      const termId = stored && !table.fields.includes('term') ? stored.termId : entry.input.termId;
+      return importClass(step, { ...entry, input: { ...entry.input, termId } }, stored);
+    });
   });
   return report;
 }

@@ -18,6 +18,12 @@ export interface TableRow<Field extends string> {
   cells: Partial<Record<Field, string>>;
 }
 
+export interface Table<Field extends string> {
+  /** The fields that have a column. */
+  fields: Field[];
+  rows: TableRow<Field>[];
+}
+
 function normalizeHeader(header: string): string {
   return header
     .toLowerCase()
@@ -97,19 +103,19 @@ export function readTable<Field extends string>(
   encoding: string | undefined,
   format: TableFormat<Field>,
   report: ImportReport,
-): TableRow<Field>[] {
+): Table<Field> {
   report.encoding = encoding ?? detect(content) ?? 'UTF-8';
   const { data: records, errors } = parseRecords(decodeText(content, report.encoding), format);
   const [syntaxError] = errors;
   if (syntaxError) {
     report.errors.push({ rowNumber: (syntaxError.row ?? 0) + 1, message: syntaxError.message });
-    return [];
+    return { fields: [], rows: [] };
   }
   const headerIndex = records.findIndex((record) => isHeaderRecord(record, format));
   const header = records[headerIndex] ?? [];
   const fields = checkHeader(header, headerIndex + 1, format, report);
   if (report.errors.length > 0) {
-    return [];
+    return { fields: [], rows: [] };
   }
 
   const dataRecords = records
@@ -123,7 +129,7 @@ export function readTable<Field extends string>(
     );
   }
 
-  return dataRecords.flatMap(({ rowNumber, values }) => {
+  const rows = dataRecords.flatMap(({ rowNumber, values }) => {
     if (values.slice(header.length).some(Boolean)) {
       const message = `The row has ${values.length} cells and the header has ${header.length}. Quote any cell that contains the delimiter`;
       report.errors.push({ rowNumber, message });
@@ -134,4 +140,5 @@ export function readTable<Field extends string>(
     );
     return [{ rowNumber, cells: Object.fromEntries(entries) as TableRow<Field>['cells'] }];
   });
+  return { fields: fields.filter((field) => field !== undefined), rows };
 }

@@ -39,7 +39,7 @@ const HEADERS = {
   upfrontOnly: 'Upfront only',
 };
 
-type TimetableField = keyof typeof HEADERS;
+export type TimetableField = keyof typeof HEADERS;
 
 /** A row in which all of these are empty declares a level that has no class. */
 export const CLASS_FIELDS = [

@@ -1,0 +1,1 @@
+ALTER TABLE "students" ADD COLUMN "staff_field_hashes" jsonb;
