@@ -65,7 +65,7 @@ export class GatewayLedger extends EventEmitter<{ change: [CheckoutRecord] }> {
     return record;
   }
 
-  /** The payer's choice on the hosted page. Without `card` they pressed Cancel. */
+  /** Applies the hosted page's form. `card` is undefined when the payer cancelled. */
   submitCheckout(record: CheckoutRecord, card: TestCard | undefined, shouldSave: boolean): void {
     if (record.status !== 'awaiting_payer') {
       return;
@@ -98,7 +98,7 @@ export class GatewayLedger extends EventEmitter<{ change: [CheckoutRecord] }> {
     return refund;
   }
 
-  /** What the payer is out of pocket for one payment, after refunds. */
+  /** The amount charged for one payment, less its refunds. */
   getNetCharge(paymentId: string): string {
     const payment = this.checkouts.get(paymentId);
     const charged = payment?.status === 'succeeded' ? payment.request?.amount : undefined;

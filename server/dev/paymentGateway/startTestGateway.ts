@@ -64,5 +64,3 @@ export async function startTestGateway(options: TestGatewayOptions = {}) {
     },
   };
 }
-
-export type TestGateway = Awaited<ReturnType<typeof startTestGateway>>;

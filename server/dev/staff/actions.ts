@@ -10,7 +10,7 @@ import {
   findStudent,
   getFullName,
   listAccounts,
-  listAll,
+  listAllPages,
 } from './lookups.js';
 
 // Each action returns the text to print.
@@ -49,10 +49,13 @@ export async function sendReply(staff: ApiClient, holderName: string, body: stri
 }
 
 async function findNextSession(staff: ApiClient, studentId: string, date: string | undefined) {
-  const enrolments = await listAll<{ classId: string }>(staff, '/enrolments', { studentId });
+  const enrolments = await listAllPages<{ classId: string }>(staff, '/enrolments', { studentId });
   const sessionsByClass = await Promise.all(
     [...new Set(enrolments.map(({ classId }) => classId))].map((classId) =>
-      listAll<StaffSession>(staff, '/sessions', { classId, ...(date && { from: date, to: date }) }),
+      listAllPages<StaffSession>(staff, '/sessions', {
+        classId,
+        ...(date && { from: date, to: date }),
+      }),
     ),
   );
   const futureSessions = sessionsByClass
@@ -101,7 +104,7 @@ export async function tickSkill(staff: ApiClient, studentName: string, skillName
 
 export async function completeAssessment(staff: ApiClient, studentName: string, levelName: string) {
   const student = await findStudent(staff, studentName);
-  const assessments = await listAll<{ id: string; status: string; pathwayId: string }>(
+  const assessments = await listAllPages<{ id: string; status: string; pathwayId: string }>(
     staff,
     '/assessments',
     { studentId: student.id },
@@ -113,7 +116,7 @@ export async function completeAssessment(staff: ApiClient, studentName: string, 
     );
   }
 
-  const pathways = await listAll<StaffPathway>(staff, '/pathways');
+  const pathways = await listAllPages<StaffPathway>(staff, '/pathways');
   const levels = openAssessments.flatMap(({ id: assessmentId, pathwayId }) =>
     pathways
       .filter(({ id }) => id === pathwayId)

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { StaffAnnouncement } from '../../src/models/schemas/announcements.js';
 import type { ApiClient } from '../createApiClient.js';
 import { findByName } from './findByName.js';
-import { listAll } from './lookups.js';
+import { listAllPages } from './lookups.js';
 
-async function findId(staff: ApiClient, collection: 'programs' | 'classes', name: string) {
-  const items = await listAll<{ id: string; externalId: string; name?: string }>(
+async function findAudienceId(staff: ApiClient, collection: 'programs' | 'classes', name: string) {
+  const items = await listAllPages<{ id: string; externalId: string; name?: string }>(
     staff,
     `/${collection}`,
   );
@@ -22,14 +22,14 @@ export async function publishAnnouncement(
   await staff.put(`/announcements/${randomUUID()}`, {
     title,
     body,
-    programId: audience.program && (await findId(staff, 'programs', audience.program)),
-    classId: audience.class && (await findId(staff, 'classes', audience.class)),
+    programId: audience.program && (await findAudienceId(staff, 'programs', audience.program)),
+    classId: audience.class && (await findAudienceId(staff, 'classes', audience.class)),
   });
   return `Published "${title}".`;
 }
 
 export async function listAnnouncements(staff: ApiClient) {
-  const announcements = await listAll<StaffAnnouncement>(staff, '/announcements');
+  const announcements = await listAllPages<StaffAnnouncement>(staff, '/announcements');
   const lines = announcements.map(
     ({ publishedAt, title, withdrawnAt }) =>
       `${publishedAt} ${title}${withdrawnAt ? ' (withdrawn)' : ''}`,
@@ -38,7 +38,7 @@ export async function listAnnouncements(staff: ApiClient) {
 }
 
 export async function withdrawAnnouncement(staff: ApiClient, title: string) {
-  const announcements = await listAll<StaffAnnouncement>(staff, '/announcements');
+  const announcements = await listAllPages<StaffAnnouncement>(staff, '/announcements');
   const current = announcements.filter(({ withdrawnAt }) => !withdrawnAt);
   const announcement = findByName('announcement', current, (item) => item.title, title);
   await staff.delete(`/announcements/${encodeURIComponent(announcement.externalId)}`);

@@ -17,7 +17,7 @@ export const getFullName = ({ firstName, lastName }: Person) => `${firstName} ${
 export const describeHolder = ({ holder }: Account) =>
   holder ? `${getFullName(holder)} <${holder.email}>` : 'Erased account';
 
-export async function listAll<Item>(
+export async function listAllPages<Item>(
   staff: ApiClient,
   path: string,
   query: Record<string, string> = {},
@@ -36,7 +36,7 @@ export async function listAll<Item>(
   }
 }
 
-export const listAccounts = (staff: ApiClient) => listAll<Account>(staff, '/accounts');
+export const listAccounts = (staff: ApiClient) => listAllPages<Account>(staff, '/accounts');
 
 export async function findAccount(staff: ApiClient, holderName: string) {
   return findByName('account holder', await listAccounts(staff), describeHolder, holderName);

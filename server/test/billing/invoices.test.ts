@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { sendOverdueNotices } from '../../src/services/billing/sendOverdueNotices.js';
+import { deleteOldDeliveries } from '../../src/services/notifications/deleteOldDeliveries.js';
 import { createBookingScenario } from '../fixtures/bookingScenario.js';
 import { payAtReception, raiseInvoice } from '../fixtures/bookings.js';
 import { createTestCentre } from '../fixtures/centres.js';
@@ -22,26 +23,36 @@ describe('the balance', () => {
     ['Europe/London', '2027-04-30T23:00:00Z', '2027-05-01'],
     ['Australia/Sydney', '2027-04-30T13:59:59Z', null],
     ['Australia/Sydney', '2027-04-30T14:00:00Z', '2027-05-01'],
-  ])('due on 30 April in %s has at %s overdueSince %s', async (timezone, time, overdueSince) => {
-    const { centre, family, getOverview } = await createBookingScenario(server, {
-      centre: { timezone },
-    });
-    await raiseInvoice(centre, family.accountId, { dueOn: '2027-04-30' });
-    server.clock.setTime(time);
+  ])(
+    'due on 30 April in %s, read at %s, has overdueSince %s',
+    async (timezone, time, overdueSince) => {
+      const { centre, family, getOverview } = await createBookingScenario(server, {
+        centre: { timezone },
+      });
+      await raiseInvoice(centre, family.accountId, { dueOn: '2027-04-30' });
+      server.clock.setTime(time);
 
-    expect((await getOverview()).overdueSince).toBe(overdueSince);
-  });
+      expect((await getOverview()).overdueSince).toBe(overdueSince);
+    },
+  );
 
-  it('sums the unpaid invoices and dates from the earliest overdue one', async () => {
+  async function createThreeInvoices() {
     const { centre, family, getOverview } = await createInvoiceScenario();
     await raiseInvoice(centre, family.accountId, { amount: '8.10', dueOn: '2026-12-31' });
     await raiseInvoice(centre, family.accountId, { amount: '20.00', dueOn: '2027-02-01' });
+    return { getOverview };
+  }
 
-    expect(await getOverview()).toMatchObject({
-      balanceDue: '73.10',
-      overdueAmount: '53.10',
-      overdueSince: '2026-12-21',
-    });
+  it('sums all unpaid invoices, and separately the overdue ones', async () => {
+    const { getOverview } = await createThreeInvoices();
+
+    expect(await getOverview()).toMatchObject({ balanceDue: '73.10', overdueAmount: '53.10' });
+  });
+
+  it('is overdue since the day after the earliest due date', async () => {
+    const { getOverview } = await createThreeInvoices();
+
+    expect((await getOverview()).overdueSince).toBe('2026-12-21');
   });
 
   it('stops blocking bookings after a payment at reception', async () => {
@@ -57,7 +68,7 @@ describe('an invoice due on 30 April', () => {
   it.each([
     ['2027-04-30T23:59:59+01:00', false],
     ['2027-05-01T00:00:00+01:00', true],
-  ])('has at %s isOverdue %s', async (time, isOverdue) => {
+  ])('read at %s has isOverdue %s', async (time, isOverdue) => {
     const { listInvoices } = await createInvoiceScenario('2027-04-30');
 
     server.clock.setTime(time);
@@ -172,19 +183,33 @@ describe('POST /v1/staff/payments', () => {
 });
 
 describe('overdue notices', () => {
-  async function countNotices(email: string, time: string): Promise<number> {
+  async function sendNoticesAt(time: string): Promise<void> {
     server.clock.setTime(time);
     await sendOverdueNotices(server.context);
     await server.runQueuedJobs();
-    return server.sentEmails.filter(({ to, subject }) => to === email && /overdue/.test(subject))
-      .length;
   }
+
+  const listNotices = (email: string) =>
+    server.sentEmails.filter(({ to, subject }) => to === email && /overdue/.test(subject));
 
   it('are sent once for an invoice', async () => {
     const { family } = await createInvoiceScenario('2027-01-10');
-    await countNotices(family.email, '2027-01-11T09:05:00Z');
 
-    expect(await countNotices(family.email, '2027-01-12T09:05:00Z')).toBe(1);
+    await sendNoticesAt('2027-01-11T09:05:00Z');
+    await sendNoticesAt('2027-01-12T09:05:00Z');
+
+    expect(listNotices(family.email)).toHaveLength(1);
+  });
+
+  it('are not sent again once the delivery record has been deleted', async () => {
+    const { family } = await createInvoiceScenario('2027-01-10');
+    await sendNoticesAt('2027-01-11T09:05:00Z');
+    server.clock.setTime('2027-03-01T09:00:00Z');
+    await deleteOldDeliveries(server.context);
+
+    await sendNoticesAt('2027-03-01T09:05:00Z');
+
+    expect(listNotices(family.email)).toHaveLength(1);
   });
 
   it.each([
@@ -193,6 +218,8 @@ describe('overdue notices', () => {
   ])('are not sent %s', async (_condition, time) => {
     const { family } = await createInvoiceScenario('2027-01-10');
 
-    expect(await countNotices(family.email, time)).toBe(0);
+    await sendNoticesAt(time);
+
+    expect(listNotices(family.email)).toEqual([]);
   });
 });

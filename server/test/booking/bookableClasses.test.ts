@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createBookingScenario } from '../fixtures/bookingScenario.js';
 import { fillClass, listBookableClasses } from '../fixtures/bookings.js';
 import { createTestCentre } from '../fixtures/centres.js';
+import { reportAbsence } from '../fixtures/makeupSteps.js';
 import { addStudent } from '../fixtures/students.js';
 import { publishClass, publishTimetable } from '../fixtures/timetable.js';
 import { startTestServer } from '../support/testServer.js';
@@ -108,6 +109,15 @@ describe('bookable classes', () => {
     expect(await listClasses()).toMatchObject({ bookingTypes: ['single'], upfrontOptions: [] });
   });
 
+  it('offers both booking types in an ordinary term', async () => {
+    const { listClasses } = await createBookingScenario(server);
+
+    const { upfrontOptions, singleOptions } = await listClasses();
+
+    expect(upfrontOptions).toHaveLength(1);
+    expect(singleOptions).toHaveLength(12);
+  });
+
   it('leaves out a class at another level', async () => {
     const { centre, timetable, listClasses } = await createBookingScenario(server);
     await publishClass(centre, timetable, { levelId: timetable.getLevel(3).id, weekday: 4 });
@@ -136,6 +146,19 @@ describe('bookable classes', () => {
     expect((await listClasses()).upfrontOptions.map((option) => option.conflict)).toEqual([
       'already_booked',
       'session_overlap',
+    ]);
+  });
+
+  it('marks a conflict with a session whose absence was reported', async () => {
+    const { centre, timetable, family, book, selectSingle, listClasses } =
+      await createBookingScenario(server);
+    await publishClass(centre, timetable, { startTime: '16:15' });
+    await book(selectSingle('2027-02-09'));
+    await reportAbsence(family, timetable.getSession('2027-02-09'));
+
+    expect((await listClasses()).upfrontOptions).toMatchObject([
+      { conflict: 'already_booked' },
+      { conflict: 'session_overlap' },
     ]);
   });
 

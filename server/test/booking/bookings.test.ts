@@ -2,12 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { fillClass, raiseInvoice } from '../fixtures/bookings.js';
 import { setLevel } from '../fixtures/levels.js';
+import { bookMakeup, reportAbsence } from '../fixtures/makeupSteps.js';
 import { publishClass } from '../fixtures/timetable.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-const createConflict = (code: string) => ({ status: 409, body: { code } });
+const buildConflict = (code: string) => ({ status: 409, body: { code } });
 
 describe('booking without a gateway', () => {
   it("confirms at once, with an invoice due on the first session's date", async () => {
@@ -49,6 +50,13 @@ describe('booking without a gateway', () => {
     expect((await other.book({ idempotencyKey: 'key' })).enrolmentId).not.toBe(first.enrolmentId);
   });
 
+  it('accepts the idempotency key of a refused request', async () => {
+    const { book, requestBooking } = await createBookingScenario(server);
+    await requestBooking({ idempotencyKey: 'key', expectedAmount: '150.00' }).expect(409);
+
+    expect((await book({ idempotencyKey: 'key' })).status).toBe('active');
+  });
+
   it('accepts a class that starts when a booked one ends', async () => {
     const { centre, timetable, book } = await createBookingScenario(server);
     const { classOffering } = await publishClass(centre, timetable, { startTime: '16:30' });
@@ -64,7 +72,7 @@ describe('refused bookings', () => {
     server.clock.setTime('2027-01-19T16:00:00Z');
 
     expect(await requestBooking({ expectedAmount: '150.00' })).toMatchObject(
-      createConflict('price_changed'),
+      buildConflict('price_changed'),
     );
   });
 
@@ -73,14 +81,46 @@ describe('refused bookings', () => {
     const sessionId = timetable.getSession('2027-02-09').id;
     await fillClass(server, centre, timetable.classOffering, { sessionId });
 
-    expect(await requestBooking()).toMatchObject(createConflict('class_full'));
+    expect(await requestBooking()).toMatchObject(buildConflict('class_full'));
+  });
+
+  it("answers class_full for an absentee's spot", async () => {
+    const { centre, timetable, family, book, selectSingle } = await createBookingScenario(server, {
+      classOffering: { capacity: 1 },
+    });
+    const other = await createBookingFamily(server, centre, timetable);
+    await book();
+    await reportAbsence(family, timetable.getSession('2027-02-09'));
+
+    expect(await other.requestBooking(selectSingle('2027-02-09'))).toMatchObject(
+      buildConflict('class_full'),
+    );
+  });
+
+  it('answers class_full when a make-up has the last spot', async () => {
+    const scenario = await createBookingScenario(server);
+    const { centre, timetable, book, cancelSession } = scenario;
+    const thursdays = await publishClass(centre, timetable, { weekday: 4, capacity: 1 });
+    const session = thursdays.getSession('2027-02-11');
+    const other = await createBookingFamily(server, centre, timetable);
+    await book();
+    await cancelSession('2027-02-09');
+    await bookMakeup(scenario, session);
+
+    const response = await other.requestBooking({
+      classId: thursdays.classOffering.id,
+      sessionId: session.id,
+      expectedAmount: '15.00',
+    });
+
+    expect(response).toMatchObject(buildConflict('class_full'));
   });
 
   it('answers already_booked for a term that includes a booked single', async () => {
     const { book, selectSingle, requestBooking } = await createBookingScenario(server);
     await book(selectSingle('2027-02-09'));
 
-    expect(await requestBooking()).toMatchObject(createConflict('already_booked'));
+    expect(await requestBooking()).toMatchObject(buildConflict('already_booked'));
   });
 
   it('answers session_overlap for a class that starts during a booked one', async () => {
@@ -89,7 +129,7 @@ describe('refused bookings', () => {
     await book();
 
     expect(await requestBooking({ classId: classOffering.id })).toMatchObject(
-      createConflict('session_overlap'),
+      buildConflict('session_overlap'),
     );
   });
 
@@ -97,14 +137,14 @@ describe('refused bookings', () => {
     const { centre, timetable, student, requestBooking } = await createBookingScenario(server);
     await setLevel(centre, student.id, timetable.getLevel(3).id);
 
-    expect(await requestBooking()).toMatchObject(createConflict('level_mismatch'));
+    expect(await requestBooking()).toMatchObject(buildConflict('level_mismatch'));
   });
 
   it('answers account_overdue while an invoice is overdue', async () => {
     const { centre, family, requestBooking } = await createBookingScenario(server);
     await raiseInvoice(centre, family.accountId);
 
-    expect(await requestBooking()).toMatchObject(createConflict('account_overdue'));
+    expect(await requestBooking()).toMatchObject(buildConflict('account_overdue'));
   });
 
   it('answers booking_type_unavailable for a single in an upfrontOnly term', async () => {
@@ -113,7 +153,7 @@ describe('refused bookings', () => {
     });
 
     expect(await requestBooking(selectSingle('2027-02-09'))).toMatchObject(
-      createConflict('booking_type_unavailable'),
+      buildConflict('booking_type_unavailable'),
     );
   });
 
@@ -122,7 +162,7 @@ describe('refused bookings', () => {
     server.clock.setTime('2027-01-05T16:00:00Z');
 
     expect(await requestBooking(selectSingle('2027-01-05'))).toMatchObject(
-      createConflict('booking_closed'),
+      buildConflict('booking_closed'),
     );
   });
 
@@ -131,7 +171,7 @@ describe('refused bookings', () => {
     await cancelSession('2027-02-09');
 
     expect(await requestBooking(selectSingle('2027-02-09'))).toMatchObject(
-      createConflict('session_cancelled'),
+      buildConflict('session_cancelled'),
     );
   });
 
@@ -141,7 +181,7 @@ describe('refused bookings', () => {
 
     const response = await requestBooking({ ...selectSingle('2027-02-16'), idempotencyKey: 'key' });
 
-    expect(response).toMatchObject(createConflict('idempotency_key_reused'));
+    expect(response).toMatchObject(buildConflict('idempotency_key_reused'));
   });
 
   it("answers 404 for another family's student", async () => {

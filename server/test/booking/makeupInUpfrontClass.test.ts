@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import type { BookingFamily } from '../fixtures/bookingScenario.js';
+import { bookMakeup, reportAbsence } from '../fixtures/makeupSteps.js';
 import { createMoveScenario } from '../fixtures/moveScenario.js';
-import { getSchedule } from '../fixtures/schedule.js';
 import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
@@ -13,25 +12,12 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
-async function reportAbsence({ family }: BookingFamily, missedSessionId: string): Promise<void> {
-  const entry = (await getSchedule(family)).find(({ sessionId }) => sessionId === missedSessionId);
-  await family.api.put(`/v1/attendances/${entry?.attendanceId}/absence`).send({}).expect(200);
-}
-
-async function bookMakeup(
-  { family, listCredits }: BookingFamily,
-  sessionId: string,
-): Promise<void> {
-  const [credit] = await listCredits();
-  await family.api.post(`/v1/credits/${credit?.id}/makeup`).send({ sessionId }).expect(200);
-}
-
 describe('a student with a make-up in the class', () => {
   /** The make-up replaces one of 10 Tuesdays with one of 10 Mondays. */
   async function createMoveWithMakeup() {
     const scenario = await createMoveScenario(server);
-    await reportAbsence(scenario, scenario.timetable.getSession('2027-02-09').id);
-    await bookMakeup(scenario, scenario.target.getSession('2027-02-08').id);
+    await reportAbsence(scenario.family, scenario.timetable.getSession('2027-02-09'));
+    await bookMakeup(scenario, scenario.target.getSession('2027-02-08'));
     return scenario;
   }
 
@@ -54,11 +40,11 @@ describe('a student with a make-up in the class', () => {
   it('accepts a waiting list offer', async () => {
     const { centre, timetable, occupant, first } = await createWaitingListScenario(server);
     const thursdays = await publishClass(centre, timetable, { weekday: 4 });
-    const makeupSessionId = timetable.getSession('2027-01-12').id;
+    const makeupSession = timetable.getSession('2027-01-12');
     await enrolUpfront(centre, first, thursdays.classOffering.id);
-    await reportAbsence(first, thursdays.getSession('2027-01-14').id);
-    await reportAbsence(occupant, makeupSessionId);
-    await bookMakeup(first, makeupSessionId);
+    await reportAbsence(first.family, thursdays.getSession('2027-01-14'));
+    await reportAbsence(occupant.family, makeupSession);
+    await bookMakeup(first, makeupSession);
     await republishRow(centre, 'classes', timetable.classOffering, { capacity: 2 }).expect(200);
     await advanceWaitingLists(server.context);
 

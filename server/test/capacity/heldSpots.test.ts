@@ -5,7 +5,7 @@ import {
   createBookingFamily,
   createBookingScenario,
 } from '../fixtures/bookingScenario.js';
-import { getSchedule } from '../fixtures/schedule.js';
+import { reportAbsence, requestMakeup } from '../fixtures/makeupSteps.js';
 import { publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
@@ -24,23 +24,13 @@ async function expectClassFull(
   expect((await request.expect(409)).body.code).toBe('class_full');
 }
 
-async function reportSecondAbsence(bookingFamily: BookingFamily): Promise<void> {
-  const attendanceId = (await getSchedule(bookingFamily.family))[1]?.attendanceId;
-  await bookingFamily.family.api
-    .put(`/v1/attendances/${attendanceId}/absence`)
-    .send({})
-    .expect(200);
-}
-
-/** A student of another class asks for a make-up on 12 January. */
-async function requestMakeup({ centre, timetable, createOtherFamily }: Scenario) {
-  const visitor = await createOtherFamily();
+/** A student of another class requests a make-up on 12 January. */
+async function requestOtherMakeup({ centre, timetable, createOtherFamily }: Scenario) {
+  const other = await createOtherFamily();
   const thursdays = await publishClass(centre, timetable, { weekday: 4 });
-  await enrolUpfront(centre, visitor, thursdays.classOffering.id);
-  await reportSecondAbsence(visitor);
-  const [credit] = await visitor.listCredits();
-  const sessionId = timetable.getSession('2027-01-12').id;
-  return visitor.family.api.post(`/v1/credits/${credit?.id}/makeup`).send({ sessionId });
+  await enrolUpfront(centre, other, thursdays.classOffering.id);
+  await reportAbsence(other.family, thursdays.getSession('2027-01-14'));
+  return requestMakeup(other, timetable.getSession('2027-01-12'));
 }
 
 const raiseCapacity = ({ centre, timetable }: Scenario, capacity: number) =>
@@ -79,6 +69,17 @@ it('does not sell one session of a held spot', async () => {
   await expectClassFull(occupant.requestBooking(occupant.selectSingle('2027-02-09')));
 });
 
+it("does not give a held spot to another student's staff enrolment", async () => {
+  const { centre, classId, createOtherFamily, freeSpot } = await createWaitingListScenario(server);
+  const { student } = await createOtherFamily();
+
+  await freeSpot();
+
+  await expectClassFull(
+    centre.staff.post('/v1/staff/enrolments').send({ studentId: student.id, classId }),
+  );
+});
+
 it('does not let the second entry take the offered spot', async () => {
   const { second, offerSpot } = await createWaitingListScenario(server);
 
@@ -99,26 +100,26 @@ it('does not give a held spot to a make-up', async () => {
   const scenario = await createWaitingListScenario(server);
   await scenario.offerSpot();
 
-  expect((await requestMakeup(scenario)).body.code).toBe('class_full');
+  expect((await requestOtherMakeup(scenario)).body.code).toBe('class_full');
 });
 
 it("honours an offer after a make-up has taken an absentee's spot", async () => {
   const scenario = await createWaitingListScenario(server);
   await raiseCapacity(scenario, 2);
   await advanceWaitingLists(server.context);
-  await reportSecondAbsence(scenario.occupant);
-  expect((await requestMakeup(scenario)).status).toBe(200);
+  await reportAbsence(scenario.occupant.family, scenario.timetable.getSession('2027-01-12'));
+  expect((await requestOtherMakeup(scenario)).status).toBe(200);
 
   await scenario.first.requestBooking().expect(200);
 });
 
 it('gives the spot to the offered student among concurrent requests', async () => {
   const { first, second, createOtherFamily, offerSpot } = await createWaitingListScenario(server);
-  const outsiders = await Promise.all([1, 2, 3].map(createOtherFamily));
+  const otherFamilies = await Promise.all([1, 2, 3].map(createOtherFamily));
   await offerSpot();
 
   const responses = await Promise.all(
-    [...outsiders, second, first].map((bookingFamily) => bookingFamily.requestBooking()),
+    [...otherFamilies, second, first].map((bookingFamily) => bookingFamily.requestBooking()),
   );
 
   expect(responses.map(({ status }) => status)).toEqual([409, 409, 409, 409, 200]);

@@ -33,7 +33,7 @@ describe('the saved card', () => {
   it.each([
     [true, 'saved_card'],
     [false, 'hosted_page'],
-  ])('after a payment with saveCard %s makes the method %s', async (saveCard, method) => {
+  ])('after a payment with saveCard %s gives the checkout method %s', async (saveCard, method) => {
     const { bookByCard, getPayment, getOverview } = await createBookingScenario(server);
     const { payment } = await bookByCard();
 
@@ -43,14 +43,22 @@ describe('the saved card', () => {
     expect((await getOverview()).checkout.method).toBe(method);
   });
 
-  it('is deleted at the gateway when another replaces it', async () => {
+  it('is replaced by a later set-up', async () => {
     const { saveCard, getOverview } = await createBookingScenario(server);
+    await saveCard();
+
+    await saveCard('declines-when-saved');
+
+    expect((await getOverview()).checkout.card?.lastFour).toBe('0341');
+  });
+
+  it('is deleted at the gateway when another replaces it', async () => {
+    const { saveCard } = await createBookingScenario(server);
     const firstSetup = await saveCard();
 
     await saveCard('declines-when-saved');
     await server.runQueuedJobs();
 
-    expect((await getOverview()).checkout.card?.lastFour).toBe('0341');
     expect(gateway.ledger.deletedCardReferences).toContain(getCardReference(firstSetup.id));
   });
 
@@ -76,7 +84,7 @@ describe('the saved card', () => {
   it.each([
     ['2034-08-31T12:00:00Z', 'saved_card'],
     ['2034-09-01T12:00:00Z', 'hosted_page'],
-  ])('with expiry 08/2034 makes the method at %s %s', async (time, method) => {
+  ])('with expiry 08/2034 gives at %s the checkout method %s', async (time, method) => {
     const { saveCard, getOverview } = await createBookingScenario(server);
     await saveCard();
     server.clock.setTime(time);
@@ -116,6 +124,18 @@ describe('booking with useSavedCard', () => {
 
   it('answers saved_card_unavailable when there is no card', async () => {
     const { requestBooking } = await createBookingScenario(server);
+
+    const { body } = await requestBooking({ useSavedCard: true }).expect(409);
+
+    expect(body.code).toBe('saved_card_unavailable');
+  });
+
+  it('answers saved_card_unavailable when the card has expired', async () => {
+    const { saveCard, requestBooking } = await createBookingScenario(server, {
+      term: { startDate: '2034-09-04', endDate: '2034-11-26' },
+    });
+    await saveCard();
+    server.clock.setTime('2034-09-01T12:00:00Z');
 
     const { body } = await requestBooking({ useSavedCard: true }).expect(409);
 

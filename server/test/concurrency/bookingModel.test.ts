@@ -1,27 +1,38 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { subtractAmount, sumAmounts } from '../../src/rules/money.js';
 import {
   type BookingFamily,
   createBookingFamily,
   createBookingScenario,
 } from '../fixtures/bookingScenario.js';
+import type { MemberClient } from '../fixtures/families.js';
+import { getSchedule } from '../fixtures/schedule.js';
 import { publishClass } from '../fixtures/timetable.js';
 import { publishNextTerm } from '../fixtures/waitingListScenario.js';
 import { DEFAULT_TIME } from '../support/FakeClock.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
-import { actionNameArbitrary, listSchedule, runAction } from './modelActions.js';
+import { startServerProcess } from '../support/startServerProcess.js';
+import { actionNameArbitrary, runAction } from './modelActions.js';
 
 const { server, gateway } = await startGatewayServer();
+const secondProcess = await startServerProcess(server);
+afterAll(secondProcess.kill);
 
 const CAPACITY = 2;
 
+async function setTime(isoTime: string): Promise<void> {
+  server.clock.setTime(isoTime);
+  await secondProcess.setTime(isoTime);
+}
+
 /**
  * Three families compete for four Tuesdays, three Thursdays and next term's two Tuesdays. The unequal
- * lengths give each move a difference to pay or refund.
+ * lengths give each move a difference to pay or refund. Staff, jobs and the first family use the first
+ * server process, and the other families the second.
  */
 async function createModel() {
-  server.clock.setTime(DEFAULT_TIME);
+  await setTime(DEFAULT_TIME);
   const scenario = await createBookingScenario(server, {
     term: { startDate: '2027-01-11', endDate: '2027-02-02' },
     classOffering: { capacity: CAPACITY },
@@ -34,39 +45,46 @@ async function createModel() {
     priorityEndsAt: '2027-02-01T00:00:00Z',
   });
   const successor = await publishClass(centre, { ...timetable, term }, { capacity: CAPACITY });
-  const others = await Promise.all(
-    [1, 2].map(() => createBookingFamily(server, centre, timetable)),
-  );
+  const secondServer = { ...server, url: secondProcess.url };
+  const others = [
+    await createBookingFamily(secondServer, centre, timetable),
+    await createBookingFamily(secondServer, centre, timetable),
+  ];
   const sessionIds = [...timetable.sessions, ...thursdays.sessions, ...successor.sessions].map(
     ({ id }) => id,
   );
   return { centre, sessionIds, bookingFamilies: [scenario, ...others] };
 }
 
+/** The sessions that the family's student is due to attend. */
+async function listExpectedSessions(family: MemberClient) {
+  const entries = await getSchedule(family);
+  return entries.filter(({ state, isCancelled }) => !isCancelled && state !== 'absent_notified');
+}
+
 async function expectWithinCapacity(
   bookingFamilies: BookingFamily[],
   sessionIds: string[],
 ): Promise<void> {
-  const entries = (await Promise.all(bookingFamilies.map(listSchedule))).flat();
-  const attending = entries.filter(
-    ({ state, isCancelled }) => !isCancelled && state !== 'absent_notified',
-  );
+  const entries = (
+    await Promise.all(bookingFamilies.map(({ family }) => listExpectedSessions(family)))
+  ).flat();
   for (const id of sessionIds) {
-    expect(attending.filter(({ sessionId }) => sessionId === id).length).toBeLessThanOrEqual(
+    expect(entries.filter(({ sessionId }) => sessionId === id).length).toBeLessThanOrEqual(
       CAPACITY,
     );
   }
 }
 
 async function expectOneMakeupPerUsedCredit(bookingFamily: BookingFamily): Promise<void> {
-  const makeups = (await listSchedule(bookingFamily)).filter(({ isMakeup }) => isMakeup);
+  const makeups = (await getSchedule(bookingFamily.family)).filter(({ isMakeup }) => isMakeup);
   const usedCredits = (await bookingFamily.listCredits()).filter(({ status }) => status === 'used');
   expect(usedCredits.map(({ makeup }) => makeup?.attendanceId).sort()).toEqual(
     makeups.map(({ attendanceId }) => attendanceId).sort(),
   );
 }
 
-/** The gateway, the payments, the invoices and the sessions received all come to one amount. */
+/** The gateway, the payments, the invoices and the sessions received all sum to the same amount. */
 async function expectBalancedAmounts(bookingFamily: BookingFamily): Promise<void> {
   const payments = await bookingFamily.listPayments();
   const invoices = await bookingFamily.listInvoices();
@@ -82,13 +100,13 @@ async function expectBalancedAmounts(bookingFamily: BookingFamily): Promise<void
       amount: subtractAmount(amount, refundedAmount),
     })),
   );
-  const sessionsHeld = (await listSchedule(bookingFamily)).filter(
-    ({ state, isCancelled }) => !isCancelled && state !== 'absent_notified',
-  );
-  const creditsHeld = (await bookingFamily.listCredits()).filter(
+  const expectedSessions = await listExpectedSessions(bookingFamily.family);
+  const availableCredits = (await bookingFamily.listCredits()).filter(
     ({ status }) => status === 'available',
   );
-  const received = sumAmounts([...sessionsHeld, ...creditsHeld].map(() => ({ amount: '15.00' })));
+  const received = sumAmounts(
+    [...expectedSessions, ...availableCredits].map(() => ({ amount: '15.00' })),
+  );
 
   expect({ paid, invoiced, received }).toEqual({
     paid: charged,
@@ -113,7 +131,7 @@ const WAITING_LIST_STEPS = [
 ] as const;
 
 it(
-  'keeps capacity, credits and money consistent in random sequences',
+  'keeps capacity, credits and money consistent in random sequences on two server processes',
   { timeout: 600_000 },
   async () => {
     const property = fc.asyncProperty(
@@ -124,7 +142,7 @@ it(
         const { centre, sessionIds, bookingFamilies } = await createModel();
         for (const { name, familyIndex, choice } of steps) {
           const bookingFamily = bookingFamilies[familyIndex] as BookingFamily;
-          await runAction(name, { server, centre, bookingFamily, sessionIds, choice });
+          await runAction(name, { server, setTime, centre, bookingFamily, sessionIds, choice });
           await expectWithinCapacity(bookingFamilies, sessionIds);
         }
         await server.runQueuedJobs();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { submitHostedPage } from '../../dev/paymentGateway/submitHostedPage.js';
 import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { raiseInvoice } from '../fixtures/bookings.js';
@@ -7,6 +7,7 @@ import type { MemberClient } from '../fixtures/families.js';
 import { setLevel } from '../fixtures/levels.js';
 import { addStudent } from '../fixtures/students.js';
 import { publishClass } from '../fixtures/timetable.js';
+import { DEFAULT_TIME } from '../support/FakeClock.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 import { startServerProcess } from '../support/startServerProcess.js';
 
@@ -18,7 +19,8 @@ type Scenario = Awaited<ReturnType<typeof createBookingScenario>>;
 
 const FAMILY_COUNT = 25;
 const STUDENTS_PER_FAMILY = 8;
-const CONTESTED_DATE = '2027-02-09';
+const SINGLE_DATE = '2027-02-09';
+const RESERVATION_END = '2027-01-04T09:10:00Z';
 
 const createRange = (length: number) => Array.from({ length }, (_value, index) => index);
 
@@ -30,7 +32,7 @@ const listStatuses = (responses: { status: number }[]) =>
   responses.map(({ status }) => status).sort();
 
 /** Families with a saved card, whose students each have a credit from a cancelled session. */
-async function createContenders({ centre, timetable }: Scenario) {
+async function createRequesters({ centre, timetable }: Scenario) {
   const thursdays = await publishClass(centre, timetable, { weekday: 4, capacity: 200 });
   const sessionId = thursdays.getSession('2027-02-04').id;
   const bookingFamilies = await Promise.all(
@@ -55,23 +57,25 @@ async function createContenders({ centre, timetable }: Scenario) {
   );
   await centre.staff.post(`/v1/staff/sessions/${sessionId}/cancel`).send({}).expect(200);
 
-  const contenders = [];
+  const requesters = [];
   for (const { family, listCredits } of bookingFamilies) {
-    contenders.push(...(await listCredits()).map((credit, order) => ({ family, credit, order })));
+    requesters.push(
+      ...(await listCredits()).map((credit, creditIndex) => ({ family, credit, creditIndex })),
+    );
   }
   // Neighbouring requests come from different accounts, so that the account lock cannot order them.
-  return contenders.sort((first, second) => first.order - second.order);
+  return requesters.sort((first, second) => first.creditIndex - second.creditIndex);
 }
 
 describe('simultaneous requests on two server processes', () => {
   it('admit and charge exactly 8 of 200 for 8 spots', { timeout: 300_000 }, async () => {
     const scenario = await createBookingScenario(server);
     const { centre, timetable, selectSingle } = scenario;
-    const contenders = await createContenders(scenario);
-    const single = selectSingle(CONTESTED_DATE);
+    const requesters = await createRequesters(scenario);
+    const single = selectSingle(SINGLE_DATE);
 
     const responses = await Promise.all(
-      contenders.map(({ family, credit }, index) => {
+      requesters.map(({ family, credit }, index) => {
         const client = selectClient(family, index);
         if (index % 3 === 0) {
           return client
@@ -101,7 +105,7 @@ describe('simultaneous requests on two server processes', () => {
     const { family, student, timetable, saveCard, listPayments } =
       await createBookingScenario(server);
     await saveCard();
-    const sendTap = (index: number) =>
+    const sendBooking = (index: number) =>
       selectClient(family, index)
         .post('/v1/bookings')
         .send({
@@ -113,8 +117,8 @@ describe('simultaneous requests on two server processes', () => {
         })
         .expect(200);
 
-    await Promise.all(createRange(3).map(sendTap));
-    await sendTap(3);
+    await Promise.all(createRange(3).map(sendBooking));
+    await sendBooking(3);
 
     expect(await listPayments()).toMatchObject([{ status: 'succeeded' }]);
   });
@@ -179,10 +183,15 @@ describe('simultaneous requests on two server processes', () => {
     const other = await createBookingFamily(server, centre, timetable);
     const { payment } = await bookByCard();
     await submitHostedPage(payment.checkoutUrl);
-    server.clock.setTime('2027-01-04T09:10:00Z');
+    server.clock.setTime(RESERVATION_END);
+    await secondProcess.setTime(RESERVATION_END);
+    onTestFinished(() => secondProcess.setTime(DEFAULT_TIME));
 
     const [, booking] = await Promise.all([
-      server.api.post('/v1/payment-gateway/events').send({ type: 'payment', id: payment.id }),
+      secondProcess.api
+        .post('/v1/payment-gateway/events')
+        .send({ type: 'payment', id: payment.id })
+        .expect(204),
       other.requestBooking(),
     ]);
 

@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { createBookingScenario } from '../fixtures/bookingScenario.js';
+import { getSchedule } from '../fixtures/schedule.js';
 import { publishClass } from '../fixtures/timetable.js';
 import { startServerProcess } from '../support/startServerProcess.js';
 import { startTestServer } from '../support/testServer.js';
@@ -33,11 +34,11 @@ describe('simultaneous requests on two server processes', () => {
   it('issue one credit for one absence', async () => {
     const { family, book, selectSingle, listCredits } = await createBookingScenario(server);
     await book(selectSingle('2027-02-09'));
-    const { body: schedule } = await family.api.get('/v1/schedule').expect(200);
+    const [entry] = await getSchedule(family);
 
     await Promise.all(
       [family.api, secondProcess.createClient(family)].map((client) =>
-        client.put(`/v1/attendances/${schedule[0].attendanceId}/absence`).send({}).expect(200),
+        client.put(`/v1/attendances/${entry?.attendanceId}/absence`).send({}).expect(200),
       ),
     );
 

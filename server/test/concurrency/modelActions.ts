@@ -1,19 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes, addSeconds } from 'date-fns';
 import fc from 'fast-check';
 import type { Response } from 'supertest';
 import type { MoveOptions } from '../../src/models/schemas/moves.js';
-import type { ScheduleEntry } from '../../src/models/schemas/schedule.js';
 import { isPositiveAmount } from '../../src/rules/money.js';
 import { expireReservations } from '../../src/services/booking/expireReservations.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import type { BookingFamily } from '../fixtures/bookingScenario.js';
 import type { TestCentre } from '../fixtures/centres.js';
+import { getSchedule } from '../fixtures/schedule.js';
 import { findEntry, getBookingPrompts, requestJoin } from '../fixtures/waitingListScenario.js';
 import type { TestServer } from '../support/testServer.js';
 
 interface ActionContext {
   server: TestServer;
+  /** Sets the clock of every server process. */
+  setTime: (isoTime: string) => Promise<void>;
   centre: TestCentre;
   bookingFamily: BookingFamily;
   sessionIds: string[];
@@ -26,24 +28,20 @@ function selectItem<Item>(items: Item[], choice: number): Item | undefined {
 }
 
 /** An action may be refused with a conflict, but must not fail in any other way. */
-function assertHandled({ status, text }: Response): void {
+function assertSuccessOrConflict({ status, text }: Response): void {
   if (status !== 200 && status !== 409) {
     throw new Error(`Expected status 200 or 409, received ${status}: ${text}`);
   }
 }
 
-export async function listSchedule({ family }: BookingFamily): Promise<ScheduleEntry[]> {
-  return (await family.api.get('/v1/schedule').expect(200)).body;
-}
-
 async function bookOption(
   { bookingFamily, choice }: ActionContext,
-  list: 'upfrontOptions' | 'singleOptions',
+  listName: 'upfrontOptions' | 'singleOptions',
 ) {
-  const option = selectItem((await bookingFamily.listClasses())[list], choice);
+  const option = selectItem((await bookingFamily.listClasses())[listName], choice);
   if (option) {
     const { classId, sessionId, amount } = option;
-    assertHandled(
+    assertSuccessOrConflict(
       await bookingFamily.requestBooking({ classId, sessionId, expectedAmount: amount }),
     );
   }
@@ -90,7 +88,7 @@ async function moveEnrolment(context: ActionContext, actor: 'holder' | 'staff') 
   const response = await bookingFamily.family.api.get(
     `/v1/enrolments/${enrolment.id}/move-options`,
   );
-  assertHandled(response);
+  assertSuccessOrConflict(response);
   const { options = [] }: Partial<MoveOptions> = response.body;
   const option = selectItem(options, choice);
   if (!option) {
@@ -99,14 +97,16 @@ async function moveEnrolment(context: ActionContext, actor: 'holder' | 'staff') 
 
   const input = { classId: option.classId, idempotencyKey: randomUUID() };
   if (actor === 'holder') {
-    assertHandled(
+    assertSuccessOrConflict(
       await bookingFamily.family.api
         .post(`/v1/enrolments/${enrolment.id}/move`)
         .send({ ...input, expectedDifference: option.price.difference }),
     );
   } else if (!isPositiveAmount(option.price.amountDue)) {
     // The model balances invoices against card charges, and staff would leave one unpaid.
-    assertHandled(await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/move`).send(input));
+    assertSuccessOrConflict(
+      await centre.staff.post(`/v1/staff/enrolments/${enrolment.id}/move`).send(input),
+    );
   }
 }
 
@@ -115,8 +115,8 @@ const ACTIONS = {
   bookSingle: (context) => bookOption(context, 'singleOptions'),
   pay: (context) => submitCard(context, 'succeeds'),
   decline: (context) => submitCard(context, 'declines'),
-  async expire({ server, choice }) {
-    server.clock.setTime(addMinutes(server.clock.now(), 10).toISOString());
+  async expireReservation({ server, setTime, choice }) {
+    await setTime(addMinutes(server.clock.now(), 10).toISOString());
     if (choice % 2 === 0) {
       await expireReservations(server.context);
     }
@@ -124,7 +124,7 @@ const ACTIONS = {
   async joinWaitingList({ bookingFamily, choice }) {
     const option = selectItem((await bookingFamily.listClasses()).fullOptions, choice);
     if (option) {
-      assertHandled(await requestJoin(bookingFamily, option.classId));
+      assertSuccessOrConflict(await requestJoin(bookingFamily, option.classId));
     }
   },
   async leaveWaitingList({ bookingFamily }) {
@@ -140,11 +140,11 @@ const ACTIONS = {
       await bookHeldSpot(bookingFamily, entry.classId);
     }
   },
-  async expireOffer({ server, bookingFamily }) {
+  async expireOffer({ server, setTime, bookingFamily }) {
     await advanceWaitingLists(server.context);
     const entry = await findEntry(bookingFamily);
     if (entry?.offerExpiresAt) {
-      server.clock.setTime(entry.offerExpiresAt);
+      await setTime(entry.offerExpiresAt);
     }
   },
   async renew({ bookingFamily, choice }) {
@@ -152,7 +152,7 @@ const ACTIONS = {
     const renewal = selectItem(renewals, choice);
     if (renewal) {
       // Current students can outnumber the spots that remain, so a refusal is possible.
-      assertHandled(
+      assertSuccessOrConflict(
         await bookingFamily.requestBooking({ classId: renewal.classId, expectedAmount: '30.00' }),
       );
     }
@@ -167,9 +167,9 @@ const ACTIONS = {
     }
   },
   async reportAbsence({ bookingFamily, choice }) {
-    const entry = selectItem(await listSchedule(bookingFamily), choice);
+    const entry = selectItem(await getSchedule(bookingFamily.family), choice);
     if (entry) {
-      assertHandled(
+      assertSuccessOrConflict(
         await bookingFamily.family.api
           .put(`/v1/attendances/${entry.attendanceId}/absence`)
           .send({}),
@@ -177,12 +177,12 @@ const ACTIONS = {
     }
   },
   async withdrawAbsence({ bookingFamily, choice }) {
-    const absences = (await listSchedule(bookingFamily)).filter(
+    const absences = (await getSchedule(bookingFamily.family)).filter(
       ({ state }) => state === 'absent_notified',
     );
     const entry = selectItem(absences, choice);
     if (entry) {
-      assertHandled(
+      assertSuccessOrConflict(
         await bookingFamily.family.api.delete(`/v1/attendances/${entry.attendanceId}/absence`),
       );
     }
@@ -191,7 +191,7 @@ const ACTIONS = {
     const credit = selectItem(await bookingFamily.listCredits(), choice);
     if (credit) {
       const sessionId = selectItem(sessionIds, choice);
-      assertHandled(
+      assertSuccessOrConflict(
         await bookingFamily.family.api.post(`/v1/credits/${credit.id}/makeup`).send({ sessionId }),
       );
     }
@@ -219,7 +219,7 @@ const WEIGHT_BY_ACTION: Record<ActionName, number> = {
   bookSingle: 3,
   pay: 7,
   decline: 1,
-  expire: 2,
+  expireReservation: 2,
   joinWaitingList: 3,
   leaveWaitingList: 1,
   acceptOffer: 5,
@@ -245,6 +245,5 @@ export const actionNameArbitrary = fc.oneof(
 export async function runAction(name: ActionName, context: ActionContext): Promise<void> {
   await ACTIONS[name](context);
   // Distinct creation times keep lists in the same order on every run of a seed.
-  const { clock } = context.server;
-  clock.setTime(new Date(clock.now().getTime() + 1000).toISOString());
+  await context.setTime(addSeconds(context.server.clock.now(), 1).toISOString());
 }

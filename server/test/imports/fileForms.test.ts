@@ -27,7 +27,7 @@ describe('a saved form of the members sample', () => {
     ['other header case and spacing', MEMBERS_SAMPLE.replace('Member number', ' MEMBER_NUMBER ')],
     ['empty rows', MEMBERS_SAMPLE.replaceAll('\n', '\n,,,\n\n')],
     ['no-break spaces', MEMBERS_SAMPLE.replaceAll(' ', '\u00A0')],
-  ])('reads the same with %s', async (_title, content) => {
+  ])('changes nothing with %s', async (_title, content) => {
     expect(await centre.importMembers(content)).toMatchObject({
       changes: [],
       warnings: [],
@@ -47,6 +47,14 @@ describe('a saved form of the members sample', () => {
     const { errors } = await centre.importMembers(MEMBERS_SAMPLE.replace('118.00', '118,00'));
 
     expect(errors).toEqual([{ rowNumber: 5, message: expect.stringContaining('14 cells') }]);
+  });
+
+  it('warns of an unknown column', async () => {
+    const { warnings } = await centre.importMembers(
+      MEMBERS_SAMPLE.replace('Medical note', 'Shoe size'),
+    );
+
+    expect(warnings).toEqual([buildRowMessage(1, 'Shoe size', /Unknown column/)]);
   });
 
   it('is refused above the row limit', async () => {

@@ -15,7 +15,7 @@ function buildInviteOptions(status: StaffAccount['status'] = 'not_invited') {
   return { invitations: { config: server.context.config, statuses: [status] } };
 }
 
-async function createScenario() {
+async function createFamilyFile() {
   const email = `${randomUUID()}@example.com`;
   const content = `${HEADER}\nF1,Sam,Taylor,${email},07700 900123,Mia,Taylor,2018-03-25,Asthma`;
   async function countEmails(): Promise<number> {
@@ -25,8 +25,8 @@ async function createScenario() {
   return { centre: await createImportCentre(server), email, content, countEmails };
 }
 
-async function createActiveScenario() {
-  const scenario = await createScenario();
+async function importActiveFamily() {
+  const scenario = await createFamilyFile();
   await scenario.centre.importMembers(scenario.content, buildInviteOptions());
   const token = await getEmailedToken(server, scenario.email, '/invitation');
   const { body } = await acceptInvitation(server, token).expect(200);
@@ -34,8 +34,8 @@ async function createActiveScenario() {
 }
 
 describe('invitations from an import', () => {
-  it('sends none unless asked', async () => {
-    const { centre, content, countEmails } = await createScenario();
+  it('sends none without the option', async () => {
+    const { centre, content, countEmails } = await createFamilyFile();
 
     await centre.importMembers(content);
 
@@ -43,15 +43,15 @@ describe('invitations from an import', () => {
   });
 
   it('sends none in a dry run', async () => {
-    const { centre, content, countEmails } = await createScenario();
+    const { centre, content, countEmails } = await createFamilyFile();
 
     await centre.importMembers(content, { ...buildInviteOptions(), isDryRun: true });
 
     expect(await countEmails()).toBe(0);
   });
 
-  it('sends one when asked twice', async () => {
-    const { centre, content, countEmails } = await createScenario();
+  it('sends one when the import is repeated', async () => {
+    const { centre, content, countEmails } = await createFamilyFile();
 
     await centre.importMembers(content, buildInviteOptions());
     await centre.importMembers(content, buildInviteOptions());
@@ -59,8 +59,8 @@ describe('invitations from an import', () => {
     expect(await countEmails()).toBe(1);
   });
 
-  it('replaces an expired one when asked', async () => {
-    const { centre, content, countEmails } = await createScenario();
+  it('replaces an expired one when its status is selected', async () => {
+    const { centre, content, countEmails } = await createFamilyFile();
     await centre.importMembers(content, buildInviteOptions());
     server.clock.setTime('2027-01-12T09:00:00Z');
 
@@ -72,15 +72,30 @@ describe('invitations from an import', () => {
 
 describe('importing a family that uses the app', () => {
   it('keeps the stored medical note', async () => {
-    const { centre, content } = await createActiveScenario();
+    const { centre, content } = await importActiveFamily();
 
     await centre.importMembers(content.replace('Asthma', 'None'));
 
     expect((await centre.getAccount('F1')).students).toMatchObject([{ medicalNote: 'Asthma' }]);
   });
 
+  it("keeps the holder's medical note when the file changes the date of birth", async () => {
+    const { centre, content, holder } = await importActiveFamily();
+    const [student] = (await centre.getAccount('F1')).students;
+    await holder.api
+      .put(`/v1/students/${student?.id}`)
+      .send({ ...student, medicalNote: 'Nut allergy' })
+      .expect(200);
+
+    await centre.importMembers(content.replace('2018-03-25', '2018-03-26'), { isOverwrite: true });
+
+    expect((await centre.getAccount('F1')).students).toMatchObject([
+      { medicalNote: 'Nut allergy' },
+    ]);
+  });
+
   it("warns when the file's email is not the holder's", async () => {
-    const { centre, content, email } = await createActiveScenario();
+    const { centre, content, email } = await importActiveFamily();
 
     const { warnings } = await centre.importMembers(content.replace(email, 'other@example.com'));
 
@@ -88,7 +103,7 @@ describe('importing a family that uses the app', () => {
   });
 
   it('does not duplicate a student whom the holder added', async () => {
-    const { centre, content, holder } = await createActiveScenario();
+    const { centre, content, holder } = await importActiveFamily();
     await holder.api
       .post('/v1/students')
       .send({ firstName: 'Leo', lastName: 'Taylor', birthDate: '2020-05-01' })
@@ -101,7 +116,7 @@ describe('importing a family that uses the app', () => {
   });
 
   it('does not restore a student whom the holder deleted', async () => {
-    const { centre, content, holder } = await createActiveScenario();
+    const { centre, content, holder } = await importActiveFamily();
     const [student] = (await centre.getAccount('F1')).students;
     await holder.api.delete(`/v1/students/${student?.id}`).expect(204);
 
@@ -111,7 +126,7 @@ describe('importing a family that uses the app', () => {
   });
 
   it('skips and reports an erased account', async () => {
-    const { centre, content, holder } = await createActiveScenario();
+    const { centre, content, holder } = await importActiveFamily();
     await holder.api.post('/v1/deletion-request').expect(200);
     server.clock.setTime('2027-02-01T09:00:00Z');
     await eraseAccount(server.context, holder);

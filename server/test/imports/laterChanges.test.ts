@@ -9,7 +9,7 @@ const [HEADER] = MEMBERS_SAMPLE.split('\n');
 const CONTENT = `${HEADER}
 F1,Sam,Taylor,sam@example.com,07700 900123,Mia,Taylor,2018-03-25,Asthma,Stage 2,SW2-TUE,20.00,2027-02-01`;
 
-async function createScenario() {
+async function importFamily() {
   const centre = await createCentreWithTimetable(server);
   await centre.importMembers(CONTENT);
   const account = await centre.getAccount('F1');
@@ -37,7 +37,7 @@ function buildKeptReport(cause: RegExp) {
 
 describe('a members import after later changes', () => {
   it.each(['Stage 3', 'Stage 1'])('keeps a level that staff set to %s', async (levelName) => {
-    const { centre, setLevelByName } = await createScenario();
+    const { centre, setLevelByName } = await importFamily();
     await setLevelByName(levelName);
 
     expect(await centre.importMembers(CONTENT)).toMatchObject(
@@ -46,7 +46,7 @@ describe('a members import after later changes', () => {
   });
 
   it('does not lower a level from an older file that was never imported', async () => {
-    const { centre } = await createScenario();
+    const { centre } = await importFamily();
 
     expect(await centre.importMembers(CONTENT.replace('Stage 2', 'Stage 1'))).toMatchObject(
       buildKeptReport(/Mia is now at Stage 2/),
@@ -54,7 +54,7 @@ describe('a members import after later changes', () => {
   });
 
   it('applies a promotion from a newer file', async () => {
-    const { centre } = await createScenario();
+    const { centre } = await importFamily();
 
     const { changes } = await centre.importMembers(CONTENT.replace('Stage 2', 'Stage 3'));
 
@@ -62,22 +62,33 @@ describe('a members import after later changes', () => {
   });
 
   it('does not restore a cancelled enrolment', async () => {
-    const { centre, cancelEnrolment } = await createScenario();
+    const { centre, cancelEnrolment } = await importFamily();
     await cancelEnrolment();
 
     expect(await centre.importMembers(CONTENT)).toMatchObject(buildKeptReport(/left SW2-TUE/));
   });
 
   it('enrols a stored student in a class that a newer file adds', async () => {
-    const { centre } = await createScenario();
+    const { centre } = await importFamily();
 
     const { changes } = await centre.importMembers(CONTENT.replace('SW2-TUE', 'SW2-TUE;SW2-SAT'));
 
     expect(changes).toMatchObject([{ subject: 'Mia in SW2-SAT' }]);
   });
 
+  it('raises no invoice for a class that a newer file adds', async () => {
+    const { centre } = await importFamily();
+
+    await centre.importMembers(CONTENT.replace('SW2-TUE', 'SW2-TUE;SW2-SAT'));
+
+    expect(await centre.listItems('enrolments')).toMatchObject([
+      { invoiceId: null },
+      { invoiceId: null },
+    ]);
+  });
+
   it('keeps a due date that staff extended', async () => {
-    const { centre, account } = await createScenario();
+    const { centre, account } = await importFamily();
     const invoice = { externalId: 'opening-balance', description: 'Balance', amount: '20.00' };
     await centre.staff
       .post('/v1/staff/invoices')
@@ -91,14 +102,14 @@ describe('a members import after later changes', () => {
     ['email', 'sam@', 'sam.taylor@'],
     ['medicalNote', 'Asthma', 'Nut allergy'],
   ])('keeps the %s from a newer file', async (field, search, replacement) => {
-    const { centre } = await createScenario();
+    const { centre } = await importFamily();
     await centre.importMembers(CONTENT.replace(search, replacement));
 
     expect(await centre.importMembers(CONTENT)).toMatchObject(buildKeptReport(new RegExp(field)));
   });
 
-  it('saves a new value without the stale one beside it', async () => {
-    const { centre } = await createScenario();
+  it("saves a row's new value and not its stale one", async () => {
+    const { centre } = await importFamily();
     await centre.importMembers(CONTENT.replace('Asthma', 'Nut allergy'));
 
     await centre.importMembers(CONTENT.replace('2018-03-25', '2018-03-26'));
@@ -108,8 +119,28 @@ describe('a members import after later changes', () => {
     ]);
   });
 
-  it('follows the file when asked to overwrite', async () => {
-    const { centre, setLevelByName, cancelEnrolment } = await createScenario();
+  it('keeps the stored medical note when its cell is empty', async () => {
+    const { centre } = await importFamily();
+
+    await centre.importMembers(CONTENT.replace('2018-03-25,Asthma', '2018-03-26,'));
+
+    expect((await centre.getAccount('F1')).students).toMatchObject([
+      { birthDate: '2018-03-26', medicalNote: 'Asthma' },
+    ]);
+  });
+
+  it("warns when a new student has a stored sibling's date of birth", async () => {
+    const { centre } = await importFamily();
+
+    const { warnings } = await centre.importMembers(CONTENT.replace('Mia', 'Miah'));
+
+    expect(warnings).toEqual([
+      { rowNumber: 2, message: expect.stringMatching(/Mia Taylor has the same date of birth/) },
+    ]);
+  });
+
+  it('applies stale values with isOverwrite', async () => {
+    const { centre, setLevelByName, cancelEnrolment } = await importFamily();
     await setLevelByName('Stage 3');
     await cancelEnrolment();
 

@@ -14,7 +14,7 @@ import { startTestServer } from '../support/testServer.js';
 const server = await startTestServer();
 const [HEADER] = MEMBERS_SAMPLE.split('\n');
 
-function buildFamilies(familyCount: number, firstIndex = 0): string {
+function buildMembersFile(familyCount: number, firstIndex = 0): string {
   const rows = Array.from({ length: familyCount }, (_, offset) => {
     const index = firstIndex + offset;
     return `F${index},Sam,Taylor,f${index}@example.com,07700 900123,Mia,Taylor,2018-03-25,,,SW1-TUE`;
@@ -62,7 +62,7 @@ describe('members import', () => {
   it("gives a student without a level their class's level", async () => {
     const centre = await createCentreWithTimetable(server);
 
-    const { changes } = await centre.importMembers(buildFamilies(1));
+    const { changes } = await centre.importMembers(buildMembersFile(1));
 
     expect(changes).toContainEqual({ rowNumber: 2, kind: 'Levels set', subject: 'Mia at Stage 1' });
   });
@@ -122,14 +122,6 @@ describe('members import', () => {
       'Email',
       /another account/,
     ],
-    [
-      'a balance on two rows',
-      /(WED|Stage 1,),,\n(?=M100[12])/g,
-      '$1,5.00,\n',
-      3,
-      'Opening balance',
-      /one row/,
-    ],
   ])('reports %s', async (_title, search, replacement, rowNumber, column, cause) => {
     const centre = await createCentreWithTimetable(server);
 
@@ -149,6 +141,15 @@ describe('members import', () => {
     expect(errors).toEqual([buildRowMessage(6, 'Email', /another account/)]);
   });
 
+  it("reports a family's balance on two rows", async () => {
+    const centre = await createCentreWithTimetable(server);
+    const row = 'F1,Sam,Taylor,sam@example.com,07700 900123,,,,,,,5.00';
+
+    const { errors } = await centre.importMembers([HEADER, row, row].join('\n'));
+
+    expect(errors).toEqual([buildRowMessage(3, 'Opening balance', /one row/)]);
+  });
+
   it('refuses to change a balance that it has invoiced', async () => {
     const centre = await createCentreWithMembers(server);
 
@@ -161,7 +162,7 @@ describe('members import', () => {
     const centre = await createCentreWithTimetable(server);
     server.clock.setTime('2028-01-01T09:00:00Z');
 
-    expect(await centre.importMembers(buildFamilies(1))).toMatchObject({
+    expect(await centre.importMembers(buildMembersFile(1))).toMatchObject({
       warnings: [buildRowMessage(2, 'Classes', /no session left/)],
       errors: [],
     });
@@ -170,7 +171,7 @@ describe('members import', () => {
   it('refuses the ninth student of a class of eight', async () => {
     const centre = await createCentreWithTimetable(server);
 
-    const { errors } = await centre.importMembers(buildFamilies(9));
+    const { errors } = await centre.importMembers(buildMembersFile(9));
 
     expect(errors).toEqual([buildRowMessage(10, 'Classes', /is full/)]);
   });
@@ -188,7 +189,7 @@ describe('members import', () => {
     const centre = await createCentreWithTimetable(server);
     server.clock.setTime('2027-12-01T09:00:00Z');
 
-    await centre.importMembers(buildFamilies(2));
+    await centre.importMembers(buildMembersFile(2));
 
     const query = { from: '2027-11-30', to: '2027-12-18' };
     const { body } = await centre.staff.get('/v1/staff/sessions').query(query).expect(200);
@@ -204,14 +205,14 @@ describe('members import', () => {
     const centre = await createCentreWithTimetable(server);
 
     await Promise.all([
-      centre.importMembers(buildFamilies(5)),
-      centre.importMembers(buildFamilies(5, 5)),
+      centre.importMembers(buildMembersFile(5)),
+      centre.importMembers(buildMembersFile(5, 5)),
     ]);
 
     expect(await centre.listItems('enrolments')).toHaveLength(5);
   });
 
-  it('asks for the program when two have a level of that name', async () => {
+  it('reports a level name that two programs share', async () => {
     const centre = await createImportCentre(server);
     await centre.importTimetable(TIMETABLE_SAMPLE.replace('Silver', 'Stage 3'));
 

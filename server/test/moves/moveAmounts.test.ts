@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { getOnlyRow } from '../../src/models/database.js';
+import { payAtReception } from '../fixtures/bookings.js';
 import { createMoveScenario } from '../fixtures/moveScenario.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -82,6 +84,25 @@ describe('cancelling after a move', () => {
     expect((await getOverview()).balanceDue).toBe('0.00');
   });
 
+  it('reduces an unpaid first invoice before it refunds a paid difference', async () => {
+    const { centre, moveClass, cancelEnrolment, listInvoices } = await createMoveScenario(
+      server,
+      HIGHER_PRICE,
+      'unpaid',
+    );
+    const { enrolmentId } = await moveClass({ expectedDifference: '18.00' });
+    const differenceInvoices = (await listInvoices()).filter(({ amount }) => amount === '18.00');
+    await payAtReception(centre, getOnlyRow(differenceInvoices));
+    server.clock.setTime('2027-01-26T12:00:00Z');
+
+    await cancelEnrolment(enrolmentId);
+
+    expect(await listInvoices()).toMatchObject([
+      { amount: '18.00', refundedAmount: '0.00' },
+      { amount: '36.00', status: 'unpaid' },
+    ]);
+  });
+
   it('voids an unpaid first invoice when no session has started', async () => {
     const { moveClass, cancelEnrolment, listInvoices } = await createMoveScenario(
       server,
@@ -113,6 +134,13 @@ describe('cancelling after a move', () => {
 
     expect((await cancelEnrolment(enrolmentId)).refunds).toMatchObject([{ amount: '80.00' }]);
   });
+
+  it('lets the holder delete the student', async () => {
+    const { family, student, moveClass, cancelEnrolment } = await createMoveScenario(server);
+    await cancelEnrolment((await moveClass()).enrolmentId);
+
+    expect((await family.api.delete(`/v1/students/${student.id}`)).status).toBe(204);
+  });
 });
 
 describe('a second move', () => {
@@ -140,11 +168,4 @@ describe('a second move', () => {
 
     expect(await getSessionCounts()).toEqual({ oldClass: 10, newClass: 0 });
   });
-});
-
-it('deletes a student whose moved enrolment has ended', async () => {
-  const { family, student, moveClass, cancelEnrolment } = await createMoveScenario(server);
-  await cancelEnrolment((await moveClass()).enrolmentId);
-
-  expect((await family.api.delete(`/v1/students/${student.id}`)).status).toBe(204);
 });

@@ -5,6 +5,7 @@ import { setLevel } from '../fixtures/levels.js';
 import { createMoveScenario } from '../fixtures/moveScenario.js';
 import { addRelative } from '../fixtures/relatives.js';
 import { getHome, getSchedule } from '../fixtures/schedule.js';
+import { addStudent } from '../fixtures/students.js';
 import { publishTimetable } from '../fixtures/timetable.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -42,6 +43,21 @@ describe('GET /v1/enrolments/{enrolmentId}/move-options', () => {
     expect(await listMoveOptions()).toMatchObject({ levelName: 'Stage 3', options: [{ classId }] });
   });
 
+  it("lists the class's level for a student who has none", async () => {
+    const { centre, family, timetable, target } = await createMoveScenario(server);
+    const sibling = await addStudent(family, { firstName: 'Leo' });
+    const { body: enrolment } = await centre.staff
+      .post('/v1/staff/enrolments')
+      .send({ studentId: sibling.id, classId: timetable.classOffering.id })
+      .expect(200);
+
+    const { body } = await family.api
+      .get(`/v1/enrolments/${enrolment.id}/move-options`)
+      .expect(200);
+
+    expect(body.options).toMatchObject([{ classId: target.classOffering.id }]);
+  });
+
   it('leaves out a full class', async () => {
     const { centre, target, listMoveOptions } = await createMoveScenario(server, { capacity: 1 });
     await fillClass(server, centre, target.classOffering, { count: 1 });
@@ -50,10 +66,10 @@ describe('GET /v1/enrolments/{enrolmentId}/move-options', () => {
   });
 
   it('leaves out a class in another term', async () => {
-    const { centre, publishTarget, listMoveOptions } = await createMoveScenario(server);
+    const { centre, target, publishTarget, listMoveOptions } = await createMoveScenario(server);
     await publishTarget({ termId: (await publishTimetable(centre)).term.id });
 
-    expect((await listMoveOptions()).options).toHaveLength(1);
+    expect((await listMoveOptions()).options).toMatchObject([{ classId: target.classOffering.id }]);
   });
 
   it('finds no conflict with the class that is being left', async () => {
@@ -69,7 +85,7 @@ describe('GET /v1/enrolments/{enrolmentId}/move-options', () => {
     expect((await listMoveOptions()).currentClass.voidedCreditCount).toBe(1);
   });
 
-  it('gives an overdue amount', async () => {
+  it('gives overdueAmount while an invoice is overdue', async () => {
     const { centre, family, listMoveOptions } = await createMoveScenario(server);
     await raiseInvoice(centre, family.accountId);
 
@@ -136,7 +152,7 @@ describe('moveOffers on Home', () => {
 });
 
 describe('movableEnrolmentId in a session detail', () => {
-  it('is the upfront enrolment', async () => {
+  it("is the enrolment's id for an upfront booking", async () => {
     const { family, enrolmentId } = await createMoveScenario(server);
     const [entry] = await getSchedule(family);
 

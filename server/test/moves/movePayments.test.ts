@@ -52,16 +52,23 @@ describe('a move whose payment is pending', () => {
 });
 
 describe("settling a move's payment", () => {
-  it('swaps the classes and charges only the difference', async () => {
+  it('swaps the classes on success', async () => {
     const { payment, completeCheckout, getSessionCounts } = await createPendingMove();
 
     await completeCheckout(payment);
 
     expect(await getSessionCounts()).toEqual(MOVED_COUNTS);
+  });
+
+  it('charges only the difference', async () => {
+    const { payment, completeCheckout } = await createPendingMove();
+
+    await completeCheckout(payment);
+
     expect(gateway.ledger.getNetCharge(payment.id)).toBe('30.00');
   });
 
-  it('leaves the old class and its credits untouched after a decline', async () => {
+  it('leaves the old class and its credits unchanged after a decline', async () => {
     const { payment, cancelSession, completeCheckout, getSessionCounts, listCredits } =
       await createPendingMove();
     await cancelSession('2027-02-09');
@@ -120,41 +127,43 @@ describe("settling a move's payment", () => {
   });
 });
 
-it('charges a saved card once for repeated requests', async () => {
-  const { saveCard, moveClass, listPayments } = await createMoveScenario(server, {
-    pricePerSession: '18.00',
-  });
-  await saveCard();
-  const input = { idempotencyKey: 'key', expectedDifference: '30.00', useSavedCard: true };
+describe('a move with a gateway', () => {
+  it('charges a saved card once for repeated requests', async () => {
+    const { saveCard, moveClass, listPayments } = await createMoveScenario(server, {
+      pricePerSession: '18.00',
+    });
+    await saveCard();
+    const input = { idempotencyKey: 'key', expectedDifference: '30.00', useSavedCard: true };
 
-  await Promise.all([1, 2, 3].map(() => moveClass(input)));
+    await Promise.all([1, 2, 3].map(() => moveClass(input)));
 
-  expect(await listPayments()).toMatchObject([
-    { amount: '30.00', status: 'succeeded' },
-    { amount: '180.00' },
-  ]);
-});
-
-it('refunds a lower price to the card', async () => {
-  const { moveClass, listPayments } = await createMoveScenario(server, {
-    pricePerSession: '12.00',
+    expect(await listPayments()).toMatchObject([
+      { amount: '30.00', status: 'succeeded' },
+      { amount: '180.00' },
+    ]);
   });
 
-  await moveClass({ expectedDifference: '-30.00' });
-  await server.runQueuedJobs();
+  it('refunds a lower price to the card', async () => {
+    const { moveClass, listPayments } = await createMoveScenario(server, {
+      pricePerSession: '12.00',
+    });
 
-  const payments = await listPayments();
-  expect(payments.map(({ id }) => gateway.ledger.getNetCharge(id))).toEqual(['150.00']);
-});
+    await moveClass({ expectedDifference: '-30.00' });
+    await server.runQueuedJobs();
 
-it('charges only the difference while the old invoice is unpaid', async () => {
-  const { moveByCard, completeCheckout, getOverview } = await createMoveScenario(
-    server,
-    { pricePerSession: '18.00' },
-    'unpaid',
-  );
-  const { payment } = await moveByCard({ expectedDifference: '18.00' });
+    const payments = await listPayments();
+    expect(payments.map(({ id }) => gateway.ledger.getNetCharge(id))).toEqual(['150.00']);
+  });
 
-  expect(await completeCheckout(payment)).toMatchObject({ enrolment: { status: 'active' } });
-  expect((await getOverview()).balanceDue).toBe('180.00');
+  it('charges only the difference while the old invoice is unpaid', async () => {
+    const { moveByCard, completeCheckout, getOverview } = await createMoveScenario(
+      server,
+      { pricePerSession: '18.00' },
+      'unpaid',
+    );
+    const { payment } = await moveByCard({ expectedDifference: '18.00' });
+
+    expect(await completeCheckout(payment)).toMatchObject({ enrolment: { status: 'active' } });
+    expect((await getOverview()).balanceDue).toBe('180.00');
+  });
 });

@@ -3,6 +3,7 @@ import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWait
 import { createBookingFamily } from '../fixtures/bookingScenario.js';
 import { createMoveScenario, MOVED_COUNTS } from '../fixtures/moveScenario.js';
 import { getHome } from '../fixtures/schedule.js';
+import { requestJoin } from '../fixtures/waitingListScenario.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -12,10 +13,9 @@ async function createOfferScenario() {
   const scenario = await createMoveScenario(server, { capacity: 1 });
   const { centre, timetable, family, student, target } = scenario;
   const classId = target.classOffering.id;
-  const studentClass = { studentId: student.id, classId };
   const occupant = await createBookingFamily(server, centre, timetable);
   const { enrolmentId } = await occupant.book({ classId, expectedAmount: '150.00' });
-  await family.api.post('/v1/waiting-list-entries').send(studentClass);
+  await requestJoin(scenario, classId).expect(200);
   await scenario.cancelEnrolment(enrolmentId);
   await advanceWaitingLists(server.context);
 

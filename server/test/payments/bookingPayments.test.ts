@@ -33,7 +33,9 @@ describe('booking through the hosted page', () => {
   });
 
   it('asks the gateway to return the payer to /payment-return', async () => {
-    const { payment } = await (await createBookingScenario(server)).bookByCard();
+    const { bookByCard } = await createBookingScenario(server);
+
+    const { payment } = await bookByCard();
 
     expect(gateway.ledger.checkouts.get(payment.id)?.request?.returnUrl).toBe(
       'https://lapwing.test/payment-return',

@@ -21,7 +21,8 @@ async function reserveLastSpot() {
 async function createResoldSpotScenario() {
   const scenario = await reserveLastSpot();
   server.clock.setTime(RESERVATION_END);
-  await (await createBookingFamily(server, scenario.centre, scenario.timetable)).book();
+  const other = await createBookingFamily(server, scenario.centre, scenario.timetable);
+  await other.book();
   return scenario;
 }
 
@@ -137,6 +138,15 @@ describe('a pending payment', () => {
     await runReconciliation();
 
     expect(await listPayments()).toMatchObject([{ status: 'failed', failureReason: 'cancelled' }]);
+  });
+
+  it('stays open until 30 minutes have passed', async () => {
+    const { listPayments } = await reserveLastSpot();
+    server.clock.setTime('2027-01-04T09:29:59Z');
+
+    await runReconciliation();
+
+    expect(await listPayments()).toMatchObject([{ status: 'pending' }]);
   });
 
   it('stays pending past 30 minutes while the gateway is processing it', async () => {

@@ -9,7 +9,8 @@ const { server, gateway, runReconciliation } = await startGatewayServer();
 
 /** An invoice of 45.00 that was paid by `method`. */
 async function createPaidInvoice(method: 'card' | 'reception' = 'card') {
-  const { centre, family, requestPayment, completeCheckout } = await createBookingScenario(server);
+  const { centre, family, requestPayment, completeCheckout, listInvoices } =
+    await createBookingScenario(server);
   const invoice = await raiseInvoice(centre, family.accountId);
   const payment =
     method === 'card'
@@ -19,6 +20,7 @@ async function createPaidInvoice(method: 'card' | 'reception' = 'card') {
   return {
     invoice,
     payment,
+    listInvoices,
     requestRefund: (amount: string, idempotencyKey: string = randomUUID()) =>
       centre.staff
         .post('/v1/staff/refunds')
@@ -47,6 +49,14 @@ describe('refunding an invoice', () => {
     await requestRefund('20.00', 'key').expect(200);
 
     expect(await listRefunds()).toHaveLength(1);
+  });
+
+  it('leaves the invoice paid after a full refund', async () => {
+    const { requestRefund, listInvoices } = await createPaidInvoice();
+
+    await requestRefund('45.00').expect(200);
+
+    expect(await listInvoices()).toMatchObject([{ status: 'paid', refundedAmount: '45.00' }]);
   });
 
   it('refuses more than the earlier refunds have left', async () => {
@@ -85,9 +95,19 @@ describe('refunding an invoice', () => {
 
     expect(await listRefunds()).toMatchObject([{ status: 'pending' }]);
   });
+
+  it('marks the refund as failed when the gateway fails it', async () => {
+    const { requestRefund, listRefunds } = await createPaidInvoice();
+    gateway.ledger.refundStatus = 'failed';
+
+    await requestRefund('20.00').expect(200);
+    await server.runQueuedJobs();
+
+    expect(await listRefunds()).toMatchObject([{ status: 'failed' }]);
+  });
 });
 
-describe('completing a refund by hand', () => {
+describe('POST /v1/staff/refunds/{refundId}/complete', () => {
   it('succeeds for a reception payment', async () => {
     const { requestRefund, completeRefund } = await createPaidInvoice('reception');
     const { body: refund } = await requestRefund('20.00').expect(200);
@@ -96,12 +116,11 @@ describe('completing a refund by hand', () => {
   });
 
   it('succeeds after the gateway failed the refund', async () => {
-    const { requestRefund, completeRefund, listRefunds } = await createPaidInvoice();
+    const { requestRefund, completeRefund } = await createPaidInvoice();
     gateway.ledger.refundStatus = 'failed';
     const { body: refund } = await requestRefund('20.00').expect(200);
     await server.runQueuedJobs();
 
-    expect(await listRefunds()).toMatchObject([{ status: 'failed' }]);
     expect((await completeRefund(refund.id).expect(200)).body.status).toBe('succeeded');
   });
 

@@ -15,6 +15,7 @@ export async function startServerProcess(server: TestServer) {
   const [url] = (await once(child, 'message')) as [string];
 
   return {
+    url,
     api: supertest(url),
     /** The same member's client, for this process. */
     createClient: ({ accessToken, membershipId }: MemberClient) =>
@@ -22,6 +23,10 @@ export async function startServerProcess(server: TestServer) {
         .agent(url)
         .auth(accessToken, { type: 'bearer' })
         .set(MEMBERSHIP_HEADER, membershipId),
+    async setTime(isoTime: string): Promise<void> {
+      child.send(isoTime);
+      await once(child, 'message');
+    },
     async kill(): Promise<void> {
       child.kill('SIGKILL');
       await exit;

@@ -1,24 +1,25 @@
 import { expect, it } from 'vitest';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
-import type { BookingFamily } from '../fixtures/bookingScenario.js';
+import { type BookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
+import { fillClass } from '../fixtures/bookings.js';
+import { republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
   findEntry,
   requestJoin,
 } from '../fixtures/waitingListScenario.js';
-import { republishRow } from '../fixtures/timetable.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server } = await startGatewayServer();
 
 const OFFER_EXPIRY = '2027-01-05T09:00:00.000Z';
 
-async function advanceAt(isoTime: string): Promise<void> {
+async function advanceListsAt(isoTime: string): Promise<void> {
   server.clock.setTime(isoTime);
   await advanceWaitingLists(server.context);
 }
 
-async function listEmails({ family }: BookingFamily) {
+async function listOfferEmails({ family }: BookingFamily) {
   await server.runQueuedJobs();
   return server.sentEmails.filter(({ to, subject }) => to === family.email && /spot/.test(subject));
 }
@@ -34,13 +35,13 @@ it('offers a freed spot to the first entry for 24 hours', async () => {
   ]);
 });
 
-it('emails the offer once, with its deadline', async () => {
+it('emails the offer once, with its expiry', async () => {
   const { first, offerSpot } = await createWaitingListScenario(server);
 
   await offerSpot();
   await advanceWaitingLists(server.context);
 
-  expect(await listEmails(first)).toMatchObject([
+  expect(await listOfferEmails(first)).toMatchObject([
     { text: expect.stringMatching(/Tuesdays\sat\s16:00\suntil\s09:00\son\sTuesday\s5\sJanuary/) },
   ]);
 });
@@ -55,7 +56,7 @@ it('charges nothing for an offer, even with a saved card', async () => {
   expect([await first.listPayments(), await first.listInvoices()]).toEqual([[], []]);
 });
 
-it('prices the offer with its deadline', async () => {
+it('gives the price and the expiry of an open offer', async () => {
   const { first, classId, offerSpot } = await createWaitingListScenario(server);
   await offerSpot();
 
@@ -82,6 +83,7 @@ it('keeps the offer after a declined card', async () => {
   const { first, offerSpot } = await createWaitingListScenario(server);
   await offerSpot();
   await first.completeCheckout((await first.bookByCard()).payment, 'declines');
+
   await advanceWaitingLists(server.context);
 
   await first.requestBooking().expect(200);
@@ -93,7 +95,7 @@ it('does not offer a spot again while its payment is in progress', async () => {
   server.clock.setTime('2027-01-05T08:55:00Z');
   await first.bookByCard();
 
-  await advanceAt(OFFER_EXPIRY);
+  await advanceListsAt(OFFER_EXPIRY);
 
   expect(await findEntry(second)).toMatchObject({ offerExpiresAt: null });
 });
@@ -111,18 +113,18 @@ it('passes an expired offer on for another 24 hours', async () => {
   const { second, offerSpot } = await createWaitingListScenario(server);
   await offerSpot();
 
-  await advanceAt(OFFER_EXPIRY);
+  await advanceListsAt(OFFER_EXPIRY);
 
   expect(await findEntry(second)).toMatchObject({ offerExpiresAt: '2027-01-06T09:00:00.000Z' });
 });
 
-it('tells the family that their offer expired', async () => {
+it('emails the holder when their offer expires', async () => {
   const { first, offerSpot } = await createWaitingListScenario(server);
   await offerSpot();
 
-  await advanceAt(OFFER_EXPIRY);
+  await advanceListsAt(OFFER_EXPIRY);
 
-  expect((await listEmails(first)).at(-1)?.subject).toMatch(/no longer held/);
+  expect((await listOfferEmails(first)).at(-1)?.subject).toMatch(/no longer held/);
 });
 
 it('refuses an expired offer before the job has run', async () => {
@@ -153,4 +155,18 @@ it('offers as many spots as a capacity rise adds', async () => {
 
   const offer = { offerExpiresAt: OFFER_EXPIRY };
   expect([await findEntry(first), await findEntry(second)]).toMatchObject([offer, offer]);
+});
+
+it('makes no offer while a single booking fills one of the remaining sessions', async () => {
+  const first = await createBookingScenario(server, { classOffering: { capacity: 1 } });
+  const { centre, timetable } = first;
+  await fillClass(server, centre, timetable.classOffering, {
+    count: 1,
+    sessionId: timetable.getSession('2027-02-09').id,
+  });
+  await requestJoin(first, timetable.classOffering.id).expect(200);
+
+  await advanceWaitingLists(server.context);
+
+  expect(await findEntry(first)).toMatchObject({ position: 1, offerExpiresAt: null });
 });

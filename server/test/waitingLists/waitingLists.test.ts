@@ -16,8 +16,9 @@ const server = await startTestServer();
 
 it('lists a full class apart from the bookable ones, with the length of its list', async () => {
   const { classId, createOtherFamily } = await createWaitingListScenario(server);
+  const { listClasses } = await createOtherFamily();
 
-  expect(await (await createOtherFamily()).listClasses()).toMatchObject({
+  expect(await listClasses()).toMatchObject({
     upfrontOptions: [],
     singleOptions: [],
     fullOptions: [{ classId, waitingCount: 2 }],
@@ -61,6 +62,14 @@ it('refuses a student who is already in the class', async () => {
   const { body } = await requestJoin(occupant, classId).expect(409);
 
   expect(body.code).toBe('already_booked');
+});
+
+it('refuses to join a class without a term', async () => {
+  const scenario = await createBookingScenario(server, { classOffering: { termId: null } });
+
+  const { body } = await requestJoin(scenario, scenario.timetable.classOffering.id).expect(409);
+
+  expect(body.code).toBe('booking_type_unavailable');
 });
 
 it('refuses a student at another level', async () => {
@@ -123,7 +132,10 @@ it('lets staff remove a student', async () => {
 
   await centre.staff.delete(`/v1/staff/waiting-list-entries/${first.entry.id}`).expect(204);
 
-  const { body } = await centre.staff.get('/v1/staff/waiting-list-entries').query({ classId });
+  const { body } = await centre.staff
+    .get('/v1/staff/waiting-list-entries')
+    .query({ classId })
+    .expect(200);
   expect(body.items).toMatchObject([{ id: second.entry.id, position: 1 }]);
 });
 
@@ -131,7 +143,10 @@ it("hides a centre's entries from another centre's staff", async () => {
   const { classId } = await createWaitingListScenario(server);
   const otherCentre = await createTestCentre(server);
 
-  const { body } = await otherCentre.staff.get('/v1/staff/waiting-list-entries').query({ classId });
+  const { body } = await otherCentre.staff
+    .get('/v1/staff/waiting-list-entries')
+    .query({ classId })
+    .expect(200);
 
   expect(body.items).toEqual([]);
 });
