@@ -4,6 +4,8 @@ import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BookingDraft } from '../../routes/paramLists';
+import { MAX_FONT_SCALE, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
+import { hasLongWord } from '../../utils/lineBreaks';
 import { ACTIVITY_ICONS } from '../icons/activityIcons';
 import { Icon } from '../icons/Icon';
 import { HeroCard } from '../layout/HeroCard';
@@ -18,6 +20,7 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
   const { student, program, levelName, option } = draft;
   const separator = isLargeText ? '\n' : ' · ';
   const duration = t('duration', { minutes: option.durationMin });
+  const details = [duration, option.venue, option.instructor].join(separator);
   const dateRange = t('dateRange', {
     first: formatLocalDate(option.firstStartsAt, 'short'),
     last: formatLocalDate(option.lastStartsAt, 'short'),
@@ -40,7 +43,12 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
           {[option.termName, dateRange].filter(Boolean).join(separator)}
         </Text>
       )}
-      <Text color="onHeroMuted">{[duration, option.venue, option.instructor].join(separator)}</Text>
+      <Text
+        color="onHeroMuted"
+        maxFontSizeMultiplier={hasLongWord(details) ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      >
+        {details}
+      </Text>
     </HeroCard>
   );
 }
