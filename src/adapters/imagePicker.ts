@@ -1,24 +1,32 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { ImagePicker } from '../services/deviceInterfaces';
+import type { ImagePicker, LocalImage } from '../services/deviceInterfaces';
 
 const MAX_SIDE = 1600;
 const JPEG_QUALITY = 0.8;
 
+/** The server cannot decode HEIC, which iPhones use. */
+async function convertToJpeg(uri: string): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker reports a size of 0 when the system gives none, so the decoded image is measured.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_SIDE) {
+    context.resize(original.width > original.height ? { width: MAX_SIDE } : { height: MAX_SIDE });
+  }
+  const resized = await context.renderAsync();
+  try {
+    return await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    // Each holds a native bitmap, about 48 MB for a 12-megapixel photo, until garbage collection.
+    [context, original, resized].forEach((sharedObject) => sharedObject.release());
+  }
+}
+
 export const imagePicker: ImagePicker = {
-  // The system picker hands over only the chosen photo, so it needs no permission.
+  // The system picker returns only the chosen photo, so it needs no permission.
   async pickImage() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     const asset = assets?.[0];
-    if (!asset) {
-      return null;
-    }
-    const manipulation = ImageManipulator.manipulate(asset.uri);
-    if (Math.max(asset.width, asset.height) > MAX_SIDE) {
-      manipulation.resize(asset.width > asset.height ? { width: MAX_SIDE } : { height: MAX_SIDE });
-    }
-    // The server cannot decode HEIC, which iPhones use.
-    const image = await manipulation.renderAsync();
-    return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return asset ? convertToJpeg(asset.uri) : null;
   },
 };
