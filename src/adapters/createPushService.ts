@@ -8,10 +8,12 @@ const ANDROID_REMINDER_CHANNEL_ID = 'reminders';
 
 function toPushPermission({
   granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): PushPermission {
+  // From Android 13 `granted` is the runtime permission alone. `status` also covers disabled notifications.
   if (granted) {
-    return 'granted';
+    return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
   }
   return canAskAgain ? 'undetermined' : 'denied';
 }
