@@ -1,9 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { createFakeAdapters } from '../test/fakes/createFakeAdapters';
 import { createTestServices } from '../test/support/createTestServices';
 import { App } from './App';
-
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
 
 it('opens centre connect after the introduction on a fresh install', async () => {
   render(<App services={createTestServices({ role: null })} />);
@@ -13,6 +11,29 @@ it('opens centre connect after the introduction on a fresh install', async () =>
   expect(
     await screen.findByRole('heading', { name: 'Find your leisure centre' }),
   ).toBeOnTheScreen();
+});
+
+it('revokes the tokens that an earlier install left in secure storage', async () => {
+  const { secureStorage } = createTestServices();
+  const adapters = { ...createFakeAdapters(), secureStorage };
+  const services = createTestServices({ role: null, adapters });
+
+  render(<App services={services} />);
+
+  await screen.findByRole('button', { name: 'Skip' });
+  expect(services.api.getInputs('POST /v1/auth/sign-out')).toEqual([
+    { body: { refreshToken: 'refresh' } },
+  ]);
+});
+
+it('passes a stored crash report opt-out to the reporter', async () => {
+  const services = createTestServices();
+  services.preferencesStore.setState({ isCrashReportingEnabled: false });
+
+  render(<App services={services} />);
+
+  await screen.findByRole('heading', { name: 'Hello, Anna' });
+  expect(services.crashReporter.setEnabled.mock.calls).toEqual([[false]]);
 });
 
 it('opens on Home when a membership is stored', async () => {

@@ -60,7 +60,7 @@ export function createApiClient({
   async function refreshTokens(): Promise<void> {
     const refreshToken = getRefreshToken();
     if (!refreshToken) {
-      // A phone restored from a backup has the profile, but not the keychain.
+      // Secure storage returns no value once Android's keystore has lost its key.
       forceSignOut(refreshToken);
       throw new ApiError('unauthenticated', 401);
     }

@@ -39,10 +39,12 @@ export async function hydrateStores({
   sessionStore,
   preferencesStore,
   outboxStore,
+  session,
 }: Services): Promise<void> {
   await Promise.all(
     [tokenStore, sessionStore, preferencesStore, outboxStore].map(async (store) =>
       store.persist.rehydrate(),
     ),
   );
+  session.revokeOrphanedTokens();
 }

@@ -40,6 +40,13 @@ export function createSession({ tokenStore, sessionStore }: SessionOptions) {
     sessionStore.setState({ profile: null, membershipId: null, signOutReason });
   }
 
+  /** The iOS keychain outlives an uninstall, so a fresh install can find tokens with no profile. */
+  function revokeOrphanedTokens(): void {
+    if (tokenStore.getState().tokens && !sessionStore.getState().profile) {
+      replaceTokens(null);
+    }
+  }
+
   /** Unchanged parts keep their identity, so that reloading the profile re-renders no screen. */
   function setProfile(profile: Schema<'Profile'>): void {
     sessionStore.setState((state) => ({ profile: replaceEqualDeep(state.profile, profile) }));
@@ -58,7 +65,14 @@ export function createSession({ tokenStore, sessionStore }: SessionOptions) {
     }));
   }
 
-  return { startSession, endSession, setProfile, switchMembership, removeMembership };
+  return {
+    startSession,
+    endSession,
+    revokeOrphanedTokens,
+    setProfile,
+    switchMembership,
+    removeMembership,
+  };
 }
 
 export type Session = ReturnType<typeof createSession>;
