@@ -1,5 +1,6 @@
+import { useLayoutEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastManager from 'toastify-react-native';
+import ToastManager, { Toast } from 'toastify-react-native';
 import { ToastCard } from './ToastCard';
 
 const TOAST_DURATION_MS = 4000;
@@ -12,10 +13,13 @@ const toastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library keeps its timer on unmount. A layout effect's cleanup runs while its ref is still set.
+  useLayoutEffect(() => Toast.hide, []);
   return (
     <ToastManager
       config={toastConfig}
       useModal={false}
+      showProgressBar={false}
       duration={TOAST_DURATION_MS}
       topOffset={insets.top + 8}
     />
