@@ -9,11 +9,12 @@ const HISTORY_DAY_COUNT = 365;
 // Neither key holds a date, so that a cached copy is still found on a later day.
 
 /** Every student's sessions, from today for a year. */
-export function useSchedule() {
+export function useSchedule({ enabled = true } = {}) {
   const { api } = useServices();
   return useQuery({
     queryKey: [...queryKeys.schedule, 'upcoming'],
     queryFn: () => api.request('GET /v1/schedule'),
+    enabled,
   });
 }
 

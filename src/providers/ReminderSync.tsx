@@ -15,7 +15,7 @@ export function ReminderSync() {
   const { timezone } = centre;
   const isEnabled = useStore(preferencesStore, (state) => state.areRemindersEnabled);
   const leadMinutes = useStore(preferencesStore, (state) => state.reminderLeadMinutes);
-  const { data: entries } = useSchedule();
+  const { data: entries } = useSchedule({ enabled: isEnabled });
   const { permission } = usePushPermission();
   // A return to the foreground plans again, which refills the limited slots even offline.
   const isInForeground = useIsInForeground();

@@ -4,6 +4,7 @@ import type { Schema } from './apiTypes';
 export interface IncomingEvents {
   /** After the first connection and each reconnection. Events in between were missed. */
   connect: undefined;
+  connect_error: Error;
   'award:new': Schema<'AwardNewEvent'>;
   'message:new': Schema<'Message'>;
   'message:read': Schema<'MessageReadEvent'>;
