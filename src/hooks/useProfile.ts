@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../providers/ServicesContext';
 import type { EndpointBody } from '../services/apiTypes';
 import { findHolderMembership } from '../stores/sessionStore';
+import { useIsInForeground } from './useIsInForeground';
 
 // The profile decides which navigator is shown, so it lives in the session store, not the cache.
 
@@ -13,22 +13,14 @@ export function useProfileRefresh(): void {
   const { api, session, sessionStore, connectivityStore } = useServices();
   const userId = useStore(sessionStore, (state) => state.profile?.user.id);
   const isDeviceConnected = useStore(connectivityStore, (state) => state.isDeviceConnected);
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    if (!userId || !isDeviceConnected) {
-      return;
-    }
-    // After a failure the stored profile stays in use.
-    const refreshProfile = () =>
+    if (userId && isDeviceConnected && isInForeground) {
+      // After a failure the stored profile stays in use.
       void Promise.allSettled([api.request('GET /v1/profile').then(session.setProfile)]);
-    refreshProfile();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        refreshProfile();
-      }
-    });
-    return () => subscription.remove();
-  }, [api, session, userId, isDeviceConnected]);
+    }
+  }, [api, session, userId, isDeviceConnected, isInForeground]);
 }
 
 export function useUpdatePersonalDetails() {

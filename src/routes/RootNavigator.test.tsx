@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAuthResponse,
   buildMembership,
@@ -8,11 +8,9 @@ import {
 } from '../../test/fixtures/session';
 import { createTestServices, type TestServices } from '../../test/support/createTestServices';
 import { fillFields } from '../../test/support/fillFields';
+import { pressButton } from '../../test/support/pressButton';
 import { AppProviders } from '../providers/AppProviders';
 import { RootNavigator } from './RootNavigator';
-
-// With real timers a stack transition can finish outside act().
-jest.useFakeTimers();
 
 const RESET_URL = 'lapwing://reset-password?token=secret';
 const REGISTRATION = {
@@ -36,11 +34,6 @@ async function renderNavigator(services: TestServices) {
     </AppProviders>,
   );
   await act(async () => {});
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await act(() => jest.runOnlyPendingTimersAsync());
 }
 
 const findHeading = (name: string) => screen.findByRole('heading', { name });
@@ -176,6 +169,17 @@ describe('the end of a session', () => {
     expect(services.api.getInputs('POST /v1/auth/sign-out')).toEqual([
       { body: { refreshToken: 'refresh' } },
     ]);
+  });
+
+  it('leaves a membership that ended while the app was in the background', async () => {
+    const services = createTestServices({ role: 'relative' });
+    await renderNavigator(services);
+    act(() => services.foreground.setInForeground(false));
+    services.api.respondTo('GET /v1/profile', { user, memberships: [] });
+
+    await act(async () => services.foreground.setInForeground(true));
+
+    expect(await findHeading('You no longer have access to that account')).toBeOnTheScreen();
   });
 
   it('leaves a membership that the reloaded profile no longer has', async () => {
