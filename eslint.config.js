@@ -20,6 +20,15 @@ const layerZones = layers.slice(1).map((target, index) => ({
   except: ['./paramLists.ts', './apiTypes.ts'],
 }));
 
+// Only an entry point imports an adapter, and an adapter holds no state or screen of the app.
+const adapterZones = [
+  { target: [...layers.flat(), './src/App.tsx'], from: './src/adapters' },
+  {
+    target: './src/adapters',
+    from: toSourcePaths(['routes', 'screens', 'hooks', 'providers', 'stores']),
+  },
+];
+
 module.exports = defineConfig(
   { ignores: ['server', 'output', '**/dist', '**/.expo', 'src/services/generated'] },
   expoConfig,
@@ -47,7 +56,13 @@ module.exports = defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [{ target: './src', from: ['./dev', './test', './server'] }, ...layerZones] },
+        {
+          zones: [
+            { target: './src', from: ['./dev', './test', './server'] },
+            ...layerZones,
+            ...adapterZones,
+          ],
+        },
       ],
     },
   },
