@@ -1,7 +1,7 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import logoPaths from '../../src/theme/logoPaths.json';
 import palettes from '../../src/theme/palettes.json';
+import { sharp } from './sharp';
 
 interface IconSpecification {
   size: number;
@@ -13,8 +13,6 @@ interface IconSpecification {
 }
 
 const repositoryRoot = path.resolve(__dirname, '../..');
-// The server already depends on sharp, so the app does not install a second native binary.
-const sharp = createRequire(path.join(repositoryRoot, 'server/package.json'))('sharp');
 
 const { light, dark } = palettes;
 const onHero = { birdColor: light.onHero, waveColor: dark.primary };

@@ -1,13 +1,11 @@
 import { mkdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import palettes from '../../src/theme/palettes.json';
 import { OUTPUT_DIRECTORY } from '../screenshots/support/outputPaths';
 import { largePhone } from '../screenshots/support/phones';
+import { sharp } from './sharp';
 
 const repositoryRoot = path.resolve(__dirname, '../..');
-// The server already depends on sharp, so the app does not install a second native binary.
-const sharp = createRequire(path.join(repositoryRoot, 'server/package.json'))('sharp');
 
 const IMAGE_PATH = path.join(repositoryRoot, 'docs/images/screens.png');
 const GAP = 24;
