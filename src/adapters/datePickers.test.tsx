@@ -21,7 +21,7 @@ function buildProps() {
 
 beforeEach(() => openDialog.mockClear());
 
-it('hands the picker local noon of the calendar date', () => {
+it('converts a calendar date to local noon', () => {
   expect(toPickerDate('2017-03-02')).toEqual(new Date(2017, 2, 2, 12));
 });
 

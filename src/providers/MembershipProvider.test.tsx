@@ -58,11 +58,16 @@ it('probes a server that was unreachable', async () => {
   await waitFor(() => expect(api.getInputs('GET /v1/connection')).toHaveLength(1));
 });
 
-it('closes the socket when the membership is left', async () => {
+it('opens the socket on mount', async () => {
   const { socket } = await renderThread();
-  const wasOpen = socket.isOpen;
+
+  expect(socket.isOpen).toBe(true);
+});
+
+it('closes the socket on unmount', async () => {
+  const { socket } = await renderThread();
 
   screen.unmount();
 
-  expect([wasOpen, socket.isOpen]).toEqual([true, false]);
+  expect(socket.isOpen).toBe(false);
 });

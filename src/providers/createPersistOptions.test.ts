@@ -6,6 +6,7 @@ import {
 import { buildMessages } from '../../test/fixtures/messages';
 import { buildMembership } from '../../test/fixtures/session';
 import { createTestServices, type TestServices } from '../../test/support/createTestServices';
+import { saveCache } from '../../test/support/saveCache';
 import { queryKeys } from '../hooks/queryKeys';
 import { ApiError } from '../services/ApiError';
 import { createQueryClient } from '../services/createQueryClient';
@@ -13,12 +14,6 @@ import { getCacheKey } from '../services/offline/cacheStorage';
 import { createPersistOptions, MAX_CACHE_LENGTH } from './createPersistOptions';
 
 const membershipId = buildMembership().id;
-
-async function saveCache(services: TestServices, entries: [QueryKey, unknown][]) {
-  const queryClient = createQueryClient();
-  entries.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
-  await persistQueryClientSave({ queryClient, ...createPersistOptions(services, membershipId) });
-}
 
 async function restoreQuery(services: TestServices, queryKey: QueryKey, id = membershipId) {
   const queryClient = createQueryClient();

@@ -4,9 +4,6 @@ import { createTestServices } from '../../test/support/createTestServices';
 import { renderScreen } from '../../test/support/renderScreen';
 import { MemberTabs } from './MemberTabs';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 it.each([
   [{ unreadMessageCount: 2 }, 'Messages, 2 unread'],
   [{ unseenAwardCount: 1 }, 'Progress, 1 new award'],

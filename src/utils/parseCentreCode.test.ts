@@ -10,7 +10,7 @@ it.each([
 });
 
 it.each(['', '..', 'https://example.com/menu', 'WIFI:S:Guest;T:WPA;P:secret;;'])(
-  'gives null for %j',
+  'returns null for %j',
   (qrContent) => {
     expect(parseCentreCode(qrContent)).toBeNull();
   },

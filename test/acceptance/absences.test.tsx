@@ -2,6 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { bookClass } from '../stack/billing';
 import { addStudent, registerHolder, setLevel } from '../stack/families';
 import { publishClass, publishProgram } from '../stack/timetable';
+import { openTab } from '../support/openTab';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 
@@ -16,10 +18,6 @@ async function createBookedFamily() {
   await bookClass(holder, mia.id, ownClass);
   await publishClass(centre, program, { startsInHours: 72, sessionCount: 1, venue: 'Main Pool' });
   return { centre, holder };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 it('7. Absence before cutoff: three taps from Home report it and earn one credit', async () => {
@@ -71,6 +69,6 @@ it('8. Make-up booking: the credit shows as used and the session appears in Sche
 
   expect(await screen.findByText(/^Used for /)).toBeOnTheScreen();
   await pressButton('Back');
-  await pressButton(/^Schedule/);
+  await openTab('Schedule');
   expect(await screen.findByRole('button', { name: 'Make-up' })).toHaveTextContent(/Main Pool/);
 });

@@ -1,16 +1,17 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { relayAwardNotifications } from '../../dev/fakes/relayAwardNotifications';
 import { addStudent, registerHolder } from '../stack/families';
+import { openTab } from '../support/openTab';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 
-it('12. shows one notification and an unseen award when staff grant one', async () => {
+it('12. New award: a granted award shows as one notification and as unseen', async () => {
   const centre = await createTestCentre();
   const holder = await registerHolder(centre);
   const mia = await addStudent(holder);
   const { adapters, services } = await renderApp(centre, { user: holder });
   relayAwardNotifications(services, adapters.push);
-  await userEvent.press(await screen.findByRole('button', { name: /^Progress/ }));
+  await openTab('Progress');
   await screen.findByText('No awards yet');
 
   await centre.staff.request('POST /v1/staff/students/{studentId}/awards', {

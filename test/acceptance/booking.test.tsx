@@ -3,6 +3,7 @@ import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { fillClass, payOnHostedPage, raiseOverdueInvoice } from '../stack/billing';
 import { addStudent, registerHolder, setLevel } from '../stack/families';
 import { publishClass, publishProgram } from '../stack/timetable';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 
@@ -26,10 +27,6 @@ function createPayingAdapters(cardId: Parameters<typeof payOnHostedPage>[1]) {
     async (url) => void (await payOnHostedPage(url, cardId)),
   );
   return adapters;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function openLevelCheck() {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { fillFields } from '../support/fillFields';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 
@@ -9,26 +10,26 @@ import { renderApp } from './support/renderApp';
 async function openConnectScreen(adapters = createFakeAdapters()) {
   const centreName = `Harbour Baths ${randomUUID().slice(0, 8)}`;
   await renderApp(await createTestCentre({ name: centreName }), { adapters });
-  await userEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+  await pressButton('Skip');
   return centreName;
 }
 
-it('1. shows the centre on Sign in after it is selected from a search', async () => {
+it('1. Connect by search: Sign in shows the selected centre', async () => {
   const centreName = await openConnectScreen();
 
   await fillFields({ 'Centre name': centreName.toLowerCase() });
-  await userEvent.press(await screen.findByRole('button', { name: new RegExp(centreName) }));
+  await pressButton(new RegExp(centreName));
 
   await screen.findByRole('heading', { name: 'Sign in' });
   expect(screen.getByText(centreName)).toBeOnTheScreen();
 });
 
-it('2. shows a notice and keeps the search working when the camera is denied', async () => {
+it('2. Scan permission denied: a notice shows and the search still works', async () => {
   const adapters = createFakeAdapters();
   adapters.qrScanner.requestPermission.mockResolvedValue('denied');
   const centreName = await openConnectScreen(adapters);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Scan QR' }));
+  await pressButton('Scan QR');
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   await fillFields({ 'Centre name': centreName });

@@ -6,6 +6,8 @@ import { bookClass } from '../stack/billing';
 import type { TestCentre } from '../stack/centres';
 import { addStudent, registerHolder, setLevel } from '../stack/families';
 import { publishClass, publishProgram } from '../stack/timetable';
+import { openTab } from '../support/openTab';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 import { type NetworkProxy, startNetworkProxy } from './support/startNetworkProxy';
@@ -44,11 +46,7 @@ async function createPhone() {
   };
 }
 
-async function openTab(name: string) {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, tab|, \\d)`)));
-}
-
-it('11. shows a message sent in airplane mode as pending, and delivers it once online', async () => {
+it('11. Offline message: one sent in airplane mode is pending, then delivered once online', async () => {
   const { startApp, setAirplaneMode } = await createPhone();
   await startApp();
   await openTab('Messages');
@@ -56,8 +54,7 @@ it('11. shows a message sent in airplane mode as pending, and delivers it once o
   setAirplaneMode(true);
 
   fireEvent.changeText(screen.getByLabelText('Write a message'), 'Running late');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
   await screen.findByText('Pending');
   setAirplaneMode(false);
 

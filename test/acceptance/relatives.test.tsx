@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { raiseOverdueInvoice } from '../stack/billing';
 import {
@@ -11,6 +11,9 @@ import {
 import { createHttpClient } from '../stack/createHttpClient';
 import { waitForEmail } from '../stack/mailbox';
 import { publishProgram } from '../stack/timetable';
+import { fillFields } from '../support/fillFields';
+import { openTab } from '../support/openTab';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
 
@@ -47,9 +50,6 @@ async function renderAsRelative() {
   return { ...invitation, ...app };
 }
 
-const openTab = async (name: string) =>
-  userEvent.press(await screen.findByLabelText(new RegExp(`^${name}, tab`)));
-
 const queryHolderButtons = () =>
   screen.queryAllByRole('button', { name: /book|pay/i, includeHiddenElements: true });
 
@@ -70,11 +70,13 @@ it('opens Home after registering through an invitation link on a fresh install',
   adapters.links.initialUrl = link;
   await renderApp(centre, { adapters });
 
-  await userEvent.paste(await screen.findByLabelText('First name'), invitee.firstName);
-  await userEvent.paste(screen.getByLabelText('Last name'), invitee.lastName);
-  await userEvent.paste(screen.getByLabelText('Phone'), invitee.phone);
-  await userEvent.paste(screen.getByLabelText('Password'), invitee.password);
-  await userEvent.press(screen.getByRole('button', { name: 'Register and accept' }));
+  await fillFields({
+    'First name': invitee.firstName,
+    'Last name': invitee.lastName,
+    Phone: invitee.phone,
+    Password: invitee.password,
+  });
+  await pressButton('Register and accept');
 
   expect(await screen.findByRole('heading', { name: 'Hello, Joan' })).toBeOnTheScreen();
 });

@@ -1,11 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { registerHolder } from '../stack/families';
+import { pressButton } from '../support/pressButton';
 import { createTestCentre } from './support/createTestCentre';
 import { renderApp } from './support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('3. Add a student: Mia appears in the Book class student picker', async () => {
   const centre = await createTestCentre();

@@ -1,14 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
-import {
-  openAbsenceSheet,
-  openSecondBookingStep,
-  pressButton,
-  renderPhoneApp,
-} from './renderPhoneApp';
-
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
+import { pressButton } from '../support/pressButton';
+import { openAbsenceSheet, openSecondBookingStep, renderPhoneApp } from './renderPhoneApp';
 
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
 

@@ -2,9 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { openSecondBookingStep, renderPhoneApp } from './renderPhoneApp';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 it('returns to the previous booking step after a swipe from the edge', async () => {
   await renderPhoneApp();
   await openSecondBookingStep();

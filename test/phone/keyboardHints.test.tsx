@@ -4,9 +4,6 @@ import { centre } from '../fixtures/session';
 import { createTestServices } from '../support/createTestServices';
 import { renderScreen } from '../support/renderScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 it.each([
   ['First name', { autoComplete: 'given-name', returnKeyType: 'next' }],
   ['Last name', { autoComplete: 'family-name', returnKeyType: 'next' }],

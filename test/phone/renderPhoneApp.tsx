@@ -1,15 +1,16 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { buildBillingOverview } from '../fixtures/billing';
 import { buildSessionDetail } from '../fixtures/absences';
 import { swimming } from '../fixtures/booking';
-import { buildHome, buildScheduleEntry } from '../fixtures/schedule';
+import { buildHome } from '../fixtures/schedule';
 import { mia } from '../fixtures/students';
 import { createTestServices } from '../support/createTestServices';
+import { pressButton } from '../support/pressButton';
 
 /** Renders the whole app on Home, for a holder with one student and one lesson. */
 export async function renderPhoneApp(services = createTestServices()) {
-  services.api.respondTo('GET /v1/home', buildHome({ nextSessions: [buildScheduleEntry()] }));
+  services.api.respondTo('GET /v1/home', buildHome());
   services.api.respondTo('GET /v1/attendances/{attendanceId}', buildSessionDetail());
   services.api.respondTo('GET /v1/students', [mia]);
   services.api.respondTo('GET /v1/programs', [swimming]);
@@ -17,10 +18,6 @@ export async function renderPhoneApp(services = createTestServices()) {
   render(<App services={services} />);
   await screen.findByText('Swimming · Stage 3');
   return services;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function openSecondBookingStep(): Promise<void> {

@@ -4,9 +4,6 @@ import { buildHome } from '../fixtures/schedule';
 import { createTestServices } from '../support/createTestServices';
 import { renderPhoneApp } from './renderPhoneApp';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 it.each([
   ['light', 'dark-content'],
   ['dark', 'light-content'],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import type { Schema } from '../../src/services/apiTypes';
+import { centreDetails } from '../fixtures/session';
 import { createHttpClient } from './createHttpClient';
 import type { StackUrls } from './startTestStack';
 
@@ -10,15 +11,9 @@ export async function createCentre(urls: StackUrls, overrides: Partial<Schema<'C
   const { data } = await axios.post<{ centre: Schema<'Centre'>; staffKey: string }>(
     `${urls.operatorUrl}/centres`,
     {
+      ...centreDetails,
       code,
       name: `Meadow ${code} Leisure Centre`,
-      town: 'Norwich',
-      phone: '01632 960123',
-      email: 'reception@example.com',
-      timezone: 'Europe/London',
-      currency: 'GBP',
-      makeupWindowDays: 30,
-      absenceCutoffHours: 24,
       ...overrides,
     },
   );

@@ -1,11 +1,6 @@
 import { create as createAxios } from 'axios';
 import type { ApiClient, Endpoint } from '../../src/services/apiTypes';
-
-interface RequestInput {
-  path?: Record<string, string>;
-  query?: object;
-  body?: unknown;
-}
+import type { RequestInput } from '../../src/services/createHttpTransport';
 
 /** A typed client for setting data up. A refusal rejects with the server's own explanation. */
 export function createHttpClient(apiUrl: string, headers: Record<string, string> = {}): ApiClient {

@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -21,7 +22,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-// A request that a test leaves pending keeps rescheduling its collection, which must not keep Jest running.
+// TanStack's garbage collection and throttled saves outlive an unmount, and must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
   clearTimeout: (timeoutId) => clearTimeout(timeoutId),
@@ -34,6 +35,13 @@ NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
   (_animationId: number, _nodeTag: number, _config: object, onEnd: (result: object) => void) =>
     onEnd({ finished: true }),
 );
+
+// The navigator, FlashList and TanStack Query set state from timers. Fake ones fire only while a test
+// waits, which is inside act(). A hook runs after the imports, so no module captures a fake.
+beforeAll(() => jest.useFakeTimers());
+
+// The automatic cleanup first yields to the event loop, where React runs pending effects outside act().
+afterEach(cleanupAsync);
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -6,9 +6,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import { MakeupOptionList } from '../absences/MakeupOptionList';
 import { BookingOptionCard } from './BookingOptionCard';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 it.each([
   ['same_time', /Same time as Leo’s lesson/],
   ['straight_before', /Straight before Leo’s lesson/],

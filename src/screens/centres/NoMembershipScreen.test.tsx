@@ -6,9 +6,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { NoMembershipScreen } from './NoMembershipScreen';
 
-// With real timers a stack transition can finish outside act().
-jest.useFakeTimers();
-
 const otherMembership = buildMembership({ id: 'membership-other', centre: otherCentre });
 
 function createServices(memberships: Schema<'Membership'>[]) {

@@ -7,9 +7,6 @@ import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import type { Schema } from '../../services/apiTypes';
 import { HomeScreen } from './HomeScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const saturdayEntry = buildScheduleEntry({
   attendanceId: 'attendance-2',
   student: leo,

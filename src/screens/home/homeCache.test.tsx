@@ -10,9 +10,6 @@ import { createQueryClient } from '../../services/createQueryClient';
 import { getCacheKey } from '../../services/offline/cacheStorage';
 import { HomeScreen } from './HomeScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const NEXT_SESSION_TIME = 'Today, 16:30';
 const membershipId = buildMembership().id;
 

@@ -12,9 +12,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { HomeScreen } from './HomeScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 function renderPrompts(prompts: Partial<Schema<'BookingPrompts'>>) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/home', buildPromptedHome(prompts));

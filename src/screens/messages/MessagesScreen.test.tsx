@@ -43,7 +43,7 @@ describe('the thread', () => {
       buildMessage(3),
     ]);
 
-    expect(screen.getAllByText(/^(Yesterday|Today)$/)).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByText(/^(Yesterday|Today)$/)).toHaveLength(2));
   });
 
   it('loads the page before the oldest message on request', async () => {

@@ -6,9 +6,6 @@ import type { MemberParamList } from '../../routes/paramLists';
 import type { Schema } from '../../services/apiTypes';
 import { MoveClassScreen } from './MoveClassScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const GET_OPTIONS = 'GET /v1/enrolments/{enrolmentId}/move-options';
 const enrolmentId = 'enrolment-old';
 

@@ -12,9 +12,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { MoveDraft } from '../../routes/paramLists';
 import { MoveConfirmScreen } from './MoveConfirmScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const POST_MOVE = 'POST /v1/enrolments/{enrolmentId}/move';
 
 async function renderConfirmation(overrides: Partial<MoveDraft> = {}) {

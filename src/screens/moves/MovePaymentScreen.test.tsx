@@ -7,9 +7,6 @@ import type { Schema } from '../../services/apiTypes';
 import { PaymentScreen } from '../billing/PaymentScreen';
 import { MovePaymentScreen } from './MovePaymentScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const params = { draft: buildMoveDraft(), paymentId: 'payment-1' };
 
 function createServices(status: Schema<'TransferStatus'>) {

@@ -6,9 +6,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import { SessionDetailScreen } from '../absences/SessionDetailScreen';
 import { HomeScreen } from '../home/HomeScreen';
 
-// The navigator sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const enrolmentId = 'enrolment-old';
 const EXPECTED_NAVIGATION = [{ name: 'MoveClass', params: { enrolmentId } }];
 

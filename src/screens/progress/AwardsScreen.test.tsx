@@ -5,9 +5,6 @@ import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { AwardsScreen } from './AwardsScreen';
 
-// FlashList sets state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 async function renderAwards() {
   const services = createTestServices();
   services.api.respondTo('GET /v1/awards', [

@@ -5,9 +5,6 @@ import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { ScheduleHistoryScreen } from './ScheduleHistoryScreen';
 
-// The navigator and FlashList set state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 async function renderHistory(entries: Schema<'ScheduleEntry'>[]) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/schedule', entries);

@@ -8,9 +8,6 @@ import type { Schema } from '../../services/apiTypes';
 import { addCalendarDays } from '../../utils/dates';
 import { ScheduleScreen } from './ScheduleScreen';
 
-// The navigator and FlashList set state from timers, which would otherwise fire outside act().
-jest.useFakeTimers();
-
 const MIA_ROW = 'Mia · Teaching Pool';
 const LEO_ROW = 'Leo · Teaching Pool';
 

@@ -3,7 +3,6 @@ import { createTestServices } from '../../../test/support/createTestServices';
 import { ApiError } from '../ApiError';
 import { MAX_SERVER_ERROR_RETRIES, startOutboxSender } from './startOutboxSender';
 
-jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 /** Resolves once the first attempt to send a queued message has failed with a server error. */

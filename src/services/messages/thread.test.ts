@@ -16,7 +16,7 @@ describe('mergeMessages', () => {
 });
 
 describe('mergeNewestPage', () => {
-  it('keeps older messages that join up with the page', () => {
+  it('keeps older messages that are contiguous with the page', () => {
     expect(mergeNewestPage(buildMessages(1, 3), buildMessages(4, 6))).toEqual(buildMessages(1, 6));
   });
 

@@ -5,6 +5,8 @@ import type { StackUrls } from '../../stack/startTestStack';
 
 /** The first step of every acceptance test: a centre of its own on the run's server. */
 export async function createTestCentre(overrides: Partial<Schema<'Centre'>> = {}) {
+  // The server runs in real time, so fake timers would expire requests before it could answer.
+  jest.useRealTimers();
   const { status, data } = await axios.get<StackUrls>(String(process.env.STACK_LAUNCHER_URL), {
     validateStatus: null,
   });
