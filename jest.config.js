@@ -45,7 +45,7 @@ module.exports = {
         '**/src/routes/*.test.tsx',
         '**/src/screens/connect/*.test.tsx',
       ],
-      testPathIgnorePatterns: ['\\.ios\\.test\\.'],
+      testPathIgnorePatterns: ['\\.ios\\.test\\.', '/test/bench/'],
     },
   ],
 };
