@@ -22,5 +22,5 @@ it('reloads Home on pull to refresh', async () => {
 
   await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
-  expect(await screen.findByText('7 unread')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '7 unread messages' })).toBeOnTheScreen();
 });
