@@ -28,10 +28,10 @@ export function PersonRow({
 }: PersonRowProps) {
   const isLargeText = useIsLargeText();
   const maxFontScale = useContext(MaxFontScaleContext);
-  const needsFullWidth = isLargeText && hasLongWord(name);
+  const isNameLong = hasLongWord(name);
   const rowClassName = clsx('flex-row items-center py-3 pl-4', isLargeText ? 'pr-1' : 'gap-3 pr-4');
   const content = (
-    <MaxFontScaleContext value={needsFullWidth ? REDUCED_MAX_FONT_SCALE : maxFontScale}>
+    <MaxFontScaleContext value={isNameLong ? REDUCED_MAX_FONT_SCALE : maxFontScale}>
       {!isLargeText && <Avatar name={name} tone={tone} size={44} />}
       <View className="flex-1">
         <Text variant="itemTitle">{name}</Text>
@@ -56,7 +56,7 @@ export function PersonRow({
       className={clsx(rowClassName, 'active:bg-surfaceMuted')}
     >
       {content}
-      {!needsFullWidth && <Icon name="chevron-right" />}
+      {!(isLargeText && isNameLong) && <Icon name="chevron-right" />}
     </Pressable>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../providers/ServicesContext';
+import { Pill } from '../feedback/Pill';
 import { IconTile } from '../icons/IconTile';
 import { ListGroup } from '../lists/ListGroup';
 import { ListRow } from '../lists/ListRow';
@@ -31,7 +32,7 @@ export function MembershipList() {
                 <IconTile name="account-heart-outline" tone="pink" />
               )
             }
-            value={isCurrent ? t('switch.current') : undefined}
+            trailing={isCurrent && <Pill tone="primary" label={t('switch.current')} />}
             onPress={isCurrent ? undefined : () => session.switchMembership(membership)}
           />
         );

@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -12,13 +14,17 @@ interface DisclosureRowProps {
 /** A ListGroup row that expands to show `body`. */
 export function DisclosureRow({ title, subtitle, body }: DisclosureRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <Pressable
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-surfaceMuted"
+        className={clsx(
+          'min-h-14 flex-row items-center py-2.5 pl-4 active:bg-surfaceMuted',
+          isLargeText ? 'pr-1' : 'gap-3 pr-4',
+        )}
       >
         <View className="flex-1">
           <Text variant="bodyStrong">{title}</Text>

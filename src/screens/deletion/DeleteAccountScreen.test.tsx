@@ -30,7 +30,7 @@ it('lets a holder withdraw the request', async () => {
 
   await pressButton('Keep my account');
 
-  expect(await screen.findByText('Delete your account?')).toBeOnTheScreen();
+  expect(await screen.findByText('Before you go')).toBeOnTheScreen();
 });
 
 it('signs a relative out after deleting their login', async () => {

@@ -25,13 +25,16 @@ export function NotificationSettingsScreen() {
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <Text color="textMuted">
-        {t('introduction', { centre: centre.name, email: formatEmail(user.email) })}
-      </Text>
-      <PushPermissionNotice />
-      <QueryContent query={settingsQuery} skeleton={<Skeleton blockHeights={[172, 172, 116]} />}>
+      <QueryContent
+        query={settingsQuery}
+        skeleton={<Skeleton blockHeights={[42, 172, 172, 172]} />}
+      >
         {(settings) => (
           <>
+            <Text color="textMuted">
+              {t('introduction', { centre: centre.name, email: formatEmail(user.email) })}
+            </Text>
+            <PushPermissionNotice />
             {!isOnline && <Notice tone="blue" icon="cloud-off-outline" message={t('offline')} />}
             {[...new Set(settings.map(({ kind }) => kind))].map((kind) => (
               <NotificationKindGroup
