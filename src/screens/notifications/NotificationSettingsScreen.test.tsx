@@ -53,3 +53,13 @@ it("offers the phone's Settings when permission is denied", async () => {
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
+
+it('omits the permission notice when the settings cannot be loaded', async () => {
+  const services = createTestServices();
+  services.api.failWith('GET /v1/notification-settings', 'internal_error', 500);
+
+  await renderScreen(NotificationSettingsScreen, { services });
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.queryByText('Notifications are off on this phone')).not.toBeOnTheScreen();
+});

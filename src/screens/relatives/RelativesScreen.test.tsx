@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { activeRelative, expiredRelative } from '../../../test/fixtures/relatives';
 import { leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -14,4 +14,15 @@ it("shows each relative's status and shared students", async () => {
 
   expect(await screen.findByText('Active · Mia')).toBeOnTheScreen();
   expect(screen.getByText('Expired · Mia')).toBeOnTheScreen();
+});
+
+it('disables inviting while offline', async () => {
+  const services = createTestServices();
+  services.api.respondTo('GET /v1/relatives', []);
+  await renderScreen(RelativesScreen, { services });
+  const inviteButton = await screen.findByRole('button', { name: 'Invite a relative' });
+
+  await act(async () => services.network.setConnected(false));
+
+  expect(inviteButton).toBeDisabled();
 });

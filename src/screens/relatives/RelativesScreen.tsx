@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonRow } from '../../components/account/PersonRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineCaption } from '../../components/feedback/OfflineCaption';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { Text } from '../../components/text/Text';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRelatives } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
@@ -18,6 +20,7 @@ import { getRelativeName } from './getRelativeName';
 
 export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) {
   const { t } = useTranslation('relatives');
+  const isOnline = useIsOnline();
   const query = useRelatives();
   const { data: students = [] } = useStudents();
   const pullToRefresh = usePullToRefresh(query.refetch);
@@ -34,11 +37,15 @@ export function RelativesScreen({ navigation }: MemberScreenProps<'Relatives'>) 
       header={<StackHeader title={t('list.title')} updatedAt={query.dataUpdatedAt} />}
       footer={
         query.data && (
-          <Button
-            icon="plus"
-            label={t('list.invite')}
-            onPress={() => navigation.navigate('InviteRelative')}
-          />
+          <>
+            {!isOnline && <OfflineCaption message={t('list.offline')} />}
+            <Button
+              isDisabled={!isOnline}
+              icon="plus"
+              label={t('list.invite')}
+              onPress={() => navigation.navigate('InviteRelative')}
+            />
+          </>
         )
       }
       pullToRefresh={pullToRefresh}

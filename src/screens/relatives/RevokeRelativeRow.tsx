@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconTile } from '../../components/icons/IconTile';
@@ -29,14 +30,16 @@ export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProp
 
   return (
     <>
-      <ListGroup>
-        <ListRow
-          isDestructive
-          title={t('revoke.action', { context })}
-          leading={<IconTile name="account-remove-outline" tone="danger" />}
-          onPress={() => setIsConfirming(true)}
-        />
-      </ListGroup>
+      <View className="mt-3">
+        <ListGroup>
+          <ListRow
+            isDestructive
+            title={t('revoke.action', { context })}
+            leading={<IconTile name="account-remove-outline" tone="danger" />}
+            onPress={() => setIsConfirming(true)}
+          />
+        </ListGroup>
+      </View>
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
