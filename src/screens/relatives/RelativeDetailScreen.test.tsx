@@ -3,13 +3,26 @@ import { activeRelative, expiredRelative } from '../../../test/fixtures/relative
 import { leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { Button } from '../../components/buttons/Button';
+import { i18n } from '../../locales/i18n';
+import type { MemberScreenProps } from '../../routes/paramLists';
 import { RelativeDetailScreen } from './RelativeDetailScreen';
 
-async function renderRelative(relativeId: string) {
+function ScreenWithLeaveButton(props: MemberScreenProps<'RelativeDetail'>) {
+  const { navigation, route } = props;
+  return (
+    <>
+      <RelativeDetailScreen {...props} />
+      <Button label="Leave" onPress={() => navigation.replace(route.name, route.params)} />
+    </>
+  );
+}
+
+async function renderRelative(relativeId: string, Screen = RelativeDetailScreen) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/students', [mia, leo]);
   services.api.respondTo('GET /v1/relatives', [activeRelative, expiredRelative]);
-  const { onNavigate } = await renderScreen(RelativeDetailScreen, {
+  const { onNavigate } = await renderScreen(Screen, {
     services,
     params: { relativeId },
   });
@@ -64,4 +77,13 @@ it('goes back after a confirmed revocation', async () => {
   await userEvent.press(screen.getByLabelText('Cancel invitation'));
 
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith({ type: 'GO_BACK' }));
+});
+
+it('asks before discarding a change of shared students', async () => {
+  await renderRelative(activeRelative.id, ScreenWithLeaveButton);
+  await userEvent.press(screen.getByRole('checkbox', { name: /Leo/ }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+
+  expect(await screen.findByText(i18n.t('discard.title'))).toBeOnTheScreen();
 });
