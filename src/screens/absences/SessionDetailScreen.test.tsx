@@ -2,6 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { absentSessionDetail, buildSessionDetail } from '../../../test/fixtures/absences';
 import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import { useHome } from '../../hooks/useHome';
@@ -28,10 +29,6 @@ function SessionDetailAfterList(props: MemberScreenProps<'SessionDetail'>) {
   const home = useHome();
   const schedule = useSchedule();
   return home.data || schedule.data ? <SessionDetailScreen {...props} /> : null;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it.each([

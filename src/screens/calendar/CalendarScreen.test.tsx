@@ -1,14 +1,12 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { CalendarScreen } from './CalendarScreen';
 
 const ENABLED = { isEnabled: true, url: 'https://api.test/v1/calendars/first/lessons.ics' };
 const DISABLED = { isEnabled: false, url: null };
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderCalendar(subscription: Schema<'CalendarSubscription'> = ENABLED) {
   const services = createTestServices();
