@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildOutboxEntry } from '../../../test/fixtures/messages';
 import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { NoMembershipScreen } from './NoMembershipScreen';
@@ -13,9 +14,6 @@ function createServices(memberships: Schema<'Membership'>[]) {
   services.session.setProfile({ user, memberships });
   return services;
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 it('signs a user with no membership out after deleting their login', async () => {
   const services = createServices([]);

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { QR_CAMERA_TEST_ID } from '../../../test/fakes/createFakeQrScanner';
 import { centre } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { fillFields } from '../../../test/support/fillFields';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { ConnectScreen } from './ConnectScreen';
 
@@ -12,9 +13,6 @@ async function renderConnectScreen() {
   services.api.respondTo('GET /v1/centre-codes/{code}', centre);
   return { ...services, ...(await renderScreen(ConnectScreen, { services })) };
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const scanCode = (qrContent: string) =>
   fireEvent(screen.getByTestId(QR_CAMERA_TEST_ID), 'scan', qrContent);

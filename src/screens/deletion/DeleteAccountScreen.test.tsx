@@ -1,14 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildMembership, otherCentre, user } from '../../../test/fixtures/session';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 const notRequested = { erasesAt: null, withdrawalDays: 14 };
 const requested = { erasesAt: '2027-01-26T14:30:00Z', withdrawalDays: 14 };
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 it('shows the erasure date after a holder confirms', async () => {
   const services = createTestServices();
