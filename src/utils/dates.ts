@@ -4,13 +4,14 @@ import { formatInTimeZone } from 'date-fns-tz';
 // An instant is an ISO timestamp or a Date. A calendar date is a `YYYY-MM-DD` string, which has no
 // timezone: convert an instant with getLocalDate before formatting its date.
 
+// A no-break space keeps the day with its month when text wraps.
 const DATE_PATTERNS = {
-  weekdayLong: 'EEEE d MMMM',
-  weekdayShort: 'EEE d MMM',
-  long: 'd MMMM',
-  short: 'd MMM',
-  shortWithYear: 'd MMM yyyy',
-  full: 'd MMMM yyyy',
+  weekdayLong: 'EEEE d\u00a0MMMM',
+  weekdayShort: 'EEE d\u00a0MMM',
+  long: 'd\u00a0MMMM',
+  short: 'd\u00a0MMM',
+  shortWithYear: 'd\u00a0MMM yyyy',
+  full: 'd\u00a0MMMM yyyy',
   weekday: 'EEEE',
   weekdayAbbreviation: 'EEE',
   dayOfMonth: 'd',

@@ -78,6 +78,10 @@ export function CreditCard({ credit, isBookingDisabled, onBook }: CreditCardProp
           isCompact
           variant="secondary"
           label={t('makeup.action')}
+          accessibleName={t('makeup.actionFor', {
+            name: student.firstName,
+            program: credit.programName,
+          })}
           isDisabled={isBookingDisabled}
           onPress={onBook}
         />

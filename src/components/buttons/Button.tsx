@@ -15,6 +15,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** For screen readers, when several buttons on a screen share one label. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,6 +27,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -38,7 +41,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

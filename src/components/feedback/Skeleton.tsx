@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { SkeletonBlock } from './SkeletonBlock';
 
 const PULSE_ANIMATION = {
   animationName: { to: { opacity: 0.5 } },
@@ -22,7 +23,7 @@ export function Skeleton({ blockHeights }: { blockHeights: number[] }) {
     >
       <View className="gap-3">
         {blockHeights.map((height, index) => (
-          <View key={index} className="rounded-card bg-surfaceMuted" style={{ height }} />
+          <SkeletonBlock key={index} height={height} />
         ))}
       </View>
     </Animated.View>

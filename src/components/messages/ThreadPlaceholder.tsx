@@ -35,7 +35,7 @@ export function ThreadPlaceholder({ isLoaded, error, onRetry }: ThreadPlaceholde
             <RetryNotice title={t('loadFailed')} error={error} onRetry={onRetry} />
           ) : (
             <View className="w-4/5">
-              <Skeleton blockHeights={[62, 42, 62]} />
+              <Skeleton blockHeights={[56, 42, 56]} />
             </View>
           )}
         </View>

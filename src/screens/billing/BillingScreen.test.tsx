@@ -8,6 +8,7 @@ import {
   checkouts,
 } from '../../../test/fixtures/billing';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { BillingScreen } from './BillingScreen';
@@ -23,9 +24,6 @@ async function renderBilling(overrides: Partial<Schema<'BillingOverview'>> = {})
   await screen.findByText('Holiday swim camp');
   return { services, onNavigate };
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 it('opens an invoice from the list', async () => {
   const { onNavigate } = await renderBilling();

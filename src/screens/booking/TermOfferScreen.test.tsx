@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { checkouts } from '../../../test/fixtures/billing';
 import { buildBookingOption } from '../../../test/fixtures/booking';
 import { mia } from '../../../test/fixtures/students';
@@ -9,6 +9,7 @@ import {
   renewal,
 } from '../../../test/fixtures/waitingLists';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { TermOfferScreen } from './TermOfferScreen';
 
@@ -27,9 +28,6 @@ async function renderOffer(
   await screen.findByRole('button', { name: /Decline this spot|Not continuing/ });
   return services;
 }
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function payForEndedOffer() {
   const { api } = await renderOffer();
