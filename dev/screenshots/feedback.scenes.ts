@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { seededEmails } from '../../test/browser/support/seededLogins';
+import { seededEmails } from '../seededLogins';
 import { emulateFontScale } from './support/emulateFontScale';
 import { smallPhone } from './support/phones';
 import { scene } from './support/scene';

@@ -1,4 +1,4 @@
-import { SEEDED_PASSWORD, seededEmails } from '../../test/browser/support/seededLogins';
+import { SEEDED_PASSWORD, seededEmails } from '../seededLogins';
 import { fillFields } from './support/fillFields';
 import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';

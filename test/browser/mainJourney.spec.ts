@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { test } from './support/fixtures';
-import { SEEDED_PASSWORD, seededEmails } from './support/seededLogins';
+import { SEEDED_PASSWORD, seededEmails } from '../../dev/seededLogins';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();

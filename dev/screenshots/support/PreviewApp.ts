@@ -1,7 +1,7 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
 import type { Endpoint, EndpointResponse, Schema } from '../../../src/services/apiTypes';
 import type { Preview } from '../../../test/browser/support/fixtures';
-import { SEEDED_PASSWORD, seededEmails } from '../../../test/browser/support/seededLogins';
+import { SEEDED_PASSWORD, seededEmails } from '../../seededLogins';
 import { createHttpClient } from '../../../test/stack/createHttpClient';
 import { createTestUser, type TestUser } from '../../../test/stack/families';
 
