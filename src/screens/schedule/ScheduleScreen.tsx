@@ -11,7 +11,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { BOOK_BUTTON_CLEARANCE, BookButton } from '../../components/schedule/BookButton';
 import { NoUpcomingClasses } from '../../components/schedule/NoUpcomingClasses';
 import { ScheduleList } from '../../components/schedule/ScheduleList';
-import { WeekSelector } from '../../components/schedule/WeekSelector';
+import { WeekPicker } from '../../components/schedule/WeekPicker';
 import { StudentChips } from '../../components/students/StudentChips';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -88,7 +88,7 @@ export function ScheduleScreen() {
         paddingBottom={isHolder ? BOOK_BUTTON_CLEARANCE : PAGE_MARGIN}
         header={
           <View className="gap-3 pb-1">
-            <WeekSelector
+            <WeekPicker
               today={today}
               selectedDate={selectedDate}
               entriesByDate={entriesByDate}

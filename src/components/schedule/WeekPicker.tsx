@@ -19,7 +19,7 @@ const MAX_ROW_PADDING = 8;
 /** The largest at which "Wed" fits a seventh of a 320-point screen. */
 const MAX_FONT_SCALE = 1.35;
 
-interface WeekSelectorProps {
+interface WeekPickerProps {
   today: string;
   selectedDate: string;
   /** Paging stops at the week of its last date. */
@@ -27,7 +27,7 @@ interface WeekSelectorProps {
   onSelect: (date: string) => void;
 }
 
-export function WeekSelector({ today, selectedDate, entriesByDate, onSelect }: WeekSelectorProps) {
+export function WeekPicker({ today, selectedDate, entriesByDate, onSelect }: WeekPickerProps) {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
