@@ -71,8 +71,8 @@ function sendDownload(response: Response, mediaType: string, { content, fileName
   if (fileName) {
     response.attachment(fileName);
   }
-  // Access is checked on every download, so a cache must ask again before reusing the file.
-  response.type(mediaType).set('Cache-Control', 'private, no-cache').send(content);
+  // A phone's HTTP cache would keep a receipt or a photo after a sign-out.
+  response.type(mediaType).set('Cache-Control', 'no-store').send(content);
 }
 
 /** One declaration gives a route its authentication, validation, types and OpenAPI operation. */

@@ -153,6 +153,13 @@ describe('a receipt', () => {
     expect(text).toMatch(/At reception.*Holiday club.*Total paid £45\.00/);
   });
 
+  it('may not be stored by an HTTP cache', async () => {
+    const { centre, family, invoice, path } = await createInvoice();
+    await payAtReception(centre, invoice);
+
+    await family.api.get(path).expect(200).expect('Cache-Control', 'no-store');
+  });
+
   it('subtracts a refund from the total', async () => {
     const { centre, family, invoice, refundInvoice, path } = await createInvoice();
     await payAtReception(centre, invoice);
