@@ -123,6 +123,26 @@ describe.each([
     expect(account.students).toMatchObject([{ medicalNote: null }]);
   });
 
+  it("adds staff's first medical note when both have changed the last name", async () => {
+    const { editAsHolder, upsertStudent } = await createAccount({ medicalNote: null });
+    await editAsHolder({ lastName: 'Tayler', medicalNote: null });
+
+    const account = await upsertStudent({ lastName: 'Tailor', medicalNote: 'Nut allergy' });
+
+    expect(account.students).toMatchObject([{ medicalNote: 'Nut allergy' }]);
+  });
+
+  it("keeps the holder's first name when staff repeat a request without a note", async () => {
+    const { editAsHolder, upsertStudent } = await createAccount();
+    await editAsHolder({ medicalNote: 'Nut allergy' });
+    await upsertStudent({ medicalNote: null });
+    await editAsHolder({ firstName: 'Amelia', medicalNote: 'Nut allergy' });
+
+    const account = await upsertStudent({ medicalNote: null });
+
+    expect(account.students).toMatchObject([{ firstName: 'Amelia' }]);
+  });
+
   it("keeps the holder's medical note when staff omit theirs and then repeat it", async () => {
     const { editAsHolder, upsertStudent } = await createAccount();
     await editAsHolder({ medicalNote: 'Nut allergy' });

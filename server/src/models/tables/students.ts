@@ -13,9 +13,9 @@ import {
 import { accountIdColumn, membershipIdColumn } from './accounts.js';
 import { idColumn, instantColumn } from './columns.js';
 
-export type StudentFieldHashes = Record<
-  'firstName' | 'lastName' | 'birthDate' | 'medicalNote',
-  string
+/** A missing hash means that the value which staff last sent is unknown. */
+export type StudentFieldHashes = Partial<
+  Record<'firstName' | 'lastName' | 'birthDate' | 'medicalNote', string>
 >;
 
 export const students = pgTable(

@@ -5,26 +5,20 @@ import type { StudentInput } from '../../models/schemas/students.js';
 import { importedValues } from '../../models/tables/imports.js';
 import { type StudentFieldHashes, students } from '../../models/tables/students.js';
 import { createHistory, recordValue, saveHistories } from '../imports/importHistory.js';
-import { findPreviousHashes, hashStudentFields, type StoredStudent } from './staffFieldHashes.js';
+import { getPreviousHashes, hashStudentFields, type StoredStudent } from './staffFieldHashes.js';
 
 type StaffStudentInput = AccountInput['students'][number];
 
-export type StudentValues = StaffStudentInput & { staffFieldHashes: StudentFieldHashes | null };
+export type StudentValues = StaffStudentInput & { staffFieldHashes: StudentFieldHashes };
 
 export function toStudentValues(input: StaffStudentInput): StudentValues {
   return { ...input, staffFieldHashes: hashStudentFields(input) };
 }
 
 function mergeStudent(stored: StoredStudent, input: StaffStudentInput): StudentValues {
-  const previousHashes = findPreviousHashes(stored, input);
+  const previousHashes = getPreviousHashes(stored, input);
   const hashes = hashStudentFields(input);
-  const isNoteOmitted = input.medicalNote === null;
-  if (!previousHashes) {
-    // The stored note may be the family's. The next one that staff send is only recorded.
-    const staffFieldHashes = isNoteOmitted ? null : hashes;
-    return { ...input, medicalNote: stored.medicalNote, staffFieldHashes };
-  }
-  if (isNoteOmitted) {
+  if (input.medicalNote === null) {
     hashes.medicalNote = previousHashes.medicalNote;
   }
   const selectValue = <Field extends keyof StudentInput>(field: Field) =>
@@ -35,7 +29,10 @@ function mergeStudent(stored: StoredStudent, input: StaffStudentInput): StudentV
     firstName: selectValue('firstName'),
     lastName: selectValue('lastName'),
     birthDate: selectValue('birthDate'),
-    medicalNote: selectValue('medicalNote'),
+    // Without a previous hash a stored note may be the family's, so it is never replaced.
+    medicalNote: previousHashes.medicalNote
+      ? selectValue('medicalNote')
+      : (stored.medicalNote ?? input.medicalNote),
     staffFieldHashes: hashes,
   };
 }

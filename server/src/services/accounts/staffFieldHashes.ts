@@ -36,13 +36,10 @@ function recoverPreviousInput(
 }
 
 /** The hashes of the details that staff last sent. */
-export function findPreviousHashes(
-  stored: StoredStudent,
-  input: StudentInput,
-): StudentFieldHashes | undefined {
+export function getPreviousHashes(stored: StoredStudent, input: StudentInput): StudentFieldHashes {
   if (stored.staffFieldHashes) {
     return stored.staffFieldHashes;
   }
   const previousInput = recoverPreviousInput(stored, input);
-  return previousInput && hashStudentFields(previousInput);
+  return previousInput ? hashStudentFields(previousInput) : {};
 }
