@@ -1,4 +1,4 @@
-import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../providers/ServicesContext';
@@ -24,17 +24,11 @@ function useServerProbe(): void {
   });
 }
 
-/** Reloads what may have changed while the app was offline, disconnected or in the background. */
+/** Reloads what may have changed while the app was offline or its socket was disconnected. */
 export function useAutomaticRefetch(): void {
-  const { socket, connectivityStore, foreground } = useServices();
+  const { socket, connectivityStore } = useServices();
   const queryClient = useQueryClient();
   useServerProbe();
-
-  // TanStack refetches on regaining focus, and pauses its polling without it.
-  useEffect(
-    () => foreground.subscribe((isInForeground) => focusManager.setFocused(isInForeground)),
-    [foreground],
-  );
 
   useEffect(() => {
     // Throttled, because one endpoint that keeps failing makes the online state alternate.

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 const subscribeToFocus = (listener: () => void) => focusManager.subscribe(listener);
 
-/** Reads the focus state that `useAutomaticRefetch` feeds to TanStack. */
+/** Reads the focus state that `useFocusTracking` feeds to TanStack. */
 export function useIsInForeground(): boolean {
   return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }

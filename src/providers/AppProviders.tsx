@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashFallback } from '../components/feedback/CrashFallback';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { useCrashReportingPreference } from '../hooks/useCrashReportingPreference';
+import { useFocusTracking } from '../hooks/useFocusTracking';
 import { i18n } from '../locales/i18n';
 import { createQueryClient } from '../services/createQueryClient';
 import type { Services } from '../services/createServices';
@@ -19,6 +20,7 @@ import { ThemeProvider } from './ThemeProvider';
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [signedOutQueryClient] = useState(createQueryClient);
   useCrashReportingPreference(services);
+  useFocusTracking(services);
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>

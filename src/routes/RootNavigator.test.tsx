@@ -182,6 +182,17 @@ describe('the end of a session', () => {
     expect(await findHeading('You no longer have access to that account')).toBeOnTheScreen();
   });
 
+  it('reloads the profile on return to the foreground when no membership is open', async () => {
+    const services = createTestServices();
+    services.session.setProfile({ user, memberships: [] });
+    await renderNavigator(services);
+    act(() => services.foreground.setInForeground(false));
+
+    await act(async () => services.foreground.setInForeground(true));
+
+    expect(services.api.getInputs('GET /v1/profile')).toHaveLength(2);
+  });
+
   it('leaves a membership that the reloaded profile no longer has', async () => {
     const services = createTestServices({ role: 'relative' });
     services.api.respondTo('GET /v1/profile', { user, memberships: [] });
