@@ -26,6 +26,27 @@ it('revokes the tokens that an earlier install left in secure storage', async ()
   ]);
 });
 
+it('keeps the tokens when the stored session cannot be read', async () => {
+  const { storage, secureStorage } = createTestServices();
+  storage.getItem = () => Promise.reject(new Error('The database is locked'));
+  const adapters = { ...createFakeAdapters(), storage, secureStorage };
+  const services = createTestServices({ role: null, adapters });
+
+  render(<App services={services} />);
+
+  await screen.findByRole('button', { name: 'Skip' });
+  expect(services.tokenStore.getState().tokens).toMatchObject({ refreshToken: 'refresh' });
+});
+
+it('deletes at launch the files that an earlier run shared', async () => {
+  const services = createTestServices();
+
+  render(<App services={services} />);
+
+  await screen.findByRole('heading', { name: 'Hello, Anna' });
+  expect(services.shareSheet.deleteFiles).toHaveBeenCalledTimes(1);
+});
+
 it('passes a stored crash report opt-out to the reporter', async () => {
   const services = createTestServices();
   services.preferencesStore.setState({ isCrashReportingEnabled: false });

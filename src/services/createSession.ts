@@ -42,7 +42,9 @@ export function createSession({ tokenStore, sessionStore }: SessionOptions) {
 
   /** The iOS keychain outlives an uninstall, so a fresh install can find tokens with no profile. */
   function revokeOrphanedTokens(): void {
-    if (tokenStore.getState().tokens && !sessionStore.getState().profile) {
+    // After a failed read of `sessionStore`, the profile may still be stored.
+    const hasNoProfile = sessionStore.persist.hasHydrated() && !sessionStore.getState().profile;
+    if (hasNoProfile && tokenStore.getState().tokens) {
       replaceTokens(null);
     }
   }
