@@ -50,12 +50,31 @@ it('refetches on return to the foreground', async () => {
   expect(await screen.findByText('Message 2')).toBeOnTheScreen();
 });
 
+it('refetches when the socket reconnects', async () => {
+  const { socket, thread } = await renderThread();
+  thread.push(buildMessage(2));
+
+  act(() => socket.replayEvent('connect', undefined));
+
+  expect(await screen.findByText('Message 2')).toBeOnTheScreen();
+});
+
 it('probes a server that was unreachable', async () => {
   const { api, connectivityStore } = await renderThread();
 
   act(() => connectivityStore.setState({ isServerReachable: false }));
 
   await waitFor(() => expect(api.getInputs('GET /v1/connection')).toHaveLength(1));
+});
+
+it('probes again after 5 seconds while the server stays unreachable', async () => {
+  const { api, connectivityStore } = await renderThread();
+  api.failWith('GET /v1/connection', 'unreachable');
+  await act(async () => connectivityStore.setState({ isServerReachable: false }));
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(api.getInputs('GET /v1/connection')).toHaveLength(2);
 });
 
 it('opens the socket on mount', async () => {

@@ -3,6 +3,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import { addYears } from 'date-fns';
 import { buildMessages } from '../../test/fixtures/messages';
 import { buildMembership } from '../../test/fixtures/session';
 import { createTestServices, type TestServices } from '../../test/support/createTestServices';
@@ -53,6 +54,24 @@ it('keeps only the newest 50 messages', async () => {
   await saveCache(services, [[queryKeys.messages, buildMessages(1, 500)]]);
 
   expect(await restoreQuery(services, queryKeys.messages)).toEqual(buildMessages(451, 500));
+});
+
+it('keeps only the newest 50 announcements', async () => {
+  const services = createTestServices();
+  const newestFirst = Array.from({ length: 51 }, (_value, index) => ({ id: index }));
+
+  await saveCache(services, [[queryKeys.announcements, newestFirst]]);
+
+  expect(await restoreQuery(services, queryKeys.announcements)).toEqual(newestFirst.slice(0, 50));
+});
+
+it('restores a cache that is a year old', async () => {
+  const services = createTestServices();
+  await saveCache(services, [[queryKeys.awards, ['award']]]);
+
+  jest.setSystemTime(addYears(Date.now(), 1));
+
+  expect(await restoreQuery(services, queryKeys.awards)).toEqual(['award']);
 });
 
 it('leaves out the query of lower priority when two do not fit', async () => {

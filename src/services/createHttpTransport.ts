@@ -8,7 +8,7 @@ import type { ConnectivityStore } from '../stores/connectivityStore';
 import { ApiError } from './ApiError';
 import type { Endpoint, Schema } from './apiTypes';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 export interface RequestInput {

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
+import { buildBookableClasses, buildBooking, swimming } from '../fixtures/booking';
 import { pressButton } from '../support/pressButton';
 import { openAbsenceSheet, openSecondBookingStep, renderPhoneApp } from './renderPhoneApp';
 
@@ -12,6 +13,28 @@ it('returns to the previous booking step', async () => {
   await pressBackButton();
 
   expect(await screen.findByText('Step 1 of 5')).toBeOnTheScreen();
+});
+
+it('returns to Home, not to a booking step, from a confirmed booking', async () => {
+  const { api } = await renderPhoneApp();
+  const level = { id: 'level-3', pathwayId: swimming.pathwayId, name: 'Stage 3' };
+  api.respondTo('POST /v1/level-checks', { level, assessment: null });
+  api.respondTo(
+    'GET /v1/students/{studentId}/programs/{programId}/classes',
+    buildBookableClasses(),
+  );
+  api.respondTo('POST /v1/bookings', buildBooking({ status: 'active', payment: null }));
+  await openSecondBookingStep();
+  for (const stepNumber of [3, 4, 5]) {
+    await pressButton('Continue');
+    await screen.findByText(`Step ${stepNumber} of 5`);
+  }
+  await pressButton(/^Pay /);
+  await screen.findByText('Mia is booked in!');
+
+  await pressBackButton();
+
+  expect(await screen.findByRole('heading', { name: 'Hello, Anna' })).toBeOnTheScreen();
 });
 
 it('asks before discarding typed text', async () => {

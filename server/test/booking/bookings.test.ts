@@ -57,6 +57,20 @@ describe('booking without a gateway', () => {
     expect((await book({ idempotencyKey: 'key' })).status).toBe('active');
   });
 
+  it('accepts a session that overlaps a cancelled one', async () => {
+    const { centre, timetable, book, selectSingle, cancelSession } =
+      await createBookingScenario(server);
+    const { classOffering, getSession } = await publishClass(centre, timetable);
+    const single = selectSingle('2027-02-09');
+    await book(single);
+    await cancelSession('2027-02-09');
+
+    const sessionId = getSession('2027-02-09').id;
+    const { status } = await book({ ...single, classId: classOffering.id, sessionId });
+
+    expect(status).toBe('active');
+  });
+
   it('accepts a class that starts when a booked one ends', async () => {
     const { centre, timetable, book } = await createBookingScenario(server);
     const { classOffering } = await publishClass(centre, timetable, { startTime: '16:30' });

@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createBookingScenario } from '../fixtures/bookingScenario.js';
+import { reportAbsence, requestMakeup } from '../fixtures/makeupSteps.js';
 import { getSchedule } from '../fixtures/schedule.js';
-import { publishHalfTerm } from '../fixtures/timetable.js';
+import { publishClass, publishHalfTerm } from '../fixtures/timetable.js';
+import { enrolUpfront } from '../fixtures/waitingListScenario.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server } = await startGatewayServer();
@@ -49,6 +51,19 @@ describe('an unpaid reservation', () => {
 
     expect(body.code).toBe('timetable_conflict');
   });
+});
+
+it("an expired reservation does not block the student's make-up in its session", async () => {
+  const scenario = await createReservation();
+  const { centre, timetable, family } = scenario;
+  const thursdays = await publishClass(centre, timetable, { weekday: 4 });
+  await enrolUpfront(centre, scenario, thursdays.classOffering.id);
+  await reportAbsence(family, thursdays.getSession('2027-01-14'));
+  server.clock.setTime('2027-01-04T09:10:00Z');
+
+  const { status } = await requestMakeup(scenario, timetable.getSession('2027-01-12'));
+
+  expect(status).toBe(200);
 });
 
 describe('deleting a student with a reservation made at 09:00', () => {

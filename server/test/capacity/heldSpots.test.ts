@@ -6,7 +6,7 @@ import {
   createBookingScenario,
 } from '../fixtures/bookingScenario.js';
 import { reportAbsence, requestMakeup } from '../fixtures/makeupSteps.js';
-import { publishClass, republishRow } from '../fixtures/timetable.js';
+import { listClassSessions, publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   createWaitingListScenario,
   enrolUpfront,
@@ -67,6 +67,24 @@ it('does not sell one session of a held spot', async () => {
   await freeSpot();
 
   await expectClassFull(occupant.requestBooking(occupant.selectSingle('2027-02-09')));
+});
+
+it('does not let the offered student book a single in the held spot', async () => {
+  const { occupant, first, offerSpot } = await createWaitingListScenario(server);
+
+  await offerSpot();
+
+  await expectClassFull(first.requestBooking(occupant.selectSingle('2027-02-09')));
+});
+
+it('holds no spot in a session that has started', async () => {
+  const { centre, classId, freeSpot } = await createWaitingListScenario(server);
+  await freeSpot();
+
+  server.clock.setTime('2027-01-05T16:00:00Z');
+
+  const [started, upcoming] = await listClassSessions(centre, classId);
+  expect([started?.heldSpotCount, upcoming?.heldSpotCount]).toEqual([0, 1]);
 });
 
 it("does not give a held spot to another student's staff enrolment", async () => {

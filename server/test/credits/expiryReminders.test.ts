@@ -41,6 +41,15 @@ it('sends no second reminder on the next day', async () => {
   expect(await countRemindersAt('2027-03-05T09:00:00Z')).toBe(1);
 });
 
+it('sends one reminder from two simultaneous runs', async () => {
+  const { countRemindersAt } = await createReminderScenario();
+  server.clock.setTime('2027-03-04T09:00:00Z');
+
+  await Promise.all([sendExpiryReminders(server.context), sendExpiryReminders(server.context)]);
+
+  expect(await countRemindersAt('2027-03-04T09:00:00Z')).toBe(1);
+});
+
 it('sends no reminder for a used credit', async () => {
   const { mia, credit, countRemindersAt } = await createReminderScenario();
   const thursdayClass = await publishClass(mia.centre, mia.timetable, { weekday: 4 });

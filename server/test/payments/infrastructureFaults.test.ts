@@ -4,6 +4,9 @@ import { submitHostedPage } from '../../dev/paymentGateway/submitHostedPage.js';
 import { sendOverdueNotices } from '../../src/services/billing/sendOverdueNotices.js';
 import { createBookingScenario } from '../fixtures/bookingScenario.js';
 import { raiseInvoice } from '../fixtures/bookings.js';
+import { createTestCentre } from '../fixtures/centres.js';
+import { postRefresh } from '../fixtures/credentials.js';
+import { registerFamily } from '../fixtures/families.js';
 import { startGatewayServer } from '../support/startGatewayServer.js';
 
 const { server } = await startGatewayServer();
@@ -63,6 +66,19 @@ describe('when the database connections are dropped', () => {
 
     // The socket adapter keeps one client.
     await expect.poll(() => pool.totalCount - pool.idleCount, WAIT_OPTIONS).toBe(1);
+  });
+
+  it('an interrupted token refresh answers 500 and can be repeated', async () => {
+    const { tokens } = await registerFamily(server, await createTestCentre(server));
+    const client = await connectToTestDatabase();
+    await client.query('begin; lock table refresh_tokens');
+    const interrupted = postRefresh(server, tokens).then(({ status }) => status);
+    await waitForConnection(client, `wait_event_type = 'Lock'`);
+
+    await dropConnections(client);
+
+    expect(await interrupted).toBe(500);
+    await postRefresh(server, tokens).expect(200);
   });
 
   it('the next request completes an interrupted settlement once', async () => {

@@ -47,6 +47,21 @@ describe("when the gateway's response to a charge is lost", () => {
   });
 });
 
+describe('when the gateway takes a charge but does not answer within the timeout', () => {
+  it('the job confirms the pending booking with one charge', async () => {
+    const { book, listPayments, listCharges } = await createSavedCardScenario();
+    gateway.setFault('hang');
+    const { status } = await book({ useSavedCard: true });
+    expect(status).toBe('pending_payment');
+    gateway.setFault(null);
+
+    await runReconciliation();
+
+    expect(await listPayments()).toMatchObject(CONFIRMED);
+    expect(listCharges()).toHaveLength(1);
+  });
+});
+
 describe('when the gateway is unavailable at checkout', () => {
   it('reading the payment later yields its checkout URL', async () => {
     const { bookByCard, getPayment } = await createBookingScenario(server);

@@ -1,11 +1,11 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import type { ClassInput } from '../../src/models/schemas/timetable.js';
 import { addCalendarDays } from '../../src/rules/calendar.js';
 import { advanceWaitingLists } from '../../src/services/waitingLists/advanceWaitingLists.js';
 import { createBookingFamily, createBookingScenario } from '../fixtures/bookingScenario.js';
 import { setLevel } from '../fixtures/levels.js';
 import { addRelative } from '../fixtures/relatives.js';
-import { publishClass, republishRow } from '../fixtures/timetable.js';
+import { listClassSessions, publishClass, republishRow } from '../fixtures/timetable.js';
 import {
   enrolUpfront,
   findEntry,
@@ -40,6 +40,7 @@ async function createRenewalScenario(overrides: Partial<ClassInput> = {}) {
     timetable,
     term,
     classId,
+    classOffering,
     current,
     otherFamily: await createBookingFamily(server, centre, timetable),
     nextTermBooking: { classId, expectedAmount: '60.00' },
@@ -150,6 +151,39 @@ it('honours an offer that was made before the priority period was extended', asy
   await otherFamily.requestBooking(nextTermBooking).expect(200);
 });
 
+describe('a student with both a priority hold and a waiting list entry', () => {
+  /** `current` joined the list before the priority period was extended. */
+  async function createWaitingRenewal() {
+    const scenario = await createRenewalScenario();
+    const { centre, term, classOffering, classId, current, otherFamily } = scenario;
+    server.clock.setTime(PRIORITY_END);
+    await enrolUpfront(centre, otherFamily, classId);
+    await requestJoin(current, classId).expect(200);
+    const priorityEndsAt = '2027-03-08T20:00:00Z';
+    await republishRow(centre, 'terms', term, { priorityEndsAt }).expect(200);
+    const raiseCapacity = (capacity: number) =>
+      republishRow(centre, 'classes', classOffering, { capacity }).expect(200);
+    return { ...scenario, raiseCapacity };
+  }
+
+  it('holds one spot', async () => {
+    const { centre, classId, raiseCapacity } = await createWaitingRenewal();
+
+    await raiseCapacity(3);
+
+    const [firstSession] = await listClassSessions(centre, classId);
+    expect(firstSession).toMatchObject({ heldSpotCount: 1, availableSpotCount: 1 });
+  });
+
+  it('can book the held spot before any offer', async () => {
+    const { current, nextTermBooking, raiseCapacity } = await createWaitingRenewal();
+
+    await raiseCapacity(2);
+
+    await current.requestBooking(nextTermBooking).expect(200);
+  });
+});
+
 it('accepts one of two simultaneous renewals for one spot', async () => {
   const { centre, timetable, current, otherFamily, nextTermBooking } =
     await createRenewalScenario();
@@ -175,6 +209,17 @@ it('holds nothing in a class at another time', async () => {
   const { otherFamily, nextTermBooking } = await createRenewalScenario({ startTime: '17:00' });
 
   await otherFamily.requestBooking(nextTermBooking).expect(200);
+});
+
+it('holds nothing in a parallel class that is not the successor', async () => {
+  const { centre, timetable, term, otherFamily, nextTermBooking } = await createRenewalScenario();
+  const { classOffering } = await publishClass(
+    centre,
+    { ...timetable, term },
+    { capacity: 1, venue: 'Lido' },
+  );
+
+  await otherFamily.requestBooking({ ...nextTermBooking, classId: classOffering.id }).expect(200);
 });
 
 it('holds nothing in a class on another weekday', async () => {

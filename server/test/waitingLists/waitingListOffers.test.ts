@@ -89,6 +89,15 @@ it('keeps the offer after a declined card', async () => {
   await first.requestBooking().expect(200);
 });
 
+it('does not offer a spot again while its offer is open', async () => {
+  const { second, offerSpot } = await createWaitingListScenario(server);
+  await offerSpot();
+
+  await advanceListsAt('2027-01-05T08:59:59Z');
+
+  expect(await findEntry(second)).toMatchObject({ offerExpiresAt: null });
+});
+
 it('does not offer a spot again while its payment is in progress', async () => {
   const { first, second, offerSpot } = await createWaitingListScenario(server);
   await offerSpot();

@@ -39,6 +39,18 @@ it('pays only the overdue invoices', async () => {
   ]);
 });
 
+it('repeats the idempotency key when a failed request is retried', async () => {
+  const { api } = await renderCheckout();
+  api.failWith('POST /v1/payments', 'unreachable');
+
+  await userEvent.press(screen.getByRole('button', PAY_BUTTON));
+  await screen.findByText(/can’t reach your centre/);
+  await userEvent.press(screen.getByRole('button', PAY_BUTTON));
+
+  const keys = api.getInputs('POST /v1/payments').map(({ body }) => body.idempotencyKey);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
 it('offers the pending payment instead of a second one', async () => {
   await renderCheckout([buildInvoice({ pendingPaymentId: 'payment-1' })]);
 

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildPayment, buildRefund } from '../../../test/fixtures/billing';
 import { buildBookingDraft } from '../../../test/fixtures/booking';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { POLL_INTERVAL_MS } from '../../hooks/usePayments';
 import type { Schema } from '../../services/apiTypes';
 import { BookPaymentScreen } from './BookPaymentScreen';
 
@@ -20,6 +21,15 @@ it('confirms the booking once polling finds the payment succeeded', async () => 
   services.api.respondTo('GET /v1/payments/{paymentId}', buildPayment({ status: 'succeeded' }));
 
   expect(await screen.findByText('Mia is booked in!')).toBeOnTheScreen();
+});
+
+it('stops polling once the payment has failed', async () => {
+  const { services } = await renderPayment({ status: 'failed', failureReason: 'declined' });
+  await screen.findByText('Your card was declined');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS));
+
+  expect(services.api.getInputs('GET /v1/payments/{paymentId}')).toHaveLength(1);
 });
 
 it('plays one haptic when the payment has succeeded', async () => {

@@ -118,6 +118,14 @@ describe('read marks', () => {
     expect(socket.getPayloads('message:read')).toEqual([{ sequence: 2 }]);
   });
 
+  it('reports it again when the socket reconnects before an acknowledgement', async () => {
+    const { socket } = await renderThread([buildMessage(1, { readAt: null })]);
+
+    await act(async () => socket.replayEvent('connect', undefined));
+
+    expect(socket.getPayloads('message:read')).toEqual([{ sequence: 1 }, { sequence: 1 }]);
+  });
+
   it('reports nothing while the app is in the background', async () => {
     const { socket, foreground } = await renderThread([buildMessage(1)]);
     act(() => foreground.setInForeground(false));
