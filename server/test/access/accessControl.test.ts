@@ -102,6 +102,10 @@ describe('as a revoked relative', () => {
   it.each(filterOperations('user'))('$operationId does not reach the family', (operation) =>
     expectIsolation(revokedRelative.api, operation, familyIds),
   );
+
+  it.each(filterOperations('staff'))('$operationId is unauthenticated', async (operation) => {
+    expect(await getErrorCode(revokedRelative.api, operation)).toBe('unauthenticated');
+  });
 });
 
 describe('as another family', () => {
