@@ -31,13 +31,17 @@ scene('offline', async ({ app }) => {
 });
 
 scene('every notice', async ({ app }) => {
+  const heldUntil = '2027-01-14T09:00:00.000Z';
   await app.editResponse('GET /v1/home', (home) => ({
     ...home,
     overdueAmount: '1234.50',
     moveOffers: [{ enrolmentId: 'enrolment-1', firstName: 'Leo', levelName: 'Stage 2' }],
     bookingPrompts: {
-      renewals: [renewal],
-      waitingListEntries: [offeredEntry, { ...waitingEntry, id: 'entry-2' }],
+      renewals: [{ ...renewal, heldUntil }],
+      waitingListEntries: [
+        { ...offeredEntry, offerExpiresAt: heldUntil },
+        { ...waitingEntry, id: 'entry-2' },
+      ],
     },
   }));
   await app.signIn();

@@ -90,3 +90,10 @@ scene('last row', async ({ app, page }) => {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 5000);
 });
+
+scene('scrolled past the week picker', async ({ app, page }) => {
+  await app.signIn();
+  await app.tap('Schedule');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 180);
+});

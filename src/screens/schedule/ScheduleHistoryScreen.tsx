@@ -33,7 +33,10 @@ export function ScheduleHistoryScreen() {
   if (entries.length === 0) {
     return (
       <Screen header={header} pullToRefresh={pullToRefresh}>
-        <QueryContent query={historyQuery} skeleton={<Skeleton blockHeights={[96, 96, 96, 96]} />}>
+        <QueryContent
+          query={historyQuery}
+          skeleton={<Skeleton blockHeights={[40, 20, 96, 20, 96, 20, 96]} />}
+        >
           {() => (
             <EmptyState
               illustration={<CalendarIllustration hasPlusSign={false} />}

@@ -18,7 +18,7 @@ const leoNextWeek = buildScheduleEntry({
   startsAt: '2027-01-20T17:00:00.000Z',
 });
 
-beforeEach(() => setWindowDimensions({ width: 390, fontScale: 1 }));
+beforeEach(() => setWindowDimensions({ width: 390, height: 844, fontScale: 1 }));
 
 async function renderSchedule(entries: Schema<'ScheduleEntry'>[], services = createTestServices()) {
   services.api.respondTo('GET /v1/schedule', entries);
@@ -63,12 +63,12 @@ it('lists only the chosen student', async () => {
   expect(screen.queryByText(MIA_ROW)).not.toBeOnTheScreen();
 });
 
-it('shows "No classes on this day" when the chosen day has none', async () => {
+it('shows "No classes" when the chosen day has none', async () => {
   await renderSchedule([miaToday]);
 
   await userEvent.press(screen.getByRole('radio', { name: 'Thursday 14 January, no classes' }));
 
-  expect(screen.getByText('No classes on this day.')).toBeOnTheScreen();
+  expect(screen.getByText('No classes')).toBeOnTheScreen();
 });
 
 it('starts the list at Monday after paging to a later week', async () => {
@@ -168,4 +168,24 @@ it('extends a day button to 48 points with hit slop on a 320-point screen', asyn
 
   const { left, right } = screen.getByRole('radio', { name: /Saturday/ }).props.hitSlop;
   expect(left + 320 / 7 + right).toBeCloseTo(48);
+});
+
+it.each([
+  [1, ['Going away?', MIA_ROW, LEO_ROW]],
+  [2, [MIA_ROW, 'Going away?', LEO_ROW]],
+])('at fontScale %i orders the Away link and the rows as %j', async (fontScale, expectedTexts) => {
+  setWindowDimensions({ fontScale });
+
+  await renderSchedule([miaToday, leoNextWeek]);
+
+  const elements = screen.getAllByText(/Going away|Teaching Pool/);
+  expect(elements.map((element) => element.children.join(''))).toEqual(expectedTexts);
+});
+
+it('puts the first session above the Away link at fontScale 2 when today has none', async () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  await renderSchedule([leoNextWeek]);
+
+  expect(screen.getAllByText(/Going away|Teaching Pool/)[0]).toHaveTextContent(LEO_ROW);
 });

@@ -14,6 +14,7 @@ import { ScheduleList } from '../../components/schedule/ScheduleList';
 import { WeekPicker } from '../../components/schedule/WeekPicker';
 import { StudentChips } from '../../components/students/StudentChips';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { useSchedule } from '../../hooks/useSchedule';
@@ -32,6 +33,7 @@ export function ScheduleScreen() {
   const navigation = useNavigation();
   const { isHolder } = useMembership();
   const { today, getLocalDate } = useCentreFormat();
+  const isShortWindow = useIsShortWindow();
   const scheduleQuery = useSchedule();
   const pullToRefresh = usePullToRefresh(scheduleQuery.refetch);
   useRefreshOnFocus(scheduleQuery.refetch);
@@ -62,7 +64,7 @@ export function ScheduleScreen() {
       <Screen header={header} pullToRefresh={pullToRefresh}>
         <QueryContent
           query={scheduleQuery}
-          skeleton={<Skeleton blockHeights={[118, 68, 68, 68]} />}
+          skeleton={<Skeleton blockHeights={[118, 40, 20, 68, 20, 68, 20, 68]} />}
         >
           {() => (
             <>
@@ -80,6 +82,9 @@ export function ScheduleScreen() {
     );
   }
 
+  // In a short window the link follows the first day, so that a whole lesson fits without scrolling.
+  const awayLink = isHolder ? <AwayLink from={selectedDate} /> : undefined;
+
   return (
     <Screen header={header} hasOwnScroll>
       <ScheduleList
@@ -95,9 +100,10 @@ export function ScheduleScreen() {
               onSelect={setChosenDate}
             />
             {chipProps && <StudentChips {...chipProps} />}
-            {isHolder && <AwayLink from={selectedDate} />}
+            {!isShortWindow && awayLink}
           </View>
         }
+        firstDayFooter={isShortWindow ? awayLink : undefined}
       />
       {isHolder && <BookButton />}
     </Screen>
