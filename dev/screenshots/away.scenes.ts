@@ -31,6 +31,11 @@ scene('loading', async ({ app }) => {
   await openAway(app);
 });
 
+scene('students loading', async ({ app }) => {
+  await app.stall('GET /v1/students');
+  await openAway(app);
+});
+
 scene('error', async ({ app, page }) => {
   await app.failWith(POST_PREVIEW);
   await openAway(app);

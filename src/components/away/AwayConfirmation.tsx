@@ -45,7 +45,7 @@ export function AwayConfirmation({ sessions, result }: AwayConfirmationProps) {
   return (
     <Screen footer={footer}>
       <EmptyState
-        illustration={<IconIllustration icon="bag-suitcase-outline" />}
+        illustration={<IconIllustration icon="calendar-check-outline" />}
         title={title}
         message={message}
       />

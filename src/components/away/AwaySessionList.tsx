@@ -4,7 +4,6 @@ import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
-import { Notice } from '../feedback/Notice';
 import { Pill } from '../feedback/Pill';
 import { ListGroup } from '../lists/ListGroup';
 import { StudentAvatar } from '../students/StudentAvatar';
@@ -14,16 +13,6 @@ export function AwaySessionList({ sessions }: { sessions: Schema<'AwaySession'>[
   const { t } = useTranslation('away');
   const { formatLocalDate, formatTime } = useCentreFormat();
   const isLargeText = useIsLargeText();
-  if (sessions.length === 0) {
-    return (
-      <Notice
-        tone="primary"
-        icon="calendar-blank-outline"
-        title={t('preview.emptyTitle')}
-        message={t('preview.emptyMessage')}
-      />
-    );
-  }
   return (
     <ListGroup>
       {sessions.map(({ attendanceId, student, programName, startsAt, creditExpiresOn }) => (

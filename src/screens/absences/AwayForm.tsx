@@ -7,6 +7,7 @@ import { AwayStudentsField } from '../../components/away/AwayStudentsField';
 import { Button } from '../../components/buttons/Button';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { ErrorNotice } from '../../components/feedback/ErrorNotice';
+import { Notice } from '../../components/feedback/Notice';
 import { RetryNotice } from '../../components/feedback/RetryNotice';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { DateField } from '../../components/inputs/DateField';
@@ -54,6 +55,7 @@ export function AwayForm({ params, students }: AwayFormProps) {
   }
 
   const sessions = previewQuery.data ?? [];
+  const isPreviewLoading = isOnline && previewQuery.isPending;
   const creditCount = sessions.filter(({ creditExpiresOn }) => creditExpiresOn).length;
   const submitForm = form.handleSubmit(({ reason }) =>
     reportAwayPeriod.mutate({ sessions, reason }, { onSuccess: () => haptics.playSuccess() }),
@@ -105,23 +107,35 @@ export function AwayForm({ params, students }: AwayFormProps) {
         onDateChange={adjustLastDate}
       />
       <DateField {...dateFieldProps} name="to" label={t('to')} minimumDate={from} />
+      {/* These notices precede the reason, so that a small phone shows why the button is disabled. */}
+      {period && previewQuery.data?.length === 0 && (
+        <Notice
+          tone="primary"
+          icon="calendar-blank-outline"
+          title={t('preview.emptyTitle')}
+          message={t('preview.emptyMessage')}
+        />
+      )}
+      {period && isOnline && previewQuery.isLoadingError && (
+        <RetryNotice
+          title={t('preview.loadFailed')}
+          error={previewQuery.error}
+          onRetry={() => void previewQuery.refetch()}
+        />
+      )}
       <TextField
         control={form.control}
         name="reason"
         label={t('absences:report.reason')}
         returnKeyType="done"
       />
-      {period && (isOnline || previewQuery.data) && (
+      {period && (sessions.length > 0 || isPreviewLoading) && (
         <>
           <SectionHeader title={t('preview.heading')} />
-          {previewQuery.data && <AwaySessionList sessions={sessions} />}
-          {previewQuery.isPending && <Skeleton blockHeights={[210]} />}
-          {previewQuery.isLoadingError && (
-            <RetryNotice
-              title={t('preview.loadFailed')}
-              error={previewQuery.error}
-              onRetry={() => void previewQuery.refetch()}
-            />
+          {isPreviewLoading ? (
+            <Skeleton blockHeights={[210]} />
+          ) : (
+            <AwaySessionList sessions={sessions} />
           )}
         </>
       )}

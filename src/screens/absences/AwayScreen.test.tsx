@@ -123,6 +123,12 @@ it('disables the report when the period has no session', async () => {
   expect(getReportButton()).toBeDisabled();
 });
 
+it('puts the notice above the reason when the period has no session', async () => {
+  await renderAway({}, []);
+
+  expect(screen.getAllByText(/No lessons|Reason/)[0]).toHaveTextContent('No lessons to report');
+});
+
 it('disables the report while offline', async () => {
   const { network } = await renderAway();
 

@@ -15,7 +15,10 @@ export function AwayScreen({ route }: MemberScreenProps<'Away'>) {
   }
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[80, 76, 76, 76]} />}>
+      <QueryContent
+        query={studentsQuery}
+        skeleton={<Skeleton blockHeights={[28, 40, 52, 52, 52, 210]} />}
+      >
         {() => null}
       </QueryContent>
     </Screen>
