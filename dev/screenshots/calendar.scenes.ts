@@ -15,7 +15,7 @@ scene('off', ({ app }) => openCalendar(app));
 scene('on with reminders', async ({ app, page }) => {
   await app.respondTo(GET_SUBSCRIPTION, ENABLED);
   await openCalendar(app);
-  await page.getByRole('switch', { name: 'Remind me before lessons' }).click();
+  await page.getByRole('switch', { name: 'Lesson reminders' }).click();
 });
 
 scene('replace', async ({ app }) => {

@@ -79,7 +79,7 @@ it('shows the error when turning the link off fails', async () => {
 it('asks for permission when reminders are turned on', async () => {
   const { push } = await renderCalendar();
 
-  fireEvent(screen.getByLabelText('Remind me before lessons'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Lesson reminders'), 'valueChange', true);
 
   await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
   expect(push.permission).toBe('granted');
