@@ -55,6 +55,20 @@ scene('session loading', async ({ app }) => {
   await openSession(app, /Stage 1/);
 });
 
+// A notification can open an uncached session, but the preview relays only those for awards.
+scene('session loading with nothing cached', async ({ app, page }) => {
+  await app.stall('GET /v1/schedule');
+  await app.stall(GET_DETAIL);
+  await openSession(app, /Stage 1/);
+  await app.editResponse('GET /v1/home', (home) => ({ ...home, nextSessions: [] }));
+  // Reconnecting reloads Home without the session, and the next render reads that cache.
+  await app.goOffline();
+  await Promise.all([page.waitForResponse('**/v1/home'), page.context().setOffline(false)]);
+  await app.waitUntilIdle();
+  await app.tap('Report absence');
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
 scene('session offline', async ({ app }) => {
   await app.signIn();
   await app.goOffline();

@@ -3,6 +3,7 @@ import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useMembership } from '../../providers/MembershipContext';
 import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
+import { formatLevelName } from '../../utils/formatClassName';
 import { Notice } from '../feedback/Notice';
 
 /** What became of the credit for a missed or cancelled session. */
@@ -32,7 +33,7 @@ export function SessionCreditNotice({ detail }: { detail: Schema<'SessionDetail'
           tone="success"
           icon="ticket-confirmation-outline"
           title={t('credit.availableTitle', { name })}
-          message={t('credit.availableMessage', { level: credit.levelName, date })}
+          message={t('credit.availableMessage', { level: formatLevelName(credit.levelName), date })}
         />
       );
     case 'used':

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
@@ -22,9 +23,11 @@ const MAX_TITLE_SCALE = 1.3;
 interface SessionSummaryProps {
   entry: Schema<'ScheduleEntry'>;
   absenceReason?: string | null;
+  /** Precedes the details, so that a small phone shows it without scrolling. */
+  creditNotice?: ReactNode;
 }
 
-export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
+export function SessionSummary({ entry, absenceReason, creditNotice }: SessionSummaryProps) {
   const { t } = useTranslation('absences');
   const { formatLocalDate, formatTime } = useCentreFormat();
   const isLargeText = useIsLargeText();
@@ -67,6 +70,7 @@ export function SessionSummary({ entry, absenceReason }: SessionSummaryProps) {
           message={entry.cancellationReason ?? t('session.cancelledMessage')}
         />
       )}
+      {creditNotice}
       <ListGroup>
         <DetailRow icon="map-marker-outline" label={t('session.venue')} value={entry.venue} />
         <DetailRow

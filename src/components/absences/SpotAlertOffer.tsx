@@ -4,6 +4,7 @@ import { useSetSpotAlert } from '../../hooks/useCredits';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Schema } from '../../services/apiTypes';
 import { formatDate } from '../../utils/dates';
+import { formatLevelName } from '../../utils/formatClassName';
 import { Button } from '../buttons/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorNotice } from '../feedback/ErrorNotice';
@@ -32,7 +33,7 @@ export function SpotAlertOffer({ credit, onRefresh }: SpotAlertOfferProps) {
         title={t(hasSpotAlert ? 'alert.onTitle' : 'makeup.emptyTitle')}
         message={t(hasSpotAlert ? 'alert.onMessage' : 'makeup.emptyMessage', {
           name: credit.student.firstName,
-          level: credit.levelName,
+          level: formatLevelName(credit.levelName),
           date: formatDate(credit.expiresOn, 'long'),
         })}
       />

@@ -109,7 +109,10 @@ export function BookMakeupScreen({ navigation, route }: MemberScreenProps<'BookM
       pullToRefresh={pullToRefresh}
     >
       {overdueAmount ? <OverdueBanner amount={overdueAmount} /> : null}
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[56, 76, 76, 76]} />}>
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton blockHeights={[56, 20, 76, 20, 76, 20, 76]} />}
+      >
         {({ credit }) =>
           options.length === 0 ? (
             <NoMakeupOptions

@@ -1,4 +1,5 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { absentSessionDetail, buildSessionDetail } from '../../../test/fixtures/absences';
 import { buildHome, buildScheduleEntry } from '../../../test/fixtures/schedule';
 import { createTestServices } from '../../../test/support/createTestServices';
@@ -15,7 +16,7 @@ const GET_DETAIL = 'GET /v1/attendances/{attendanceId}';
 const PUT_ABSENCE = 'PUT /v1/attendances/{attendanceId}/absence';
 const params = { attendanceId: 'attendance-1' };
 
-beforeEach(() => setWindowDimensions({ fontScale: 1 }));
+beforeEach(() => setWindowDimensions({ height: 568, fontScale: 1 }));
 
 async function renderDetail(detail: Schema<'SessionDetail'>, services = createTestServices()) {
   services.api.respondTo(GET_DETAIL, detail);
@@ -170,4 +171,32 @@ it('shows a relative no action and nothing about credits', async () => {
   await renderDetail(detail, createTestServices({ role: 'relative' }));
 
   expect(screen.queryByText(/credit|Report absence|Message the centre/)).not.toBeOnTheScreen();
+});
+
+it('puts the credit above the details after an absence', async () => {
+  await renderDetail(absentSessionDetail);
+
+  expect(screen.getAllByText(/has a make-up credit|Venue/)[0]).toHaveTextContent(
+    'Mia has a make-up credit',
+  );
+});
+
+describe('at 200% text on a small phone', () => {
+  const queryScrollingButton = (name: string) =>
+    within(screen.UNSAFE_getByType(ScrollView)).queryByRole('button', { name });
+
+  beforeEach(() => setWindowDimensions({ fontScale: 2 }));
+
+  it('pins Report absence when it is the only action', async () => {
+    await renderDetail(buildSessionDetail());
+
+    expect(screen.getByRole('button', { name: 'Report absence' })).toBeOnTheScreen();
+    expect(queryScrollingButton('Report absence')).toBeNull();
+  });
+
+  it('scrolls the actions with the content when there are two', async () => {
+    await renderDetail(absentSessionDetail);
+
+    expect(queryScrollingButton('Book make-up')).toBeOnTheScreen();
+  });
 });

@@ -53,6 +53,7 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
   const availableCreditId = detail?.credit?.status === 'available' ? detail.credit.id : null;
   const hasActions =
     isHolder && Boolean(canReport || availableCreditId || detail?.canWithdrawAbsence);
+  const hasOneShortAction = isOnline && !loadError && !detail?.canWithdrawAbsence;
 
   const openReportSheet = () => {
     // The cutoff may have passed since the screen loaded.
@@ -95,19 +96,23 @@ export function SessionDetailScreen({ navigation, route }: MemberScreenProps<'Se
     <Screen
       header={header}
       footer={entry && (loadError ? retryAction : hasActions && actions)}
+      isFooterPinned={hasOneShortAction}
       pullToRefresh={pullToRefresh}
     >
       <QueryContent
         query={{ data: entry, error: query.error, refetch: query.refetch }}
-        skeleton={<Skeleton blockHeights={[138, 170]} />}
+        skeleton={<Skeleton blockHeights={[138, 180]} />}
       >
         {(loadedEntry) => (
-          <SessionSummary entry={loadedEntry} absenceReason={detail?.absenceReason} />
+          <SessionSummary
+            entry={loadedEntry}
+            absenceReason={detail?.absenceReason}
+            creditNotice={isHolder && detail && <SessionCreditNotice detail={detail} />}
+          />
         )}
       </QueryContent>
       {isHolder && entry && (
         <>
-          {detail && <SessionCreditNotice detail={detail} />}
           <ListGroup>
             {detail?.movableEnrolmentId ? (
               <MoveClassRow enrolmentId={detail.movableEnrolmentId} />
