@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useJoinCentre } from '../../hooks/useProfile';
+import type { useJoinCentre } from '../../hooks/useProfile';
 import { SubmitFooter } from '../buttons/SubmitFooter';
 
-export function JoinFooter({ centreId }: { centreId: string }) {
+interface JoinFooterProps {
+  centreId: string;
+  /** The screen owns it, because a footer remounts when the window becomes short. */
+  joinCentre: ReturnType<typeof useJoinCentre>;
+}
+
+export function JoinFooter({ centreId, joinCentre }: JoinFooterProps) {
   const { t } = useTranslation('connect');
-  const joinCentre = useJoinCentre();
   return (
     <SubmitFooter
       label={t('join.submit')}

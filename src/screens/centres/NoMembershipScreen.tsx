@@ -12,6 +12,7 @@ import { IconIllustration } from '../../components/illustrations/IconIllustratio
 import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { useJoinCentre } from '../../hooks/useProfile';
 import { useServices } from '../../providers/ServicesContext';
 import { formatEmail } from '../../utils/lineBreaks';
 
@@ -20,11 +21,14 @@ export function NoMembershipScreen() {
   const { t } = useTranslation('connect');
   const navigation = useNavigation();
   const { centre, membershipId, profile } = useStore(useServices().sessionStore);
+  const joinCentre = useJoinCentre();
   const hasAccessEnded = membershipId !== null;
   const offeredCentre = hasAccessEnded ? null : centre;
 
   return (
-    <Screen footer={offeredCentre && <JoinFooter centreId={offeredCentre.id} />}>
+    <Screen
+      footer={offeredCentre && <JoinFooter centreId={offeredCentre.id} joinCentre={joinCentre} />}
+    >
       {offeredCentre ? (
         <JoinOffer centreName={offeredCentre.name} />
       ) : (
