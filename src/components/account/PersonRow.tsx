@@ -1,16 +1,18 @@
 import { clsx } from 'clsx';
-import { type PropsWithChildren, useContext } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../theme/colors';
-import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
 import { hasLongWord } from '../../utils/lineBreaks';
 import { Icon } from '../icons/Icon';
 import { Avatar } from '../students/Avatar';
 import { Text } from '../text/Text';
+import { LongWordScaleLimit } from './LongWordScaleLimit';
 
 interface PersonRowProps extends PropsWithChildren {
   name: string;
+  /** Follows `name` in a lighter weight, so that siblings are easy to tell apart. */
+  lastName?: string;
   tone: Tone;
   subtitle?: string;
   accessibilityHint?: string;
@@ -20,6 +22,7 @@ interface PersonRowProps extends PropsWithChildren {
 /** A ListGroup row. With large text a long `name` gets the full width and stops at 150%. */
 export function PersonRow({
   name,
+  lastName,
   tone,
   subtitle,
   accessibilityHint,
@@ -27,14 +30,16 @@ export function PersonRow({
   children,
 }: PersonRowProps) {
   const isLargeText = useIsLargeText();
-  const maxFontScale = useContext(MaxFontScaleContext);
-  const isNameLong = hasLongWord(name);
+  const fullName = lastName === undefined ? name : `${name} ${lastName}`;
   const rowClassName = clsx('flex-row items-center py-3 pl-4', isLargeText ? 'pr-1' : 'gap-3 pr-4');
   const content = (
-    <MaxFontScaleContext value={isNameLong ? REDUCED_MAX_FONT_SCALE : maxFontScale}>
+    <LongWordScaleLimit text={fullName}>
       {!isLargeText && <Avatar name={name} tone={tone} size={44} />}
       <View className="flex-1">
-        <Text variant="itemTitle">{name}</Text>
+        <Text variant="itemTitle">
+          {name}
+          {lastName !== undefined && <Text> {lastName}</Text>}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -42,7 +47,7 @@ export function PersonRow({
         )}
         {children}
       </View>
-    </MaxFontScaleContext>
+    </LongWordScaleLimit>
   );
 
   if (!onPress) {
@@ -56,7 +61,7 @@ export function PersonRow({
       className={clsx(rowClassName, 'active:bg-surfaceMuted')}
     >
       {content}
-      {!(isLargeText && isNameLong) && <Icon name="chevron-right" />}
+      {!(isLargeText && hasLongWord(fullName)) && <Icon name="chevron-right" />}
     </Pressable>
   );
 }

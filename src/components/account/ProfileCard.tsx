@@ -6,6 +6,7 @@ import { formatEmail } from '../../utils/lineBreaks';
 import { Pill } from '../feedback/Pill';
 import { ListGroup } from '../lists/ListGroup';
 import { Text } from '../text/Text';
+import { LongWordScaleLimit } from './LongWordScaleLimit';
 import { PersonRow } from './PersonRow';
 
 export function ProfileCard() {
@@ -22,9 +23,11 @@ export function ProfileCard() {
         onPress={() => navigation.navigate('PersonalDetails')}
       >
         {!isHolder && (
-          <Text variant="caption" color="textMuted">
-            {t('profile.sharedBy', { name: membership.holderName })}
-          </Text>
+          <LongWordScaleLimit text={membership.holderName}>
+            <Text variant="caption" color="textMuted">
+              {t('profile.sharedBy', { name: membership.holderName })}
+            </Text>
+          </LongWordScaleLimit>
         )}
         {!user.isEmailConfirmed && (
           <View className="mt-1.5">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../providers/ServicesContext';
+import { LongWordScaleLimit } from '../account/LongWordScaleLimit';
 import { Pill } from '../feedback/Pill';
 import { IconTile } from '../icons/IconTile';
 import { ListGroup } from '../lists/ListGroup';
@@ -20,21 +21,23 @@ export function MembershipList() {
       {profile.memberships.map((membership) => {
         const { id, role, centre, holderName } = membership;
         const isCurrent = id === membershipId;
+        const subtitle = t(`switch.${role}`, { town: centre.town, name: holderName });
         return (
-          <ListRow
-            key={id}
-            title={centre.name}
-            subtitle={t(`switch.${role}`, { town: centre.town, name: holderName })}
-            leading={
-              role === 'holder' ? (
-                <IconTile name="map-marker-outline" />
-              ) : (
-                <IconTile name="account-heart-outline" tone="pink" />
-              )
-            }
-            trailing={isCurrent && <Pill tone="primary" label={t('switch.current')} />}
-            onPress={isCurrent ? undefined : () => session.switchMembership(membership)}
-          />
+          <LongWordScaleLimit key={id} text={subtitle}>
+            <ListRow
+              title={centre.name}
+              subtitle={subtitle}
+              leading={
+                role === 'holder' ? (
+                  <IconTile name="map-marker-outline" />
+                ) : (
+                  <IconTile name="account-heart-outline" tone="pink" />
+                )
+              }
+              trailing={isCurrent && <Pill tone="primary" label={t('switch.current')} />}
+              onPress={isCurrent ? undefined : () => session.switchMembership(membership)}
+            />
+          </LongWordScaleLimit>
         );
       })}
     </ListGroup>

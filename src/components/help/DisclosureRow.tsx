@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { LongWordScaleLimit } from '../account/LongWordScaleLimit';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 
@@ -37,9 +38,11 @@ export function DisclosureRow({ title, subtitle, body }: DisclosureRowProps) {
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Pressable>
       {isExpanded && (
-        <Text color="textMuted" className="px-4 pb-4">
-          {body}
-        </Text>
+        <LongWordScaleLimit text={body}>
+          <Text color="textMuted" className="px-4 pb-4">
+            {body}
+          </Text>
+        </LongWordScaleLimit>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LongWordScaleLimit } from '../../components/account/LongWordScaleLimit';
 import { SubmitFooter } from '../../components/buttons/SubmitFooter';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -30,22 +31,24 @@ export function RelativeDeletion() {
         />
       }
     >
-      <EmptyState
-        illustration={<IconIllustration icon="hand-wave-outline" tone="amber" />}
-        title={t('heading', { context, holder })}
-        message={t('message', { context, holder })}
-      />
-      <ConfirmSheet
-        isDestructive
-        isVisible={isConfirming}
-        title={t('confirmTitle', { name: user.firstName })}
-        message={t('confirmMessage', { holder })}
-        confirmLabel={t('confirm', { context })}
-        isBusy={leaveAccount.isPending}
-        error={leaveAccount.error}
-        onConfirm={() => leaveAccount.mutate()}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <LongWordScaleLimit text={holder}>
+        <EmptyState
+          illustration={<IconIllustration icon="hand-wave-outline" tone="amber" />}
+          title={t('heading', { context })}
+          message={t('message', { context, holder })}
+        />
+        <ConfirmSheet
+          isDestructive
+          isVisible={isConfirming}
+          title={t('confirmTitle', { name: user.firstName })}
+          message={t('confirmMessage', { holder })}
+          confirmLabel={t('confirm', { context })}
+          isBusy={leaveAccount.isPending}
+          error={leaveAccount.error}
+          onConfirm={() => leaveAccount.mutate()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </LongWordScaleLimit>
     </Screen>
   );
 }
