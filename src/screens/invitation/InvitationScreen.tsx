@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormSkeleton } from '../../components/account/FormSkeleton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -47,7 +48,9 @@ export function InvitationScreen({ navigation, route }: AuthScreenProps<'Invitat
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          <Skeleton blockHeights={[120, 76, 76, 76]} />
+          <FormSkeleton fieldCount={3}>
+            <View className="h-32 rounded-hero bg-surfaceMuted" />
+          </FormSkeleton>
         )}
       </Screen>
     );

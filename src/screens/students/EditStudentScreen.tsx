@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormSkeleton } from '../../components/account/FormSkeleton';
 import { ErrorState } from '../../components/feedback/ErrorState';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useStudentDetail } from '../../hooks/useStudents';
@@ -18,7 +19,9 @@ export function EditStudentScreen({ route }: MemberScreenProps<'EditStudent'>) {
       {query.error ? (
         <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       ) : (
-        <Skeleton blockHeights={[72, 76, 76, 76, 120]} />
+        <FormSkeleton fieldCount={4}>
+          <View className="h-[72px] w-[72px] self-center rounded-full bg-surfaceMuted" />
+        </FormSkeleton>
       )}
     </Screen>
   );
