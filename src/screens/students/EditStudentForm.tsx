@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SubmitFooter } from '../../components/buttons/SubmitFooter';
-import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { DiscardGuard } from '../../components/feedback/DiscardGuard';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconTile } from '../../components/icons/IconTile';
@@ -15,6 +14,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useDeleteStudent, useUpdateStudent } from '../../hooks/useStudents';
 import type { Schema } from '../../services/apiTypes';
+import { DeleteStudentSheet } from './DeleteStudentSheet';
 import { StudentFields } from './StudentFields';
 import { useStudentForm } from './useStudentForm';
 
@@ -45,11 +45,6 @@ export function EditStudentForm({ student }: { student: Schema<'StudentDetail'> 
     setIsConfirmingDeletion(true);
   };
 
-  const confirmDeletion = () =>
-    deleteStudent.mutate(undefined, {
-      onSuccess: () => showSuccessToast(t('delete.success', { name })),
-    });
-
   return (
     <Screen
       header={<StackHeader title={t('edit.title')} />}
@@ -77,16 +72,12 @@ export function EditStudentForm({ student }: { student: Schema<'StudentDetail'> 
           />
         </ListGroup>
       )}
-      <ConfirmSheet
-        isDestructive
+      <DeleteStudentSheet
         isVisible={isConfirmingDeletion && !isFinished}
-        title={t('delete.title', { name })}
-        message={t('delete.message', { name })}
-        confirmLabel={t('delete.confirm')}
-        isBusy={deleteStudent.isPending}
-        error={deleteStudent.error}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirmingDeletion(false)}
+        name={name}
+        hasUnsavedChanges={form.formState.isDirty}
+        deleteStudent={deleteStudent}
+        onClose={() => setIsConfirmingDeletion(false)}
       />
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isFinished} />
     </Screen>

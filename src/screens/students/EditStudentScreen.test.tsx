@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildStudentDetail, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { EditStudentScreen } from './EditStudentScreen';
 
@@ -46,6 +47,18 @@ it('explains why a student with future sessions cannot be deleted', async () => 
   await confirmDeletion();
 
   expect(await screen.findByText(/There are still lessons booked/)).toBeOnTheScreen();
+});
+
+it('offers to open Messages when future sessions prevent the deletion', async () => {
+  const { api, onNavigate } = await renderEditStudent();
+  api.failWith('DELETE /v1/students/{studentId}', 'student_has_future_sessions', 409);
+  await confirmDeletion();
+
+  await pressButton('Message the centre');
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Tabs', params: { screen: 'Messages' } }),
+  );
 });
 
 it('offers Retry when the details cannot be loaded', async () => {

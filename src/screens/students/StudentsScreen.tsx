@@ -12,18 +12,16 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStudents } from '../../hooks/useStudents';
-import { useMembership } from '../../providers/MembershipContext';
 import type { MemberScreenProps } from '../../routes/paramLists';
 import { getStudentTone } from '../../theme/colors';
 
 export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
   const { t } = useTranslation('students');
-  const { isHolder } = useMembership();
   const isOnline = useIsOnline();
   const query = useStudents();
   const pullToRefresh = usePullToRefresh(query.refetch);
 
-  const footer = isHolder && query.data && (
+  const footer = query.data && (
     <>
       {!isOnline && <OfflineCaption message={t('list.offline')} />}
       <Button
@@ -55,21 +53,18 @@ export function StudentsScreen({ navigation }: MemberScreenProps<'Students'>) {
             <EmptyState
               illustration={<IconIllustration icon="account-child-outline" />}
               title={t('list.emptyTitle')}
-              message={t(isHolder ? 'list.emptyMessage' : 'list.emptyMessageForRelative')}
+              message={t('list.emptyMessage')}
             />
           ) : (
             <ListGroup>
               {students.map((student) => (
                 <PersonRow
                   key={student.id}
-                  name={`${student.firstName} ${student.lastName}`}
-                  subtitle={isHolder && student.isAccountHolder ? t('list.you') : undefined}
+                  name={student.firstName}
+                  lastName={student.lastName}
+                  subtitle={student.isAccountHolder ? t('list.you') : undefined}
                   tone={getStudentTone(student.colorIndex)}
-                  onPress={
-                    isHolder
-                      ? () => navigation.navigate('EditStudent', { studentId: student.id })
-                      : undefined
-                  }
+                  onPress={() => navigation.navigate('EditStudent', { studentId: student.id })}
                 />
               ))}
             </ListGroup>
