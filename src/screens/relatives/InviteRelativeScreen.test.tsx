@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { leo, mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -43,4 +43,15 @@ it('keeps the typed email when the server refuses', async () => {
 
   await screen.findByText('That person is already on your account.');
   expect(screen.getByLabelText('Their email')).toHaveDisplayValue('joan@example.com');
+});
+
+it('clears the refusal of an existing relative when the email is edited', async () => {
+  const { api } = await renderWithTypedEmail();
+  api.failWith('POST /v1/relatives', 'relative_already_added', 409);
+  await pressSend();
+  await screen.findByText('That person is already on your account.');
+
+  await userEvent.paste(screen.getByLabelText('Their email'), 'tom@example.com');
+
+  await waitFor(() => expect(screen.queryByText(/already on your account/)).toBeNull());
 });

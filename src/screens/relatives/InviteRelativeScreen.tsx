@@ -18,6 +18,8 @@ import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useInviteRelative } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { hasErrorCode } from '../../services/ApiError';
+import { getErrorMessage } from '../../services/getErrorMessage';
 import { emailSchema } from '../../utils/fieldSchemas';
 import { formatEmail } from '../../utils/lineBreaks';
 import { SharedStudentsField } from './SharedStudentsField';
@@ -35,11 +37,20 @@ export function InviteRelativeScreen({ navigation }: MemberScreenProps<'InviteRe
   const students = studentsQuery.data ?? [];
   const studentIds = chosenIds ?? students.map(({ id }) => id);
 
+  const moveErrorToField = (error: Error) => {
+    if (hasErrorCode(error, 'relative_already_added')) {
+      form.setError('email', { message: getErrorMessage(error) }, { shouldFocus: true });
+      inviteRelative.reset();
+    }
+  };
   const submitForm = form.handleSubmit(({ email }) => {
     if (studentIds.length > 0) {
       inviteRelative.mutate(
         { email, studentIds },
-        { onSuccess: () => showSuccessToast(t('invite.success', { email: formatEmail(email) })) },
+        {
+          onSuccess: () => showSuccessToast(t('invite.success', { email: formatEmail(email) })),
+          onError: moveErrorToField,
+        },
       );
     }
   });

@@ -18,10 +18,12 @@ function ScreenWithLeaveButton(props: MemberScreenProps<'RelativeDetail'>) {
   );
 }
 
+const longNameRelative = { ...activeRelative, id: 'relative-long', name: 'Joan Featherstonehaugh' };
+
 async function renderRelative(relativeId: string, Screen = RelativeDetailScreen) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/students', [mia, leo]);
-  services.api.respondTo('GET /v1/relatives', [activeRelative, expiredRelative]);
+  services.api.respondTo('GET /v1/relatives', [activeRelative, expiredRelative, longNameRelative]);
   const { onNavigate } = await renderScreen(Screen, {
     services,
     params: { relativeId },
@@ -56,8 +58,24 @@ it('names the relative before revoking their access', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: /Remove access/ }));
 
-  expect(screen.getByRole('heading', { name: 'Remove Joan Clarke?' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Joan Clarke will stop seeing/)).toBeOnTheScreen();
   expect(api.getInputs('DELETE /v1/relatives/{relativeId}')).toEqual([]);
+});
+
+it('stops the revocation message at 150% when the surname is long', async () => {
+  await renderRelative(longNameRelative.id);
+
+  await userEvent.press(screen.getByRole('button', { name: /Remove access/ }));
+
+  expect(screen.getByText(/will stop seeing/)).toHaveProp('maxFontSizeMultiplier', 1.5);
+});
+
+it('says that the link has expired before cancelling an expired invitation', async () => {
+  await renderRelative(expiredRelative.id);
+
+  await userEvent.press(screen.getByRole('button', { name: /Cancel invitation/ }));
+
+  expect(screen.getByText(/^The link we sent to .* has expired/)).toBeOnTheScreen();
 });
 
 it('hides Save when a change of shared students is undone', async () => {

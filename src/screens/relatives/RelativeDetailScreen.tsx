@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRelatives, useShareStudents } from '../../hooks/useRelatives';
 import { useStudents } from '../../hooks/useStudents';
 import type { MemberScreenProps } from '../../routes/paramLists';
@@ -30,6 +31,7 @@ function hasSameItems(left: string[], right: string[]): boolean {
 export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'RelativeDetail'>) {
   const { t } = useTranslation(['relatives', 'common']);
   const { relativeId } = route.params;
+  const isOnline = useIsOnline();
   const relativesQuery = useRelatives();
   const studentsQuery = useStudents();
   const shareStudents = useShareStudents(relativeId);
@@ -60,6 +62,7 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
     <Screen
       header={<StackHeader title={t('detail.title')} updatedAt={relativesQuery.dataUpdatedAt} />}
       footer={footer}
+      isFooterPinned={isOnline && !shareStudents.error}
     >
       <QueryContent query={relativesQuery} skeleton={<Skeleton blockHeights={[92, 64, 64]} />}>
         {() =>
@@ -77,7 +80,10 @@ export function RelativeDetailScreen({ navigation, route }: MemberScreenProps<'R
                 </PersonRow>
               </ListGroup>
               <InvitationNotice relative={relative} />
-              <QueryContent query={studentsQuery} skeleton={<Skeleton blockHeights={[64, 64]} />}>
+              <QueryContent
+                query={studentsQuery}
+                skeleton={<Skeleton blockHeights={[24, 64, 64]} />}
+              >
                 {(students) => (
                   <SharedStudentsField
                     students={students}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LongWordScaleLimit } from '../../components/account/LongWordScaleLimit';
 import { ConfirmSheet } from '../../components/feedback/ConfirmSheet';
 import { showSuccessToast } from '../../components/feedback/toasts';
 import { IconTile } from '../../components/icons/IconTile';
@@ -40,18 +41,24 @@ export function RevokeRelativeRow({ relative, onRevoked }: RevokeRelativeRowProp
           />
         </ListGroup>
       </View>
-      <ConfirmSheet
-        isDestructive
-        isVisible={isConfirming}
-        title={t('revoke.title', { name, context })}
-        message={t('revoke.message', { name, context })}
-        confirmLabel={t('revoke.action', { context })}
-        cancelLabel={t('revoke.keep', { context })}
-        isBusy={revokeRelative.isPending}
-        error={revokeRelative.error}
-        onConfirm={() => revokeRelative.mutate(undefined, { onSuccess: handleSuccess })}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <LongWordScaleLimit text={name}>
+        <ConfirmSheet
+          isDestructive
+          isVisible={isConfirming}
+          title={t('revoke.title', { context })}
+          message={
+            relative.status === 'expired'
+              ? t('revoke.expiredMessage', { name })
+              : t('revoke.message', { name, context })
+          }
+          confirmLabel={t('revoke.action', { context })}
+          cancelLabel={t('revoke.keep', { context })}
+          isBusy={revokeRelative.isPending}
+          error={revokeRelative.error}
+          onConfirm={() => revokeRelative.mutate(undefined, { onSuccess: handleSuccess })}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </LongWordScaleLimit>
     </>
   );
 }
