@@ -16,6 +16,7 @@ export function DeletionReminder() {
   }
   return (
     <Notice
+      isActionBelow
       tone="amber"
       icon="timer-sand"
       title={t('scheduledTitle', { date: formatLocalDate(erasesAt, 'long') })}

@@ -54,7 +54,7 @@ export function CentreResults({ search, onSelect }: CentreResultsProps) {
     );
   }
   if (!centres) {
-    return <Skeleton blockHeights={[118]} />;
+    return <Skeleton blockHeights={[120]} />;
   }
   return (
     <ListGroup>

@@ -43,7 +43,7 @@ export function HolderDeletion() {
 
   return (
     <Screen header={<StackHeader title={t('title')} />} footer={query.data && footer}>
-      <QueryContent query={query} skeleton={<Skeleton blockHeights={[76, 260]} />}>
+      <QueryContent query={query} skeleton={<Skeleton blockHeights={[28, 36, 272]} />}>
         {({ erasesAt, withdrawalDays }) =>
           erasesAt ? (
             <EmptyState
