@@ -26,7 +26,9 @@ const apiHost = isBrowser ? window.location.hostname : Constants.expoConfig?.hos
 const storedApiPort = isBrowser ? window.localStorage.getItem('apiPort') : null;
 const apiUrl = `http://${apiHost}:${storedApiPort ?? process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 
-const push = new FakePushService();
+const push = new FakePushService(
+  () => !isBrowser || window.confirm('Allow Lapwing to send notifications?'),
+);
 const services = createServices(apiUrl, {
   ...deviceAdapters,
   ...(isBrowser && browserAdapters),

@@ -30,13 +30,16 @@ export class FakePushService implements PushService {
   private readonly receivedListeners = new Set<(data: unknown) => void>();
   private readonly openedListeners = new Set<() => void>();
 
+  /** `promptForPermission` replaces the system prompt, and returns whether the user allowed it. */
+  constructor(private readonly promptForPermission: () => boolean = () => true) {}
+
   async getPermission() {
     return this.permission;
   }
 
   async requestPermission() {
     if (this.permission === 'undetermined') {
-      this.permission = 'granted';
+      this.permission = this.promptForPermission() ? 'granted' : 'denied';
     }
     return this.permission;
   }

@@ -1,3 +1,4 @@
+import { setLongHolderName } from './support/longName';
 import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';
 
@@ -11,15 +12,21 @@ scene('unconfirmed email', ({ app }) => openAccount(app, 'new'));
 
 scene('relative', ({ app }) => openAccount(app, 'relative'));
 
+scene('relative of a long name', async ({ app }) => {
+  await setLongHolderName(app);
+  await openAccount(app, 'relative');
+});
+
 scene('sign out', ({ app }) => openAccount(app, 'family', 'Sign out'));
 
 scene('appearance', ({ app }) => openAccount(app, 'family', 'Appearance'));
 
 scene('help', ({ app }) => openAccount(app, 'family', 'Help and about', 'can’t make a lesson'));
 
-scene('help for a relative', ({ app }) =>
-  openAccount(app, 'relative', 'Help and about', 'Can I book'),
-);
+scene('help for a relative', async ({ app }) => {
+  await setLongHolderName(app);
+  await openAccount(app, 'relative', 'Help and about', 'Can I book');
+});
 
 scene('licences', ({ app }) => openAccount(app, 'family', 'Help and about', 'Licences'));
 

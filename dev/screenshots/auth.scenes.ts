@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { SEEDED_PASSWORD, seededEmails } from '../seededLogins';
 import { fillFields } from './support/fillFields';
 import type { PreviewApp } from './support/PreviewApp';
@@ -6,6 +7,19 @@ import { scene } from './support/scene';
 async function openSignIn(app: PreviewApp) {
   const { membership } = await app.getSeededUser('family');
   await app.open('/', { session: { centre: membership.centre } });
+}
+
+async function registerKnownEmail(app: PreviewApp, page: Page) {
+  await openSignIn(app);
+  await app.tap('Register');
+  await fillFields(page, {
+    'First name': 'Anna',
+    'Last name': 'Clarke',
+    Phone: '07700 900123',
+    Email: seededEmails.family,
+    Password: SEEDED_PASSWORD,
+  });
+  await app.tap('Create account');
 }
 
 function openResetLink(app: PreviewApp) {
@@ -50,18 +64,12 @@ scene('register invalid', async ({ app, page }) => {
   await app.tap('Create account');
 });
 
-scene('register known email', async ({ app, page }) => {
-  await openSignIn(app);
-  await app.tap('Register');
-  await fillFields(page, {
-    'First name': 'Anna',
-    'Last name': 'Clarke',
-    Phone: '07700 900123',
-    Email: seededEmails.family,
-    Password: SEEDED_PASSWORD,
-  });
-  await app.tap('Create account');
+scene('register busy', async ({ app, page }) => {
+  await app.stall('POST /v1/auth/register');
+  await registerKnownEmail(app, page);
 });
+
+scene('register known email', ({ app, page }) => registerKnownEmail(app, page));
 
 scene('forgot password', async ({ app }) => {
   await openSignIn(app);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildMembership, otherCentre } from '../../test/fixtures/session';
 import { fillFields } from './support/fillFields';
+import { LONG_NAME } from './support/longName';
 import { openAccount } from './support/openAccount';
 import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
@@ -40,6 +41,13 @@ scene('connect camera denied', async ({ app, page }) => {
   await app.tap('Scan QR');
 });
 
+scene('connect camera blocked', async ({ app, page }) => {
+  page.on('dialog', (dialog) => void dialog.dismiss());
+  await openConnect(app);
+  await app.tap('Scan QR');
+  await app.tap('Scan QR');
+});
+
 scene('connect loading', async ({ app, page }) => {
   await app.stall('GET /v1/centres');
   await openConnect(app);
@@ -68,7 +76,7 @@ scene('access ended', async ({ app }) => {
 scene('switch centre', async ({ app }) => {
   const sharedMembership = buildMembership({
     role: 'relative',
-    holderName: 'Tom Reid',
+    holderName: LONG_NAME,
     centre: otherCentre,
   });
   await app.editResponse('GET /v1/profile', (profile) => ({

@@ -1,4 +1,5 @@
 import { buildMembership, otherCentre } from '../../test/fixtures/session';
+import { setLongHolderName } from './support/longName';
 import { openAccount } from './support/openAccount';
 import { scene } from './support/scene';
 
@@ -25,6 +26,11 @@ scene('account confirmation', ({ app }) =>
   openAccount(app, 'family', 'Delete account', 'Delete my account'),
 );
 
+scene('account busy', async ({ app }) => {
+  await app.stall('POST /v1/deletion-request');
+  await openAccount(app, 'family', 'Delete account', 'Delete my account', 'Yes, delete it');
+});
+
 scene('scheduled', async ({ app }) => {
   await app.respondTo('GET /v1/deletion-request', scheduledDeletion);
   await openAccount(app, 'family', 'Review');
@@ -36,6 +42,11 @@ scene('reminder', async ({ app }) => {
 });
 
 scene('login', ({ app }) => openAccount(app, 'relative', 'Delete login'));
+
+scene('login confirmation', async ({ app }) => {
+  await setLongHolderName(app);
+  await openAccount(app, 'relative', 'Delete login', 'Delete my login');
+});
 
 scene('leave family', async ({ app }) => {
   await app.editResponse('GET /v1/profile', (profile) => ({

@@ -15,6 +15,11 @@ scene('details pending email', async ({ app }) => {
   await openAccount(app, 'family', seededEmails.family);
 });
 
+scene('details busy', async ({ app }) => {
+  await app.stall('PUT /v1/profile/details');
+  await openAccount(app, 'family', seededEmails.family, 'Save');
+});
+
 scene('details error', async ({ app }) => {
   await app.failWith('PUT /v1/profile/details');
   await openAccount(app, 'family', seededEmails.family, 'Save');

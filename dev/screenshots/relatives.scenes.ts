@@ -1,7 +1,19 @@
+import { expiredRelative } from '../../test/fixtures/relatives';
 import { centre } from '../../test/fixtures/session';
 import { fillFields } from './support/fillFields';
+import { LONG_NAME } from './support/longName';
 import { openAccount } from './support/openAccount';
+import type { PreviewApp } from './support/PreviewApp';
 import { scene } from './support/scene';
+
+function expireInvitations(app: PreviewApp) {
+  const { status, invitationExpiresAt } = expiredRelative;
+  return app.editResponse('GET /v1/relatives', (relatives) =>
+    relatives.map((relative) =>
+      relative.status === 'invited' ? { ...relative, status, invitationExpiresAt } : relative,
+    ),
+  );
+}
 
 scene('list', ({ app }) => openAccount(app, 'family', 'Relatives'));
 
@@ -39,9 +51,43 @@ scene('invited relative', ({ app }) =>
   openAccount(app, 'family', 'Relatives', 'david@example.com'),
 );
 
+scene('resend busy', async ({ app }) => {
+  await app.stall('POST /v1/relatives/{relativeId}/invitation');
+  await openAccount(app, 'family', 'Relatives', 'david@example.com', 'Resend');
+});
+
+scene('expired relative', async ({ app }) => {
+  await expireInvitations(app);
+  await openAccount(app, 'family', 'Relatives', 'david@example.com');
+});
+
+scene('cancel expired invitation', async ({ app }) => {
+  await expireInvitations(app);
+  await openAccount(app, 'family', 'Relatives', 'david@example.com', 'Cancel invitation');
+});
+
+scene('removed relative', async ({ app }) => {
+  await openAccount(app, 'family', 'Relatives', 'david@example.com');
+  await app.failWith('POST /v1/relatives/{relativeId}/invitation', 'not_found', 404);
+  await app.respondTo('GET /v1/relatives', []);
+  await app.tap('Resend');
+});
+
+scene('sharing loading', async ({ app }) => {
+  await app.stall('GET /v1/students');
+  await openAccount(app, 'family', 'Relatives', 'Margaret');
+});
+
 scene('sharing edited', ({ app }) => openAccount(app, 'family', 'Relatives', 'Margaret', 'Leo'));
 
 scene('revoke', ({ app }) => openAccount(app, 'family', 'Relatives', 'Margaret', 'Remove access'));
+
+scene('revoke long name', async ({ app }) => {
+  await app.editResponse('GET /v1/relatives', (relatives) =>
+    relatives.map((relative) => ({ ...relative, name: relative.name && LONG_NAME })),
+  );
+  await openAccount(app, 'family', 'Relatives', LONG_NAME, 'Remove access');
+});
 
 scene('cancel invitation', ({ app }) =>
   openAccount(app, 'family', 'Relatives', 'david@example.com', 'Cancel invitation'),
@@ -54,7 +100,12 @@ for (const acceptanceMethod of ['register', 'sign_in', 'set_password'] as const)
       centre,
       holderFirstName: 'Anna',
       studentNames: ['Mia', 'Leo'],
-      invitee: { email: 'david@example.com', firstName: '', lastName: '', phone: '' },
+      invitee: {
+        email: 'david.montgomery.clarke@postbox.example.com',
+        firstName: '',
+        lastName: '',
+        phone: '',
+      },
       acceptanceMethod,
     });
     await app.open('/invitation?token=scene');

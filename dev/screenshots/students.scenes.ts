@@ -49,6 +49,11 @@ scene('edit error', async ({ app }) => {
   await openAccount(app, 'family', /^Students/, 'Mia Clarke');
 });
 
+scene('edit busy', async ({ app }) => {
+  await app.stall('PUT /v1/students/{studentId}');
+  await openAccount(app, 'family', /^Students/, 'Mia Clarke', 'Save');
+});
+
 scene('edit offline', async ({ app }) => {
   await openAccount(app, 'family', /^Students/, 'Mia Clarke');
   await app.goOffline();
