@@ -31,7 +31,12 @@ export function PersonRow({
 }: PersonRowProps) {
   const isLargeText = useIsLargeText();
   const fullName = lastName === undefined ? name : `${name} ${lastName}`;
-  const rowClassName = clsx('flex-row items-center py-3 pl-4', isLargeText ? 'pr-1' : 'gap-3 pr-4');
+  const hasChevron = onPress !== undefined && !(isLargeText && hasLongWord(fullName));
+  const largeTextPadding = hasChevron ? 'pr-1' : 'pr-3';
+  const rowClassName = clsx(
+    'flex-row items-center py-3 pl-4',
+    isLargeText ? largeTextPadding : 'gap-3 pr-4',
+  );
   const content = (
     <LongWordScaleLimit text={fullName}>
       {!isLargeText && <Avatar name={name} tone={tone} size={44} />}
@@ -61,7 +66,7 @@ export function PersonRow({
       className={clsx(rowClassName, 'active:bg-surfaceMuted')}
     >
       {content}
-      {!(isLargeText && hasLongWord(fullName)) && <Icon name="chevron-right" />}
+      {hasChevron && <Icon name="chevron-right" />}
     </Pressable>
   );
 }
