@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/icons/Icon';
 import { useDataChangeEvents } from '../hooks/useDataChangeEvents';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useOpenedNotification } from '../hooks/useOpenedNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useScreenReaderAnnouncement } from '../hooks/useScreenReaderAnnouncement';
 import { useMembership } from '../providers/MembershipContext';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
@@ -48,6 +50,8 @@ export function MemberTabs() {
   useDataChangeEvents();
   usePushRegistration();
   useOpenedNotification();
+  // Not in OfflineStrip, which every mounted screen renders.
+  useScreenReaderAnnouncement(useIsOnline() ? undefined : t('offline.label'));
 
   return (
     <Tabs.Navigator

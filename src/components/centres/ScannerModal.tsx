@@ -11,6 +11,7 @@ import { ThemeScope } from '../../theme/ThemeScope';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { ErrorNotice } from '../feedback/ErrorNotice';
+import { LiveText } from '../text/LiveText';
 import { Text } from '../text/Text';
 import { ScanFrame } from './ScanFrame';
 
@@ -78,9 +79,9 @@ export function ScannerModal({ onResolve, onCameraError, onClose }: ScannerModal
                   <Button label={t('scan.again')} onPress={resumeScanning} />
                 </>
               ) : (
-                <Text variant="bodyStrong" aria-live="polite" className="py-1 text-center">
+                <LiveText variant="bodyStrong" className="py-1 text-center">
                   {t(resolveQrCode.isPending ? 'scan.checking' : 'scan.instruction')}
-                </Text>
+                </LiveText>
               )}
               <Button variant="plain" label={t('scan.search')} onPress={onClose} />
             </View>

@@ -21,10 +21,7 @@ export function OfflineStrip({ updatedAt }: { updatedAt: number }) {
       ? t('offline.lastUpdated', { time: datePrefix + formatTime(updatedAt) })
       : t('offline.label');
   return (
-    <View
-      aria-live="polite"
-      className="mb-3 flex-row items-center justify-center gap-2 bg-surfaceMuted px-4 py-2"
-    >
+    <View className="mb-3 flex-row items-center justify-center gap-2 bg-surfaceMuted px-4 py-2">
       <Icon name="cloud-off-outline" size={16} />
       <Text variant="captionStrong" color="textMuted" className="shrink">
         {label}

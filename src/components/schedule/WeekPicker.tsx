@@ -9,7 +9,7 @@ import type { EntriesByDate } from '../../utils/scheduleEntries';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { PAGE_MARGIN } from '../layout/Screen';
-import { Text } from '../text/Text';
+import { LiveText } from '../text/LiveText';
 import { WeekDayButton } from './WeekDayButton';
 
 const DAYS_PER_WEEK = 7;
@@ -75,9 +75,9 @@ export function WeekPicker({ today, selectedDate, entriesByDate, onSelect }: Wee
             isDisabled={!hasEarlierWeek}
             onPress={() => selectWeek(-1)}
           />
-          <Text variant="captionStrong" aria-live="polite" className="w-[108px] shrink text-center">
+          <LiveText variant="captionStrong" className="w-[108px] shrink text-center">
             {hasEarlierWeek ? rangeLabel : t('week.current')}
-          </Text>
+          </LiveText>
           <IconButton
             icon="chevron-right"
             label={t('week.next')}

@@ -15,6 +15,7 @@ import { TextField } from '../../components/inputs/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SectionHeader } from '../../components/text/SectionHeader';
+import { LiveText } from '../../components/text/LiveText';
 import { Text } from '../../components/text/Text';
 import { useAwayPreview, useReportAwayPeriod } from '../../hooks/useAwayPeriod';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
@@ -72,9 +73,9 @@ export function AwayForm({ params, students }: AwayFormProps) {
       <ErrorNotice error={reportAwayPeriod.error} />
       {!isOnline && <CallCentreNotice />}
       {isOnline && sessions.length > 0 && (
-        <Text color="textMuted" aria-live="polite" className="text-center">
+        <LiveText color="textMuted" className="text-center">
           {t('summary', { count: creditCount })}
-        </Text>
+        </LiveText>
       )}
       <Button
         label={t('confirm', { count: sessions.length })}
