@@ -22,6 +22,8 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps) {
   const colors = useColors();
+  // react-native-web takes the thumb colour of a switch that is on from a second prop.
+  const thumbColors = { thumbColor: colors.onHero, activeThumbColor: colors.onHero };
   return (
     <ListRow
       {...rowProps}
@@ -31,7 +33,7 @@ export function SwitchRow({
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
-          thumbColor={colors.onHero}
+          {...thumbColors}
           trackColor={{ false: colors.borderStrong, true: colors.primary }}
         />
       }
