@@ -22,7 +22,7 @@ it('warns that an unsent message will be deleted', async () => {
 it('signs out once the member confirms', async () => {
   const { sessionStore } = await openConfirmationWithUnsentMessage();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete and sign out' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out anyway' }));
 
   expect(sessionStore.getState()).toMatchObject({ profile: null, signOutReason: 'voluntary' });
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useMembership } from '../../providers/MembershipContext';
@@ -7,13 +8,14 @@ import { Avatar } from '../students/Avatar';
 import { Text } from '../text/Text';
 
 interface TabHeaderProps {
-  caption: string;
+  caption?: string;
   title: string;
+  action?: ReactNode;
   /** `dataUpdatedAt` of the tab's query, for the offline strip. */
   updatedAt: number;
 }
 
-export function TabHeader({ caption, title, updatedAt }: TabHeaderProps) {
+export function TabHeader({ caption, title, action, updatedAt }: TabHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useMembership();
@@ -21,13 +23,16 @@ export function TabHeader({ caption, title, updatedAt }: TabHeaderProps) {
     <View>
       <View className="flex-row items-center gap-3 px-4 pb-3 pt-2">
         <View className="flex-1">
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
+          {caption !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          )}
           <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         </View>
+        {action}
         <Pressable
           role="button"
           aria-label={t('openAccount')}

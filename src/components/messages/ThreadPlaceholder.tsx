@@ -3,9 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { useMembership } from '../../providers/MembershipContext';
 import { EmptyState } from '../feedback/EmptyState';
 import { RetryNotice } from '../feedback/RetryNotice';
-import { Skeleton } from '../feedback/Skeleton';
 import { IconIllustration } from '../illustrations/IconIllustration';
 import { PAGE_MARGIN } from '../layout/Screen';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 interface ThreadPlaceholderProps {
   isLoaded: boolean;
@@ -34,9 +34,7 @@ export function ThreadPlaceholder({ isLoaded, error, onRetry }: ThreadPlaceholde
           {error ? (
             <RetryNotice title={t('loadFailed')} error={error} onRetry={onRetry} />
           ) : (
-            <View className="w-4/5">
-              <Skeleton blockHeights={[56, 42, 56]} />
-            </View>
+            <ThreadSkeleton />
           )}
         </View>
       )}
