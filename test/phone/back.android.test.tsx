@@ -1,8 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { buildBookableClasses, buildBooking, swimming } from '../fixtures/booking';
 import { pressButton } from '../support/pressButton';
-import { openAbsenceSheet, openSecondBookingStep, renderPhoneApp } from './renderPhoneApp';
+import {
+  openAbsenceSheet,
+  openEditedForm,
+  openSecondBookingStep,
+  renderPhoneApp,
+} from './renderPhoneApp';
 
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
 
@@ -39,9 +44,7 @@ it('returns to Home, not to a booking step, from a confirmed booking', async () 
 
 it('asks before discarding typed text', async () => {
   await renderPhoneApp();
-  await pressButton('Book a class');
-  await pressButton('Add a student');
-  await userEvent.paste(await screen.findByLabelText('First name'), 'Leo');
+  await openEditedForm();
 
   await pressBackButton();
 

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { buildBillingOverview } from '../fixtures/billing';
 import { buildSessionDetail } from '../fixtures/absences';
@@ -29,4 +29,10 @@ export async function openSecondBookingStep(): Promise<void> {
 export async function openAbsenceSheet(): Promise<void> {
   await pressButton(/Swimming · Stage 3/);
   await pressButton('Report absence');
+}
+
+export async function openEditedForm(): Promise<void> {
+  await pressButton('Book a class');
+  await pressButton('Add a student');
+  await userEvent.paste(await screen.findByLabelText('First name'), 'Leo');
 }

@@ -5,7 +5,9 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ErrorNotice } from '../../src/components/feedback/ErrorNotice';
 import { Screen } from '../../src/components/layout/Screen';
+import { Sheet } from '../../src/components/layout/Sheet';
 import { Text } from '../../src/components/text/Text';
+import '../../src/locales/i18n';
 import { setWindowDimensions } from '../support/setWindowDimensions';
 
 const insets = { top: 59, bottom: 34, left: 0, right: 0 };
@@ -39,6 +41,13 @@ it('keeps the footer above the home indicator', () => {
   renderWithInsets(<Screen footer={footer} />);
 
   expect(getFooterContainer().props.style.paddingBottom).toBeGreaterThan(insets.bottom);
+});
+
+it("keeps a sheet's content above the home indicator", () => {
+  renderWithInsets(<Sheet isVisible title="Title" onClose={jest.fn()} />);
+
+  const content = screen.root.find((node) => node.props.style?.paddingBottom !== undefined);
+  expect(content.props.style.paddingBottom).toBeGreaterThan(insets.bottom);
 });
 
 it('leaves the bottom inset to the tab bar inside a tab', () => {
