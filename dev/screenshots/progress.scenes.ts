@@ -115,6 +115,12 @@ scene('all awards', async ({ app }) => {
   await app.tap(/^See all \d/);
 });
 
+scene('all awards offline', async ({ app }) => {
+  await openProgress(app);
+  await app.tap(/^See all \d/);
+  await app.goOffline();
+});
+
 scene('awards loading', async ({ app, page }) => {
   await app.stall('GET /v1/awards');
   await openProgress(app);
@@ -167,6 +173,11 @@ scene('progress error', async ({ app }) => {
 });
 
 scene('progress relative', ({ app }) => openProgress(app, 'relative'));
+
+scene('progress relative with nothing shared', async ({ app }) => {
+  await app.respondTo('GET /v1/progress', []);
+  await openProgress(app, 'relative');
+});
 
 scene('many awards', async ({ app }) => {
   await openProgress(app, 'large');

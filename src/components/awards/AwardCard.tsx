@@ -9,7 +9,7 @@ import { useAwardText } from './useAwardText';
 
 export function AwardCard({ award }: { award: Schema<'Award'> }) {
   const { t } = useTranslation('progress');
-  const { kind, date } = useAwardText(award, 'weekdayLong');
+  const { kind, byline } = useAwardText(award, 'weekdayLong');
   return (
     <View className="rounded-hero bg-surface px-5 pb-7 pt-2">
       <View className="h-56 items-center justify-center">
@@ -33,7 +33,7 @@ export function AwardCard({ award }: { award: Schema<'Award'> }) {
         {t('awardDetail.note', { note: award.note })}
       </Text>
       <Text variant="caption" color="textMuted" className="mt-5 text-center">
-        {award.awardedBy} · {date}
+        {byline}
       </Text>
     </View>
   );

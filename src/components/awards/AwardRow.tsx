@@ -11,7 +11,7 @@ import { useAwardText } from './useAwardText';
 export function AwardRow({ award }: { award: Schema<'Award'> }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { kind, date, label } = useAwardText(award, 'long');
+  const { kind, byline, label } = useAwardText(award, 'long');
   return (
     <Pressable
       role="button"
@@ -26,11 +26,11 @@ export function AwardRow({ award }: { award: Schema<'Award'> }) {
           <Text variant="itemTitle">{kind}</Text>
           {!award.seen && <NewAwardMark />}
         </View>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={isLargeText ? 4 : 2}>
           {award.note}
         </Text>
         <Text variant="caption" color="textMuted">
-          {date} · {award.awardedBy}
+          {byline}
         </Text>
       </View>
       {!isLargeText && <Icon name="chevron-right" />}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { useAwards } from '../../hooks/useAwards';
 import type { Schema } from '../../services/apiTypes';
 import { RetryNotice } from '../feedback/RetryNotice';
-import { Skeleton } from '../feedback/Skeleton';
 import { SectionHeader } from '../text/SectionHeader';
 import { AwardsStrip } from './AwardsStrip';
+import { AwardsStripSkeleton } from './AwardsStripSkeleton';
 import { NoAwardsCard } from './NoAwardsCard';
 import { SiblingAwards } from './SiblingAwards';
 
@@ -29,7 +29,7 @@ export function AwardsSection({ student, query }: AwardsSectionProps) {
             onRetry={() => void query.refetch()}
           />
         ) : (
-          <Skeleton blockHeights={[122]} />
+          <AwardsStripSkeleton />
         )}
       </>
     );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { isSameYear, type DateStyle } from '../../utils/dates';
 
@@ -7,10 +8,12 @@ import { isSameYear, type DateStyle } from '../../utils/dates';
 export function useAwardText(award: Schema<'Award'>, dateStyle: DateStyle) {
   const { t } = useTranslation('progress');
   const { today, getLocalDate, formatRelativeDate } = useCentreFormat();
+  const isLargeText = useIsLargeText();
   const awardDate = getLocalDate(award.awardedAt);
   const isThisYear = isSameYear(awardDate, today);
   const date = formatRelativeDate(awardDate, isThisYear ? dateStyle : 'shortWithYear');
   const kind = t(`awards.kinds.${award.kind}`);
   const label = t(award.seen ? 'awards.label' : 'awards.unseenLabel', { kind, date });
-  return { kind, date, label };
+  const byline = [award.awardedBy, date].join(isLargeText ? '\n' : ' · ');
+  return { kind, date, byline, label };
 }

@@ -6,6 +6,7 @@ import { useRecentCompletion } from '../../hooks/useRecentCompletion';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import { useServices } from '../../providers/ServicesContext';
 import type { Schema } from '../../services/apiTypes';
+import { formatLevelName } from '../../utils/formatClassName';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../icons/Icon';
 import { SpringIn } from '../illustrations/SpringIn';
@@ -23,7 +24,10 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
   const { haptics } = useServices();
   const isLargeText = useIsLargeText();
   const title = completion
-    ? t('levelCompleted.title', { name: student.firstName, level: completion.level.name })
+    ? t('levelCompleted.title', {
+        name: student.firstName,
+        level: formatLevelName(completion.level.name),
+      })
     : undefined;
   useScreenReaderAnnouncement(title);
   useEffect(() => {
@@ -43,7 +47,7 @@ export function LevelCompletedCard({ student, pathway }: LevelCompletedCardProps
       </Text>
       <Text variant="caption" color="onHeroMuted">
         {nextLevel
-          ? t('levelCompleted.nextLevel', { level: nextLevel.name })
+          ? t('levelCompleted.nextLevel', { level: formatLevelName(nextLevel.name) })
           : t('levelCompleted.lastLevel', { pathway: pathway.name })}
       </Text>
     </>

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwardCard } from '../../components/awards/AwardCard';
+import { AwardCardSkeleton } from '../../components/awards/AwardCardSkeleton';
 import { AwardCounts } from '../../components/awards/AwardCounts';
 import { SharePdfButton } from '../../components/documents/SharePdfButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -67,7 +67,7 @@ export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'Awar
           error: awardsQuery.error,
           refetch: awardsQuery.refetch,
         }}
-        skeleton={<Skeleton blockHeights={[416, 116]} />}
+        skeleton={<AwardCardSkeleton />}
       >
         {(awards) =>
           award ? (

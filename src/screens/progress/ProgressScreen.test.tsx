@@ -68,6 +68,18 @@ it('offers booking for a chosen student who has no level', async () => {
   expect(screen.getByRole('button', { name: 'Book a class' })).toBeOnTheScreen();
 });
 
+it('skips the student step when booking for a student who has no level', async () => {
+  const { onNavigate } = await renderProgress({
+    progress: [buildProgress({ student: leo, pathways: [] })],
+  });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Book a class' }));
+
+  expect(onNavigate).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'BookProgram', params: { student: leo } }),
+  );
+});
+
 it('offers no booking to a relative of a student who has no level', async () => {
   await renderProgress({
     progress: [buildProgress({ pathways: [] })],

@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AwardsSection } from '../../components/awards/AwardsSection';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PushPrompt } from '../../components/notifications/PushPrompt';
@@ -13,6 +12,7 @@ import { NoLevelCard } from '../../components/progress/NoLevelCard';
 import { NoStudentsState } from '../../components/progress/NoStudentsState';
 import { PathwayCard } from '../../components/progress/PathwayCard';
 import { PathwayChoice } from '../../components/progress/PathwayChoice';
+import { ProgressSkeleton } from '../../components/progress/ProgressSkeleton';
 import { StudentChips } from '../../components/students/StudentChips';
 import { useAwards } from '../../hooks/useAwards';
 import { useInvalidate } from '../../hooks/useInvalidate';
@@ -75,9 +75,7 @@ export function ProgressScreen({
             />
           </>
         )}
-        {!pathway && openAssessments.length === 0 && (
-          <NoLevelCard studentName={student.firstName} />
-        )}
+        {!pathway && openAssessments.length === 0 && <NoLevelCard student={student} />}
         <AwardsSection student={student} query={awardsQuery} />
         <PushPrompt />
       </>
@@ -95,7 +93,7 @@ export function ProgressScreen({
       }
       pullToRefresh={pullToRefresh}
     >
-      <QueryContent query={progressQuery} skeleton={<Skeleton blockHeights={[40, 380, 152]} />}>
+      <QueryContent query={progressQuery} skeleton={<ProgressSkeleton />}>
         {renderContent}
       </QueryContent>
     </Screen>
