@@ -35,6 +35,7 @@ it('shortens the placeholder to one word at 200% text', async () => {
 it('omits the announcements row at 200% text', async () => {
   await renderOnSmallPhone();
 
+  await screen.findByRole('button', { name: 'Announcements, 1 new' });
   expect(screen.queryByText('Announcements')).toBeNull();
 });
 
