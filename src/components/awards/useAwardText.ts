@@ -4,6 +4,8 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
 import { isSameYear, type DateStyle } from '../../utils/dates';
 
+const MAX_INLINE_NAME_LENGTH = 16;
+
 /** `dateStyle` applies within the current year; an older award shows its year. */
 export function useAwardText(award: Schema<'Award'>, dateStyle: DateStyle) {
   const { t } = useTranslation('progress');
@@ -14,6 +16,7 @@ export function useAwardText(award: Schema<'Award'>, dateStyle: DateStyle) {
   const date = formatRelativeDate(awardDate, isThisYear ? dateStyle : 'shortWithYear');
   const kind = t(`awards.kinds.${award.kind}`);
   const label = t(award.seen ? 'awards.label' : 'awards.unseenLabel', { kind, date });
-  const byline = [award.awardedBy, date].join(isLargeText ? '\n' : ' · ');
+  const isDateBelowName = isLargeText || award.awardedBy.length > MAX_INLINE_NAME_LENGTH;
+  const byline = [award.awardedBy, date].join(isDateBelowName ? '\n' : ' · ');
   return { kind, date, byline, label };
 }

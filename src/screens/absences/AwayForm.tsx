@@ -16,7 +16,6 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SectionHeader } from '../../components/text/SectionHeader';
 import { LiveText } from '../../components/text/LiveText';
-import { Text } from '../../components/text/Text';
 import { useAwayPreview, useReportAwayPeriod } from '../../hooks/useAwayPeriod';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
