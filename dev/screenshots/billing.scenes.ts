@@ -100,6 +100,14 @@ scene('payment received', async ({ app }) => {
   await app.tap(/^Pay £/);
 });
 
+scene('payment loading', async ({ app }) => {
+  const pendingPayments = [buildPayment()];
+  await app.editResponse('GET /v1/billing', (billing) => ({ ...billing, pendingPayments }));
+  await app.stall('GET /v1/payments/{paymentId}');
+  await openBilling(app, 'family');
+  await app.tap(/^View$/);
+});
+
 scene('empty', ({ app }) => openBilling(app, 'new'));
 
 scene('card refused with no payments', async ({ app }) => {

@@ -20,6 +20,8 @@ const CLASSES_ENDPOINT = 'GET /v1/students/{studentId}/programs/{programId}/clas
 
 const longOption = buildBookingOption({
   weekday: 4,
+  firstStartsAt: '2027-01-14T16:00:00Z',
+  lastStartsAt: '2027-03-18T16:00:00Z',
   amount: '1234.50',
   pricePerSession: '123.45',
   instructor: 'Alexandra Featherstonehaugh-Cholmondeley',
@@ -134,6 +136,21 @@ scene('no programs', async ({ app }) => {
 scene('programs loading', async ({ app }) => {
   await app.stall('GET /v1/programs');
   await openStep(app, 2);
+});
+
+scene('students loading', async ({ app }) => {
+  await app.stall('GET /v1/students');
+  await openStep(app, 1);
+});
+
+scene('programs error', async ({ app }) => {
+  await app.failWith('GET /v1/programs');
+  await openStep(app, 2);
+});
+
+scene('level loading', async ({ app }) => {
+  await app.stall('POST /v1/level-checks');
+  await openStep(app, 3);
 });
 
 scene('level error', async ({ app }) => {

@@ -85,6 +85,14 @@ scene('confirm at reception with long content', async ({ app }) => {
   await openConfirmation(app);
 });
 
+scene('confirm error with a long instructor name', async ({ app }) => {
+  const options = [buildMoveOption({ instructor: 'Alexandra Featherstonehaugh-Cholmondeley' })];
+  await app.respondTo(GET_OPTIONS, buildMoveOptions({ options }));
+  await app.failWith(POST_MOVE);
+  await openConfirmation(app);
+  await app.tap(/^Pay £/);
+});
+
 scene('confirm busy', async ({ app }) => {
   await app.respondTo(GET_OPTIONS, buildMoveOptions());
   await app.stall(POST_MOVE);

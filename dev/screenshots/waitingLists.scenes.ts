@@ -49,6 +49,8 @@ scene('entries', ({ app }) => tapFromHome(app, 'in line'));
 
 scene('leave', ({ app }) => tapFromHome(app, 'in line', 'Leave the list'));
 
+scene('decline', ({ app }) => tapFromHome(app, 'in line', 'Decline this spot'));
+
 scene('entries empty', async ({ app }) => {
   await tapFromHome(app, 'in line', 'Leave the list');
   await app.respondTo('DELETE /v1/waiting-list-entries/{entryId}', undefined);

@@ -1,4 +1,5 @@
 import { useCentreFormat } from '../../hooks/useCentreFormat';
+import { joinLastWords } from '../../utils/joinLastWords';
 import { HeroCard } from '../layout/HeroCard';
 import { Text } from '../text/Text';
 
@@ -19,7 +20,7 @@ export function AmountHero({ label, amount, description }: AmountHeroProps) {
       <Text variant="price" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(amount)}
       </Text>
-      <Text color="onHeroMuted">{description}</Text>
+      <Text color="onHeroMuted">{joinLastWords(description)}</Text>
     </HeroCard>
   );
 }

@@ -20,7 +20,7 @@ export function InvoiceRow({ invoice, onPress }: InvoiceRowProps) {
   return (
     <TransactionRow
       title={invoice.description}
-      subtitle={invoice.studentFirstName ? `${invoice.studentFirstName} · ${date}` : date}
+      details={[invoice.studentFirstName, date]}
       amount={invoice.amount}
       status={getInvoicePill(invoice)}
       onPress={onPress}

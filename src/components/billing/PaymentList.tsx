@@ -14,10 +14,12 @@ import { TransactionRow } from './TransactionRow';
 interface PaymentListProps {
   payments: Schema<'Payment'>[];
   title?: string;
+  /** Already shown above the list, so a payment with this description is titled by its method. */
+  invoiceDescription?: string;
 }
 
 /** Each payment is followed by its refunds. */
-export function PaymentList({ payments, title }: PaymentListProps) {
+export function PaymentList({ payments, title, invoiceDescription }: PaymentListProps) {
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   const { formatLocalDate } = useCentreFormat();
@@ -37,14 +39,21 @@ export function PaymentList({ payments, title }: PaymentListProps) {
       ? formatCard(card)
       : t(method === 'reception' ? 'payments.atReception' : 'payments.byCard');
 
+  function describePayment(payment: Schema<'Payment'>) {
+    const date = formatLocalDate(payment.createdAt, 'shortWithYear');
+    const method = describeMethod(payment);
+    return payment.description === invoiceDescription
+      ? { title: method, details: [date] }
+      : { title: payment.description, details: [date, method] };
+  }
+
   return (
     <>
       <ListGroup title={title}>
         {visibleItems.flatMap((payment) => [
           <TransactionRow
             key={payment.id}
-            title={payment.description}
-            subtitle={`${formatLocalDate(payment.createdAt, 'shortWithYear')} · ${describeMethod(payment)}`}
+            {...describePayment(payment)}
             amount={payment.amount}
             status={getPaymentPill(payment)}
             onPress={
@@ -57,7 +66,7 @@ export function PaymentList({ payments, title }: PaymentListProps) {
             <TransactionRow
               key={refund.id}
               title={t(`payments.refundReasons.${refund.reason}`)}
-              subtitle={formatLocalDate(refund.createdAt, 'shortWithYear')}
+              details={[formatLocalDate(refund.createdAt, 'shortWithYear')]}
               amount={`-${refund.amount}`}
               status={getRefundPill(refund)}
             />

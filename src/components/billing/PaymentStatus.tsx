@@ -3,6 +3,7 @@ import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useScreenReaderAnnouncement } from '../../hooks/useScreenReaderAnnouncement';
 import type { Schema } from '../../services/apiTypes';
+import { joinLastWords } from '../../utils/joinLastWords';
 import type { PaymentState } from '../../utils/payments';
 import { EmptyState } from '../feedback/EmptyState';
 import { Notice } from '../feedback/Notice';
@@ -38,11 +39,6 @@ export function PaymentStatus({ payment, state }: PaymentStatusProps) {
   return (
     <>
       {isPending && !isOnline && <OfflineNotice message={t('payment.offline')} />}
-      <EmptyState
-        illustration={<IconIllustration {...ILLUSTRATIONS[state]} />}
-        title={title}
-        message={t(`payment.states.${state}.message`)}
-      />
       {isPending && enrolment?.status === 'pending_payment' && enrolment.reservedUntil !== null && (
         <Notice
           tone="primary"
@@ -50,12 +46,17 @@ export function PaymentStatus({ payment, state }: PaymentStatusProps) {
           message={t('payment.reservedUntil', { time: formatTime(enrolment.reservedUntil) })}
         />
       )}
+      <EmptyState
+        illustration={<IconIllustration {...ILLUSTRATIONS[state]} />}
+        title={title}
+        message={t(`payment.states.${state}.message`)}
+      />
       {enrolment?.movedFromEnrolmentId ? (
         <Notice tone="success" icon="shield-check-outline" message={t('moves:currentClassKept')} />
       ) : null}
       <ListGroup>
         <ListRow
-          title={payment.description}
+          title={joinLastWords(payment.description)}
           trailing={<Text variant="itemTitle">{formatMoney(payment.amount)}</Text>}
         />
       </ListGroup>

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { usePayment } from '../../hooks/usePayments';
 import type { Schema } from '../../services/apiTypes';
 import { getPaymentState } from '../../utils/payments';
+import { StatusSkeleton } from '../booking/StatusSkeleton';
 import { QueryContent } from '../feedback/QueryContent';
-import { Skeleton } from '../feedback/Skeleton';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { PaymentActions } from './PaymentActions';
@@ -25,7 +25,7 @@ export function PaymentTracker({ paymentId, renderSuccess, onRetry }: PaymentTra
   if (!payment) {
     return (
       <Screen header={header}>
-        <QueryContent query={paymentQuery} skeleton={<Skeleton blockHeights={[260, 112]} />}>
+        <QueryContent query={paymentQuery} skeleton={<StatusSkeleton />}>
           {() => null}
         </QueryContent>
       </Screen>

@@ -22,10 +22,20 @@ export function AssessmentStatus({ assessment, studentName, programName }: Asses
     <>
       <EmptyState
         illustration={<IconIllustration icon="clipboard-check-outline" />}
-        title={t('assessment.title', { studentName })}
+        title={t(`assessment.${status}.title`, { studentName })}
         message={t(`assessment.${status}.message`, { studentName })}
       />
       <ListGroup>
+        {scheduledAt !== null && (
+          <DetailRow
+            icon="calendar-outline"
+            label={t('details.when')}
+            value={`${formatLocalDate(scheduledAt, 'weekdayShort')}, ${formatTime(scheduledAt)}`}
+          />
+        )}
+        {venue !== null && (
+          <DetailRow icon="map-marker-outline" label={t('details.venue')} value={venue} />
+        )}
         <DetailRow icon="flag-outline" label={t('assessment.program')} value={programName} />
         <DetailRow
           icon="clipboard-text-outline"
@@ -37,16 +47,6 @@ export function AssessmentStatus({ assessment, studentName, programName }: Asses
             />
           }
         />
-        {scheduledAt !== null && (
-          <DetailRow
-            icon="calendar-outline"
-            label={t('details.when')}
-            value={`${formatLocalDate(scheduledAt, 'weekdayShort')}, ${formatTime(scheduledAt)}`}
-          />
-        )}
-        {venue !== null && (
-          <DetailRow icon="map-marker-outline" label={t('details.venue')} value={venue} />
-        )}
       </ListGroup>
     </>
   );

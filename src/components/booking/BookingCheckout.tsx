@@ -118,12 +118,12 @@ export function BookingCheckout({
           })}
         />
       )}
+      {children}
       <Text variant="caption" color="textMuted" className="px-1">
         {t('confirm.absencePolicy', {
           cutoff: t('help:hourCount', { count: centre.absenceCutoffHours }),
         })}
       </Text>
-      {children}
     </BookingStep>
   );
 }

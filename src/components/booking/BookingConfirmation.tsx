@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useRemoveRoutes } from '../../hooks/useRemoveRoutes';
 import type { BookingDraft } from '../../routes/paramLists';
+import { joinLastWords } from '../../utils/joinLastWords';
 import { Button } from '../buttons/Button';
 import { SuccessState } from '../feedback/SuccessState';
 import { Screen } from '../layout/Screen';
@@ -27,6 +28,7 @@ export function BookingConfirmation({ draft, paymentMessage }: BookingConfirmati
   const date = formatLocalDate(draft.option.firstStartsAt, 'weekdayLong');
   return (
     <Screen
+      isFooterPinned
       footer={
         <Button
           label={t('booked.action')}
@@ -35,7 +37,7 @@ export function BookingConfirmation({ draft, paymentMessage }: BookingConfirmati
       }
     >
       <SuccessState
-        title={t('booked.title', { studentName: draft.student.firstName })}
+        title={joinLastWords(t('booked.title', { studentName: draft.student.firstName }))}
         message={`${t('booked.message', { date })}\n${paymentMessage}`}
       >
         <BookingSummary draft={draft} />

@@ -6,6 +6,7 @@ import type { Schema } from '../../services/apiTypes';
 import { Pill } from '../feedback/Pill';
 import { ChoiceCard } from '../inputs/ChoiceCard';
 import { Text } from '../text/Text';
+import { DetailsText } from './DetailsText';
 import { SiblingHint } from './SiblingHint';
 
 const LOW_SPOT_COUNT = 2;
@@ -40,9 +41,7 @@ export function BookingOptionCard({
           </Text>
         )}
       </View>
-      <Text variant="caption" color="textMuted">
-        {`${option.venue} · ${option.instructor}`}
-      </Text>
+      <DetailsText details={[option.venue, option.instructor]} />
       {!conflict && <SiblingHint hint={option.siblingHint} />}
       <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         {conflict ? (

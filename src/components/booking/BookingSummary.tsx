@@ -4,13 +4,13 @@ import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { BookingDraft } from '../../routes/paramLists';
-import { MAX_FONT_SCALE, REDUCED_MAX_FONT_SCALE } from '../../theme/MaxFontScaleContext';
-import { hasLongWord } from '../../utils/lineBreaks';
+import { formatClassName } from '../../utils/formatClassName';
 import { ACTIVITY_ICONS } from '../icons/activityIcons';
 import { Icon } from '../icons/Icon';
 import { HeroCard } from '../layout/HeroCard';
 import { StudentAvatar } from '../students/StudentAvatar';
 import { Text } from '../text/Text';
+import { DetailsText } from './DetailsText';
 
 export function BookingSummary({ draft }: { draft: BookingDraft }) {
   const { t } = useTranslation('booking');
@@ -18,9 +18,7 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
   const { formatSchedule } = useBookingOptionFormat();
   const isLargeText = useIsLargeText();
   const { student, program, levelName, option } = draft;
-  const separator = isLargeText ? '\n' : ' · ';
   const duration = t('duration', { minutes: option.durationMin });
-  const details = [duration, option.venue, option.instructor].join(separator);
   const dateRange = t('dateRange', {
     first: formatLocalDate(option.firstStartsAt, 'short'),
     last: formatLocalDate(option.lastStartsAt, 'short'),
@@ -37,18 +35,17 @@ export function BookingSummary({ draft }: { draft: BookingDraft }) {
       <Text variant="stepTitle" color="onHero">
         {formatSchedule(option)}
       </Text>
-      <Text variant="itemTitle" color="onHero">{`${program.name} · ${levelName}`}</Text>
-      {option.sessionCount > 1 && (
-        <Text color="onHeroMuted">
-          {[option.termName, dateRange].filter(Boolean).join(separator)}
-        </Text>
-      )}
-      <Text
-        color="onHeroMuted"
-        maxFontSizeMultiplier={hasLongWord(details) ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE}
-      >
-        {details}
+      <Text variant="itemTitle" color="onHero">
+        {formatClassName(program.name, levelName)}
       </Text>
+      {option.sessionCount > 1 && (
+        <DetailsText variant="body" color="onHeroMuted" details={[option.termName, dateRange]} />
+      )}
+      <DetailsText
+        variant="body"
+        color="onHeroMuted"
+        details={[duration, option.venue, option.instructor]}
+      />
     </HeroCard>
   );
 }

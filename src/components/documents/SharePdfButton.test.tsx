@@ -3,7 +3,9 @@ import { buildInvoice } from '../../../test/fixtures/billing';
 import { buildAward, buildProgress } from '../../../test/fixtures/progress';
 import { mia } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { setWindowDimensions } from '../../../test/support/setWindowDimensions';
 import { i18n } from '../../locales/i18n';
 import { InvoiceDetailScreen } from '../../screens/billing/InvoiceDetailScreen';
 import { AwardDetailScreen } from '../../screens/progress/AwardDetailScreen';
@@ -11,6 +13,7 @@ import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 
 const AWARD_CERTIFICATE = 'GET /v1/awards/{awardId}/certificate';
 const LEVEL_CERTIFICATE = 'GET /v1/students/{studentId}/levels/{levelId}/certificate';
+const RECEIPT = 'GET /v1/invoices/{invoiceId}/receipt';
 const PDF_BYTES = new Uint8Array([37, 80, 68, 70]);
 
 describe('on an award', () => {
@@ -52,6 +55,17 @@ describe('on an award', () => {
     respond(PDF_BYTES.buffer);
 
     await waitFor(() => expect(button).not.toBeBusy());
+  });
+
+  it('stays busy when the text size changes during the download', async () => {
+    setWindowDimensions({ height: 568, fontScale: 1 });
+    const { api, button } = await renderAward();
+    api.delay(AWARD_CERTIFICATE);
+    await userEvent.press(button);
+
+    act(() => setWindowDimensions({ fontScale: 2 }));
+
+    expect(await screen.findByRole('button', { name: 'Share', busy: true })).toBeOnTheScreen();
   });
 
   it('shows the error when the server refuses the certificate', async () => {
@@ -96,18 +110,37 @@ it('requests the certificate of the selected completed level', async () => {
   ]);
 });
 
-it('shares the receipt of a paid invoice', async () => {
-  const services = createTestServices();
-  const invoice = { ...buildInvoice({ status: 'paid', isOverdue: false }), payments: [] };
-  services.api.respondTo('GET /v1/invoices/{invoiceId}', invoice);
-  services.api.respondTo('GET /v1/invoices/{invoiceId}/receipt', PDF_BYTES.buffer);
-  await renderScreen(InvoiceDetailScreen, { services, params: { invoiceId: invoice.id } });
+describe('on a paid invoice', () => {
+  async function renderInvoice() {
+    const services = createTestServices();
+    const invoice = { ...buildInvoice({ status: 'paid', isOverdue: false }), payments: [] };
+    services.api.respondTo('GET /v1/invoices/{invoiceId}', invoice);
+    services.api.respondTo(RECEIPT, PDF_BYTES.buffer);
+    await renderScreen(InvoiceDetailScreen, { services, params: { invoiceId: invoice.id } });
+    return services;
+  }
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share receipt' }));
+  it('hands the receipt to the share sheet', async () => {
+    const { shareSheet } = await renderInvoice();
 
-  await waitFor(() =>
-    expect(services.shareSheet.sharePdf).toHaveBeenCalledWith('Receipt-1001.pdf', PDF_BYTES),
-  );
+    await pressButton('Share receipt');
+
+    await waitFor(() =>
+      expect(shareSheet.sharePdf).toHaveBeenCalledWith('Receipt-1001.pdf', PDF_BYTES),
+    );
+  });
+
+  it('still shares the receipt when the text size changes during the download', async () => {
+    setWindowDimensions({ height: 568, fontScale: 1 });
+    const { api, shareSheet } = await renderInvoice();
+    const respond = api.delay(RECEIPT);
+    await pressButton('Share receipt');
+
+    act(() => setWindowDimensions({ fontScale: 2 }));
+    respond(PDF_BYTES.buffer);
+
+    await waitFor(() => expect(shareSheet.sharePdf).toHaveBeenCalled());
+  });
 });
 
 it('deletes shared files on sign-out', () => {

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import type { Schema } from '../../services/apiTypes';
+import { DetailsText } from '../booking/DetailsText';
 import { Text } from '../text/Text';
 
 interface ComparedClassProps {
@@ -47,9 +48,12 @@ export function ComparedClass({
       <Text variant="captionStrong" color={color} className="mt-1.5">
         {levelName}
       </Text>
-      <Text variant="caption" color={mutedColor} className="grow">
-        {`${details.venue}\n${details.instructor}`}
-      </Text>
+      <DetailsText
+        isStacked
+        color={mutedColor}
+        details={[details.venue, details.instructor]}
+        className="grow"
+      />
       <Text variant="caption" color={mutedColor} className="mt-3">
         {dateLabel}
       </Text>

@@ -3,13 +3,18 @@ import { View } from 'react-native';
 import { useCentreFormat } from '../../hooks/useCentreFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { MoveDraft } from '../../routes/paramLists';
+import { hasLongWord } from '../../utils/lineBreaks';
 import { ComparedClass } from './ComparedClass';
 
 export function MoveComparison({ draft }: { draft: MoveDraft }) {
   const { t } = useTranslation('moves');
   const { formatLocalDate } = useCentreFormat();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const { currentClass, levelName, option } = draft;
+  // Half of a small screen is narrower than a long word, even at the default text size.
+  const isStacked =
+    isLargeText ||
+    [currentClass, option].some(({ venue, instructor }) => hasLongWord(`${venue} ${instructor}`));
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
       <ComparedClass

@@ -27,6 +27,7 @@ export function MoveConfirmation({ draft, paymentMessage }: MoveConfirmationProp
   const date = formatLocalDate(draft.option.firstStartsAt, 'weekdayLong');
   return (
     <Screen
+      isFooterPinned
       footer={
         <Button
           label={t('moved.action')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../services/apiTypes';
+import { joinLastWords } from '../../utils/joinLastWords';
 import { IconTile } from '../icons/IconTile';
 import { ListRow } from '../lists/ListRow';
 
@@ -9,7 +10,7 @@ export function MoveOfferRow({ enrolmentId, firstName, levelName }: Schema<'Move
   const navigation = useNavigation();
   return (
     <ListRow
-      title={t('offer.title', { firstName, levelName })}
+      title={joinLastWords(t('offer.title', { firstName, levelName }))}
       subtitle={t('offer.message')}
       leading={<IconTile name="stairs-up" tone="violet" />}
       onPress={() => navigation.navigate('MoveClass', { enrolmentId })}

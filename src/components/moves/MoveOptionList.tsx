@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useMoveFormat } from '../../hooks/useMoveFormat';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
 import { getOptionId } from '../../utils/getOptionId';
 import { BookingOptionCard } from '../booking/BookingOptionCard';
 import { NoSpotsState } from '../booking/NoSpotsState';
@@ -28,7 +29,7 @@ export function MoveOptionList({ move, selectedOption, onSelect }: MoveOptionLis
   const title = t('options.title', { firstName });
   return (
     <>
-      <PageTitle title={title} subtitle={`${programName} · ${levelName}`} />
+      <PageTitle title={title} subtitle={formatClassName(programName, levelName)} />
       <View role="radiogroup" aria-label={title} className="gap-3">
         {options.map((option) => (
           <BookingOptionCard

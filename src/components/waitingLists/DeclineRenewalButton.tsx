@@ -14,12 +14,12 @@ interface DeclineRenewalButtonProps {
 
 export function DeclineRenewalButton({ renewal, onDeclined }: DeclineRenewalButtonProps) {
   const { t } = useTranslation('waitingLists');
-  const { formatWeeklyTime } = useBookingOptionFormat();
+  const { formatWeekday } = useBookingOptionFormat();
   const isOnline = useIsOnline();
   const declineMutation = useDeclineRenewal();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { student, classId, heldUntil } = renewal;
-  const values = { name: student.firstName, schedule: formatWeeklyTime(renewal) };
+  const { student, classId, weekday, startTime, heldUntil } = renewal;
+  const values = { name: student.firstName, weekday: formatWeekday(weekday), startTime };
 
   const declineRenewal = () =>
     declineMutation.mutate(

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Schema } from '../../services/apiTypes';
+import { formatClassName } from '../../utils/formatClassName';
+import { DetailsText } from '../booking/DetailsText';
 import { Card } from '../lists/Card';
 import { StudentAvatar } from '../students/StudentAvatar';
-import { Text } from '../text/Text';
 import { EntryStatusPill } from './EntryStatusPill';
 import { LeaveListButton } from './LeaveListButton';
 import { ViewOfferButton } from './ViewOfferButton';
@@ -17,10 +18,15 @@ export function EntryCard({ entry }: { entry: Schema<'WaitingListEntry'> }) {
       <View accessible className="flex-row gap-3 pb-3">
         {!isLargeText && <StudentAvatar student={entry.student} />}
         <View className="flex-1">
-          <Text variant="itemTitle">{`${entry.student.firstName} · ${formatWeeklyTime(entry)}`}</Text>
-          <Text variant="caption" color="textMuted" className="mb-2">
-            {`${entry.programName} · ${entry.levelName} · ${entry.termName}`}
-          </Text>
+          <DetailsText
+            variant="itemTitle"
+            color="text"
+            details={[entry.student.firstName, formatWeeklyTime(entry)]}
+          />
+          <DetailsText
+            details={[formatClassName(entry.programName, entry.levelName), entry.termName]}
+            className="mb-2"
+          />
           <EntryStatusPill entry={entry} />
         </View>
       </View>

@@ -4,6 +4,7 @@ import { useBookingOptionFormat } from '../../hooks/useBookingOptionFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useJoinWaitingList, useWaitingListEntry } from '../../hooks/useWaitingLists';
 import type { Schema } from '../../services/apiTypes';
+import { DetailsText } from '../booking/DetailsText';
 import { Button } from '../buttons/Button';
 import { Pill } from '../feedback/Pill';
 import { showErrorToast, showSuccessToast } from '../feedback/toasts';
@@ -38,10 +39,8 @@ export function FullClassCard({ student, option }: FullClassCardProps) {
     <Card className="gap-3">
       <View accessible>
         <Text variant="itemTitle">{formatSchedule(option)}</Text>
-        <Text variant="caption" color="textMuted">{`${option.venue} · ${option.instructor}`}</Text>
-        <Text variant="caption" color="textMuted" className="mb-2">
-          {`${formatPriceBreakdown(option)} · ${option.termName}`}
-        </Text>
+        <DetailsText details={[option.venue, option.instructor]} />
+        <DetailsText details={[formatPriceBreakdown(option), option.termName]} className="mb-2" />
         {entry ? (
           <EntryStatusPill entry={entry} />
         ) : (

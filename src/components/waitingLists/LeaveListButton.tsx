@@ -16,7 +16,7 @@ interface LeaveListButtonProps {
 /** Leaves the list, which for an entry with an offer declines it. */
 export function LeaveListButton({ entry, onLeft }: LeaveListButtonProps) {
   const { t } = useTranslation('waitingLists');
-  const { formatWeeklyTime } = useBookingOptionFormat();
+  const { formatWeekday } = useBookingOptionFormat();
   const isOnline = useIsOnline();
   const leaveMutation = useLeaveWaitingList();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -48,7 +48,11 @@ export function LeaveListButton({ entry, onLeft }: LeaveListButtonProps) {
         isDestructive
         isVisible={isConfirming}
         title={t(`${action}.title`, { name })}
-        message={t(`${action}.message`, { name, schedule: formatWeeklyTime(entry) })}
+        message={t(`${action}.message`, {
+          name,
+          weekday: formatWeekday(entry.weekday),
+          startTime: entry.startTime,
+        })}
         confirmLabel={t(`${action}.confirm`)}
         cancelLabel={t(`${action}.cancel`)}
         isBusy={leaveMutation.isPending}

@@ -31,7 +31,7 @@ export function BillingScreen() {
     >
       <QueryContent
         query={overviewQuery}
-        skeleton={<Skeleton blockHeights={[120, 132, 48, 220]} />}
+        skeleton={<Skeleton blockHeights={[112, 132, 48, 220]} />}
       >
         {({ balanceDue, overdueAmount, overdueSince, pendingPayments, checkout }) => (
           <>

@@ -1,15 +1,18 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildInvoice } from '../../../test/fixtures/billing';
+import { buildInvoice, buildPayment } from '../../../test/fixtures/billing';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
 import type { Schema } from '../../services/apiTypes';
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 
-async function renderInvoice(overrides: Partial<Schema<'Invoice'>> = {}) {
+async function renderInvoice(
+  overrides: Partial<Schema<'Invoice'>> = {},
+  payments: Schema<'Payment'>[] = [],
+) {
   const services = createTestServices();
   services.api.respondTo('GET /v1/invoices/{invoiceId}', {
     ...buildInvoice(overrides),
-    payments: [],
+    payments,
   });
   const result = await renderScreen(InvoiceDetailScreen, {
     services,
@@ -45,4 +48,16 @@ it('omits the due date of a paid invoice', async () => {
   await renderInvoice({ status: 'paid', isOverdue: false });
 
   expect(screen.queryByText('6 Jan 2027')).not.toBeOnTheScreen();
+});
+
+it('does not repeat its description on a payment for this invoice alone', async () => {
+  await renderInvoice({ description: 'Gala entry' }, [buildPayment({ description: 'Gala entry' })]);
+
+  expect(screen.getAllByText('Gala entry')).toHaveLength(1);
+});
+
+it('shows the description of a payment that covered other invoices too', async () => {
+  await renderInvoice({}, [buildPayment({ description: '2 invoices' })]);
+
+  expect(screen.getByText('2 invoices')).toBeOnTheScreen();
 });

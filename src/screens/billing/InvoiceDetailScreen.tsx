@@ -58,8 +58,10 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
       pullToRefresh={pullToRefresh}
       header={<StackHeader title={t('invoice.title')} updatedAt={invoiceQuery.dataUpdatedAt} />}
       footer={renderFooter()}
+      // A footer that moves with the text size remounts, which would drop a running download.
+      isFooterPinned
     >
-      <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[120, 170]} />}>
+      <QueryContent query={invoiceQuery} skeleton={<Skeleton blockHeights={[112, 180]} />}>
         {(invoice) => (
           <>
             <AmountHero
@@ -95,7 +97,11 @@ export function InvoiceDetailScreen({ navigation, route }: MemberScreenProps<'In
             </ListGroup>
             {isUnpaid && isPaidAtReception && <ReceptionNotice />}
             {invoice.payments.length > 0 && (
-              <PaymentList title={t('payments.title')} payments={invoice.payments} />
+              <PaymentList
+                title={t('payments.title')}
+                payments={invoice.payments}
+                invoiceDescription={invoice.description}
+              />
             )}
           </>
         )}

@@ -36,3 +36,14 @@ it('shows a scheduled assessment in the centre’s timezone', async () => {
 
   expect(await screen.findByText('Sat 16 Jan, 09:00')).toBeOnTheScreen();
 });
+
+it('says in its heading that a scheduled assessment is arranged', async () => {
+  await renderLevelCheck({
+    level: null,
+    assessment: buildAssessment({ status: 'scheduled', scheduledAt: '2027-01-16T09:00:00Z' }),
+  });
+
+  expect(
+    await screen.findByRole('heading', { name: 'Mia’s assessment is arranged' }),
+  ).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import type { MemberScreenProps } from '../../routes/paramLists';
 import { ApiError } from '../../services/ApiError';
 import type { Schema } from '../../services/apiTypes';
 import { findSelectedItem } from '../../utils/findSelectedItem';
+import { formatClassName } from '../../utils/formatClassName';
 import { getOptionId } from '../../utils/getOptionId';
 
 type BookingType = Schema<'BookingType'>;
@@ -77,7 +78,7 @@ export function BookOptionScreen({ navigation, route }: MemberScreenProps<'BookO
     >
       <PageTitle
         title={t('options.title', { studentName: student.firstName })}
-        subtitle={classes?.level ? `${program.name} · ${classes.level.name}` : program.name}
+        subtitle={classes?.level ? formatClassName(program.name, classes.level.name) : program.name}
       />
       <ErrorNotice error={conflictCode ? new ApiError(conflictCode) : null} />
       <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[48, 104, 104, 104]} />}>

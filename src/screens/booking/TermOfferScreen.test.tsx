@@ -117,6 +117,14 @@ it('declines the offer after a confirmation', async () => {
   ]);
 });
 
+it('names the class before it releases next term’s spot', async () => {
+  await renderOffer(buildTermOffer(), buildPromptedHome({ renewals: [renewal] }));
+
+  await pressButton('Not continuing in this class');
+
+  expect(await screen.findByText(/on Mondays at 16:00 next term/)).toBeOnTheScreen();
+});
+
 it('releases next term’s spot after a confirmation', async () => {
   const { api } = await renderOffer(buildTermOffer(), buildPromptedHome({ renewals: [renewal] }));
 

@@ -22,7 +22,7 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
   if (!offerQuery.data) {
     return (
       <Screen header={<StackHeader title={t('booking:title')} />}>
-        <QueryContent query={offerQuery} skeleton={<Skeleton blockHeights={[32, 186, 76, 60]} />}>
+        <QueryContent query={offerQuery} skeleton={<Skeleton blockHeights={[32, 186, 76, 72]} />}>
           {() => null}
         </QueryContent>
       </Screen>
@@ -68,12 +68,6 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
       notice={
         heldUntil && (
           <>
-            <Notice
-              tone="success"
-              icon="lock-clock"
-              title={formatHeldUntil(heldUntil)}
-              message={t('offer.heldMessage')}
-            />
             {canMoveInstead && (
               <Notice
                 tone="blue"
@@ -82,6 +76,12 @@ export function TermOfferScreen({ navigation, route }: MemberScreenProps<'TermOf
                 message={t('offer.moveInstead', { name: student.firstName })}
               />
             )}
+            <Notice
+              tone="success"
+              icon="lock-clock"
+              title={formatHeldUntil(heldUntil)}
+              message={t('offer.heldMessage')}
+            />
           </>
         )
       }

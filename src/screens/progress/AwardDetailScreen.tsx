@@ -42,6 +42,8 @@ export function AwardDetailScreen({ route, navigation }: MemberScreenProps<'Awar
   return (
     <Screen
       header={<StackHeader title={t('awardDetail.title')} updatedAt={awardsQuery.dataUpdatedAt} />}
+      // A footer that moves with the text size remounts, which would drop a running download.
+      isFooterPinned
       footer={
         award && (
           <SharePdfButton

@@ -13,6 +13,7 @@ import { useBookableClasses } from '../../hooks/useBooking';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { MemberScreenProps } from '../../routes/paramLists';
+import { formatClassName } from '../../utils/formatClassName';
 
 export function FullClassesScreen({ navigation, route }: MemberScreenProps<'FullClasses'>) {
   const { t } = useTranslation('waitingLists');
@@ -26,7 +27,7 @@ export function FullClassesScreen({ navigation, route }: MemberScreenProps<'Full
     <Screen header={<StackHeader title={t('title')} />} pullToRefresh={pullToRefresh}>
       <PageTitle
         title={t('full.title', { name: student.firstName })}
-        subtitle={level ? `${program.name} · ${level.name}` : program.name}
+        subtitle={level ? formatClassName(program.name, level.name) : program.name}
       />
       {!isOnline && <OfflineNotice message={t('offline')} />}
       <QueryContent query={classesQuery} skeleton={<Skeleton blockHeights={[180, 180]} />}>
