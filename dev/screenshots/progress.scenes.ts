@@ -175,6 +175,13 @@ scene('progress error', async ({ app }) => {
 scene('progress relative', ({ app }) => openProgress(app, 'relative'));
 
 scene('progress relative with nothing shared', async ({ app }) => {
+  await app.editResponse('GET /v1/profile', (profile) => ({
+    ...profile,
+    memberships: profile.memberships.map((membership) => ({
+      ...membership,
+      holderName: 'Henrietta Featherstonehaugh-Cholmondeley',
+    })),
+  }));
   await app.respondTo('GET /v1/progress', []);
   await openProgress(app, 'relative');
 });

@@ -36,13 +36,7 @@ export function TextField<Values extends FieldValues>({
   };
 
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      isFocused={isFocused}
-      isReadOnly={inputProps.readOnly}
-    >
+    <Field label={label} hint={hint} error={fieldState.error?.message} isFocused={isFocused}>
       <TextInput
         ref={ref}
         aria-label={label}

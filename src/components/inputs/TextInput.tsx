@@ -23,7 +23,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
         {
           fontFamily: fontFamilies.medium,
           fontSize: 16,
-          color: props.readOnly ? colors.textMuted : colors.text,
+          color: colors.text,
           outlineStyle: 'solid',
           outlineWidth: 0,
         },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../providers/MembershipContext';
+import { LongWordScaleLimit } from '../account/LongWordScaleLimit';
 import { EmptyState } from '../feedback/EmptyState';
 import { IconIllustration } from '../illustrations/IconIllustration';
 
@@ -17,10 +18,12 @@ export function NoStudentsState() {
       action={{ label: t('noStudents.action'), onPress: () => navigation.navigate('AddStudent') }}
     />
   ) : (
-    <EmptyState
-      illustration={illustration}
-      title={t('noStudents.relativeTitle')}
-      message={t('noStudents.relativeMessage', { name: membership.holderName })}
-    />
+    <LongWordScaleLimit text={membership.holderName}>
+      <EmptyState
+        illustration={illustration}
+        title={t('noStudents.relativeTitle')}
+        message={t('noStudents.relativeMessage', { name: membership.holderName })}
+      />
+    </LongWordScaleLimit>
   );
 }
