@@ -13,7 +13,14 @@ async function openCalendar(app: PreviewApp) {
 scene('off', ({ app }) => openCalendar(app));
 
 scene('on with reminders', async ({ app, page }) => {
+  page.once('dialog', (dialog) => void dialog.accept());
   await app.respondTo(GET_SUBSCRIPTION, ENABLED);
+  await openCalendar(app);
+  await page.getByRole('switch', { name: 'Lesson reminders' }).click();
+});
+
+scene('reminders with notifications denied', async ({ app, page }) => {
+  page.once('dialog', (dialog) => void dialog.dismiss());
   await openCalendar(app);
   await page.getByRole('switch', { name: 'Lesson reminders' }).click();
 });

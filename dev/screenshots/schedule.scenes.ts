@@ -1,3 +1,4 @@
+import { setLongHolderName } from './support/longName';
 import { scene } from './support/scene';
 
 scene('family', { tag: '@readme' }, async ({ app }) => {
@@ -27,6 +28,7 @@ scene('relative on Saturday', async ({ app }) => {
 
 scene('relative with nothing booked', async ({ app }) => {
   await app.respondTo('GET /v1/schedule', []);
+  await setLongHolderName(app);
   await app.signIn('relative');
   await app.tap('Schedule');
 });

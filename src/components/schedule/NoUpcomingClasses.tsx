@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../providers/MembershipContext';
+import { LongWordScaleLimit } from '../account/LongWordScaleLimit';
 import { EmptyState } from '../feedback/EmptyState';
 import { CalendarIllustration } from '../illustrations/CalendarIllustration';
 
@@ -18,10 +19,12 @@ export function NoUpcomingClasses() {
       action={{ label: t('bookClass'), onPress: () => navigation.navigate('BookClass') }}
     />
   ) : (
-    <EmptyState
-      illustration={illustration}
-      title={t('empty.relativeTitle')}
-      message={t('empty.relativeMessage', { name: membership.holderName })}
-    />
+    <LongWordScaleLimit text={membership.holderName}>
+      <EmptyState
+        illustration={illustration}
+        title={t('empty.relativeTitle')}
+        message={t('empty.relativeMessage', { name: membership.holderName })}
+      />
+    </LongWordScaleLimit>
   );
 }

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildScheduleEntry } from '../../../test/fixtures/schedule';
+import { buildMembership, user } from '../../../test/fixtures/session';
 import { leo } from '../../../test/fixtures/students';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -127,6 +128,16 @@ it.each([
   await renderSchedule(entries, createTestServices({ role: 'relative' }));
 
   expect(screen.queryByText(/Book|book one/)).not.toBeOnTheScreen();
+});
+
+it("stops a relative's empty state at 150% when the holder's name has a long word", async () => {
+  const services = createTestServices({ role: 'relative' });
+  const membership = buildMembership({ role: 'relative', holderName: 'Anna Featherstonehaugh' });
+  services.sessionStore.setState({ profile: { user, memberships: [membership] } });
+
+  await renderSchedule([], services);
+
+  expect(screen.getByText(/Featherstonehaugh/)).toHaveProp('maxFontSizeMultiplier', 1.5);
 });
 
 it('keeps the list and shows its age when the phone goes offline', async () => {
