@@ -143,6 +143,11 @@ scene('students loading', async ({ app }) => {
   await openStep(app, 1);
 });
 
+scene('students error', async ({ app }) => {
+  await app.failWith('GET /v1/students');
+  await openStep(app, 1);
+});
+
 scene('programs error', async ({ app }) => {
   await app.failWith('GET /v1/programs');
   await openStep(app, 2);

@@ -22,31 +22,33 @@ const ZOOM_ANIMATION = {
   animationFillMode: 'backwards',
 } satisfies CSSAnimationProperties;
 
-export function SuccessIllustration() {
+export function SuccessIllustration({ hasConfetti }: { hasConfetti: boolean }) {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden style={{ width: SIZE, height: SIZE }}>
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          !isMotionReduced && { ...ZOOM_ANIMATION, animationDelay: 150 },
-        ]}
-      >
-        <Svg width={SIZE} height={SIZE}>
-          {CONFETTI.map(({ x, y, angle, color }) => (
-            <Rect
-              key={x}
-              width={14}
-              height={6}
-              rx={3}
-              fill={colors[color]}
-              opacity={0.8}
-              transform={`translate(${x} ${y}) rotate(${angle})`}
-            />
-          ))}
-        </Svg>
-      </Animated.View>
+      {hasConfetti && (
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            !isMotionReduced && { ...ZOOM_ANIMATION, animationDelay: 150 },
+          ]}
+        >
+          <Svg width={SIZE} height={SIZE}>
+            {CONFETTI.map(({ x, y, angle, color }) => (
+              <Rect
+                key={x}
+                width={14}
+                height={6}
+                rx={3}
+                fill={colors[color]}
+                opacity={0.8}
+                transform={`translate(${x} ${y}) rotate(${angle})`}
+              />
+            ))}
+          </Svg>
+        </Animated.View>
+      )}
       <Animated.View style={!isMotionReduced && ZOOM_ANIMATION}>
         <Svg width={SIZE} height={SIZE}>
           <Circle cx={100} cy={100} r={66} fill={colors.primaryTint} />

@@ -30,6 +30,7 @@ export function PaymentScreen({ navigation, route }: MemberScreenProps<'Payment'
       renderSuccess={({ purpose, amount, description }) => (
         <Screen footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}>
           <SuccessState
+            hasConfetti={false}
             title={t('payment.succeeded.title')}
             message={t(`payment.succeeded.${purpose}`, {
               amount: formatMoney(amount),
