@@ -90,6 +90,11 @@ scene('report before cutoff', ({ app }) => openReportSheet(app));
 
 scene('report after cutoff', ({ app }) => openReportSheet(app, /Next up/));
 
+scene('report outcome loading', async ({ app }) => {
+  await app.stall(GET_DETAIL);
+  await openReportSheet(app);
+});
+
 scene('report busy', async ({ app }) => {
   await app.stall(PUT_ABSENCE);
   await openReportSheet(app);

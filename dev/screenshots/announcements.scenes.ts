@@ -9,6 +9,17 @@ async function openList(app: PreviewApp) {
   await app.tap(/new announcements/);
 }
 
+/** Home's row opens a sole unread announcement directly. */
+async function openDetailFromHome(app: PreviewApp) {
+  await app.respondTo('PUT /v1/announcements/{announcementId}/read', undefined);
+  await app.editResponse('GET /v1/home', (home) => ({
+    ...home,
+    unreadAnnouncements: home.unreadAnnouncements && { ...home.unreadAnnouncements, count: 1 },
+  }));
+  await app.signIn('family');
+  await app.tap(/Bring pyjamas/);
+}
+
 scene('list', ({ app }) => openList(app));
 
 scene('long titles', async ({ app }) => {
@@ -43,6 +54,17 @@ scene('error', async ({ app, page }) => {
 scene('detail', async ({ app }) => {
   await openList(app);
   await app.tap(/Bring pyjamas/);
+});
+
+scene('detail loading', async ({ app }) => {
+  await app.stall(GET_LIST);
+  await openDetailFromHome(app);
+});
+
+scene('detail error', async ({ app, page }) => {
+  await app.failWith(GET_LIST);
+  await openDetailFromHome(app);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
 });
 
 scene('withdrawn', async ({ app }) => {

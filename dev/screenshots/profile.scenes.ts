@@ -34,6 +34,13 @@ scene('change password', ({ app }) =>
   openAccount(app, 'family', seededEmails.family, 'Change password'),
 );
 
+scene('change password busy', async ({ app, page }) => {
+  await app.stall('PUT /v1/profile/password');
+  await openAccount(app, 'family', seededEmails.family, 'Change password');
+  await fillFields(page, { 'Current password': 'wrong', 'New password': SEEDED_PASSWORD });
+  await app.tap('Save password');
+});
+
 scene('change password refused', async ({ app, page }) => {
   await app.failWith('PUT /v1/profile/password', 'password_incorrect', 403);
   await openAccount(app, 'family', seededEmails.family, 'Change password');

@@ -40,6 +40,13 @@ scene('invite without students', ({ app }) =>
   openAccount(app, 'new', 'Relatives', 'Invite a relative'),
 );
 
+scene('invite busy', async ({ app, page }) => {
+  await app.stall('POST /v1/relatives');
+  await openAccount(app, 'large', 'Relatives', 'Invite a relative');
+  await fillFields(page, { 'Their email': 'david@example.com' });
+  await app.tap('Send invitation');
+});
+
 scene('invite refused', async ({ app, page }) => {
   await app.failWith('POST /v1/relatives', 'relative_already_added', 409);
   await openAccount(app, 'large', 'Relatives', 'Invite a relative');

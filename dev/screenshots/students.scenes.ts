@@ -30,6 +30,13 @@ scene('add invalid', ({ app }) =>
   openAccount(app, 'family', /^Students/, 'Add a student', 'Add student'),
 );
 
+scene('add busy', async ({ app, page }) => {
+  await app.stall('POST /v1/students');
+  await openAccount(app, 'new', /^Students/, 'Add myself', 'Date of birth');
+  await page.locator('input[type=date]').fill('1988-06-15');
+  await app.tap('Add student');
+});
+
 scene('add after a lost response', async ({ app, page }) => {
   await app.failWith('POST /v1/students', 'idempotency_key_reused', 409);
   await openAccount(app, 'new', /^Students/, 'Add myself', 'Date of birth');

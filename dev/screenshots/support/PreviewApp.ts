@@ -123,8 +123,9 @@ export class PreviewApp {
     } while (this.activeRequests.size > 0);
   }
 
-  /** Aborts stalled requests first, as removing their route would release them to the server. */
+  /** Goes offline and aborts stalled requests first, or the app's writes would reach the server. */
   async removeRoutes(): Promise<void> {
+    await this.page.context().setOffline(true);
     await Promise.allSettled(this.stalledRoutes.map((route) => route.abort()));
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }

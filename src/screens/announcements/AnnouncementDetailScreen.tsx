@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnnouncementArticle } from '../../components/announcements/AnnouncementArticle';
+import { AnnouncementSkeleton } from '../../components/announcements/AnnouncementSkeleton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { IconIllustration } from '../../components/illustrations/IconIllustration';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -39,7 +39,7 @@ export function AnnouncementDetailScreen({
       ) : (
         <QueryContent
           query={{ data: announcement, error, refetch }}
-          skeleton={<Skeleton blockHeights={[240]} />}
+          skeleton={<AnnouncementSkeleton />}
         >
           {(loadedAnnouncement) => <AnnouncementArticle announcement={loadedAnnouncement} />}
         </QueryContent>
