@@ -22,7 +22,7 @@ jest.mock('react-native-reanimated', () => ({
 const celebrations = [
   { name: 'SpringIn', element: <SpringIn /> },
   { name: 'Confetti', element: <Confetti /> },
-  { name: 'SuccessIllustration', element: <SuccessIllustration /> },
+  { name: 'SuccessIllustration', element: <SuccessIllustration hasConfetti /> },
 ];
 
 function getAnimationDurations() {
