@@ -26,7 +26,7 @@ export function selectCreditFacts(db: Database, accountId: Placeholder): SQL<Cre
 }
 
 /** `credits` must be in expiry order. */
-export function summariseAvailableCredits(
+export function summarizeAvailableCredits(
   credits: CreditFacts[],
   today: string,
 ): Home['availableCredits'] {

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { groupBy } from '../../models/groupBy.js';
 import { toNameKey } from './cells.js';
 import type { ImportReport } from './ImportReport.js';
 import type { TableRow } from './readTable.js';
@@ -7,17 +8,7 @@ export type Row<Values> = Values & { rowNumber: number };
 export type RowGroup<Item> = [Item, ...Item[]];
 
 export function groupRows<Item>(rows: Item[], getKey: (row: Item) => string): RowGroup<Item>[] {
-  const groups = new Map<string, RowGroup<Item>>();
-  for (const row of rows) {
-    const key = getKey(row);
-    const group = groups.get(key);
-    if (group) {
-      group.push(row);
-    } else {
-      groups.set(key, [row]);
-    }
-  }
-  return [...groups.values()];
+  return [...groupBy(rows, getKey).values()];
 }
 
 /** Row helpers that add their errors to `report` under the headers of one file format. */

@@ -12,7 +12,7 @@ import { selectUnreadAnnouncements } from '../announcements/memberAnnouncements.
 import { isAwardSeenBy } from '../awards/isAwardSeenBy.js';
 import { getOverdueAmount, selectAccountBalance } from '../billing/accountBalance.js';
 import type { Context } from '../context.js';
-import { selectCreditFacts, summariseAvailableCredits } from '../credits/creditSummary.js';
+import { selectCreditFacts, summarizeAvailableCredits } from '../credits/creditSummary.js';
 import { selectMoveOffers } from '../moves/selectMoveOffers.js';
 import { isStudentVisibleTo } from '../students/studentAccess.js';
 import { selectBookingPrompts } from '../waitingLists/bookingPrompts.js';
@@ -76,7 +76,7 @@ export async function getHome({ db, clock }: Context, member: MemberActor): Prom
     bookingPrompts: row.bookingPrompts,
     hasStudents: row.studentCount > 0,
     moveOffers: isHolder ? row.moveOffers : [],
-    availableCredits: isHolder ? summariseAvailableCredits(row.credits, today) : null,
+    availableCredits: isHolder ? summarizeAvailableCredits(row.credits, today) : null,
     unseenAwardCount: row.unseenAwardStudentIds.length,
     unseenAwardStudentId: row.unseenAwardStudentIds[0] ?? null,
     unreadMessageCount: isHolder ? row.unreadMessageCount : 0,
