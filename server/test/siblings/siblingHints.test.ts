@@ -98,7 +98,10 @@ describe('sibling hints in the class list', () => {
     async function countStatements() {
       const querySpy = vi.spyOn(pg.Pool.prototype, 'query');
       await listClasses();
-      const statementCount = querySpy.mock.calls.length;
+      // The socket adapter uses the same pool on a timer, so its statements are not the request's.
+      const statementCount = querySpy.mock.calls.filter(
+        ([query]) => !/pg_notify|socket_io_attachments/.test(JSON.stringify(query)),
+      ).length;
       querySpy.mockRestore();
       return statementCount;
     }
